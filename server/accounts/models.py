@@ -1,0 +1,91 @@
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import models
+
+from accounts.querysets import CompanyQuerySet
+from accounts.roles import Role
+from common.errors import AccessDeniedError
+from common.models import BaseModel
+
+
+class Weekday(models.IntegerChoices):
+    """ISO 8601 numbering, as returned by `date.isoweekday`."""
+
+    MONDAY = 1
+    TUESDAY = 2
+    WEDNESDAY = 3
+    THURSDAY = 4
+    FRIDAY = 5
+    SATURDAY = 6
+    SUNDAY = 7
+
+
+class Language(models.TextChoices):
+    ENGLISH = "en", "English"
+    SPANISH = "es", "Español"
+
+
+class Company(BaseModel):
+    name = models.CharField(max_length=120)
+    time_zone = models.CharField(max_length=64)
+    week_start_day = models.PositiveSmallIntegerField(choices=Weekday, default=Weekday.MONDAY)
+    late_grace_min = models.PositiveSmallIntegerField(default=5)
+    # Set by the first payroll export. From then on, `time_zone` and `week_start_day` cannot change.
+    calendar_locked_at = models.DateTimeField(null=True, blank=True)
+
+    @property
+    def zone_info(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+
+class UserQuerySet(CompanyQuerySet["User"]):
+    def filter_active(self) -> "UserQuerySet":
+        return self.filter(deactivated_at=None)
+
+
+class User(BaseModel, AbstractBaseUser):
+    # Null between a first sign-in and creating a company or being invited to one.
+    company = models.ForeignKey(Company, null=True, blank=True, on_delete=models.PROTECT, related_name="users")
+    email = models.EmailField(unique=True, null=True, blank=True)
+    first_name = models.CharField(max_length=60, blank=True)
+    last_name = models.CharField(max_length=60, blank=True)
+    phone = models.CharField(max_length=30, blank=True)
+    role = models.CharField(max_length=10, choices=Role, default=Role.WORKER)
+    trade = models.CharField(max_length=60, blank=True)
+    employee_number = models.CharField(max_length=30, blank=True)
+    language = models.CharField(max_length=2, choices=Language, default=Language.ENGLISH)
+    deactivated_at = models.DateTimeField(null=True, blank=True)
+    last_sync_at = models.DateTimeField(null=True, blank=True)
+
+    objects = UserQuerySet.as_manager()
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        indexes = [models.Index(fields=["company", "first_name", "last_name"])]
+        constraints = [
+            models.UniqueConstraint(
+                name="unique_employee_number_per_company",
+                fields=["company", "employee_number"],
+                condition=~models.Q(employee_number=""),
+            )
+        ]
+
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}".strip()
+
+    def has_role(self, minimum_role: Role) -> bool:
+        return Role.values.index(self.role) >= Role.values.index(minimum_role)
+
+    def get_company_id(self) -> UUID:
+        if self.company_id is None:
+            raise AccessDeniedError("company_required", f"user_id={self.id} belongs to no company")
+        return self.company_id
+
+    def get_company(self) -> Company:
+        if self.company is None:
+            raise AccessDeniedError("company_required", f"user_id={self.id} belongs to no company")
+        return self.company

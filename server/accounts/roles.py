@@ -1,0 +1,10 @@
+from django.db import models
+
+
+class Role(models.TextChoices):
+    """In ascending order of rights."""
+
+    WORKER = "worker", "Worker"
+    FOREMAN = "foreman", "Foreman"
+    PM = "pm", "Project manager"
+    ADMIN = "admin", "Admin"

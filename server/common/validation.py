@@ -1,0 +1,35 @@
+from typing import Any
+
+from rest_framework.exceptions import ValidationError
+from rest_framework.serializers import BaseSerializer
+
+from common.errors import InvalidInputError
+
+
+def validate_input(serializer_class: type[BaseSerializer], data: Any, *, partial: bool = False) -> dict[str, Any]:
+    """Return the validated form of `data`, or raise `InvalidInputError` with a code per field."""
+    serializer = serializer_class(data=data, partial=partial)
+    try:
+        serializer.is_valid(raise_exception=True)
+    except ValidationError as error:
+        raise convert_validation_error(error) from error
+    return serializer.validated_data
+
+
+def convert_validation_error(error: ValidationError) -> InvalidInputError:
+    messages = _flatten_messages(error.detail, path=[])
+    detail = " ".join(f"{path}: {message}" for path, message in messages.items())
+    return InvalidInputError("invalid_input", detail, {path: message.code for path, message in messages.items()})
+
+
+def _flatten_messages(node: Any, path: list[str]) -> dict[str, Any]:
+    """Map each dotted path in DRF's nested error structure to its first message."""
+    if isinstance(node, str):
+        return {".".join(path): node}
+    if isinstance(node, list) and node and isinstance(node[0], str):
+        return _flatten_messages(node[0], path)
+
+    messages = {}
+    for key, child in node.items() if isinstance(node, dict) else enumerate(node):
+        messages.update(_flatten_messages(child, [*path, str(key)]))
+    return messages

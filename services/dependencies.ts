@@ -1,0 +1,32 @@
+import { type ComponentType, createContext, useContext } from "react";
+
+import type {
+  CrashReporter,
+  DeviceSystem,
+  EnumerableKeyValueStore,
+  KeyValueStore,
+  NetworkMonitor,
+} from "@/services/device";
+import type { LocationProvider, SiteMapProps } from "@/services/location";
+
+/** All device I/O. An entry point supplies it to `createApp`. */
+export interface Dependencies {
+  apiUrl: string;
+  asyncStorage: EnumerableKeyValueStore;
+  crashReporter: CrashReporter;
+  keychain: KeyValueStore;
+  location: LocationProvider;
+  network: NetworkMonitor;
+  system: DeviceSystem;
+  SiteMap: ComponentType<SiteMapProps>;
+}
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+
+export function useDependencies(): Dependencies {
+  const dependencies = useContext(DependenciesContext);
+  if (dependencies === null) {
+    throw new Error("useDependencies was called outside DependenciesContext");
+  }
+  return dependencies;
+}
