@@ -1,4 +1,50 @@
+const EARTH_RADIUS_M = 6_371_000;
+const MAX_ACCURACY_M = 100;
+const MAX_ACCURACY_ALLOWANCE_M = 50;
+
 export interface Coordinates {
   lat: number;
   lng: number;
+}
+
+export interface Geofence {
+  siteLat: number;
+  siteLng: number;
+  radiusM: number;
+}
+
+export interface GeofenceResult {
+  status: "inside" | "outside" | "inaccurate";
+  distanceM: number;
+}
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the haversine distance from `position` to the site pin. */
+export function calculateSiteDistanceM(position: Coordinates, { siteLat, siteLng }: Geofence): number {
+  const haversine =
+    Math.sin(toRadians(position.lat - siteLat) / 2) ** 2 +
+    Math.cos(toRadians(siteLat)) *
+      Math.cos(toRadians(position.lat)) *
+      Math.sin(toRadians(position.lng - siteLng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** The server repeats this check in `projects/geofence.py`; the cases in `fixtures/` test both. */
+export function checkGeofence(fix: Coordinates & { accuracyM: number }, geofence: Geofence): GeofenceResult {
+  const distanceM = calculateSiteDistanceM(fix, geofence);
+  if (fix.accuracyM > MAX_ACCURACY_M) {
+    return { status: "inaccurate", distanceM };
+  }
+  const allowedDistanceM = geofence.radiusM + Math.min(fix.accuracyM, MAX_ACCURACY_ALLOWANCE_M);
+  return { status: distanceM <= allowedDistanceM ? "inside" : "outside", distanceM };
+}
+
+/** Returns a copy of `sites`, nearest to `position` first. */
+export function sortByDistance<Site extends Geofence>(sites: readonly Site[], position: Coordinates): Site[] {
+  return [...sites].sort(
+    (first, second) => calculateSiteDistanceM(position, first) - calculateSiteDistanceM(position, second),
+  );
 }
