@@ -1,8 +1,11 @@
+from datetime import date
+from typing import Self
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
+from django.utils import timezone
 
 from accounts.querysets import CompanyQuerySet
 from accounts.roles import Role
@@ -39,6 +42,9 @@ class Company(BaseModel):
     def zone_info(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
 
+    def get_today(self) -> date:
+        return timezone.localdate(timezone=self.zone_info)
+
 
 class UserQuerySet(CompanyQuerySet["User"]):
     def filter_active(self) -> "UserQuerySet":
@@ -57,6 +63,8 @@ class User(BaseModel, AbstractBaseUser):
     employee_number = models.CharField(max_length=30, blank=True)
     language = models.CharField(max_length=2, choices=Language, default=Language.ENGLISH)
     deactivated_at = models.DateTimeField(null=True, blank=True)
+    # Set when the user deletes their account. The row stays, with the name that their time records need.
+    account_deleted_at = models.DateTimeField(null=True, blank=True)
     last_sync_at = models.DateTimeField(null=True, blank=True)
 
     objects = UserQuerySet.as_manager()
@@ -89,3 +97,69 @@ class User(BaseModel, AbstractBaseUser):
         if self.company is None:
             raise AccessDeniedError("company_required", f"user_id={self.id} belongs to no company")
         return self.company
+
+
+class EmailCode(BaseModel):
+    """A 6-digit sign-in code sent to an address. Used rows stay, because they count toward the send limit."""
+
+    email = models.EmailField()
+    code_hash = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    used_at = models.DateTimeField(null=True, blank=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["email", "created_at"])]
+
+
+class OfficeCode(BaseModel):
+    """A 10-character sign-in code that an admin hands to a user. Using it deletes the row."""
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="office_code")
+    code_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+
+
+class OvertimeRuleQuerySet(CompanyQuerySet["OvertimeRule"]):
+    pass
+
+
+class OvertimeRule(BaseModel):
+    """Governs each week that starts on or after `effective_from`, until the next rule.
+
+    A company's earliest rule also governs all earlier weeks.
+    """
+
+    company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="overtime_rules")
+    effective_from = models.DateField()
+    weekly_ot_hours = models.DecimalField(max_digits=5, decimal_places=2, default=40)
+    daily_ot_hours = models.DecimalField(max_digits=4, decimal_places=2, null=True, blank=True)
+    daily_double_time_hours = models.DecimalField(max_digits=4, decimal_places=2, null=True, blank=True)
+    seventh_day_rule = models.BooleanField(default=False)
+
+    objects = OvertimeRuleQuerySet.as_manager()
+
+    class Meta:
+        ordering = ["effective_from"]
+        constraints = [
+            models.UniqueConstraint(name="unique_overtime_rule_per_date", fields=["company", "effective_from"])
+        ]
+
+
+class PayRateQuerySet(CompanyQuerySet["PayRate"]):
+    def filter_by_user_access(self, user: User) -> Self:
+        return super().filter_by_user_access(user) if user.has_role(Role.ADMIN) else self.none()
+
+
+class PayRate(BaseModel):
+    """A user's hourly pay from `effective_from` until their next rate. Days before the first rate have none."""
+
+    company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="pay_rates")
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="pay_rates")
+    effective_from = models.DateField()
+    hourly_rate_cents = models.PositiveIntegerField()
+
+    objects = PayRateQuerySet.as_manager()
+
+    class Meta:
+        ordering = ["effective_from"]
+        constraints = [models.UniqueConstraint(name="unique_pay_rate_per_date", fields=["user", "effective_from"])]
