@@ -1,0 +1,117 @@
+from datetime import timedelta
+from typing import Self
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.utils import timezone
+
+from accounts.models import Company, User
+from accounts.querysets import CompanyQuerySet
+from accounts.roles import Role
+from common.models import BaseModel
+from projects.models import Project
+
+# Bounds the rows that the unread count scans.
+UNREAD_PERIOD = timedelta(days=30)
+
+
+class AlertType(models.TextChoices):
+    LATE_CLOCK_IN = "late_clock_in"
+    APPROACHING_OVERTIME = "approaching_overtime"
+    OUTSIDE_FENCE_ATTEMPT = "outside_fence_attempt"
+    FACE_MISMATCH = "face_mismatch"
+    MISSED_CLOCK_OUT = "missed_clock_out"
+
+
+class AlertRuleQuerySet(CompanyQuerySet["AlertRule"]):
+    def filter_by_user_access(self, user: User) -> Self:
+        return super().filter_by_user_access(user) if user.has_role(Role.PM) else self.none()
+
+
+class AlertRule(BaseModel):
+    company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="alert_rules")
+    # Null for the company's rule, which applies to every project without a rule of the same type.
+    project = models.ForeignKey(Project, null=True, blank=True, on_delete=models.CASCADE, related_name="alert_rules")
+    type = models.CharField(max_length=30, choices=AlertType)
+    threshold_min = models.PositiveSmallIntegerField(default=0)
+    # Empty means every PM and admin.
+    recipient_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    enabled = models.BooleanField(default=True)
+
+    objects = AlertRuleQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="unique_alert_rule_per_scope", fields=["company", "type", "project"], nulls_distinct=False
+            )
+        ]
+
+
+class AlertQuerySet(CompanyQuerySet["Alert"]):
+    def filter_by_user_access(self, user: User) -> Self:
+        if not user.has_role(Role.PM):
+            return self.none()
+        is_recipient = models.Q(recipient_ids=[]) | models.Q(recipient_ids__contains=[user.id])
+        return super().filter_by_user_access(user).filter(is_recipient)
+
+    def filter_unread(self, user: User) -> Self:
+        return self.filter_by_user_access(user).filter(_get_unread_condition(user))
+
+    def prepare_for_display(self, reader: User) -> Self:
+        """Load what an alert's text needs, and annotate `is_unread` for `reader`."""
+        return self.select_related("user", "project").annotate(is_unread=_get_unread_condition(reader))
+
+    def append_user_id(self, field_name: str, user: User) -> int:
+        """Atomically add `user.id` to the array `field_name` where it is absent; return the updated row count."""
+        appended_ids = models.Func(models.F(field_name), models.Value(user.id), function="array_append")
+        return self.exclude(**{f"{field_name}__contains": [user.id]}).update(**{field_name: appended_ids})
+
+
+def _get_unread_condition(user: User) -> models.Q:
+    is_current = models.Q(resolved_at=None, created_at__gt=timezone.now() - UNREAD_PERIOD)
+    return is_current & ~models.Q(read_by__contains=[user.id])
+
+
+class Alert(BaseModel):
+    company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="alerts")
+    rule = models.ForeignKey(AlertRule, null=True, on_delete=models.SET_NULL, related_name="alerts")
+    type = models.CharField(max_length=30, choices=AlertType)
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="alerts")
+    project = models.ForeignKey(Project, on_delete=models.PROTECT, related_name="alerts")
+    # Not a foreign key, because `timekeeping` is a higher layer.
+    time_entry_id = models.UUIDField(null=True, blank=True)
+    # Identifies the event within `user` and `type`: a day, a week, an entry or an attempt.
+    deduplication_key = models.CharField(max_length=80)
+    parameters = models.JSONField(default=dict)
+    occurred_at = models.DateTimeField()
+    # Start of the day or week that a late or overtime alert covers.
+    period_start = models.DateTimeField(null=True, blank=True)
+    resolved_at = models.DateTimeField(null=True, blank=True)
+
+    # Copied from the rule when the alert fires. Empty means every PM and admin.
+    recipient_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    read_by = ArrayField(models.UUIDField(), default=list, blank=True)
+    emailed_to = ArrayField(models.UUIDField(), default=list, blank=True)
+
+    objects = AlertQuerySet.as_manager()
+
+    class Meta:
+        indexes = [models.Index(fields=["company", "-created_at", "-id"])]
+        constraints = [
+            models.UniqueConstraint(name="unique_alert_per_event", fields=["user", "type", "deduplication_key"])
+        ]
+
+
+class DigestStateQuerySet(CompanyQuerySet["DigestState"]):
+    pass
+
+
+class DigestState(BaseModel):
+    """When a recipient last got an email digest. Its row lock serializes overlapping runs."""
+
+    company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="+")
+    recipient = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
+    last_sent_at = models.DateTimeField(null=True, blank=True)
+
+    objects = DigestStateQuerySet.as_manager()
