@@ -8,6 +8,8 @@ from channels.layers import get_channel_layer
 
 from common.redis_breaker import call_redis_on_commit
 
+CHANGES_GROUP = "changes"
+
 
 class Topic(StrEnum):
     """Each value is also a cache tag in the app."""
@@ -24,20 +26,13 @@ class Topic(StrEnum):
     USERS = "users"
 
 
-def get_group_name(topic: Topic, scope_id: UUID) -> str:
-    """Return the channel group of `topic` within one company, project or user."""
-    return f"{topic}.{scope_id}"
-
-
 def publish_change(
     topic: Topic, *, company_id: UUID, project_id: UUID | None = None, user_id: UUID | None = None
 ) -> None:
-    """After the commit, notify the subscribers of the company, of `project_id` and of `user_id`."""
+    """After the commit, notify the subscribers of the company, of `project_id` and of `user_id`.
 
-    async def send_to_groups() -> None:
-        for scope_id in (company_id, project_id, user_id):
-            if scope_id is not None:
-                message = {"type": "send.change", "topic": topic.value}
-                await get_channel_layer("publisher").group_send(get_group_name(topic, scope_id), message)
-
-    call_redis_on_commit(async_to_sync(send_to_groups))
+    The cost is one Redis PUBLISH, whatever the number of sockets.
+    """
+    scope_ids = [str(scope_id) for scope_id in (company_id, project_id, user_id) if scope_id is not None]
+    message = {"type": "change", "topic": topic.value, "scope_ids": scope_ids}
+    call_redis_on_commit(lambda: async_to_sync(get_channel_layer().group_send)(CHANGES_GROUP, message))

@@ -5,4 +5,9 @@ from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+# This call sets Django up, so it precedes every import of a model.
+http_application = get_asgi_application()
+
+from live.routing import create_websocket_application  # noqa: E402
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": create_websocket_application()})

@@ -40,6 +40,7 @@ INSTALLED_APPS = [
     "analytics",
     "exports",
     "sync",
+    "live",
     "backoffice",
 ]
 
@@ -85,11 +86,7 @@ REDIS_PUBLISH_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
-    },
-    "publisher": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_PUBLISH_TIMEOUTS}]},
     },
 }
