@@ -14,7 +14,7 @@ export interface Geofence {
 }
 
 export interface GeofenceResult {
-  status: "inside" | "outside" | "inaccurate";
+  status: "inside" | "outside_fence" | "low_accuracy";
   distanceM: number;
 }
 
@@ -32,14 +32,14 @@ export function calculateSiteDistanceM(position: Coordinates, { siteLat, siteLng
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** The server repeats this check in `projects/geofence.py`; the cases in `fixtures/` test both. */
+/** The server repeats this check in `projects/geofence.py`; `fixtures/geofence_cases.json` tests both. */
 export function checkGeofence(fix: Coordinates & { accuracyM: number }, geofence: Geofence): GeofenceResult {
   const distanceM = calculateSiteDistanceM(fix, geofence);
   if (fix.accuracyM > MAX_ACCURACY_M) {
-    return { status: "inaccurate", distanceM };
+    return { status: "low_accuracy", distanceM };
   }
   const allowedDistanceM = geofence.radiusM + Math.min(fix.accuracyM, MAX_ACCURACY_ALLOWANCE_M);
-  return { status: distanceM <= allowedDistanceM ? "inside" : "outside", distanceM };
+  return { status: distanceM <= allowedDistanceM ? "inside" : "outside_fence", distanceM };
 }
 
 /** Returns a copy of `sites`, nearest to `position` first. */
