@@ -4,7 +4,7 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { theme } from "./constants/theme";
-import englishPermissionTexts from "./locales/native/en.json";
+import englishPermissionTexts from "./locales/permissions/en.json";
 import { version } from "./package.json";
 import { FIREBASE_FILES, isFirebaseConfigured } from "./plugins/firebaseFiles";
 import { privacyManifests } from "./plugins/privacyManifests";
@@ -30,7 +30,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "light",
   icon: "./assets/images/icon.png",
   primaryColor: theme.colors.primary,
-  locales: { en: "./locales/native/en.json", es: "./locales/native/es.json" },
+  locales: { en: "./locales/permissions/en.json", es: "./locales/permissions/es.json" },
   ios: {
     bundleIdentifier: applicationId,
     googleServicesFile: isFirebaseConfigured ? FIREBASE_FILES.ios : undefined,
