@@ -1,4 +1,6 @@
-from datetime import date
+import operator
+from datetime import date, timedelta
+from functools import cached_property, reduce
 from typing import Self
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -42,13 +44,37 @@ class Company(BaseModel):
     def zone_info(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
 
+    @cached_property
+    def current_overtime_rule(self) -> "OvertimeRule":
+        first_rule, *later_rules = self.overtime_rules.all()
+        week_start = self.get_current_week_start()
+        return next((rule for rule in reversed(later_rules) if rule.effective_from <= week_start), first_rule)
+
     def get_today(self) -> date:
         return timezone.localdate(timezone=self.zone_info)
+
+    def get_week_start(self, day: date) -> date:
+        return day - timedelta(days=(day.isoweekday() - self.week_start_day) % 7)
+
+    def get_current_week_start(self) -> date:
+        return self.get_week_start(self.get_today())
 
 
 class UserQuerySet(CompanyQuerySet["User"]):
     def filter_active(self) -> "UserQuerySet":
         return self.filter(deactivated_at=None)
+
+    def filter_by_search(self, user: "User", query: str) -> "UserQuerySet":
+        """Keep rows where each word of `query` is in a field that `user` may read, ignoring case and accents."""
+        field_names = ["first_name", "last_name", "trade"]
+        if user.has_role(Role.PM):
+            field_names += ["email", "employee_number"]
+
+        users = self
+        for word in query.split():
+            conditions = [models.Q(**{f"{name}__unaccent__icontains": word}) for name in field_names]
+            users = users.filter(reduce(operator.or_, conditions))
+        return users
 
 
 class User(BaseModel, AbstractBaseUser):
@@ -66,6 +92,7 @@ class User(BaseModel, AbstractBaseUser):
     # Set when the user deletes their account. The row stays, with the name that their time records need.
     account_deleted_at = models.DateTimeField(null=True, blank=True)
     last_sync_at = models.DateTimeField(null=True, blank=True)
+    is_invitation_pending = models.BooleanField(default=False)
 
     objects = UserQuerySet.as_manager()
 

@@ -26,3 +26,11 @@ class IsActiveCompanyMember(BasePermission):
         actor = get_actor(request)
         require_active_user(actor)
         return actor.company_id is not None
+
+
+class IsActiveUser(BasePermission):
+    """Also admits a user who has no company yet."""
+
+    def has_permission(self, request: Request, view: object) -> bool:
+        require_active_user(get_actor(request))
+        return True

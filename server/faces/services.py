@@ -9,7 +9,7 @@ from django.views.decorators.debug import sensitive_variables
 from accounts.models import User, UserQuerySet
 from accounts.permissions import require_role
 from accounts.roles import Role
-from common.errors import ConflictError
+from common.errors import AccessDeniedError, ConflictError, NotFoundError
 from common.notifications import Topic, publish_change
 from faces.models import FaceConsent, FaceProfile, FaceProfileDeletion
 
@@ -46,6 +46,16 @@ def was_enrolled_since(*, user: User, since: datetime) -> bool:
         FaceProfile.objects.filter(user=user).exists()
         or FaceProfileDeletion.objects.filter(user=user, created_at__gte=since).exists()
     )
+
+
+def get_face_profile(*, actor: User, user_id: UUID) -> FaceProfile:
+    user = User.objects.get_for_user(actor, user_id)
+    profile = FaceProfile.objects.filter_by_user_access(actor).filter(user=user).first()
+    if profile is not None:
+        return profile
+    if user != actor:
+        raise AccessDeniedError("access_denied", f"user_id={actor.id} may read no template of user_id={user.id}")
+    raise NotFoundError("not_enrolled", f"user_id={user.id} has no face template")
 
 
 @sensitive_variables()
@@ -92,8 +102,11 @@ def enroll_face(
 
 
 @transaction.atomic
-def withdraw_face_consent(*, actor: User) -> None:
-    user = _lock_user(actor, actor.id)
+def withdraw_face_consent(*, actor: User, user_id: UUID) -> None:
+    """End a user's consent and delete their template. An admin can do so for a user who has no phone."""
+    user = _lock_user(actor, user_id)
+    if user != actor:
+        require_role(actor, Role.ADMIN)
     user.face_consents.filter(withdrawn_at=None).update(withdrawn_at=timezone.now())
     delete_face_profile(user=user, reason=FaceProfileDeletion.Reason.WITHDRAWAL, deleted_by=actor)
 

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from onboarding.views import CompanyCreationView, MeView, UserViewSet
+
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router.register("users", UserViewSet)
+
+urlpatterns = [path("me", MeView.as_view()), path("companies", CompanyCreationView.as_view()), *router.urls]

@@ -1,0 +1,30 @@
+from django.core.mail import send_mail
+from django.utils import translation
+from django.utils.translation import gettext as _
+
+from accounts.models import User
+
+
+def send_sign_in_mail(*, email: str, language: str, code: str, lifetime_min: int) -> None:
+    values = {"code": code, "minutes": lifetime_min}
+    with translation.override(language):
+        subject = _("Your Hourbeam sign-in code")
+        paragraphs = [
+            _("Your sign-in code is %(code)s") % values,
+            _("It works once, for %(minutes)s minutes. If you did not ask for it, ignore this email.") % values,
+        ]
+    send_mail(subject, "\n\n".join(paragraphs), None, [email])
+
+
+def send_invitation_mail(user: User) -> None:
+    # A line break in the company's name must not reach the Subject header.
+    company_name = " ".join(user.get_company().name.split())
+    values = {"name": user.first_name, "company": company_name, "email": user.email}
+    with translation.override(user.language):
+        subject = _("%(company)s invited you to Hourbeam") % values
+        paragraphs = [
+            _("Hi %(name)s,") % values,
+            _("%(company)s uses Hourbeam for clocking in, site photos and field reports.") % values,
+            _("Install the Hourbeam app and sign in with %(email)s. You do not need a password.") % values,
+        ]
+    send_mail(subject, "\n\n".join(paragraphs), None, [str(user.email)])

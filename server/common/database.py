@@ -1,0 +1,33 @@
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+
+from django.db import IntegrityError, connection, models, transaction
+from psycopg.errors import UniqueViolation
+
+from common.errors import ConflictError
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Serialize transactions that have no row to lock. PostgreSQL releases the lock when the transaction ends."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [name])
+
+
+def save_changes(record: models.Model, changes: Mapping[str, object]) -> None:
+    """Write only the columns in `changes`, so that a concurrent update of another column is kept."""
+    for field_name, value in changes.items():
+        setattr(record, field_name, value)
+    record.save(update_fields=list(changes))
+
+
+@contextmanager
+def convert_unique_violation(*, constraint_name: str, field: str, code: str) -> Iterator[None]:
+    """Raise `ConflictError` on the input `field` when the block violates the unique constraint `constraint_name`."""
+    try:
+        with transaction.atomic():
+            yield
+    except IntegrityError as error:
+        cause = error.__cause__
+        if isinstance(cause, UniqueViolation) and cause.diag.constraint_name == constraint_name:
+            raise ConflictError(code, f"{field} violates {constraint_name}", {field: code}) from error
+        raise
