@@ -1,0 +1,37 @@
+/** Runs the loaded model once. The runtime may overwrite the returned buffer on its next run. */
+export type RunInference = (input: Float32Array<ArrayBuffer>) => Promise<Float32Array>;
+
+export interface FaceModel {
+  /** Load the weights now, so that the first inference does not wait for them. */
+  loadWeights(): Promise<void>;
+  runInference(input: Float32Array<ArrayBuffer>): Promise<number[]>;
+}
+
+/** Wrap a runtime so that it loads once, retries a failed load, and never runs two inferences concurrently. */
+export function createFaceModel(loadRuntime: () => Promise<RunInference>): FaceModel {
+  let runtimePromise: Promise<RunInference> | null = null;
+  let previousRun: Promise<unknown> = Promise.resolve();
+
+  function getRuntime(): Promise<RunInference> {
+    runtimePromise ??= loadRuntime().catch((error: unknown) => {
+      runtimePromise = null;
+      throw error;
+    });
+    return runtimePromise;
+  }
+
+  return {
+    async loadWeights() {
+      await getRuntime();
+    },
+    runInference(input) {
+      const currentRun = Promise.allSettled([previousRun]).then(async () => {
+        const runInference = await getRuntime();
+        // fast-tflite reuses its output buffer. Without this copy, any two faces would score 1.0.
+        return Array.from(await runInference(input));
+      });
+      previousRun = currentRun;
+      return currentRun;
+    },
+  };
+}
