@@ -1,6 +1,9 @@
 const colors = {
   primary: "#134686",
   primaryTint: "#EAF5FF",
+  /** Secondary text and tracks on a `primary` or dark background. */
+  onPrimarySecondary: "#D0DAE7",
+  onPrimaryTrack: "#4E74A4",
   link: "#0F6CBD",
   background: "#F2F5F8",
   surface: "#FFFFFF",
@@ -12,16 +15,50 @@ const colors = {
   dangerTint: "#FFECED",
   warning: "#856404",
   warningTint: "#FFF3CD",
+  neutral: "#4A4A5E",
+  neutralTint: "#E9ECF0",
   /** Overtime bars and the logo. Its contrast is too low for text. */
   accent: "#FF9800",
   divider: "#E0E4EA",
   inputBorder: "#83829A",
+  tabBar: "#F9F9F9",
+  backdrop: "rgba(0, 0, 0, 0.4)",
+  sheetHandle: "#C1C0CC",
+  dark: "#111722",
+  darkSurface: "#252D3D",
+  transparent: "transparent",
 } as const;
+
+const fonts = { regular: "Roboto_400Regular", medium: "Roboto_500Medium", bold: "Roboto_700Bold" } as const;
+
+const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 64 },
+  headline: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38 },
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
+  amount: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  heading: { fontFamily: fonts.medium, fontSize: 18, lineHeight: 24 },
+  bodyBold: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
+  bodyMedium: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 21 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 21 },
+  captionMedium: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
+  tabLabelBold: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  tabLabel: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+} as const;
+
+export type ColorName = keyof typeof colors;
+export type TextVariant = keyof typeof typography;
+
+/** A color for text and icons whose background is `colors[`${tone}Tint`]`. */
+export type Tone = "primary" | "success" | "warning" | "danger" | "neutral";
 
 export const theme = {
   colors,
-  fonts: { regular: "Roboto_400Regular", medium: "Roboto_500Medium", bold: "Roboto_700Bold" },
+  fonts,
+  typography,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
-  radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24 },
-  heights: { touchTarget: 48, field: 56, button: 64, clockButton: 120 },
+  radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24, round: 999 },
+  heights: { iconTile: 40, touchTarget: 48, field: 56, button: 64, clockButton: 120 },
+  opacities: { pressed: 0.7, disabled: 0.5 },
+  shadows: { floating: "0 4px 14px rgba(19, 70, 134, 0.3)" },
 } as const;

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+
+import { theme } from "@/constants/theme";
+
+import { Text } from "./Text";
+
+type DetailRowProps = {
+  label: string;
+  value: string;
+};
+
+export function DetailRow({ label, value }: DetailRowProps) {
+  return (
+    <View accessible style={styles.row}>
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="bodyMedium">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+});

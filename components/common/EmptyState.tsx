@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+
+import { theme, type Tone } from "@/constants/theme";
+
+import { type Action, Button } from "./Button";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+export type EmptyStateProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: Action & { isLoading?: boolean };
+};
+
+export function EmptyState({ icon, tone = "primary", title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconCircle, { backgroundColor: theme.colors[`${tone}Tint`] }]}>
+        <Icon name={icon} size={48} color={tone} />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: "center", gap: theme.spacing.md, paddingVertical: theme.spacing.xxl },
+  iconCircle: {
+    width: 112,
+    height: 112,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: theme.radii.round,
+  },
+  message: { paddingHorizontal: theme.spacing.xxl },
+  action: { marginTop: theme.spacing.md },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+
+import { theme, type Tone } from "@/constants/theme";
+
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  primary: "circle-info",
+  neutral: "circle-info",
+  success: "circle-check",
+  warning: "triangle-exclamation",
+  danger: "circle-exclamation",
+};
+
+type NoticeProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  onPress?: () => void;
+  actionIcon?: IconName;
+};
+
+export function Notice({
+  message,
+  title,
+  tone = "primary",
+  icon = TONE_ICONS[tone],
+  onPress,
+  actionIcon = "chevron-right",
+}: NoticeProps) {
+  return (
+    <Card onPress={onPress} style={[styles.notice, { backgroundColor: theme.colors[`${tone}Tint`] }]}>
+      <Icon name={icon} color={tone} />
+      <View accessible role={tone === "danger" ? "alert" : undefined} aria-live="polite" style={styles.labels}>
+        <Text variant="bodyMedium" color={tone}>
+          {title ?? message}
+        </Text>
+        {title !== undefined && (
+          <Text variant="caption" color={tone}>
+            {message}
+          </Text>
+        )}
+      </View>
+      {onPress && <Icon name={actionIcon} size={16} color={tone} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: theme.heights.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.md,
+    paddingVertical: theme.spacing.md,
+  },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+export { AccessDeniedState } from "./AccessDeniedState";
+export { ErrorBoundary } from "./ErrorBoundary";
+export { ErrorState } from "./ErrorState";
+export { FormScreen } from "./FormScreen";
+export { GroupedList } from "./GroupedList";
+export { PaginatedList } from "./PaginatedList";
+export { PermissionDeniedState } from "./PermissionDeniedState";
+export { QueryContent } from "./QueryContent";
+export { ScreenContainer } from "./ScreenContainer";
+export { BottomPaddingContext } from "./ScreenScrollView";
+export { StaleDataNotice } from "./StaleDataNotice";
+export { usePullToRefresh } from "./usePullToRefresh";

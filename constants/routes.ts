@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParamList = {
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  EmailCode: { email: string };
+  OfficeCode: undefined;
+  JoinCompany: undefined;
+  Deactivated: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Profile: undefined;
+  DeleteAccount: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types useNavigation.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
