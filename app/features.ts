@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from "./featureRoutes";
+import { syncRoutes } from "./sync/routes";
 
 /** Tabs and More menu rows appear in this order. */
-export const features: FeatureRoutes[] = [];
+export const features: FeatureRoutes[] = [syncRoutes];

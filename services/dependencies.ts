@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from "axios";
 import { type ComponentType, createContext, useContext } from "react";
 
 import type {
@@ -14,6 +15,7 @@ export interface Dependencies {
   apiUrl: string;
   asyncStorage: EnumerableKeyValueStore;
   crashReporter: CrashReporter;
+  httpAdapter: AxiosAdapter;
   keychain: KeyValueStore;
   location: LocationProvider;
   network: NetworkMonitor;

@@ -20,6 +20,7 @@ export interface EnumerableKeyValueStore extends KeyValueStore {
 }
 
 export interface NetworkMonitor {
+  /** Calls `listener` with the current state, then on each change. */
   addListener(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
@@ -31,5 +32,5 @@ export interface DeviceSystem {
 
 export interface CrashReporter {
   setUserId(userId: string | null): void;
-  recordError(error: unknown): void;
+  recordError: (error: unknown) => void;
 }

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from "@/app/featureRoutes";
+
+import { SyncQueueScreen } from "./SyncQueueScreen";
+
+export const syncRoutes: FeatureRoutes = {
+  screens: [{ name: "SyncQueue", component: SyncQueueScreen, path: "sync" }],
+};

@@ -1,0 +1,2 @@
+export { SignInNotice } from "./SignInNotice";
+export { StartupGate } from "./StartupGate";

@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, type IconName, ListRow, showToast, StatusChip, Text } from "@/components/common";
+import { theme, type Tone } from "@/constants/theme";
+import { getErrorMessage } from "@/services/i18n";
+import { useAppDispatch } from "@/services/redux/hooks";
+import { useCurrentUser } from "@/services/session";
+import { type QueueRecord, removeQueueRecords, type SyncItem } from "@/services/sync";
+import { useDateFormatter } from "@/services/useDateFormatter";
+
+import { getRejectionMessage } from "./rejectionMessage";
+
+const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
+  clock_in: "play",
+  clock_out: "stop",
+  break_start: "mug-hot",
+  break_end: "mug-hot",
+  switch_job: "right-left",
+  crew_clock_in: "users",
+  crew_clock_out: "users",
+  foreman_clock_in: "user-pen",
+  foreman_clock_out: "user-pen",
+};
+
+const STATUS_TONES = { pending: "warning", inReview: "danger", dismissed: "neutral" } satisfies Record<string, Tone>;
+
+function getRecordStatus({ syncState, dismissalReason }: QueueRecord): keyof typeof STATUS_TONES {
+  if (syncState !== "rejected") {
+    return "pending";
+  }
+  return dismissalReason === undefined ? "inReview" : "dismissed";
+}
+
+type QueueRecordRowProps = { record: QueueRecord; projectName?: string };
+
+export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const { formatDateTime } = useDateFormatter();
+  const { item, code, dismissalReason } = record;
+  const status = getRecordStatus(record);
+
+  function removeRecord() {
+    dispatch(removeQueueRecords(user.id, [record])).catch((error) => showToast(getErrorMessage(error), "error"));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={ITEM_ICONS[item.type]}
+        tone={STATUS_TONES[status]}
+        title={t(`sync.itemTypes.${item.type}`)}
+        subtitle={[formatDateTime(item.deviceCreatedAt), projectName].filter(Boolean).join("\n")}
+        trailing={<StatusChip label={t(`sync.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+      />
+      {code !== undefined && (
+        <View style={styles.rejection}>
+          <Text>{getRejectionMessage(code)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {status === "dismissed" ? t("sync.dismissalReason", { reason: dismissalReason }) : t("sync.reviewHint")}
+          </Text>
+          {status === "dismissed" && <Button variant="secondary" label={t("sync.remove")} onPress={removeRecord} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rejection: { gap: theme.spacing.sm, paddingBottom: theme.spacing.lg },
+});

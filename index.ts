@@ -1,0 +1,41 @@
+import "@/services/native/intlPolyfills";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getAdapter } from "axios";
+import { registerRootComponent } from "expo";
+import { getUptimeAsync } from "expo-device";
+import { openSettings } from "expo-linking";
+
+import { createApp } from "@/app/createApp";
+import { SiteMap } from "@/components/native/SiteMap";
+import type { Dependencies } from "@/services/dependencies";
+import { registerBackgroundSync } from "@/services/native/backgroundSync";
+import { createCrashReporter } from "@/services/native/crashReporter";
+import { keychain } from "@/services/native/keychain";
+import { location } from "@/services/native/location";
+import { createNetworkMonitor } from "@/services/native/network";
+import { createStore } from "@/services/redux/store";
+
+function createNativeDependencies(): Dependencies {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, "");
+  if (!apiUrl) {
+    throw new Error("EXPO_PUBLIC_API_URL was not set when the bundle was built");
+  }
+  return {
+    apiUrl,
+    asyncStorage: AsyncStorage,
+    crashReporter: createCrashReporter(),
+    httpAdapter: getAdapter("xhr"),
+    keychain,
+    location,
+    network: createNetworkMonitor(apiUrl),
+    system: { getUptimeMs: getUptimeAsync, openSettings },
+    SiteMap,
+  };
+}
+
+const dependencies = createNativeDependencies();
+// The screens and the background task share one store, so that they never flush the queue concurrently.
+const store = createStore(dependencies);
+registerBackgroundSync(store).catch(dependencies.crashReporter.recordError);
+registerRootComponent(createApp(dependencies, store));

@@ -1,0 +1,42 @@
+import { AxiosError, isAxiosError } from "axios";
+import { z } from "zod";
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  detail: z.string(),
+  fields: z.record(z.string(), z.string()).default({}),
+});
+
+const apiErrorSchema = errorBodySchema.extend({ status: z.number().nullable() });
+
+/** `status` is null when no response arrived. `fields` maps the path of each invalid input to a code. */
+export type ApiError = z.infer<typeof apiErrorSchema>;
+
+function convertAxiosError({ response, code, message }: AxiosError): ApiError {
+  if (response === undefined) {
+    const connectionCode = code === AxiosError.ETIMEDOUT ? "timeout" : "network_error";
+    return { status: null, code: connectionCode, detail: message, fields: {} };
+  }
+  // A proxy's error page and Django's 500 page are not JSON.
+  const body = errorBodySchema.safeParse(response.data).data ?? { code: "server_error", detail: message, fields: {} };
+  return { status: response.status, ...body };
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (isAxiosError(error)) {
+    return convertAxiosError(error);
+  }
+  const apiError = apiErrorSchema.safeParse(error).data;
+  return apiError ?? { status: null, code: "unexpected_error", detail: String(error), fields: {} };
+}
+
+/** The server answers 403 for a colleague's record and 404 for another company's. */
+export function isAccessDenied(error: unknown): boolean {
+  const { status } = toApiError(error);
+  return status === 403 || status === 404;
+}
+
+export function isConnectionError(error: unknown): boolean {
+  const { code } = toApiError(error);
+  return code === "network_error" || code === "timeout";
+}

@@ -1,0 +1,28 @@
+import type * as CrashlyticsModule from "@react-native-firebase/crashlytics";
+import Constants from "expo-constants";
+
+import { toApiError } from "@/services/api/errors";
+import type { CrashReporter } from "@/services/device";
+
+function createCrashlyticsReporter(): CrashReporter {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import throws in a build without Firebase.
+  const {
+    getCrashlytics,
+    recordError,
+    setUserId,
+  }: typeof CrashlyticsModule = require("@react-native-firebase/crashlytics");
+  const crashlytics = getCrashlytics();
+  return {
+    setUserId: (userId) => void setUserId(crashlytics, userId ?? ""),
+    // An API error is reported by its code, because its detail can quote the user's input.
+    recordError: (error) =>
+      recordError(crashlytics, error instanceof Error ? error : new Error(toApiError(error).code)),
+  };
+}
+
+export function createCrashReporter(): CrashReporter {
+  if (Constants.expoConfig?.extra?.isCrashlyticsEnabled) {
+    return createCrashlyticsReporter();
+  }
+  return { setUserId: () => undefined, recordError: (error) => console.error(toApiError(error).detail) };
+}

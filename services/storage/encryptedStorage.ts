@@ -1,0 +1,118 @@
+import { AESEncryptionKey } from "expo-crypto";
+
+import type { Dependencies } from "@/services/dependencies";
+import { decryptJson, encryptJson } from "@/services/storage/cipher";
+import { createSerialRunner } from "@/services/taskRunners";
+
+export const ENCRYPTION_KEY_NAME = "encryptionKey.v1";
+const ROOT_PREFIX = "encrypted/";
+
+type StorageDependencies = Pick<Dependencies, "asyncStorage" | "crashReporter" | "keychain">;
+
+/** The suffix is the version of the stored format. */
+export type VersionedName = `${string}.v${number}`;
+
+/** JSON values, each under its own AsyncStorage key. Operations take effect in call order. */
+export class EncryptedCollection<Value> {
+  private readonly runSerially = createSerialRunner();
+
+  constructor(
+    private readonly dependencies: StorageDependencies,
+    private readonly key: AESEncryptionKey,
+    private readonly prefix: string,
+  ) {}
+
+  readValue(id: string): Promise<Value | undefined> {
+    return this.runSerially(() => this.decryptValue(this.prefix + id));
+  }
+
+  readAllValues(): Promise<Map<string, Value>> {
+    return this.runSerially(async () => {
+      const valuesById = new Map<string, Value>();
+      const storageKeys = await listStorageKeys(this.dependencies, this.prefix);
+      await Promise.all(
+        storageKeys.map(async (storageKey) => {
+          const value = await this.decryptValue(storageKey);
+          if (value !== undefined) {
+            valuesById.set(storageKey.slice(this.prefix.length), value);
+          }
+        }),
+      );
+      return valuesById;
+    });
+  }
+
+  writeValue(id: string, value: Value): Promise<void> {
+    const storageKey = this.prefix + id;
+    return this.runSerially(async () =>
+      this.dependencies.asyncStorage.setItem(storageKey, await encryptJson(value, this.key, storageKey)),
+    );
+  }
+
+  removeValue(id: string): Promise<void> {
+    return this.runSerially(() => this.dependencies.asyncStorage.removeItem(this.prefix + id));
+  }
+
+  removeAllValues(): Promise<void> {
+    return this.runSerially(() => removeStorageKeys(this.dependencies, this.prefix));
+  }
+
+  /** A corrupt value is reported and left on disk, so that it does not make the others unreadable. */
+  private async decryptValue(storageKey: string): Promise<Value | undefined> {
+    const ciphertext = await this.dependencies.asyncStorage.getItem(storageKey);
+    try {
+      return ciphertext === null ? undefined : ((await decryptJson(ciphertext, this.key, storageKey)) as Value);
+    } catch (cause) {
+      this.dependencies.crashReporter.recordError(new Error(`Decryption failed for prefix=${this.prefix}`, { cause }));
+      return undefined;
+    }
+  }
+}
+
+/** AES-GCM over AsyncStorage, with the key in the keychain. */
+export class EncryptedStorage {
+  private key: AESEncryptionKey | null = null;
+  private readonly collections = new Map<string, EncryptedCollection<unknown>>();
+
+  constructor(private readonly dependencies: StorageDependencies) {}
+
+  /** Returns whether the keychain holds a key. A failed read throws, so it is never mistaken for a missing key. */
+  async loadKey(): Promise<boolean> {
+    const encodedKey = await this.dependencies.keychain.getItem(ENCRYPTION_KEY_NAME);
+    this.key = encodedKey === null ? null : await AESEncryptionKey.import(encodedKey, "base64");
+    return this.key !== null;
+  }
+
+  /** Also removes every stored value, since none of them can be decrypted with the new key. */
+  async createKey(): Promise<void> {
+    await removeStorageKeys(this.dependencies, ROOT_PREFIX);
+    const key = await AESEncryptionKey.generate();
+    await this.dependencies.keychain.setItem(ENCRYPTION_KEY_NAME, await key.encoded("base64"));
+    this.key = key;
+    this.collections.clear();
+  }
+
+  async hasValues(): Promise<boolean> {
+    return (await listStorageKeys(this.dependencies, ROOT_PREFIX)).length > 0;
+  }
+
+  /** Without `userId`, the collection belongs to the device. */
+  getCollection<Value>(name: VersionedName, userId = "device"): EncryptedCollection<Value> {
+    if (this.key === null) {
+      throw new Error(`getCollection was called for name=${name} before the key was loaded`);
+    }
+    const prefix = `${ROOT_PREFIX}${name}/${userId}/`;
+    const collection = this.collections.get(prefix) ?? new EncryptedCollection(this.dependencies, this.key, prefix);
+    this.collections.set(prefix, collection);
+    return collection as EncryptedCollection<Value>;
+  }
+}
+
+async function listStorageKeys({ asyncStorage }: StorageDependencies, prefix: string): Promise<string[]> {
+  return (await asyncStorage.getAllKeys()).filter((storageKey) => storageKey.startsWith(prefix));
+}
+
+async function removeStorageKeys(dependencies: StorageDependencies, prefix: string): Promise<void> {
+  const storageKeys = await listStorageKeys(dependencies, prefix);
+  await Promise.all(storageKeys.map((storageKey) => dependencies.asyncStorage.removeItem(storageKey)));
+}

@@ -1,0 +1,72 @@
+import { type ApiError, toApiError } from "@/services/api/errors";
+import type { AppThunk, RootState } from "@/services/redux/store";
+import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { releaseSyncedRecords } from "@/services/sync/releaseSyncedRecords";
+import { selectQueueRecords, selectSyncError, syncActions } from "@/services/sync/syncSlice";
+import type { QueueRecord } from "@/services/sync/types";
+import { uploadRecords } from "@/services/sync/uploadRecords";
+
+export const MAX_BATCH_SIZE = 50;
+
+const MISSING_RESULT_ERROR: ApiError = {
+  status: 200,
+  code: "server_error",
+  detail: "POST /sync returned no final result for an item",
+  fields: {},
+};
+
+/** Returns nothing once `userId` has signed out, which ends a flush in progress. */
+function selectRecordsInState(state: RootState, userId: string, syncState: QueueRecord["syncState"]): QueueRecord[] {
+  const isSignedIn = selectCurrentUser(state)?.id === userId;
+  return isSignedIn ? selectQueueRecords(state).filter((record) => record.syncState === syncState) : [];
+}
+
+function uploadInBatches(userId: string, records: QueueRecord[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    for (let start = 0; start < records.length; start += MAX_BATCH_SIZE) {
+      await dispatch(uploadRecords(userId, records.slice(start, start + MAX_BATCH_SIZE)));
+    }
+  };
+}
+
+function syncRecords(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const listRecords = (syncState: QueueRecord["syncState"]) => selectRecordsInState(getState(), userId, syncState);
+    const pendingRecords = listRecords("pending");
+    // Replaying a rejected item changes nothing on the server, and returns the PM's decision if there is one.
+    const undecidedRecords = listRecords("rejected").filter(({ dismissalReason }) => dismissalReason === undefined);
+
+    await dispatch(uploadInBatches(userId, [...pendingRecords, ...undecidedRecords]));
+    await dispatch(releaseSyncedRecords(userId, listRecords("synced")));
+    if (listRecords("pending").some((record) => pendingRecords.includes(record))) {
+      throw MISSING_RESULT_ERROR;
+    }
+  };
+}
+
+function attemptFlush(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { crashReporter }) => {
+    const userId = selectCurrentUser(getState())?.id;
+    if (userId === undefined) {
+      return;
+    }
+    try {
+      await dispatch(syncRecords(userId));
+      dispatch(syncActions.flushSucceeded());
+    } catch (error) {
+      const apiError = toApiError(error);
+      if (apiError.code === "unexpected_error") {
+        crashReporter.recordError(error);
+      }
+      dispatch(syncActions.flushFailed(apiError));
+    }
+  };
+}
+
+/** Uploads the queue in order, one request at a time. Never throws: resolves with the failure, or null. */
+export function flushSyncQueue(): AppThunk<Promise<ApiError | null>> {
+  return async (dispatch, getState, { runFlush }) => {
+    await runFlush(() => dispatch(attemptFlush()));
+    return selectSyncError(getState());
+  };
+}

@@ -1,0 +1,27 @@
+import type { Topic } from "@/services/api/baseApi";
+import type { SyncItem } from "@/services/sync/types";
+
+interface SyncItemType {
+  /** Whether the banner counts the item and the sync list shows it. */
+  isListed: boolean;
+  /** The cache tags that are stale once the item has synced. */
+  topics: Topic[];
+}
+
+const PUNCH: SyncItemType = { isListed: true, topics: ["timeEntries"] };
+const LOGGED_ATTEMPT: SyncItemType = { isListed: false, topics: ["alerts"] };
+
+export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
+  clock_in: PUNCH,
+  clock_out: PUNCH,
+  break_start: PUNCH,
+  break_end: PUNCH,
+  switch_job: PUNCH,
+  crew_clock_in: PUNCH,
+  crew_clock_out: PUNCH,
+  foreman_clock_in: PUNCH,
+  foreman_clock_out: PUNCH,
+  outside_fence_attempt: LOGGED_ATTEMPT,
+  face_mismatch: LOGGED_ATTEMPT,
+  help_request: LOGGED_ATTEMPT,
+};
