@@ -11,8 +11,8 @@ from accounts.roles import Role
 from common.models import BaseModel
 from projects.models import Project
 
-# Bounds the rows that the unread count scans.
-UNREAD_PERIOD = timedelta(days=30)
+# An older alert is neither counted as unread nor resolved, which bounds the rows that those queries scan.
+ACTIVE_PERIOD = timedelta(days=30)
 
 
 class AlertType(models.TextChoices):
@@ -55,6 +55,9 @@ class AlertQuerySet(CompanyQuerySet["Alert"]):
         is_recipient = models.Q(recipient_ids=[]) | models.Q(recipient_ids__contains=[user.id])
         return super().filter_by_user_access(user).filter(is_recipient)
 
+    def filter_active(self) -> Self:
+        return self.filter(_get_active_condition())
+
     def filter_unread(self, user: User) -> Self:
         return self.filter_by_user_access(user).filter(_get_unread_condition(user))
 
@@ -68,9 +71,12 @@ class AlertQuerySet(CompanyQuerySet["Alert"]):
         return self.exclude(**{f"{field_name}__contains": [user.id]}).update(**{field_name: appended_ids})
 
 
+def _get_active_condition() -> models.Q:
+    return models.Q(resolved_at=None, created_at__gt=timezone.now() - ACTIVE_PERIOD)
+
+
 def _get_unread_condition(user: User) -> models.Q:
-    is_current = models.Q(resolved_at=None, created_at__gt=timezone.now() - UNREAD_PERIOD)
-    return is_current & ~models.Q(read_by__contains=[user.id])
+    return _get_active_condition() & ~models.Q(read_by__contains=[user.id])
 
 
 class Alert(BaseModel):
@@ -78,14 +84,15 @@ class Alert(BaseModel):
     rule = models.ForeignKey(AlertRule, null=True, on_delete=models.SET_NULL, related_name="alerts")
     type = models.CharField(max_length=30, choices=AlertType)
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="alerts")
-    project = models.ForeignKey(Project, on_delete=models.PROTECT, related_name="alerts")
+    # Null only for a face mismatch that names no project.
+    project = models.ForeignKey(Project, null=True, blank=True, on_delete=models.PROTECT, related_name="alerts")
     # Not a foreign key, because `timekeeping` is a higher layer.
     time_entry_id = models.UUIDField(null=True, blank=True)
     # Identifies the event within `user` and `type`: a day, a week, an entry or an attempt.
     deduplication_key = models.CharField(max_length=80)
     parameters = models.JSONField(default=dict)
     occurred_at = models.DateTimeField()
-    # Start of the day or week that a late or overtime alert covers.
+    # Start of the day that a late alert covers, in the project's zone.
     period_start = models.DateTimeField(null=True, blank=True)
     resolved_at = models.DateTimeField(null=True, blank=True)
 
@@ -115,3 +122,16 @@ class DigestState(BaseModel):
     last_sent_at = models.DateTimeField(null=True, blank=True)
 
     objects = DigestStateQuerySet.as_manager()
+
+
+class LateCheckStateQuerySet(CompanyQuerySet["LateCheckState"]):
+    pass
+
+
+class LateCheckState(BaseModel):
+    """When the late check last ran for a company, so that the next run covers an outage."""
+
+    company = models.OneToOneField(Company, on_delete=models.PROTECT, related_name="+")
+    last_checked_at = models.DateTimeField()
+
+    objects = LateCheckStateQuerySet.as_manager()

@@ -7,8 +7,12 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 app = Celery("hourbeam")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
+app.autodiscover_tasks(["timekeeping.alert_checks"])
 
 # Each periodic task derives its work from PostgreSQL rows, so a lost broker message only delays that work.
-TASK_INTERVALS_S: dict[str, int] = {}
+TASK_INTERVALS_S: dict[str, int] = {
+    "alerts.tasks.send_digests": 60,
+    "timekeeping.alert_checks.tasks.check_all_alerts": 60,
+}
 
 app.conf.beat_schedule = {name: {"task": name, "schedule": interval_s} for name, interval_s in TASK_INTERVALS_S.items()}

@@ -20,7 +20,7 @@ class RuleSet:
     def enabled_rules(self) -> list[AlertRule]:
         return [rule for rule in self._rules_by_project_id.values() if rule.enabled]
 
-    def get_enabled_rule(self, project_id: UUID) -> AlertRule | None:
+    def get_enabled_rule(self, project_id: UUID | None) -> AlertRule | None:
         """Return the project's rule, or else the company's; `None` if that rule is off."""
         rule = self._rules_by_project_id.get(project_id) or self._rules_by_project_id.get(None)
         return rule if rule is not None and rule.enabled else None
@@ -50,5 +50,5 @@ def fire_alerts(*, rules: RuleSet, alerts: Sequence[Alert]) -> None:
 
 
 def resolve_alerts(*, company_id: UUID, alerts: AlertQuerySet) -> None:
-    if alerts.filter(company_id=company_id, resolved_at=None).update(resolved_at=timezone.now()):
+    if alerts.filter_active().filter(company_id=company_id).update(resolved_at=timezone.now()):
         publish_change(Topic.ALERTS, company_id=company_id)

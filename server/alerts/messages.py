@@ -1,0 +1,34 @@
+from django.utils.translation import gettext
+
+from alerts.models import Alert, AlertType
+
+
+def format_alert_message(alert: Alert) -> str:
+    """Return the alert as one sentence of plain text in the active language."""
+    values = {"name": alert.user.full_name, "project": alert.project.name if alert.project else ""}
+    parameters = alert.parameters
+
+    match AlertType(alert.type):
+        case AlertType.LATE_CLOCK_IN:
+            template = gettext("%(name)s did not clock in on time at %(project)s (shift start %(start)s).")
+            values["start"] = parameters["shift_start"]
+        case AlertType.APPROACHING_OVERTIME:
+            if parameters["worked_minutes"] > parameters["limit_minutes"]:
+                template = gettext("%(name)s is in overtime: %(worked)s of %(limit)s for the week.")
+            else:
+                template = gettext("%(name)s is near overtime: %(worked)s of %(limit)s for the week.")
+            values["worked"] = _format_duration(parameters["worked_minutes"])
+            values["limit"] = _format_duration(parameters["limit_minutes"])
+        case AlertType.OUTSIDE_FENCE_ATTEMPT:
+            template = gettext("%(name)s tried to clock in %(distance)s m from %(project)s.")
+            values["distance"] = str(parameters["distance_m"])
+        case AlertType.FACE_MISMATCH:
+            template = gettext("%(name)s failed the face check 3 times.")
+        case AlertType.MISSED_CLOCK_OUT:
+            template = gettext("%(name)s did not clock out at %(project)s. The entry was closed after 14 h.")
+    return template % values
+
+
+def _format_duration(total_minutes: int) -> str:
+    hours, minutes = divmod(total_minutes, 60)
+    return f"{hours} h {minutes:02} m" if minutes else f"{hours} h"
