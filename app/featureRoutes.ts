@@ -6,8 +6,6 @@ import type { IconName } from "@/components/common";
 import type { RootScreenProps, RootStackParamList, TabParamList } from "@/constants/routes";
 import type { Role } from "@/services/api/types";
 
-export const MENU_SECTIONS = ["work", "company", "account"] as const;
-
 export type ScreenRoute = {
   [Name in keyof RootStackParamList]: {
     name: Name;
@@ -32,7 +30,7 @@ export type TabRoute = {
 };
 
 export type MenuItem = {
-  section: (typeof MENU_SECTIONS)[number];
+  section: "work" | "company" | "account";
   minimumRole?: Role;
   /** Renders one `ListRow` of the More menu. */
   Row: ComponentType;

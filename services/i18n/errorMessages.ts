@@ -14,6 +14,15 @@ export function getErrorMessage(error: unknown): string {
   return getErrorCodeMessage(toApiError(error).code);
 }
 
+export function translateFormError(error: unknown): { message: string; fieldMessages: Record<string, string> } {
+  const { code, fields } = toApiError(error);
+  const fieldEntries = Object.entries(fields).map(([name, fieldCode]) => [
+    name,
+    getErrorCodeMessage(fieldCode, "invalid"),
+  ]);
+  return { message: getErrorCodeMessage(code), fieldMessages: Object.fromEntries(fieldEntries) };
+}
+
 /** The message for a Zod issue whose schema sets none. */
 export function getValidationMessage(issue: z.core.$ZodRawIssue): string {
   if (issue.input === "" || issue.input === null || issue.input === undefined) {

@@ -1,4 +1,4 @@
 import "./setup";
 
-export { getErrorCodeMessage, getErrorMessage } from "./errorMessages";
+export { getErrorCodeMessage, getErrorMessage, translateFormError } from "./errorMessages";
 export { type Language, LANGUAGE_NAMES, LANGUAGES, restoreLanguage, saveLanguage, useLanguage } from "./language";

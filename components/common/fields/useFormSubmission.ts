@@ -1,9 +1,12 @@
-import { useRef, useState } from "react";
+import { createContext, useContext, useRef, useState } from "react";
 import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
-import { toApiError } from "@/services/api/errors";
-import { useDependencies } from "@/services/dependencies";
-import { getErrorCodeMessage } from "@/services/i18n";
+type SubmissionErrorHandler = (error: unknown) => { message: string; fieldMessages: Record<string, string> };
+
+/** Converts a failed submission's error to users' words, which keeps these components independent of the API. */
+export const SubmissionErrorContext = createContext<SubmissionErrorHandler>((error) => {
+  throw error;
+});
 
 export type FormSubmissionOptions<Values extends FieldValues, Output, Result> = {
   form: UseFormReturn<Values, unknown, Output>;
@@ -18,25 +21,22 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>({
   onSubmit,
   onSuccess,
 }: FormSubmissionOptions<Values, Output, Result>) {
-  const { crashReporter } = useDependencies();
+  const handleSubmissionError = useContext(SubmissionErrorContext);
   const { isSubmitting } = useFormState({ control: form.control });
-  const [errorCode, setErrorCode] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
   // A second press can arrive before `isSubmitting` has disabled the button.
   const isPendingRef = useRef(false);
 
   function showError(error: unknown) {
-    const { code, fields } = toApiError(error);
-    const invalidFields = Object.entries(fields) as [FieldPath<Values>, string][];
+    const { message, fieldMessages } = handleSubmissionError(error);
+    const invalidFields = Object.entries(fieldMessages) as [FieldPath<Values>, string][];
     const formFields = invalidFields.filter(([name]) => form.getValues(name) !== undefined);
 
-    formFields.forEach(([name, fieldCode], index) => {
-      form.setError(name, { message: getErrorCodeMessage(fieldCode, "invalid") }, { shouldFocus: index === 0 });
+    formFields.forEach(([name, fieldMessage], index) => {
+      form.setError(name, { message: fieldMessage }, { shouldFocus: index === 0 });
     });
     if (formFields.length === 0) {
-      setErrorCode(code);
-    }
-    if (code === "unexpected_error") {
-      crashReporter.recordError(error);
+      setErrorMessage(message);
     }
   }
 
@@ -54,7 +54,7 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>({
       return;
     }
     isPendingRef.current = true;
-    setErrorCode(undefined);
+    setErrorMessage(undefined);
     try {
       await form.handleSubmit(submitValues)();
     } finally {
@@ -62,5 +62,5 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>({
     }
   }
 
-  return { submitForm, isSubmitting, errorMessage: errorCode && getErrorCodeMessage(errorCode) };
+  return { submitForm, isSubmitting, errorMessage };
 }

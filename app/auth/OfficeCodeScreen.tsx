@@ -1,0 +1,5 @@
+import { OfficeCodeForm } from "@/components/pages/auth";
+
+export function OfficeCodeScreen() {
+  return <OfficeCodeForm />;
+}

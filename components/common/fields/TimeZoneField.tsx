@@ -1,0 +1,44 @@
+import { getCalendars } from "expo-localization";
+import { type FieldValues, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { FieldProps } from "./FieldFrame";
+import { SelectField } from "./SelectField";
+
+const US_TIME_ZONES = {
+  "America/New_York": "eastern",
+  "America/Chicago": "central",
+  "America/Denver": "mountain",
+  "America/Phoenix": "arizona",
+  "America/Los_Angeles": "pacific",
+  "America/Anchorage": "alaska",
+  "Pacific/Honolulu": "hawaii",
+  "America/Puerto_Rico": "atlantic",
+} as const;
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? "";
+}
+
+/** Holds an IANA zone name. Offers the US zones, the device's zone and the current value. */
+export function TimeZoneField<Values extends FieldValues, Output>(fieldProps: FieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  const currentZone: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const otherZones = [...new Set([currentZone, getDeviceTimeZone()])].filter(
+    (zone) => zone && !(zone in US_TIME_ZONES),
+  );
+  const options = [
+    ...otherZones.map((zone) => ({ value: zone, label: getCityName(zone) })),
+    ...Object.entries(US_TIME_ZONES).map(([zone, key]) => ({
+      value: zone,
+      label: t(`common.timeZones.${key}`),
+      description: getCityName(zone),
+    })),
+  ];
+
+  return <SelectField {...fieldProps} options={options} />;
+}
+
+function getCityName(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}

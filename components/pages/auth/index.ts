@@ -1,0 +1,11 @@
+export { AccountSheet } from "./AccountSheet";
+export { CreateCompanyForm } from "./CreateCompanyForm";
+export { EmailCodeForm } from "./EmailCodeForm";
+export { InviteRequired } from "./InviteRequired";
+export { NameFields, nameSchema } from "./NameFields";
+export { OfficeCodeForm } from "./OfficeCodeForm";
+export { PendingItemsNotice } from "./PendingItemsNotice";
+export { SignInForm } from "./SignInForm";
+export { SignOutButton } from "./SignOutButton";
+export { SignOutSheet } from "./SignOutSheet";
+export { useAccountStatus } from "./useAccountStatus";

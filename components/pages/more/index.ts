@@ -1,0 +1,5 @@
+export { DeleteAccountButton } from "./DeleteAccountButton";
+export { DeletionSummary } from "./DeletionSummary";
+export { ProfileForm } from "./ProfileForm";
+export { ProfileRow } from "./ProfileRow";
+export { SignOutRow } from "./SignOutRow";
