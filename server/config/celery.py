@@ -11,6 +11,9 @@ app.autodiscover_tasks(["timekeeping.alert_checks"])
 
 # Each periodic task derives its work from PostgreSQL rows, so a lost broker message only delays that work.
 TASK_INTERVALS_S: dict[str, int] = {
+    "accounts.tasks.delete_expired_email_codes": 3600,
+    "accounts.tasks.send_pending_invitations": 60,
+    "onboarding.tasks.delete_expired_face_profiles": 3600,
     "alerts.tasks.send_digests": 60,
     "timekeeping.alert_checks.tasks.check_all_alerts": 60,
 }

@@ -83,7 +83,7 @@ def update_project(
 
 @transaction.atomic
 def close_project(*, actor: User, project_id: UUID) -> Project:
-    """Hide a project from the pickers. Closing it again keeps the first `closed_at`, against which punches are tested."""
+    """Hide a project from the pickers. A second call keeps `closed_at`, which queued punches are tested against."""
     project = _lock_project(actor, project_id)
     save_changes(project, {"closed_at": project.closed_at or timezone.now()})
     _publish_project_change(project)

@@ -15,7 +15,7 @@ from accounts.mail import send_sign_in_mail
 from accounts.models import EmailCode, Language, OfficeCode, User
 from accounts.permissions import require_active_user, require_role
 from accounts.roles import Role
-from common.database import acquire_advisory_lock
+from common.database import acquire_advisory_lock, save_changes
 from common.errors import ConflictError, InvalidFieldError, RateLimitError, UnavailableError
 from common.notifications import Topic, publish_change
 
@@ -62,7 +62,7 @@ def send_email_code(*, email: str, language: str = Language.ENGLISH) -> None:
 
 
 def verify_code(*, code: str, email: str | None = None, language: str = Language.ENGLISH) -> User:
-    """Use up an office code, or the email code of `email`, and return its user; `language` is for a new user.
+    """Use up an office code, or the email code of `email`, and return its user. A first sign-in adopts `language`.
 
     Call this outside any transaction: a rollback would erase the count of failed attempts.
     """
@@ -70,11 +70,15 @@ def verify_code(*, code: str, email: str | None = None, language: str = Language
     if email and len(code) != OFFICE_CODE_LENGTH:
         email = normalize_email(email)
         _consume_email_code(email, code)
-        user, _ = User.objects.get_or_create(email=email, defaults={"language": language})
+        user, _ = User.objects.get_or_create(email=email)
     else:
         user = _consume_office_code(code)
 
     require_active_user(user)
+    # English is the default on both sides, so it never overrides the language that an admin chose in the invitation.
+    if user.last_login is None and language != Language.ENGLISH:
+        save_changes(user, {"language": language})
+    save_changes(user, {"last_login": timezone.now()})
     return user
 
 
