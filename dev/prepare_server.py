@@ -28,7 +28,7 @@ def create_database(database_url: str, *, should_reset: bool) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
-    parser.add_argument("--seed", action="store_true", help="create the demo company unless it exists")
+    parser.add_argument("--seed", action="store_true", help="create the demo company in an empty database")
     arguments = parser.parse_args()
 
     try:

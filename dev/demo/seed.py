@@ -1,0 +1,44 @@
+from datetime import timedelta
+
+import time_machine
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.models import Company, User
+from accounts.services.overtime_rules import OvertimeLimits
+from common.redis_breaker import redis_breaker
+from dev.demo.company import DemoCompany
+from dev.demo.faces import seed_faces
+from dev.demo.people import seed_people
+from dev.demo.projects import seed_projects
+from onboarding.services.companies import create_company
+
+COMPANY_AGE = timedelta(weeks=6)
+
+# Each step can use the records of the steps before it.
+STEPS = [
+    seed_people,
+    seed_faces,
+    seed_projects,
+]
+
+
+@transaction.atomic
+def seed_demo_company() -> None:
+    """Create the demo company, unless the database has a company already."""
+    if Company.objects.exists():
+        return
+
+    print("Creating the demo company")
+    now = timezone.now()
+    with time_machine.travel(now - COMPANY_AGE):
+        admin = User.objects.create(email="jo@ridgeline.example", first_name="Jo", last_name="Marsh")
+        company = create_company(
+            actor=admin, name="Ridgeline Builders", time_zone="America/Denver", limits=OvertimeLimits()
+        )
+        demo = DemoCompany(company=company, now=now, users_by_first_name={admin.first_name: admin})
+        for run_step in STEPS:
+            run_step(demo)
+
+    # Nothing is subscribed yet, so the commit skips the thousands of change notifications.
+    redis_breaker.open()
