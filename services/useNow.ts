@@ -2,6 +2,8 @@ import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
 import { useSyncExternalStore } from "react";
 
 import type { Unsubscribe } from "@/services/device";
+import { useCompany } from "@/services/session";
+import { type CalendarDate, toCalendarDate } from "@/utils/calendar";
 import { toEpochMinute } from "@/utils/workedTime";
 
 // Polling also catches a return from the background and a change to the device's clock.
@@ -10,11 +12,18 @@ function subscribeToClock(listener: () => void): Unsubscribe {
   return () => clearInterval(intervalId);
 }
 
-function getMinuteStartMs(): number {
-  return toEpochMinute(Date.now()) * millisecondsInMinute;
+/** Derives a primitive from the current time, and re-renders only when it changes. */
+export function useTimeSelector<Value extends string | number | boolean>(selectValue: (nowMs: number) => Value): Value {
+  return useSyncExternalStore(subscribeToClock, () => selectValue(Date.now()));
 }
 
-/** Returns the start of the current minute in epoch milliseconds, and re-renders once a minute. */
+/** Returns the start of the current minute in epoch milliseconds. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribeToClock, getMinuteStartMs);
+  return useTimeSelector((nowMs) => toEpochMinute(nowMs) * millisecondsInMinute);
+}
+
+/** Returns the current date in the company's time zone. */
+export function useToday(): CalendarDate {
+  const { timeZone } = useCompany();
+  return useTimeSelector((nowMs) => toCalendarDate(nowMs, timeZone));
 }

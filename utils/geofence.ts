@@ -7,6 +7,10 @@ export interface Coordinates {
   lng: number;
 }
 
+interface MeasuredPosition extends Coordinates {
+  accuracyM: number;
+}
+
 export interface Geofence {
   siteLat: number;
   siteLng: number;
@@ -32,19 +36,27 @@ export function calculateSiteDistanceM(position: Coordinates, { siteLat, siteLng
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export function isAccurateFix(fix: MeasuredPosition): boolean {
+  return fix.accuracyM <= MAX_ACCURACY_M;
+}
+
 /** The server repeats this check in `projects/geofence.py`; `fixtures/geofence_cases.json` tests both. */
-export function checkGeofence(fix: Coordinates & { accuracyM: number }, geofence: Geofence): GeofenceResult {
+export function checkGeofence(fix: MeasuredPosition, geofence: Geofence): GeofenceResult {
   const distanceM = calculateSiteDistanceM(fix, geofence);
-  if (fix.accuracyM > MAX_ACCURACY_M) {
+  if (!isAccurateFix(fix)) {
     return { status: "low_accuracy", distanceM };
   }
   const allowedDistanceM = geofence.radiusM + Math.min(fix.accuracyM, MAX_ACCURACY_ALLOWANCE_M);
   return { status: distanceM <= allowedDistanceM ? "inside" : "outside_fence", distanceM };
 }
 
-/** Returns a copy of `sites`, nearest to `position` first. */
-export function sortByDistance<Site extends Geofence>(sites: readonly Site[], position: Coordinates): Site[] {
-  return [...sites].sort(
-    (first, second) => calculateSiteDistanceM(position, first) - calculateSiteDistanceM(position, second),
-  );
+/** Returns the nearest site whose geofence contains `fix`, or the nearest of all when none does. */
+export function findNearestSite<Site extends Geofence>(
+  sites: readonly Site[],
+  fix: MeasuredPosition,
+): Site | undefined {
+  const results = sites
+    .map((site) => ({ site, ...checkGeofence(fix, site) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+  return (results.find(({ status }) => status === "inside") ?? results[0])?.site;
 }

@@ -1,5 +1,7 @@
 import { daysInWeek, minutesInHour } from "date-fns/constants";
 
+import { sumBy } from "@/utils/sum";
+
 const SEVENTH_DAY_DOUBLE_TIME_AFTER_MIN = 8 * minutesInHour;
 
 export interface OvertimeRule {
@@ -50,4 +52,12 @@ export function calculateOvertime<Day extends { workedMinutes: number }>(
       doubleTimeMinutes,
     };
   });
+}
+
+export function sumPayMinutes(days: readonly PayMinutes[]): PayMinutes {
+  return {
+    regularMinutes: sumBy(days, (day) => day.regularMinutes),
+    overtimeMinutes: sumBy(days, (day) => day.overtimeMinutes),
+    doubleTimeMinutes: sumBy(days, (day) => day.doubleTimeMinutes),
+  };
 }

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate, getDayStartMs, listWeekDates } from "@/utils/calendar";
-import { calculateOvertime, type OvertimeRule, type PayMinutes, toLimitMinutes } from "@/utils/overtime";
+import { calculateOvertime, type OvertimeRule, type PayMinutes, sumPayMinutes, toLimitMinutes } from "@/utils/overtime";
 import { sumBy } from "@/utils/sum";
 import { type EntryTimes, listPaidIntervals, type MinuteInterval, toEpochMinute } from "@/utils/workedTime";
 
@@ -57,8 +57,6 @@ export function calculateTimesheet(
     days,
     weeklyLimitMinutes: toLimitMinutes(rule.weeklyOTHours),
     workedMinutes: sumBy(days, (day) => day.workedMinutes),
-    regularMinutes: sumBy(days, (day) => day.regularMinutes),
-    overtimeMinutes: sumBy(days, (day) => day.overtimeMinutes),
-    doubleTimeMinutes: sumBy(days, (day) => day.doubleTimeMinutes),
+    ...sumPayMinutes(days),
   };
 }
