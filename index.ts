@@ -7,7 +7,6 @@ import { getUptimeAsync } from "expo-device";
 import { openSettings } from "expo-linking";
 
 import { createApp } from "@/app/createApp";
-import { SiteMap } from "@/components/native/SiteMap";
 import type { Dependencies } from "@/services/dependencies";
 import { registerBackgroundSync } from "@/services/native/backgroundSync";
 import { createCrashReporter } from "@/services/native/crashReporter";
@@ -30,7 +29,6 @@ function createNativeDependencies(): Dependencies {
     location,
     network: createNetworkMonitor(apiUrl),
     system: { getUptimeMs: getUptimeAsync, openSettings },
-    SiteMap,
   };
 }
 

@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from "axios";
-import { type ComponentType, createContext, useContext } from "react";
+import { createContext, useContext } from "react";
 
 import type {
   CrashReporter,
@@ -8,7 +8,7 @@ import type {
   KeyValueStore,
   NetworkMonitor,
 } from "@/services/device";
-import type { LocationProvider, SiteMapProps } from "@/services/location";
+import type { LocationProvider } from "@/services/location";
 
 /** All device I/O. An entry point supplies it to `createApp`. */
 export interface Dependencies {
@@ -20,7 +20,6 @@ export interface Dependencies {
   location: LocationProvider;
   network: NetworkMonitor;
   system: DeviceSystem;
-  SiteMap: ComponentType<SiteMapProps>;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -40,7 +40,8 @@ function openSession(session: Session): AppThunk<Promise<void>> {
   };
 }
 
-function closeSession(notice: SignInNoticeCode | null): AppThunk<Promise<void>> {
+/** Ends the session on this phone. The token stays valid on the server. */
+export function closeSession(notice: SignInNoticeCode | null): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     await removeSession(context);
     context.crashReporter.setUserId(null);

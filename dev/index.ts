@@ -1,0 +1,20 @@
+import "@expo/metro-runtime";
+import "@/dev/preview/preview.css";
+
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+
+import { MIN_FRAMED_WIDTH, showPhoneFrame } from "@/dev/preview/phoneFrame";
+import type * as PreviewModule from "@/dev/preview/startPreview";
+
+async function loadPreview(): Promise<void> {
+  await LoadSkiaWeb({ locateFile: (fileName) => `/canvaskit/${fileName}` });
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Skia reads CanvasKit when it is imported.
+  const { startPreview }: typeof PreviewModule = require("@/dev/preview/startPreview");
+  await startPreview();
+}
+
+if (window.innerWidth >= MIN_FRAMED_WIDTH) {
+  showPhoneFrame();
+} else {
+  void loadPreview();
+}

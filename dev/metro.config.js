@@ -1,0 +1,10 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push("tflite");
+config.resolver.blockList = [config.resolver.blockList, /\/server\/\.venv\//, /\/test-results\//].flat();
+
+module.exports = config;

@@ -1,0 +1,33 @@
+import { registerRootComponent } from "expo";
+import { createRoot } from "react-dom/client";
+import { Provider } from "react-redux";
+
+import { createApp } from "@/app/createApp";
+import { AccountPanel } from "@/dev/preview/AccountPanel";
+import { createPreviewControls } from "@/dev/preview/controls";
+import { createPreviewDependencies } from "@/dev/preview/dependencies";
+import { LocationPanel } from "@/dev/preview/LocationPanel";
+import { NetworkPanel } from "@/dev/preview/NetworkPanel";
+import { createToolbarContainer } from "@/dev/preview/phoneFrame";
+import { createStore } from "@/services/redux/store";
+import { restoreSession } from "@/services/session";
+
+export async function startPreview(): Promise<void> {
+  const dependencies = createPreviewDependencies();
+  const store = createStore(dependencies);
+  const controls = createPreviewControls(dependencies, store);
+  registerRootComponent(createApp(dependencies, store));
+  await store.dispatch(restoreSession());
+  window.hourbeam = controls;
+
+  const toolbarContainer = createToolbarContainer();
+  if (toolbarContainer !== null) {
+    createRoot(toolbarContainer).render(
+      <Provider store={store}>
+        <AccountPanel controls={controls} />
+        <LocationPanel location={dependencies.location} />
+        <NetworkPanel network={dependencies.network} />
+      </Provider>,
+    );
+  }
+}

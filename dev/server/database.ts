@@ -1,0 +1,36 @@
+import { createCompany, createFaceTemplate, createProject, createUser } from "@/dev/server/factories";
+import type { Company, CostCode, CurrentUser, FaceTemplate, Project, TimeEntry } from "@/services/api/types";
+import type { SyncItem, SyncResult } from "@/services/sync/types";
+
+export interface Database {
+  company: Company;
+  users: CurrentUser[];
+  userIdsByToken: Map<string, string>;
+  projects: Project[];
+  costCodes: CostCode[];
+  faceTemplates: FaceTemplate[];
+  timeEntries: TimeEntry[];
+  /** Each uploaded item once, in order of arrival. */
+  syncItems: { userId: string; item: SyncItem; result: SyncResult }[];
+}
+
+/** Returns a company with one project and one enrolled, assigned user per role. */
+export function createDatabase(): Database {
+  const company = createCompany();
+  const users = [
+    createUser({ company, role: "worker", firstName: "Ana", lastName: "Reyes" }),
+    createUser({ company, role: "foreman", firstName: "Frank", lastName: "Doyle" }),
+    createUser({ company, role: "pm", firstName: "Priya", lastName: "Nair", trade: "" }),
+    createUser({ company, role: "admin", firstName: "Jo", lastName: "Marsh", trade: "" }),
+  ];
+  return {
+    company,
+    users,
+    userIdsByToken: new Map(),
+    projects: [createProject({ assignedUserIds: users.map(({ id }) => id) })],
+    costCodes: [],
+    faceTemplates: users.map(({ id }) => createFaceTemplate(id)),
+    timeEntries: [],
+    syncItems: [],
+  };
+}

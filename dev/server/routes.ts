@@ -1,0 +1,6 @@
+import { offlineDataRoutes } from "@/dev/server/offlineData";
+import type { Route } from "@/dev/server/route";
+import { sessionRoutes } from "@/dev/server/session";
+import { syncRoutes } from "@/dev/server/sync";
+
+export const routes: Route[] = [...offlineDataRoutes, ...sessionRoutes, ...syncRoutes];

@@ -1,0 +1,26 @@
+import "@shopify/flash-list/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from "react-native-reanimated";
+
+import { resetAppState } from "@/dev/testing/appState";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+// The web implementations run on Node's WebCrypto, so the tests use real AES-GCM and real UUIDs.
+jest.mock("../../node_modules/expo-crypto/build/ExpoCrypto", () =>
+  jest.requireActual("../../node_modules/expo-crypto/build/ExpoCrypto.web"),
+);
+jest.mock("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES", () =>
+  jest.requireActual("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web"),
+);
+
+setUpTests();
+// The bottom sheet passes dependency arrays, for which Reanimated warns on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(resetAppState);

@@ -1,0 +1,43 @@
+const UNCOMPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify",
+  "@gorhom",
+  "@litertjs",
+  "@reduxjs",
+  "immer",
+  "react-redux",
+  "color",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/__tests__/**/*.test.ts?(x)"],
+    modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/"],
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      "^axios$": require.resolve("axios"),
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNCOMPILED_PACKAGES.join("|")}))`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // With a cold cache, the first test of a file also waits for Babel to transform React Native's lazy imports.
+  testTimeout: 120_000,
+};
