@@ -5,6 +5,7 @@ from rest_framework.test import APIClient
 from accounts.roles import Role
 from accounts.tests.factories import CompanyFactory, UserFactory
 from common.redis_breaker import redis_breaker
+from common.tests.redis_server import RedisServer
 from projects.tests.factories import ProjectFactory
 
 
@@ -59,3 +60,14 @@ def create_api_client(db):
         return client
 
     return create_client
+
+
+@pytest.fixture
+def redis_server(settings, unused_tcp_port_factory):
+    server = RedisServer(unused_tcp_port_factory())
+    server.start_process()
+    host = {"address": server.url, **settings.REDIS_PUBLISH_TIMEOUTS}
+    settings.CHANNEL_LAYERS = {"default": {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [host]}}}
+    settings.CELERY_BROKER_URL = server.url
+    yield server
+    server.kill_process()

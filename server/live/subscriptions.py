@@ -8,11 +8,10 @@ from accounts.roles import Role
 from common.notifications import Topic
 
 # The lowest role that receives a topic for the whole company. The default is PM.
-COMPANY_SCOPE_ROLES = {Topic.COMPANY: Role.WORKER, Topic.USERS: Role.WORKER}
+COMPANY_SCOPE_ROLES = {Topic.COMPANY: Role.WORKER, Topic.FACE_PROFILES: Role.FOREMAN, Topic.USERS: Role.WORKER}
 
 # The lowest role that receives a topic for its assigned projects.
 PROJECT_SCOPE_ROLES = {
-    Topic.FACE_PROFILES: Role.FOREMAN,
     Topic.NAIL_REPORTS: Role.FOREMAN,
     Topic.PHOTOS: Role.WORKER,
     Topic.PROJECTS: Role.WORKER,

@@ -100,11 +100,11 @@ def _find_late_user_ids(day: date, deadlines: dict[Project, Deadline]) -> dict[U
 
 
 def _build_on_time_condition(day_start: datetime | OuterRef, late_at: datetime | OuterRef) -> Exists:
-    """Match when the outer row's `user` clocked in anywhere that day before `late_at`, or was on the clock then."""
+    """Match when the outer row's `user` clocked in that day before `late_at`, or was still on the clock then."""
+    is_in_progress = Q(Q(out_at=None) | Q(out_at__gte=late_at), in_at__gt=late_at - AUTO_CLOSE_DURATION)
     return Exists(
         TimeEntry.objects.filter_counted().filter(
-            Q(in_at__gte=day_start)
-            | Q(Q(out_at=None) | Q(out_at__gte=late_at), in_at__gt=late_at - AUTO_CLOSE_DURATION),
+            Q(in_at__gte=day_start) | is_in_progress,
             user=OuterRef("user"),
             # The lower bound keeps the index scan independent of the length of the worker's history.
             in_at__gt=day_start - AUTO_CLOSE_DURATION,

@@ -2,7 +2,6 @@ from collections import Counter
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import DurationField, Exists, F, OuterRef, Sum, Value
 from django.db.models.functions import Coalesce
 
@@ -32,8 +31,9 @@ def check_overtime(company: Company, entries: TimeEntryQuerySet, now: datetime) 
     days = [get_local_date(company, instant) for instant in (now - ENDED_WEEK_LOOKBACK, now)]
     for week_start in {company.get_week_start(day) for day in days}:
         limit_minutes = schedule.get_limits(week_start).weekly_minutes
+        week_start_at = get_day_start(company.zone_info, week_start)
         week_end_at = get_day_end(company.zone_info, get_week_end(week_start))
-        week_entries = entries.filter_overlapping(get_day_start(company.zone_info, week_start), week_end_at)
+        week_entries = entries.filter_counted().filter_overlapping(week_start_at, week_end_at)
         candidates = _find_candidate_entries(week_entries, week_start, limit_minutes - max_threshold_min, now)
         if not candidates:
             continue
@@ -67,17 +67,15 @@ def _find_candidate_entries(
     )
     # Truncating both ends to the minute lengthens an entry by less than one minute.
     max_entry_duration = Coalesce("out_at", Value(now)) - F("in_at") + timedelta(minutes=1)
-    latest_entry_ids = (
-        week_entries.filter_counted()
-        .filter(~Exists(existing_alert))
+    user_ids = list(
+        week_entries.filter(~Exists(existing_alert))
         .values("user_id")
-        .annotate(
-            max_total=Sum(max_entry_duration, output_field=DurationField()), entry_ids=ArrayAgg("id", order_by="-in_at")
-        )
+        .annotate(max_total=Sum(max_entry_duration, output_field=DurationField()))
         .filter(max_total__gte=timedelta(minutes=min_minutes))
-        .values("entry_ids__0")
+        .values_list("user_id", flat=True)
     )
-    return list(TimeEntry.objects.filter(id__in=latest_entry_ids).only("user_id", "project_id"))
+    latest_entries = week_entries.filter(user_id__in=user_ids).order_by("user_id", "-in_at").distinct("user_id")
+    return list(latest_entries.only("user_id", "project_id"))
 
 
 def _sum_worked_minutes(company: Company, user_ids: list[UUID], week_start: date) -> Counter[UUID]:
