@@ -7,18 +7,16 @@ export const FRAME_SIZE = { width: 180, height: 240 };
 const FRAME_CENTER = { x: FRAME_SIZE.width / 2, y: FRAME_SIZE.height / 2 };
 const NORMAL_MEAN_LUMA = 130;
 
-export const CAMERA_CONDITIONS = [
-  "normal",
-  "nobody",
-  "two_faces",
-  "eyes_closed",
-  "turned_away",
-  "too_far",
-  "too_dark",
-  "no_blink",
-  "no_head_turn",
-] as const;
-export type CameraCondition = (typeof CAMERA_CONDITIONS)[number];
+export type CameraCondition =
+  | "normal"
+  | "nobody"
+  | "two_faces"
+  | "eyes_closed"
+  | "turned_away"
+  | "too_far"
+  | "too_dark"
+  | "no_blink"
+  | "no_head_turn";
 
 /** What the fake camera sees in one frame. Yaw and eye state exist only in the detector result, not in the pixels. */
 export interface Scene {

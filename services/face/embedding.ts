@@ -6,7 +6,7 @@ import type { FaceModel } from "@/services/face/model";
 import { addVectors, normalizeVector, type Vector } from "@/services/face/vector";
 
 /** Templates of different versions are not comparable. */
-export const FACE_MODEL_VERSION = calibration.modelVersion;
+export const FACE_MODEL_VERSION = 1;
 
 const MODEL_OUTPUT_CHANNEL_COUNT = 192;
 const PIXEL_MEAN = 127.5;

@@ -1,3 +1,5 @@
+import { createSerialRunner } from "@/services/taskRunners";
+
 /** Runs the loaded model once. The runtime may overwrite the returned buffer on its next run. */
 export type RunInference = (input: Float32Array<ArrayBuffer>) => Promise<Float32Array>;
 
@@ -10,7 +12,7 @@ export interface FaceModel {
 /** Wrap a runtime so that it loads once, retries a failed load, and never runs two inferences concurrently. */
 export function createFaceModel(loadRuntime: () => Promise<RunInference>): FaceModel {
   let runtimePromise: Promise<RunInference> | null = null;
-  let previousRun: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialRunner();
 
   function getRuntime(): Promise<RunInference> {
     runtimePromise ??= loadRuntime().catch((error: unknown) => {
@@ -25,13 +27,11 @@ export function createFaceModel(loadRuntime: () => Promise<RunInference>): FaceM
       await getRuntime();
     },
     runInference(input) {
-      const currentRun = Promise.allSettled([previousRun]).then(async () => {
+      return runSerially(async () => {
         const runInference = await getRuntime();
         // fast-tflite reuses its output buffer. Without this copy, any two faces would score 1.0.
         return Array.from(await runInference(input));
       });
-      previousRun = currentRun;
-      return currentRun;
     },
   };
 }

@@ -1,0 +1,7 @@
+export { FaceCheckModal } from "./FaceCheckModal";
+export { FaceEnrollment } from "./FaceEnrollment";
+export { FaceMenuRow } from "./FaceMenuRow";
+export { FaceSettings } from "./FaceSettings";
+export { useFaceBlock } from "./useAttemptRecord";
+export { useOwnFaceTemplate } from "./useOwnFaceTemplate";
+export { usePreloadFaceModel } from "./usePreloadFaceModel";
