@@ -7,9 +7,12 @@ import { getUptimeAsync } from "expo-device";
 import { openSettings } from "expo-linking";
 
 import { createApp } from "@/app/createApp";
+import { FaceCamera } from "@/components/native/FaceCamera";
 import type { Dependencies } from "@/services/dependencies";
 import { registerBackgroundSync } from "@/services/native/backgroundSync";
+import { cameraPermission } from "@/services/native/cameraPermission";
 import { createCrashReporter } from "@/services/native/crashReporter";
+import { faceModel } from "@/services/native/faceModel";
 import { keychain } from "@/services/native/keychain";
 import { location } from "@/services/native/location";
 import { createNetworkMonitor } from "@/services/native/network";
@@ -23,12 +26,15 @@ function createNativeDependencies(): Dependencies {
   return {
     apiUrl,
     asyncStorage: AsyncStorage,
+    cameraPermission,
     crashReporter: createCrashReporter(),
+    faceModel,
     httpAdapter: getAdapter("xhr"),
     keychain,
     location,
     network: createNetworkMonitor(apiUrl),
     system: { getUptimeMs: getUptimeAsync, openSettings },
+    FaceCamera,
   };
 }
 

@@ -1,5 +1,6 @@
+import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
 import { syncRoutes } from "./sync/routes";
 
 /** Tabs and More menu rows appear in this order. */
-export const features: FeatureRoutes[] = [syncRoutes];
+export const features: FeatureRoutes[] = [faceRoutes, syncRoutes];

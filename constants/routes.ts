@@ -14,6 +14,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Profile: undefined;
   DeleteAccount: undefined;
+  FaceEnrollment: { userId: string; userName: string } | undefined;
+  FaceSettings: undefined;
   SyncQueue: undefined;
 };
 

@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from "axios";
-import { createContext, useContext } from "react";
+import { type ComponentType, createContext, useContext } from "react";
 
 import type {
   CrashReporter,
@@ -7,19 +7,25 @@ import type {
   EnumerableKeyValueStore,
   KeyValueStore,
   NetworkMonitor,
+  Permission,
 } from "@/services/device";
+import type { FaceCameraProps } from "@/services/face/camera";
+import type { FaceModel } from "@/services/face/model";
 import type { LocationProvider } from "@/services/location";
 
 /** All device I/O. An entry point supplies it to `createApp`. */
 export interface Dependencies {
   apiUrl: string;
   asyncStorage: EnumerableKeyValueStore;
+  cameraPermission: Permission;
   crashReporter: CrashReporter;
+  faceModel: FaceModel;
   httpAdapter: AxiosAdapter;
   keychain: KeyValueStore;
   location: LocationProvider;
   network: NetworkMonitor;
   system: DeviceSystem;
+  FaceCamera: ComponentType<FaceCameraProps>;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -3,6 +3,8 @@ import { type AxiosAdapter, getAdapter } from "axios";
 
 import demoLogins from "@/dev/demo/logins.json";
 import demoProjects from "@/dev/demo/projects.json";
+import { browserFaceAssets } from "@/dev/face/browserFaceAssets";
+import { createFakeFaceDevices } from "@/dev/face/fakeFaceDevices";
 import { createBrowserKeychain } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
@@ -34,6 +36,7 @@ export function createPreviewDependencies() {
   const [firstSite] = demoProjects;
   const network = createFakeNetwork(sendRequest, localStorage);
   return {
+    ...createFakeFaceDevices(browserFaceAssets, localStorage),
     apiUrl: getApiUrl(),
     asyncStorage: AsyncStorage,
     crashReporter: { setUserId: () => undefined, recordError: console.warn },
