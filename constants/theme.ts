@@ -23,6 +23,7 @@ const colors = {
   inputBorder: "#83829A",
   tabBar: "#F9F9F9",
   backdrop: "rgba(0, 0, 0, 0.4)",
+  geofence: "rgba(19, 70, 134, 0.14)",
   sheetHandle: "#C1C0CC",
   dark: "#111722",
   darkSurface: "#252D3D",
@@ -58,7 +59,7 @@ export const theme = {
   typography,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24, round: 999 },
-  heights: { iconTile: 40, touchTarget: 48, field: 56, button: 64, clockButton: 120 },
+  heights: { iconTile: 40, touchTarget: 48, field: 56, button: 64, clockButton: 120, map: 240 },
   opacities: { pressed: 0.7, disabled: 0.5 },
   shadows: { floating: "0 4px 14px rgba(19, 70, 134, 0.3)" },
 } as const;
