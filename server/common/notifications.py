@@ -1,5 +1,6 @@
 """Change notifications tell open screens what to refetch. They carry no record data and can be lost."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
@@ -29,10 +30,11 @@ class Topic(StrEnum):
 def publish_change(
     topic: Topic, *, company_id: UUID, project_id: UUID | None = None, user_id: UUID | None = None
 ) -> None:
-    """After the commit, notify the subscribers of the company, of `project_id` and of `user_id`.
+    """After the commit, notify the subscribers of the company, of `project_id` and of `user_id`."""
+    publish_to_scopes(topic, [scope_id for scope_id in (company_id, project_id, user_id) if scope_id is not None])
 
-    The cost is one Redis PUBLISH, whatever the number of sockets.
-    """
-    scope_ids = [str(scope_id) for scope_id in (company_id, project_id, user_id) if scope_id is not None]
-    message = {"type": "change", "topic": topic.value, "scope_ids": scope_ids}
+
+def publish_to_scopes(topic: Topic, scope_ids: Iterable[UUID]) -> None:
+    """Like `publish_change` for any number of company, project and user ids, in one Redis PUBLISH."""
+    message = {"type": "change", "topic": topic.value, "scope_ids": [str(scope_id) for scope_id in scope_ids]}
     call_redis_on_commit(lambda: async_to_sync(get_channel_layer().group_send)(CHANGES_GROUP, message))

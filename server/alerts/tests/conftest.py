@@ -1,0 +1,10 @@
+import pytest
+
+from alerts.models import AlertType
+from alerts.services import create_default_rules
+
+
+@pytest.fixture
+def late_rule(company):
+    create_default_rules(company=company)
+    return company.alert_rules.get(type=AlertType.LATE_CLOCK_IN)

@@ -1,0 +1,110 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from aiosmtpd.controller import Controller
+
+from alerts.services import mark_all_alerts_read
+from alerts.tasks import send_digests
+from alerts.tests.factories import AlertFactory
+
+
+@pytest.fixture(autouse=True)
+def alert(time_machine, pm, worker):
+    time_machine.move_to(datetime(2026, 10, 5, 12, 4, tzinfo=UTC), tick=False)
+    return AlertFactory(user=worker, project__name="O'Hare & Sons")
+
+
+class RecordingSmtpHandler:
+    def __init__(self):
+        self.refused_address = None
+        self.delivered_addresses = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.refused_address in envelope.rcpt_tos:
+            return "550 Mailbox unavailable"
+        self.delivered_addresses += envelope.rcpt_tos
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_server(settings, unused_tcp_port):
+    """An SMTP server that the test must start."""
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST, settings.EMAIL_PORT = "127.0.0.1", unused_tcp_port
+    controller = Controller(RecordingSmtpHandler(), hostname="127.0.0.1", port=unused_tcp_port)
+    yield controller
+    controller.stop()
+
+
+def test_a_digest_lists_the_alert_as_plain_text_in_the_companys_zone(mailoutbox, pm):
+    send_digests()
+
+    [message] = mailoutbox
+    assert (message.to, message.subject) == ([pm.email], "1 new Hourbeam alert")
+    assert "October 5, 07:04\nAna Reyes tried to clock in 400 m from O'Hare & Sons." in message.body
+
+
+def test_a_digest_is_in_the_recipients_language(mailoutbox, pm):
+    pm.language = "es"
+    pm.save()
+
+    send_digests()
+
+    assert mailoutbox[0].subject == "1 alerta nueva de Hourbeam"
+    assert "5 de octubre, 07:04\nAna Reyes intentó marcar entrada" in mailoutbox[0].body
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_count"), [(299, 1), (300, 2)])
+def test_digests_are_at_least_five_minutes_apart(mailoutbox, time_machine, worker, elapsed_s, expected_count):
+    send_digests()
+    AlertFactory(user=worker)
+    time_machine.shift(elapsed_s)
+
+    send_digests()
+
+    assert len(mailoutbox) == expected_count
+
+
+def test_an_alert_is_emailed_once(mailoutbox, time_machine):
+    send_digests()
+    time_machine.shift(timedelta(minutes=10))
+
+    send_digests()
+
+    assert len(mailoutbox) == 1
+
+
+def test_an_alert_that_was_read_is_not_emailed(mailoutbox, pm):
+    mark_all_alerts_read(actor=pm)
+
+    send_digests()
+
+    assert mailoutbox == []
+
+
+def test_a_long_digest_lists_fifty_alerts_and_counts_the_rest(mailoutbox, alert):
+    AlertFactory.create_batch(52, user=alert.user, project=alert.project)
+
+    send_digests()
+
+    assert mailoutbox[0].body.count("Ana Reyes") == 50
+    assert "And 3 more." in mailoutbox[0].body
+
+
+def test_a_digest_is_sent_once_the_smtp_server_is_back(smtp_server, pm):
+    with pytest.raises(ConnectionRefusedError):
+        send_digests()
+    smtp_server.start()
+
+    send_digests()
+
+    assert smtp_server.handler.delivered_addresses == [pm.email]
+
+
+def test_a_refused_address_does_not_block_other_recipients(smtp_server, pm, admin):
+    smtp_server.handler.refused_address = pm.email
+    smtp_server.start()
+
+    send_digests()
+
+    assert smtp_server.handler.delivered_addresses == [admin.email]
