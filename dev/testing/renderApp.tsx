@@ -1,4 +1,4 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { createApp } from "@/app/createApp";
@@ -6,7 +6,7 @@ import { AppProcess } from "@/dev/testing/appProcess";
 import { createTestPhone, getUserByRole, storeSession, type TestPhone } from "@/dev/testing/testPhone";
 import type { CurrentUser, Role } from "@/services/api/types";
 import type { AppStore } from "@/services/redux/store";
-import { restoreSession } from "@/services/session";
+import { selectSessionStatus } from "@/services/session";
 
 interface RenderOptions {
   /** With null the app starts signed out, and `user` is the worker. */
@@ -29,7 +29,7 @@ async function launchApp(phone: TestPhone, url: string | undefined): Promise<App
   const appProcess = new AppProcess(phone);
   const App = createApp(appProcess.dependencies, appProcess.store);
   await render(<App />);
-  await act(() => appProcess.store.dispatch(restoreSession()));
+  await waitFor(() => expect(selectSessionStatus(appProcess.store.getState())).not.toBe("starting"));
   return appProcess;
 }
 
