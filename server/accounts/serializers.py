@@ -62,7 +62,7 @@ class OptionalOvertimeLimitsSerializer(OvertimeLimitsSerializer):
 
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = super().get_fields()
-        for name in OvertimeLimitsSerializer().fields:
+        for name in OvertimeLimitsSerializer().get_fields():
             fields[name].required = False
             fields[name].source = f"limits.{fields[name].source}"
         return fields

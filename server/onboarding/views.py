@@ -11,7 +11,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_actor
 from accounts.models import User, UserQuerySet
-from accounts.permissions import IsActiveUser
+from accounts.permissions import IsActiveUser, require_role
 from accounts.roles import Role
 from accounts.serializers import CompanySerializer, OfficeCodeSerializer, PayRateInputSerializer, PayRateSerializer
 from accounts.services import pay_rates, sign_in, users
@@ -58,12 +58,17 @@ class UserFilterSet(filters.FilterSet):
     active = filters.BooleanFilter(field_name="deactivated_at", lookup_expr="isnull")
     role = filters.MultipleChoiceFilter(choices=Role.choices, distinct=False)
     projectId = filters.UUIDFilter(method="filter_by_project")
+    hasDuplicateFace = filters.BooleanFilter(method="filter_by_duplicate_face")
 
     def filter_by_search(self, queryset: UserQuerySet, name: str, value: str) -> UserQuerySet:
         return queryset.filter_by_search(get_actor(self.request), value)
 
     def filter_by_project(self, queryset: UserQuerySet, name: str, value: UUID) -> UserQuerySet:
         return queryset.filter(assigned_projects=Project.objects.get_for_user(get_actor(self.request), value))
+
+    def filter_by_duplicate_face(self, queryset: UserQuerySet, name: str, value: bool) -> UserQuerySet:
+        require_role(get_actor(self.request), Role.ADMIN)
+        return queryset.filter(face_profile__duplicate_of__isnull=not value)
 
 
 class UserViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):

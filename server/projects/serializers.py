@@ -50,7 +50,7 @@ class ProjectSerializer(RoleRestrictedSerializer):
     equipmentMarkupPercent = MarkupField(source="equipment_markup_percent", allow_null=True)
 
     def get_assigned_user_ids(self, project: Project) -> list[UUID]:
-        return [user.id for user in project.assigned_users.all()]
+        return [user.id for user in project.assigned_users.all() if user.deactivated_at is None]
 
 
 class ProjectInputSerializer(serializers.Serializer):

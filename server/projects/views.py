@@ -33,7 +33,7 @@ class ProjectViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
 
     def get_queryset(self) -> QuerySet[Project]:
         projects = Project.objects.filter_by_user_access(get_actor(self.request))
-        return projects.prefetch_related(Prefetch("assigned_users", User.objects.only("id")))
+        return projects.prefetch_related(Prefetch("assigned_users", User.objects.only("id", "deactivated_at")))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return Response(self.get_serializer(Project.objects.get_for_user(get_actor(request), pk)).data)

@@ -151,6 +151,19 @@ def test_faces_of_another_company_are_not_compared(worker, enroll_user):
     assert worker.face_profile.duplicate_of is None
 
 
+def test_admin_lists_the_marked_users(admin, worker, foreman, create_api_client):
+    FaceProfileFactory(user=foreman)
+    FaceProfileFactory(user=worker, duplicate_of=foreman)
+
+    users = create_api_client(admin).get("/users", {"hasDuplicateFace": True}).json()["results"]
+
+    assert [user["name"] for user in users] == ["Ana Reyes"]
+
+
+def test_pm_cannot_list_the_marked_users(pm, create_api_client):
+    assert create_api_client(pm).get("/users", {"hasDuplicateFace": True}).status_code == 403
+
+
 def test_admin_dismisses_a_duplicate_mark(admin, worker, foreman, create_api_client):
     FaceProfileFactory(user=worker, duplicate_of=foreman)
 

@@ -82,6 +82,12 @@ def test_pm_edits_a_project_and_replaces_its_crew(pm, foreman, project, create_a
     assert changes.items() <= create_api_client(pm).get(f"/projects/{project.id}").json().items()
 
 
+def test_deactivated_user_is_not_listed_in_the_crew(admin, worker, foreman, project, create_api_client):
+    create_api_client(admin).post(f"/users/{worker.id}/deactivate")
+
+    assert create_api_client(admin).get(f"/projects/{project.id}").json()["assignedUserIds"] == [str(foreman.id)]
+
+
 def test_edit_without_a_crew_keeps_the_crew(pm, project, create_api_client):
     create_api_client(pm).patch(f"/projects/{project.id}", {"name": "Oak Street II"})
 
