@@ -23,6 +23,7 @@ class AlertSerializer(serializers.Serializer):
     type = serializers.ChoiceField(AlertType.choices)
     userId = serializers.UUIDField(source="user_id")
     userName = serializers.CharField(source="user.full_name")
+    userPhone = serializers.CharField(source="user.phone")
     projectId = serializers.UUIDField(source="project_id", allow_null=True)
     projectName = serializers.CharField(source="project.name", allow_null=True)
     timeEntryId = serializers.UUIDField(source="time_entry_id", allow_null=True)
