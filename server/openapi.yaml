@@ -422,6 +422,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /correction-requests:
+    get:
+      operationId: correction_requests_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: isResolved
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - correction-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCorrectionRequestList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: correction_requests_create
+      tags:
+      - correction-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionRequest'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /correction-requests/{id}/resolve:
+    post:
+      operationId: correction_requests_resolve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - correction-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionRequest'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /cost-codes:
     get:
       operationId: cost_codes_list
@@ -853,6 +958,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /projects/{id}/crew-status:
+    get:
+      operationId: projects_crew_status_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CrewStatus'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /projects/{id}/reopen:
     post:
       operationId: projects_reopen_create
@@ -880,6 +1012,495 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rejected-items:
+    get:
+      operationId: rejected_items_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isResolved
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - rejected-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRejectedItemList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rejected-items/{id}/apply:
+    post:
+      operationId: rejected_items_apply_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rejected-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RejectedItem'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rejected-items/{id}/dismiss:
+    post:
+      operationId: rejected_items_dismiss_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rejected-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RejectedItem'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /review-count:
+    get:
+      operationId: review_count_retrieve
+      tags:
+      - review-count
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewCount'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    post:
+      operationId: sync_create
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncBatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries:
+    get:
+      operationId: time_entries_list
+      parameters:
+      - in: query
+        name: costCodeId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        description: Entries that end after this instant.
+      - in: query
+        name: includeVoided
+        schema:
+          type: boolean
+      - in: query
+        name: needsReview
+        schema:
+          type: boolean
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - closed
+          - edited
+          - approved
+          type: string
+          minLength: 1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        description: Entries that start before this instant.
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimeEntryList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: time_entries_create
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddTimeEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}:
+    get:
+      operationId: time_entries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: time_entries_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EditTimeEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}/approve:
+    post:
+      operationId: time_entries_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeEntryVersionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}/void:
+    post:
+      operationId: time_entries_void_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoidTimeEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryDetail'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/approve:
+    post:
+      operationId: time_entries_bulk_approve
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkApprovalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApprovalResult'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /timesheets:
+    get:
+      operationId: timesheets_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        description: Selects people; their minutes still span every project.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: weekStart
+        schema:
+          type: string
+          format: date
+        description: Any day of the week; default today.
+      tags:
+      - timesheets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimesheetList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /timesheets/sign-off:
+    post:
+      operationId: timesheets_sign_off_create
+      tags:
+      - timesheets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeekSignOffRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeekSignOff'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users:
     get:
       operationId: users_list
@@ -894,6 +1515,10 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
+      - in: query
+        name: hasDuplicateFace
+        schema:
+          type: boolean
       - name: pageSize
         required: false
         in: query
@@ -1289,6 +1914,40 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AddTimeEntryRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        inAt:
+          type: string
+          format: date-time
+        outAt:
+          type: string
+          format: date-time
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakInputRequest'
+          maxItems: 50
+        editReason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - editReason
+      - inAt
+      - outAt
+      - projectId
+      - userId
     Alert:
       type: object
       properties:
@@ -1449,6 +2108,274 @@ components:
           nullable: true
       required:
       - type
+    ApprovalResult:
+      type: object
+      properties:
+        approvedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedEntry'
+      required:
+      - approvedIds
+      - skipped
+    BlockedAttempt:
+      type: object
+      properties:
+        kind:
+          enum:
+          - outside_fence
+          - face_mismatch
+          type: string
+        attemptedAt:
+          type: string
+          format: date-time
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - attemptedAt
+      - distanceM
+      - kind
+    Break:
+      type: object
+      properties:
+        type:
+          enum:
+          - meal
+          - rest
+          type: string
+          description: A meal is unpaid and a rest is paid.
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - end
+      - start
+      - type
+    BreakEndItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - break_end
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        entryId:
+          type: string
+          format: uuid
+      required:
+      - deviceCreatedAt
+      - entryId
+      - id
+      - isOffline
+      - type
+    BreakInputRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - meal
+          - rest
+          type: string
+          description: Defaults to an unpaid meal.
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - end
+      - start
+    BreakStartItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - break_start
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        entryId:
+          type: string
+          format: uuid
+        breakType:
+          enum:
+          - meal
+          - rest
+          type: string
+      required:
+      - breakType
+      - deviceCreatedAt
+      - entryId
+      - id
+      - isOffline
+      - type
+    BulkApprovalRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+      required:
+      - ids
+    ClockInItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - clock_in
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        entryId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+        isMocked:
+          type: boolean
+        faceScore:
+          type: number
+          format: double
+          maximum: 1.0001
+          minimum: -1.0001
+      required:
+      - accuracyM
+      - deviceCreatedAt
+      - entryId
+      - faceScore
+      - id
+      - isOffline
+      - lat
+      - lng
+      - projectId
+      - type
+    ClockOutItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - clock_out
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isMocked:
+          type: boolean
+        entryId:
+          type: string
+          format: uuid
+        faceScore:
+          type: number
+          format: double
+          maximum: 1.0001
+          minimum: -1.0001
+      required:
+      - deviceCreatedAt
+      - entryId
+      - faceScore
+      - id
+      - isOffline
+      - type
     Company:
       type: object
       description: The top-level overtime limits are those of the current week.
@@ -1551,6 +2478,67 @@ components:
       required:
       - name
       - timeZone
+    CorrectionInputRequest:
+      type: object
+      properties:
+        entryId:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+          description: Required without entryId.
+        message:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - message
+    CorrectionRequest:
+      type: object
+      description: A worker's report about an entry, or about a day with missing time.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedByName:
+          type: string
+          nullable: true
+        resolutionReason:
+          type: string
+        entryId:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        message:
+          type: string
+      required:
+      - createdAt
+      - date
+      - entryId
+      - id
+      - message
+      - resolutionReason
+      - resolvedAt
+      - resolvedByName
+      - userId
+      - userName
     CostCode:
       type: object
       properties:
@@ -1584,6 +2572,278 @@ components:
       required:
       - code
       - name
+    CrewClockInItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - crew_clock_in
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        entryId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+        isMocked:
+          type: boolean
+        faceScore:
+          type: number
+          format: double
+          maximum: 1.0001
+          minimum: -1.0001
+        userId:
+          type: string
+          format: uuid
+      required:
+      - accuracyM
+      - deviceCreatedAt
+      - entryId
+      - faceScore
+      - id
+      - isOffline
+      - lat
+      - lng
+      - projectId
+      - type
+      - userId
+    CrewClockOutItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - crew_clock_out
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isMocked:
+          type: boolean
+        userId:
+          type: string
+          format: uuid
+        faceScore:
+          type: number
+          format: double
+          maximum: 1.0001
+          minimum: -1.0001
+      required:
+      - deviceCreatedAt
+      - faceScore
+      - id
+      - isOffline
+      - type
+      - userId
+    CrewMember:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        trade:
+          type: string
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+        state:
+          enum:
+          - not_in
+          - working
+          - on_break
+          - clocked_out
+          - other_project
+          type: string
+        entryId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Today's latest entry.
+        inAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Today's first clock-in.
+        outAt:
+          type: string
+          format: date-time
+          nullable: true
+        workedMinutes:
+          type: integer
+        lateMinutes:
+          type: integer
+        flags:
+          type: array
+          items:
+            enum:
+            - late_clock_in
+            - late_sync
+            - clock_skew
+            - mock_location
+            - outside_fence_clock_out
+            - recorded_by_foreman
+            - auto_closed
+            - open_break
+            - short_meal
+            type: string
+        helpRequest:
+          allOf:
+          - $ref: '#/components/schemas/HelpRequest'
+          nullable: true
+        blockedAttempt:
+          allOf:
+          - $ref: '#/components/schemas/BlockedAttempt'
+          nullable: true
+        needsAttention:
+          type: boolean
+      required:
+      - blockedAttempt
+      - entryId
+      - flags
+      - helpRequest
+      - inAt
+      - lastSyncAt
+      - lateMinutes
+      - name
+      - needsAttention
+      - outAt
+      - state
+      - trade
+      - userId
+      - workedMinutes
+    CrewStatus:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        date:
+          type: string
+          format: date
+        workingCount:
+          type: integer
+        onBreakCount:
+          type: integer
+        notInCount:
+          type: integer
+        clockedOutCount:
+          type: integer
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrewMember'
+          description: Exceptions first.
+      required:
+      - clockedOutCount
+      - date
+      - members
+      - notInCount
+      - onBreakCount
+      - projectId
+      - projectName
+      - workingCount
+    EditTimeEntryRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller read. Any other gets 409.
+        editReason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        projectId:
+          type: string
+          format: uuid
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        inAt:
+          type: string
+          format: date-time
+        outAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null leaves an open entry open.
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakInputRequest'
+          maxItems: 50
+      required:
+      - breaks
+      - costCodeId
+      - editReason
+      - inAt
+      - outAt
+      - projectId
+      - version
     EmailCodeRequest:
       type: object
       properties:
@@ -1667,6 +2927,47 @@ components:
       - modelVersion
       - sampleCount
       - templateVector
+    FaceMismatchItemRequest:
+      type: object
+      description: Sent once, after the third failed face check.
+      properties:
+        type:
+          enum:
+          - face_mismatch
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+          description: The worker, in crew mode.
+        faceScore:
+          type: number
+          format: double
+          maximum: 1.0001
+          minimum: -1.0001
+      required:
+      - deviceCreatedAt
+      - faceScore
+      - id
+      - isOffline
+      - type
     FaceProfile:
       type: object
       properties:
@@ -1709,6 +3010,96 @@ components:
       - sampleCount
       - templateVector
       - userId
+    ForemanClockInItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - foreman_clock_in
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        entryId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        punchedAt:
+          type: string
+          format: date-time
+          description: Defaults to the time of the item.
+      required:
+      - deviceCreatedAt
+      - entryId
+      - id
+      - isOffline
+      - projectId
+      - reason
+      - type
+      - userId
+    ForemanClockOutItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - foreman_clock_out
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        userId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        punchedAt:
+          type: string
+          format: date-time
+          description: Defaults to the time of the item.
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - reason
+      - type
+      - userId
     Health:
       type: object
       properties:
@@ -1716,6 +3107,78 @@ components:
           type: string
       required:
       - database
+    HelpRequest:
+      type: object
+      properties:
+        punchType:
+          enum:
+          - clock_in
+          - clock_out
+          type: string
+        cause:
+          enum:
+          - no_fix
+          - outside_fence
+          - face_mismatch
+          - not_enrolled
+          - other
+          type: string
+        firstAttemptAt:
+          type: string
+          format: date-time
+      required:
+      - cause
+      - firstAttemptAt
+      - punchType
+    HelpRequestItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - help_request
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        projectId:
+          type: string
+          format: uuid
+        punchType:
+          enum:
+          - clock_in
+          - clock_out
+          type: string
+        cause:
+          enum:
+          - no_fix
+          - outside_fence
+          - face_mismatch
+          - not_enrolled
+          - other
+          type: string
+        firstAttemptAt:
+          type: string
+          format: date-time
+      required:
+      - cause
+      - deviceCreatedAt
+      - firstAttemptAt
+      - id
+      - isOffline
+      - projectId
+      - punchType
+      - type
     Me:
       type: object
       properties:
@@ -1797,6 +3260,59 @@ components:
       required:
       - code
       - expiresAt
+    OutsideFenceAttemptItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - outside_fence_attempt
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+        isMocked:
+          type: boolean
+        projectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          description: The worker, in crew mode.
+      required:
+      - accuracyM
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - lat
+      - lng
+      - projectId
+      - type
     OvertimeLimits:
       type: object
       properties:
@@ -1938,6 +3454,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedCorrectionRequestList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CorrectionRequest'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCostCodeList:
       type: object
       required:
@@ -1974,6 +3503,45 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Project'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedRejectedItemList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedItem'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedTimeEntryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedTimesheetList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Timesheet'
         nextCursor:
           type: string
           nullable: true
@@ -2373,6 +3941,880 @@ components:
       - name
       - siteLat
       - siteLng
+    Punch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - clock_in
+          - clock_out
+          - break_start
+          - break_end
+          type: string
+        method:
+          enum:
+          - own_phone
+          - crew_mode
+          - foreman
+          - switch_job
+          type: string
+        punchedAt:
+          type: string
+          format: date-time
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        isMocked:
+          type: boolean
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        radiusM:
+          type: integer
+          nullable: true
+        faceScore:
+          type: number
+          format: double
+          nullable: true
+        recordedBy:
+          type: string
+          format: uuid
+        recordedByName:
+          type: string
+        reason:
+          type: string
+      required:
+      - accuracyM
+      - deviceCreatedAt
+      - distanceM
+      - faceScore
+      - id
+      - isMocked
+      - isOffline
+      - lat
+      - lng
+      - method
+      - punchedAt
+      - radiusM
+      - reason
+      - receivedAt
+      - recordedBy
+      - recordedByName
+      - type
+    RejectedItem:
+      type: object
+      description: A queue item that the server refused. `userId` uploaded it, and
+        `workerId` is the person whom it concerns.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedByName:
+          type: string
+          nullable: true
+        resolutionReason:
+          type: string
+        itemId:
+          type: string
+          format: uuid
+        type:
+          type: string
+          description: Blank if the item named no known type.
+        code:
+          type: string
+        detail:
+          type: string
+        payload:
+          type: string
+          description: The uploaded item as JSON text, which can contain NaN or Infinity.
+        workerId:
+          type: string
+          format: uuid
+        workerName:
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        occurredAt:
+          type: string
+          format: date-time
+        deviceCreatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        canApply:
+          type: boolean
+        resolution:
+          enum:
+          - applied
+          - dismissed
+          - superseded
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - canApply
+      - code
+      - createdAt
+      - detail
+      - deviceCreatedAt
+      - id
+      - itemId
+      - occurredAt
+      - payload
+      - projectId
+      - projectName
+      - resolution
+      - resolutionReason
+      - resolvedAt
+      - resolvedByName
+      - type
+      - userId
+      - userName
+      - workerId
+      - workerName
+    ResolutionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+    ReviewCount:
+      type: object
+      properties:
+        flaggedEntryCount:
+          type: integer
+        rejectedItemCount:
+          type: integer
+        correctionRequestCount:
+          type: integer
+        totalCount:
+          type: integer
+      required:
+      - correctionRequestCount
+      - flaggedEntryCount
+      - rejectedItemCount
+      - totalCount
+    SkippedEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          enum:
+          - entry_open
+          - entry_voided
+          - own_time
+          - blocking_flag
+          type: string
+      required:
+      - code
+      - id
+    SwitchJobItemRequest:
+      type: object
+      description: The fix and `faceScore` are required when `projectId` differs from
+        the current entry's.
+      properties:
+        type:
+          enum:
+          - switch_job
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        entryId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isMocked:
+          type: boolean
+        newEntryId:
+          type: string
+          format: uuid
+        faceScore:
+          type: number
+          format: double
+          maximum: 1.0001
+          minimum: -1.0001
+          nullable: true
+      required:
+      - deviceCreatedAt
+      - entryId
+      - id
+      - isOffline
+      - newEntryId
+      - projectId
+      - type
+    SyncBatchRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 200
+        deviceSentAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncItemRequest'
+          maxItems: 1000
+      required:
+      - deviceId
+      - deviceSentAt
+      - items
+    SyncItemRequest:
+      oneOf:
+      - $ref: '#/components/schemas/ClockInItemRequest'
+      - $ref: '#/components/schemas/ClockOutItemRequest'
+      - $ref: '#/components/schemas/BreakStartItemRequest'
+      - $ref: '#/components/schemas/BreakEndItemRequest'
+      - $ref: '#/components/schemas/SwitchJobItemRequest'
+      - $ref: '#/components/schemas/CrewClockInItemRequest'
+      - $ref: '#/components/schemas/CrewClockOutItemRequest'
+      - $ref: '#/components/schemas/ForemanClockInItemRequest'
+      - $ref: '#/components/schemas/ForemanClockOutItemRequest'
+      - $ref: '#/components/schemas/OutsideFenceAttemptItemRequest'
+      - $ref: '#/components/schemas/FaceMismatchItemRequest'
+      - $ref: '#/components/schemas/HelpRequestItemRequest'
+      discriminator:
+        propertyName: type
+        mapping:
+          clock_in: '#/components/schemas/ClockInItemRequest'
+          clock_out: '#/components/schemas/ClockOutItemRequest'
+          break_start: '#/components/schemas/BreakStartItemRequest'
+          break_end: '#/components/schemas/BreakEndItemRequest'
+          switch_job: '#/components/schemas/SwitchJobItemRequest'
+          crew_clock_in: '#/components/schemas/CrewClockInItemRequest'
+          crew_clock_out: '#/components/schemas/CrewClockOutItemRequest'
+          foreman_clock_in: '#/components/schemas/ForemanClockInItemRequest'
+          foreman_clock_out: '#/components/schemas/ForemanClockOutItemRequest'
+          outside_fence_attempt: '#/components/schemas/OutsideFenceAttemptItemRequest'
+          face_mismatch: '#/components/schemas/FaceMismatchItemRequest'
+          help_request: '#/components/schemas/HelpRequestItemRequest'
+    SyncResponse:
+      type: object
+      properties:
+        serverTime:
+          type: string
+          format: date-time
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncResult'
+          description: One for each item, in the same order.
+      required:
+      - results
+      - serverTime
+    SyncResult:
+      type: object
+      properties:
+        id:
+          type: string
+          nullable: true
+          description: As sent; null if the item had no printable id.
+        syncState:
+          enum:
+          - synced
+          - rejected
+          type: string
+        code:
+          type: string
+        detail:
+          type: string
+        resolution:
+          enum:
+          - applied
+          - dismissed
+          - superseded
+          type: string
+          description: Present when a replayed item's rejection has since been resolved.
+        resolutionReason:
+          type: string
+        supersededIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Items that were rejected earlier and that this clock-out has
+            made synced.
+      required:
+      - id
+      - syncState
+    TimeEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        costCode:
+          type: string
+          nullable: true
+        costCodeName:
+          type: string
+          nullable: true
+        inAt:
+          type: string
+          format: date-time
+        outAt:
+          type: string
+          format: date-time
+          nullable: true
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Break'
+        workedMinutes:
+          type: integer
+        status:
+          enum:
+          - open
+          - closed
+          - edited
+          - approved
+          type: string
+        flags:
+          type: array
+          items:
+            enum:
+            - late_clock_in
+            - late_sync
+            - clock_skew
+            - mock_location
+            - outside_fence_clock_out
+            - recorded_by_foreman
+            - auto_closed
+            - open_break
+            - short_meal
+            type: string
+        needsReview:
+          type: boolean
+        lateMinutes:
+          type: integer
+        inLat:
+          type: number
+          format: double
+          nullable: true
+        inLng:
+          type: number
+          format: double
+          nullable: true
+        inAccuracyM:
+          type: number
+          format: double
+          nullable: true
+        inDistanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScoreIn:
+          type: number
+          format: double
+          nullable: true
+        deviceId:
+          type: string
+          nullable: true
+        outLat:
+          type: number
+          format: double
+          nullable: true
+        outLng:
+          type: number
+          format: double
+          nullable: true
+        outAccuracyM:
+          type: number
+          format: double
+          nullable: true
+        outDistanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScoreOut:
+          type: number
+          format: double
+          nullable: true
+        editReason:
+          type: string
+          nullable: true
+          readOnly: true
+        editedBy:
+          type: string
+          format: uuid
+          nullable: true
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+      required:
+      - breaks
+      - costCode
+      - costCodeId
+      - costCodeName
+      - deviceId
+      - editReason
+      - editedBy
+      - faceScoreIn
+      - faceScoreOut
+      - flags
+      - id
+      - inAccuracyM
+      - inAt
+      - inDistanceM
+      - inLat
+      - inLng
+      - lateMinutes
+      - needsReview
+      - outAccuracyM
+      - outAt
+      - outDistanceM
+      - outLat
+      - outLng
+      - projectId
+      - projectName
+      - status
+      - userId
+      - userName
+      - version
+      - voidedAt
+      - workedMinutes
+    TimeEntryDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        costCode:
+          type: string
+          nullable: true
+        costCodeName:
+          type: string
+          nullable: true
+        inAt:
+          type: string
+          format: date-time
+        outAt:
+          type: string
+          format: date-time
+          nullable: true
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Break'
+        workedMinutes:
+          type: integer
+        status:
+          enum:
+          - open
+          - closed
+          - edited
+          - approved
+          type: string
+        flags:
+          type: array
+          items:
+            enum:
+            - late_clock_in
+            - late_sync
+            - clock_skew
+            - mock_location
+            - outside_fence_clock_out
+            - recorded_by_foreman
+            - auto_closed
+            - open_break
+            - short_meal
+            type: string
+        needsReview:
+          type: boolean
+        lateMinutes:
+          type: integer
+        inLat:
+          type: number
+          format: double
+          nullable: true
+        inLng:
+          type: number
+          format: double
+          nullable: true
+        inAccuracyM:
+          type: number
+          format: double
+          nullable: true
+        inDistanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScoreIn:
+          type: number
+          format: double
+          nullable: true
+        deviceId:
+          type: string
+          nullable: true
+        outLat:
+          type: number
+          format: double
+          nullable: true
+        outLng:
+          type: number
+          format: double
+          nullable: true
+        outAccuracyM:
+          type: number
+          format: double
+          nullable: true
+        outDistanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScoreOut:
+          type: number
+          format: double
+          nullable: true
+        editReason:
+          type: string
+          nullable: true
+          readOnly: true
+        editedBy:
+          type: string
+          format: uuid
+          nullable: true
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        punches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Punch'
+        revisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryRevision'
+          description: Oldest first.
+      required:
+      - breaks
+      - costCode
+      - costCodeId
+      - costCodeName
+      - deviceId
+      - editReason
+      - editedBy
+      - faceScoreIn
+      - faceScoreOut
+      - flags
+      - id
+      - inAccuracyM
+      - inAt
+      - inDistanceM
+      - inLat
+      - inLng
+      - lateMinutes
+      - needsReview
+      - outAccuracyM
+      - outAt
+      - outDistanceM
+      - outLat
+      - outLng
+      - projectId
+      - projectName
+      - punches
+      - revisions
+      - status
+      - userId
+      - userName
+      - version
+      - voidedAt
+      - workedMinutes
+    TimeEntryRevision:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          enum:
+          - added
+          - edited
+          - voided
+          - approved
+          - auto_closed
+          - auto_close_replaced
+          - punch_applied
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        changedBy:
+          type: string
+          format: uuid
+          nullable: true
+        changedByName:
+          type: string
+          nullable: true
+        reason:
+          type: string
+        before:
+          allOf:
+          - $ref: '#/components/schemas/TimeEntrySnapshot'
+          nullable: true
+        after:
+          $ref: '#/components/schemas/TimeEntrySnapshot'
+      required:
+      - action
+      - after
+      - before
+      - changedBy
+      - changedByName
+      - createdAt
+      - id
+      - reason
+    TimeEntrySnapshot:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        costCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        costCodeName:
+          type: string
+          nullable: true
+        inAt:
+          type: string
+          format: date-time
+        outAt:
+          type: string
+          format: date-time
+          nullable: true
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Break'
+        status:
+          enum:
+          - open
+          - closed
+          - edited
+          - approved
+          type: string
+        workedMinutes:
+          type: integer
+      required:
+      - breaks
+      - costCodeId
+      - costCodeName
+      - inAt
+      - outAt
+      - projectId
+      - projectName
+      - status
+      - workedMinutes
+    TimeEntryVersionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller read. Any other gets 409.
+      required:
+      - version
+    Timesheet:
+      type: object
+      properties:
+        regularMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        doubleTimeMinutes:
+          type: integer
+        workedMinutes:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        trade:
+          type: string
+        weekStart:
+          type: string
+          format: date
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimesheetDay'
+        entryCount:
+          type: integer
+        openEntryCount:
+          type: integer
+        flaggedEntryCount:
+          type: integer
+        approvedEntryCount:
+          type: integer
+        approvableEntryIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        signedOffAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - approvableEntryIds
+      - approvedEntryCount
+      - days
+      - doubleTimeMinutes
+      - entryCount
+      - flaggedEntryCount
+      - openEntryCount
+      - overtimeMinutes
+      - regularMinutes
+      - signedOffAt
+      - trade
+      - userId
+      - userName
+      - weekStart
+      - workedMinutes
+    TimesheetDay:
+      type: object
+      properties:
+        regularMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        doubleTimeMinutes:
+          type: integer
+        workedMinutes:
+          type: integer
+        date:
+          type: string
+          format: date
+        needsReview:
+          type: boolean
+        hasOpenEntry:
+          type: boolean
+      required:
+      - date
+      - doubleTimeMinutes
+      - hasOpenEntry
+      - needsReview
+      - overtimeMinutes
+      - regularMinutes
+      - workedMinutes
     Token:
       type: object
       properties:
@@ -2569,6 +5011,40 @@ components:
           type: string
       required:
       - code
+    VoidTimeEntryRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller read. Any other gets 409.
+        editReason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - editReason
+      - version
+    WeekSignOff:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+        signedOffAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - signedOffAt
+      - weekStart
+    WeekSignOffRequest:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+      required:
+      - weekStart
   securitySchemes:
     tokenAuth:
       type: apiKey
