@@ -1971,6 +1971,8 @@ components:
           format: uuid
         userName:
           type: string
+        userPhone:
+          type: string
         projectId:
           type: string
           format: uuid
@@ -2020,6 +2022,7 @@ components:
       - type
       - userId
       - userName
+      - userPhone
     AlertParameters:
       type: object
       description: Each alert type has its own subset of these fields.
