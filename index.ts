@@ -9,6 +9,7 @@ import { openSettings } from "expo-linking";
 import { createApp } from "@/app/createApp";
 import { FaceCamera } from "@/components/native/FaceCamera";
 import type { Dependencies } from "@/services/dependencies";
+import { createWebSocketGateway } from "@/services/live/webSocketGateway";
 import { registerBackgroundSync } from "@/services/native/backgroundSync";
 import { cameraPermission } from "@/services/native/cameraPermission";
 import { createCrashReporter } from "@/services/native/crashReporter";
@@ -33,6 +34,7 @@ function createNativeDependencies(): Dependencies {
     keychain,
     location,
     network: createNetworkMonitor(apiUrl),
+    pushGateway: createWebSocketGateway(apiUrl),
     system: { getUptimeMs: getUptimeAsync, openSettings },
     FaceCamera,
   };

@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, Text, Touchable } from "@/components/common";
+import { useNewAlertBanner } from "@/components/pages/alerts";
 import type { TabParamList } from "@/constants/routes";
+import { useLiveUpdates } from "@/services/live/useLiveUpdates";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 
@@ -19,6 +21,10 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const insets = useSafeAreaInsets();
+
+  // The tabs are mounted exactly while an active member of a company is signed in.
+  useLiveUpdates();
+  useNewAlertBanner();
 
   return (
     <Tab.Navigator

@@ -1,6 +1,7 @@
+import { alertRoutes } from "./alerts/routes";
 import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
 import { syncRoutes } from "./sync/routes";
 
 /** Tabs and More menu rows appear in this order. */
-export const features: FeatureRoutes[] = [faceRoutes, syncRoutes];
+export const features: FeatureRoutes[] = [alertRoutes, faceRoutes, syncRoutes];

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
+  Alerts: undefined;
   More: undefined;
 };
 
@@ -12,6 +13,8 @@ export type RootStackParamList = {
   JoinCompany: undefined;
   Deactivated: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Alert: { alertId: string };
+  AlertRule: { ruleId: string } | undefined;
   Profile: undefined;
   DeleteAccount: undefined;
   FaceEnrollment: { userId: string; userName: string } | undefined;

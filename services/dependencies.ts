@@ -11,6 +11,7 @@ import type {
 } from "@/services/device";
 import type { FaceCameraProps } from "@/services/face/camera";
 import type { FaceModel } from "@/services/face/model";
+import type { PushGateway } from "@/services/live/pushGateway";
 import type { LocationProvider } from "@/services/location";
 
 /** All device I/O. An entry point supplies it to `createApp`. */
@@ -24,6 +25,7 @@ export interface Dependencies {
   keychain: KeyValueStore;
   location: LocationProvider;
   network: NetworkMonitor;
+  pushGateway: PushGateway;
   system: DeviceSystem;
   FaceCamera: ComponentType<FaceCameraProps>;
 }

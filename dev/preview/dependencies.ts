@@ -9,6 +9,7 @@ import { createBrowserKeychain } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
 import type { Dependencies } from "@/services/dependencies";
+import { createWebSocketGateway } from "@/services/live/webSocketGateway";
 
 const API_URL_KEY = "preview/apiUrl";
 
@@ -44,6 +45,7 @@ export function createPreviewDependencies() {
     keychain: createBrowserKeychain(localStorage),
     location: createFakeLocation(firstSite ? createFixAtDistance(firstSite, 20) : null, localStorage),
     network,
+    pushGateway: createWebSocketGateway(getApiUrl()),
     system: {
       getUptimeMs: async () => performance.now(),
       openSettings: async () =>

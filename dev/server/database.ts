@@ -1,5 +1,5 @@
 import { createCompany, createFaceTemplate, createProject, createUser } from "@/dev/server/factories";
-import type { Company, CostCode, CurrentUser, FaceTemplate, Project, TimeEntry } from "@/services/api/types";
+import type { Company, CostCode, CurrentUser, FaceTemplate, Project, Schemas, TimeEntry } from "@/services/api/types";
 import type { SyncItem, SyncResult } from "@/services/sync/types";
 
 export interface Database {
@@ -10,6 +10,9 @@ export interface Database {
   costCodes: CostCode[];
   faceTemplates: FaceTemplate[];
   timeEntries: TimeEntry[];
+  /** Newest first. */
+  alerts: Schemas["Alert"][];
+  alertRules: Schemas["AlertRule"][];
   /** Each uploaded item once, in order of arrival. */
   syncItems: { userId: string; item: SyncItem; result: SyncResult }[];
 }
@@ -31,6 +34,8 @@ export function createDatabase(): Database {
     costCodes: [],
     faceTemplates: users.map(({ id }) => createFaceTemplate(id)),
     timeEntries: [],
+    alerts: [],
+    alertRules: [],
     syncItems: [],
   };
 }

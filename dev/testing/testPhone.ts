@@ -1,6 +1,7 @@
 import { createMemoryStore } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance, type FakeFix } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
+import { createFakePushGateway } from "@/dev/fakes/pushGateway";
 import { TEST_SITE } from "@/dev/server/factories";
 import { MemoryServer } from "@/dev/server/memoryServer";
 import { issueToken } from "@/dev/server/session";
@@ -27,6 +28,7 @@ export function createTestPhone() {
     keychain: createMemoryStore(),
     location: createFakeLocation(createFixNearSite({ distanceM: 80 })),
     network,
+    pushGateway: createFakePushGateway(),
     system: { getUptimeMs: jest.fn(async () => 0), openSettings: jest.fn(async () => undefined) },
   } satisfies Dependencies;
   return { ...dependencies, server };

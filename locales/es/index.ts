@@ -1,3 +1,4 @@
+export { default as alerts } from "./alerts.json";
 export { default as auth } from "./auth.json";
 export { default as common } from "./common.json";
 export { default as company } from "./company.json";

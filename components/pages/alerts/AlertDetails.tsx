@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+
+import { DetailRow, ListCard, ListRow, Notice, SectionHeading } from "@/components/common";
+import { useDateFormatter } from "@/services/useDateFormatter";
+
+import { ALERT_STYLES } from "./alertTypes";
+import { DayEntries } from "./DayEntries";
+import { describeAlert, describeResolution } from "./describeAlert";
+import type { Alert } from "./services/api";
+
+type AlertDetailsProps = {
+  alert: Alert;
+};
+
+export function AlertDetails({ alert }: AlertDetailsProps) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormatter();
+  const { title, detail } = describeAlert(alert, t);
+  const resolution = describeResolution(alert, t);
+  const occurredAtText = formatDateTime(alert.occurredAt);
+  const createdAtText = formatDateTime(alert.createdAt);
+
+  return (
+    <>
+      {resolution !== null && <Notice tone="success" title={t("alerts.resolved")} message={resolution} />}
+      <ListCard>
+        <ListRow {...ALERT_STYLES[alert.type]} title={title} subtitle={detail} />
+        {alert.projectName !== null && <DetailRow label={t("alerts.project")} value={alert.projectName} />}
+        <DetailRow label={t("alerts.details.occurredAt")} value={occurredAtText} />
+        {createdAtText !== occurredAtText && <DetailRow label={t("alerts.details.createdAt")} value={createdAtText} />}
+      </ListCard>
+      <SectionHeading title={t("alerts.details.dayEntries")} />
+      <DayEntries alert={alert} />
+    </>
+  );
+}

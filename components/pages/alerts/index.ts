@@ -1,0 +1,9 @@
+export { AlertDetails } from "./AlertDetails";
+export { AlertFeed } from "./AlertFeed";
+export { CallWorkerButton } from "./CallWorkerButton";
+export { RuleEditor } from "./RuleEditor";
+export { RuleList } from "./RuleList";
+export { useGetAlertQuery } from "./services/api";
+export { UnreadAlertsBadge } from "./UnreadAlertsBadge";
+export { useMarkAllReadAction } from "./useMarkAllReadAction";
+export { useNewAlertBanner } from "./useNewAlertBanner";

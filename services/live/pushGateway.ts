@@ -1,0 +1,24 @@
+import type { Topic } from "@/services/api/baseApi";
+import type { Unsubscribe } from "@/services/device";
+
+/** A message names what to refetch and carries no record. After `subscribed`, anything may have changed. */
+export type PushMessage = { type: "subscribed" } | { type: "change"; topic: Topic };
+
+export type PushMessageHandler = (message: PushMessage) => void;
+
+export interface PushGateway {
+  /** Starts delivery for the session `token`, until the returned function is called. */
+  register(token: string): Unsubscribe;
+  onMessage(handler: PushMessageHandler): Unsubscribe;
+}
+
+export function createMessageEmitter() {
+  const handlers = new Set<PushMessageHandler>();
+  return {
+    emitMessage: (message: PushMessage) => handlers.forEach((handler) => handler(message)),
+    onMessage(handler: PushMessageHandler): Unsubscribe {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+  };
+}

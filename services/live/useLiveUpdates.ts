@@ -1,0 +1,30 @@
+import { useEffect } from "react";
+
+import { baseApi, TOPICS } from "@/services/api/baseApi";
+import { useDependencies } from "@/services/dependencies";
+import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
+import { selectToken } from "@/services/session";
+import { selectIsConnected } from "@/services/sync";
+import { useIsAppActive } from "@/services/useIsAppActive";
+
+/** Refetches open queries when the server reports a change, while the app is online and in the foreground. */
+export function useLiveUpdates(): void {
+  const { pushGateway } = useDependencies();
+  const dispatch = useAppDispatch();
+  const token = useAppSelector(selectToken);
+  const isConnected = useAppSelector(selectIsConnected);
+  const isAppActive = useIsAppActive();
+
+  useEffect(
+    () =>
+      pushGateway.onMessage((message) => {
+        dispatch(baseApi.util.invalidateTags(message.type === "change" ? [message.topic] : [...TOPICS]));
+      }),
+    [dispatch, pushGateway],
+  );
+
+  useEffect(
+    () => (token !== null && isConnected && isAppActive ? pushGateway.register(token) : undefined),
+    [isAppActive, isConnected, pushGateway, token],
+  );
+}
