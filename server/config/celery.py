@@ -16,6 +16,7 @@ TASK_INTERVALS_S: dict[str, int] = {
     "onboarding.tasks.delete_expired_face_profiles": 3600,
     "alerts.tasks.send_digests": 60,
     "timekeeping.alert_checks.tasks.check_all_alerts": 60,
+    "timekeeping.tasks.auto_close_overdue_entries": 60,
 }
 
 app.conf.beat_schedule = {name: {"task": name, "schedule": interval_s} for name, interval_s in TASK_INTERVALS_S.items()}

@@ -1,6 +1,7 @@
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from accounts.models import Company, User
 from common.models import BaseModel
@@ -80,3 +81,9 @@ class SyncItem(BaseModel):
     @property
     def can_apply(self) -> bool:
         return self.resolved_at is None and self.code not in MALFORMED_ITEM_CODES
+
+    def set_resolution(self, resolution: "SyncItem.Resolution", reviewer: User | None = None, reason: str = "") -> None:
+        self.resolution = resolution
+        self.resolved_at = timezone.now()
+        self.resolved_by = reviewer
+        self.resolution_reason = reason

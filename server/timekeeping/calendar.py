@@ -12,10 +12,6 @@ def get_local_date(company: Company, instant: datetime) -> date:
     return instant.astimezone(company.zone_info).date()
 
 
-def get_week_start(company: Company, day: date) -> date:
-    return day - timedelta(days=(day.isoweekday() - company.week_start_day) % DAYS_PER_WEEK)
-
-
 def get_week_end(week_start: date) -> date:
     """Return the last day of the week."""
     return week_start + timedelta(days=DAYS_PER_WEEK - 1)

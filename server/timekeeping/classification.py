@@ -10,7 +10,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from accounts.models import Company
-from timekeeping.calendar import DAYS_PER_WEEK, get_day_end, get_day_start, get_week_start, list_days
+from timekeeping.calendar import DAYS_PER_WEEK, get_day_end, get_day_start, list_days
 from timekeeping.models import TimeEntry
 from timekeeping.overtime_limits import WeekClassifier, load_overtime_schedule
 from timekeeping.worked_time import get_epoch_minute, get_open_entry_end, get_paid_intervals
@@ -68,7 +68,7 @@ def iterate_classified_minutes(
         return
 
     schedule = load_overtime_schedule(company)
-    days = list_days(get_week_start(company, start_date), end_date)
+    days = list_days(company.get_week_start(start_date), end_date)
     midnights = [*(get_day_start(company.zone_info, day) for day in days), get_day_end(company.zone_info, end_date)]
     midnight_minutes = [get_epoch_minute(midnight) for midnight in midnights]
 

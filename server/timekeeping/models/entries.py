@@ -99,7 +99,7 @@ class TimeEntry(BaseModel):
             models.Index(fields=["company", "in_at"]),
             models.Index(fields=["project", "in_at"]),
             models.Index(fields=["user", "in_at"]),
-            models.Index(name="open_time_entries", fields=["in_at"], condition=Q(out_at=None)),
+            models.Index(name="open_time_entries", fields=["user"], condition=Q(out_at=None)),
             models.Index(name="time_entries_to_review", fields=["company", "in_at"], condition=NEEDS_REVIEW_CONDITION),
         ]
         constraints = [

@@ -1,0 +1,147 @@
+"""Idempotent processing of an uploaded queue."""
+
+import json
+import logging
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import NAMESPACE_OID, uuid5
+
+from django.db import InterfaceError, OperationalError, transaction
+from django.utils import timezone
+from rest_framework import serializers
+
+from accounts.models import User
+from accounts.permissions import require_active_user
+from common.errors import ServiceError
+from common.notifications import Topic, publish_change
+from common.serializer_fields import TimestampField
+from projects.models import Project
+from sync import registry
+from sync.models import SyncItem
+from sync.services.shifts import supersede_rejections
+from timekeeping.services.punches import NoOpenEntryError
+
+logger = logging.getLogger(__name__)
+
+DEACTIVATED_UPLOAD_PERIOD = timedelta(days=14)
+MAX_DETAIL_LENGTH = 1000
+MAX_ECHOED_ID_LENGTH = 100
+
+
+@dataclass(frozen=True)
+class ItemResult:
+    # The id as the phone sent it, valid or not; None when it cannot be echoed.
+    id: str | None
+    item: SyncItem
+
+
+def process_batch(*, actor: User, device_id: str, device_sent_at: datetime, items: list[Any]) -> list[ItemResult]:
+    """Apply or reject each of `items` in order, in a transaction of its own, and return the results in that order.
+
+    Only a database outage stops the batch. The phone then sends it again, and the finished items replay.
+    """
+    received_at = timezone.now()
+    company_id = actor.get_company_id()
+    if actor.deactivated_at is not None and received_at - actor.deactivated_at > DEACTIVATED_UPLOAD_PERIOD:
+        require_active_user(actor)
+    if not items:
+        _lock_uploader(actor)
+
+    results: list[ItemResult] = []
+    for payload in items:
+        item = SyncItem(
+            company_id=company_id,
+            user=actor,
+            item_id=_read_field(payload, "id", serializers.UUIDField()) or uuid5(NAMESPACE_OID, json.dumps(payload)),
+            type=_read_field(payload, "type", serializers.ChoiceField(list(registry.SERIALIZERS_BY_TYPE))) or "",
+            device_id=device_id,
+            device_sent_at=device_sent_at,
+            received_at=received_at,
+        )
+        stored_item = _process_item(item, payload)
+        if stored_item.superseded_ids:
+            _refresh_superseded_results(results, stored_item)
+        echoed_id = _read_field(payload, "id", serializers.CharField(max_length=MAX_ECHOED_ID_LENGTH))
+        results.append(ItemResult(echoed_id, stored_item))
+    return results
+
+
+def _process_item(item: SyncItem, payload: Any) -> SyncItem:
+    try:
+        return _apply_item(item, payload)
+    except (OperationalError, InterfaceError):
+        raise
+    except ServiceError as error:
+        return _reject_item(item, payload, error.code, error.detail)
+    except Exception as error:
+        # A 500 would recur on every retry and block the queue. A PM can apply the item once the defect is fixed.
+        logger.exception("Sync item item_id=%s of type=%s failed", item.item_id, item.type)
+        return _reject_item(item, payload, "processing_failed", f"The handler raised {type(error).__name__}")
+
+
+@transaction.atomic
+def _apply_item(item: SyncItem, payload: Any) -> SyncItem:
+    if stored_item := _lock_and_find_stored_item(item):
+        return stored_item
+
+    data = registry.validate_payload(item, payload)
+    try:
+        registry.run_handler(item, data)
+    except NoOpenEntryError:
+        if not supersede_rejections(item, data):
+            raise
+    item.save()
+    return item
+
+
+@transaction.atomic
+def _reject_item(item: SyncItem, payload: Any, code: str, detail: str) -> SyncItem:
+    # The rollback released the lock, so a concurrent copy of the item can have finished since.
+    if stored_item := _lock_and_find_stored_item(item):
+        return stored_item
+
+    item.code = code
+    # Validation messages quote the input, which can hold characters that PostgreSQL refuses.
+    item.detail = detail.encode("unicode_escape").decode()[:MAX_DETAIL_LENGTH]
+    item.payload = json.dumps(payload)
+    _describe_rejection(item, payload)
+    item.save()
+    publish_change(Topic.TIME_ENTRIES, company_id=item.company_id, user_id=item.user_id)
+    return item
+
+
+def _describe_rejection(item: SyncItem, payload: Any) -> None:
+    """Copy whichever of the worker, project and time are readable, for the review list."""
+    worker_id = _read_field(payload, "userId", serializers.UUIDField())
+    project_id = _read_field(payload, "projectId", serializers.UUIDField())
+    item.worker = User.objects.filter(company_id=item.company_id, id=worker_id).first() or item.user
+    item.project = Project.objects.filter(company_id=item.company_id, id=project_id).first()
+    item.device_created_at = _read_field(payload, "deviceCreatedAt", TimestampField())
+    is_offline = _read_field(payload, "isOffline", serializers.BooleanField())
+    stated_at = _read_field(payload, "punchedAt", TimestampField())
+    item.occurred_at = stated_at or (item.device_created_at if is_offline else None) or item.received_at
+
+
+def _lock_and_find_stored_item(item: SyncItem) -> SyncItem | None:
+    _lock_uploader(item.user)
+    return SyncItem.objects.filter(user=item.user, item_id=item.item_id).first()
+
+
+def _lock_uploader(user: User) -> None:
+    """Record the sync time. The UPDATE also takes the row lock that serializes concurrent copies of an item."""
+    User.objects.filter(id=user.id).update(last_sync_at=timezone.now())
+
+
+def _refresh_superseded_results(results: list[ItemResult], clock_out: SyncItem) -> None:
+    for result in results:
+        if result.item.item_id in clock_out.superseded_ids:
+            result.item.refresh_from_db()
+
+
+def _read_field(payload: Any, name: str, field: serializers.Field) -> Any:
+    """Return the validated value of `name`, or None if `payload` has no valid one."""
+    try:
+        return field.run_validation(payload.get(name)) if isinstance(payload, dict) else None
+    except serializers.ValidationError:
+        return None
