@@ -12,7 +12,7 @@ declare global {
 }
 
 /** What the toolbar and Playwright can change. */
-export function createPreviewControls({ location, network }: PreviewDependencies, store: AppStore) {
+export function createPreviewControls({ face, location, network }: PreviewDependencies, store: AppStore) {
   return {
     async signInWithToken(token: string): Promise<void> {
       await store.dispatch(closeSession(null));
@@ -20,6 +20,10 @@ export function createPreviewControls({ location, network }: PreviewDependencies
     },
     signOut: () => store.dispatch(closeSession(null)),
     setConnected: network.setConnected,
+    setCameraPermission: face.setPermission,
+    setFaceCondition: face.setCondition,
+    setFaceModelFault: face.setModelFault,
+    setFacePerson: face.setPerson,
     setFix: location.setFix,
     setLocationPermission: location.setPermission,
     setLocationServiceEnabled: location.setServiceEnabled,

@@ -3,6 +3,7 @@ import { createRoot } from "react-dom/client";
 import { Provider } from "react-redux";
 
 import { createApp } from "@/app/createApp";
+import { FacePanel } from "@/dev/face/FacePanel";
 import { AccountPanel } from "@/dev/preview/AccountPanel";
 import { createPreviewControls } from "@/dev/preview/controls";
 import { createPreviewDependencies } from "@/dev/preview/dependencies";
@@ -26,6 +27,7 @@ export async function startPreview(): Promise<void> {
       <Provider store={store}>
         <AccountPanel controls={controls} />
         <LocationPanel location={dependencies.location} />
+        <FacePanel face={dependencies.face} />
         <NetworkPanel network={dependencies.network} />
       </Provider>,
     );

@@ -1,3 +1,5 @@
+import { createFakeFaceDevices } from "@/dev/face/fakeFaceDevices";
+import { nodeFaceAssets } from "@/dev/face/nodeFaceAssets";
 import { createMemoryStore } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance, type FakeFix } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
@@ -21,6 +23,7 @@ export function createTestPhone() {
   const server = new MemoryServer();
   const network = createFakeNetwork(server.httpAdapter);
   const dependencies = {
+    ...createFakeFaceDevices(nodeFaceAssets),
     apiUrl: "https://api.hourbeam.test",
     asyncStorage: createMemoryStore(),
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
