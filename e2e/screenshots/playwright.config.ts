@@ -1,0 +1,16 @@
+import { defineConfig } from "@playwright/test";
+
+import baseConfig from "@/playwright.config";
+
+import { defineServers } from "../support/servers";
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: ".",
+  testMatch: "*.spec.ts",
+  // Every test restores the one demo company.
+  workers: 1,
+  webServer: defineServers({ hasDemoCompany: true }),
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  projects: [{ name: "en-390" }, { name: "es-320", use: { locale: "es-US", viewport: { width: 320, height: 640 } } }],
+});

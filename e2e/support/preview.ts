@@ -1,0 +1,47 @@
+import type { BrowserContext, Page } from "@playwright/test";
+
+import type { PreviewControls } from "@/dev/preview/controls";
+
+import { API_URL, RUNNING_PREVIEW_URL } from "./environment";
+
+/** The preview's controls, called from the test process. */
+export type Device = {
+  [Name in keyof PreviewControls]: (...args: Parameters<PreviewControls[Name]>) => Promise<void>;
+};
+
+/** The app on one simulated phone, with its own storage. */
+export interface App {
+  page: Page;
+  device: Device;
+  /** Starts the app again with its storage intact, at the deep link `path`. */
+  launchAt(path: string): Promise<void>;
+}
+
+function createDevice(page: Page): Device {
+  return new Proxy({} as Device, {
+    get:
+      (_target, name: keyof PreviewControls) =>
+      (...args: unknown[]) =>
+        page.evaluate((call) => Reflect.apply(window.hourbeam[call.name], undefined, call.args), { name, args }),
+  });
+}
+
+export async function launchApp(context: BrowserContext): Promise<App> {
+  if (RUNNING_PREVIEW_URL !== undefined) {
+    // Metro's sockets stay unconnected, so saving a file does not reload a page under test.
+    await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  }
+  const page = await context.newPage();
+
+  async function launchAt(path: string): Promise<void> {
+    const bundleResponse = page.waitForResponse((response) => response.request().resourceType() === "script");
+    await page.goto(`${path}${path.includes("?") ? "&" : "?"}apiUrl=${API_URL}`);
+    if (!(await bundleResponse).ok()) {
+      throw new Error(`The preview's bundle failed to build: ${await (await bundleResponse).text()}`);
+    }
+    await page.waitForFunction(() => "hourbeam" in window);
+  }
+
+  await launchAt("/");
+  return { page, device: createDevice(page), launchAt };
+}

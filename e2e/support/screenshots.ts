@@ -1,0 +1,70 @@
+import { execFileSync } from "node:child_process";
+import path from "node:path";
+
+import type { Page } from "@playwright/test";
+import { createInstance, type TFunction } from "i18next";
+
+import demoLogins from "@/dev/demo/logins.json";
+import * as en from "@/locales/en";
+import * as es from "@/locales/es";
+import type { Role } from "@/services/api/types";
+import type { Language } from "@/services/i18n";
+
+import { type ApiClient, createApiClient, getData } from "./api";
+import { DATABASE_DUMP_PATH, DATABASE_URL, ROOT_DIRECTORY } from "./environment";
+import { test as baseTest } from "./fixtures";
+import type { App } from "./preview";
+
+export { expect } from "@playwright/test";
+
+// Reanimated animates from JavaScript, which Playwright can neither disable nor await.
+const ANIMATION_DURATION_MS = 600;
+
+interface Fixtures {
+  demoDatabase: void;
+  language: Language;
+  /** Translates into the language of the running project, for use in locators. */
+  t: TFunction;
+  /** Opens the app as the demo login of `role`. The result's `api` sends requests as that user. */
+  openDemoApp: (role: Role, path?: string) => Promise<App & { api: ApiClient }>;
+  /** Writes screenshots/<project>/<spec file>-<name>.png. */
+  saveScreenshot: (page: Page, name: string) => Promise<void>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  demoDatabase: [
+    async ({}, provideFixture) => {
+      execFileSync("pg_restore", ["--clean", "--single-transaction", "--dbname", DATABASE_URL, DATABASE_DUMP_PATH]);
+      await provideFixture();
+    },
+    { auto: true },
+  ],
+
+  language: async ({ locale }, provideFixture) => {
+    await provideFixture(locale?.startsWith("es") ? "es" : "en");
+  },
+
+  t: async ({ language }, provideFixture) => {
+    const resources = { en: { translation: en }, es: { translation: es } };
+    await provideFixture(
+      await createInstance().init({ resources, lng: language, interpolation: { escapeValue: false } }),
+    );
+  },
+
+  openDemoApp: async ({ openApp, language }, provideFixture) => {
+    await provideFixture(async (role, deepLinkPath) => {
+      const login = demoLogins.find((candidate) => candidate.role === role)!;
+      const api = createApiClient(login.token);
+      await getData(api.PATCH("/me", { body: { language } }));
+      return { ...(await openApp(login, deepLinkPath)), api };
+    });
+  },
+
+  saveScreenshot: async ({}, provideFixture, { file, project }) => {
+    await provideFixture(async (page, name) => {
+      const fileName = `${path.basename(file, ".spec.ts")}-${name}.png`;
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
+    });
+  },
+});
