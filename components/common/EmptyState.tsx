@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { theme, type Tone } from "@/constants/theme";
 
 import { type Action, Button } from "./Button";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
 
 export type EmptyStateProps = {
@@ -14,12 +15,10 @@ export type EmptyStateProps = {
   action?: Action & { isLoading?: boolean };
 };
 
-export function EmptyState({ icon, tone = "primary", title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: theme.colors[`${tone}Tint`] }]}>
-        <Icon name={icon} size={48} color={tone} />
-      </View>
+      <IconCircle icon={icon} tone={tone} />
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -35,14 +34,6 @@ export function EmptyState({ icon, tone = "primary", title, message, action }: E
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", gap: theme.spacing.md, paddingVertical: theme.spacing.xxl },
-  iconCircle: {
-    width: 112,
-    height: 112,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: theme.radii.round,
-  },
   message: { paddingHorizontal: theme.spacing.xxl },
   action: { marginTop: theme.spacing.md },
 });

@@ -14,7 +14,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: "circle-exclamation",
 };
 
-type NoticeProps = {
+export type NoticeProps = {
   message: string;
   title?: string;
   tone?: Tone;

@@ -1,9 +1,9 @@
 import type { FieldValues } from "react-hook-form";
 
 import type { OptionValue } from "../options";
-import { OptionSheet } from "../sheets/OptionSheet";
 import { PickerField } from "./PickerField";
 import type { SelectFieldProps } from "./SelectField";
+import { OptionSheet } from "../sheets/OptionSheet";
 
 export function MultiSelectField<Values extends FieldValues, Output>({
   options,

@@ -1,9 +1,9 @@
 import type { FieldValues } from "react-hook-form";
 
 import type { Option, OptionValue } from "../options";
-import { OptionSheet } from "../sheets/OptionSheet";
 import type { FieldProps } from "./FieldFrame";
 import { PickerField } from "./PickerField";
+import { OptionSheet } from "../sheets/OptionSheet";
 
 export type SelectFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   options: readonly Option<OptionValue>[];

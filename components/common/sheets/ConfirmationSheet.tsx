@@ -1,7 +1,7 @@
 import { useForm } from "react-hook-form";
 
-import { SheetForm, type SheetFormLabels } from "./SheetForm";
 import { ModalSheet, type ModalSheetProps } from "./ModalSheet";
+import { SheetForm, type SheetFormLabels } from "./SheetForm";
 
 type ConfirmationSheetProps = ModalSheetProps &
   SheetFormLabels & {

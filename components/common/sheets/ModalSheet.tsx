@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,11 +9,12 @@ import { Text } from "../Text";
 import { SheetFrame, type SheetVisibilityProps } from "./SheetFrame";
 
 export type ModalSheetProps = PropsWithChildren<SheetVisibilityProps> & {
+  illustration?: ReactNode;
   title?: string;
   message?: string;
 };
 
-export function ModalSheet({ isVisible, onClose, title, message, children }: ModalSheetProps) {
+export function ModalSheet({ isVisible, onClose, illustration, title, message, children }: ModalSheetProps) {
   const insets = useSafeAreaInsets();
 
   if (!isVisible) {
@@ -23,6 +24,7 @@ export function ModalSheet({ isVisible, onClose, title, message, children }: Mod
     <SheetFrame label={title} onClose={onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={[styles.content, { paddingBottom: insets.bottom + theme.spacing.lg }]}>
+          {illustration}
           {title !== undefined && (
             <Text role="heading" variant="title" align="center">
               {title}

@@ -3,9 +3,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { TextField } from "../fields/TextField";
 import { ModalSheet, type ModalSheetProps } from "./ModalSheet";
 import { SheetForm, type SheetFormLabels } from "./SheetForm";
+import { TextField } from "../fields/TextField";
 
 const MAX_REASON_LENGTH = 500;
 const reasonSchema = z.object({ reason: z.string().trim().min(1).max(MAX_REASON_LENGTH) });
