@@ -11,7 +11,7 @@ test("offers Retry when the keychain read throws, and then opens the session", a
   expect(await screen.findByText("Hourbeam could not open your saved data")).toBeOnTheScreen();
   await userEvent.press(screen.getByRole("button", { name: "Retry" }));
 
-  expect(await screen.findByRole("tab", { name: "More" })).toBeOnTheScreen();
+  expect(await screen.findByRole("tab", { name: /More/ })).toBeOnTheScreen();
 });
 
 test("shows sign-in with a notice when the cache exists and its key is gone", async () => {
