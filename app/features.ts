@@ -1,7 +1,9 @@
 import { alertRoutes } from "./alerts/routes";
+import { clockRoutes } from "./clock/routes";
 import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
+import { hoursRoutes } from "./hours/routes";
 import { syncRoutes } from "./sync/routes";
 
 /** Tabs and More menu rows appear in this order. */
-export const features: FeatureRoutes[] = [alertRoutes, faceRoutes, syncRoutes];
+export const features: FeatureRoutes[] = [clockRoutes, alertRoutes, hoursRoutes, faceRoutes, syncRoutes];

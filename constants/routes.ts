@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
+  Clock: undefined;
   Alerts: undefined;
   More: undefined;
 };
@@ -13,6 +14,9 @@ export type RootStackParamList = {
   JoinCompany: undefined;
   Deactivated: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  MyHours: undefined;
+  TimeEntry: { entryId: string };
+  ReportProblem: { entryId?: string; date: string } | undefined;
   Alert: { alertId: string };
   AlertRule: { ruleId: string } | undefined;
   Profile: undefined;

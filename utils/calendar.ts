@@ -25,10 +25,19 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
 }
 
+export function addCalendarWeeks(date: CalendarDate, weekCount: number): CalendarDate {
+  return addCalendarDays(date, weekCount * daysInWeek);
+}
+
 /** `weekStartDay` uses ISO numbering: 1 is Monday and 7 is Sunday. */
 export function getWeekStart(date: CalendarDate, weekStartDay: number): CalendarDate {
   const elapsedDayCount = (getISODay(parseISO(date)) - weekStartDay + daysInWeek) % daysInWeek;
   return addCalendarDays(date, -elapsedDayCount);
+}
+
+/** Returns the week's last day. */
+export function getWeekEnd(weekStart: CalendarDate): CalendarDate {
+  return addCalendarDays(weekStart, daysInWeek - 1);
 }
 
 export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {

@@ -38,9 +38,14 @@ export function getAutoCloseMs(inAt: string): number {
   return toEpochMs(inAt) + AUTO_CLOSE_HOURS * millisecondsInHour;
 }
 
-/** Returns the entry minus its unpaid breaks. An open entry counts until `nowMs` or its auto-close. */
+/** An open entry counts until `nowMs` or its auto-close, whichever is sooner. */
+export function getEntryEndMs({ inAt, outAt }: EntryTimes, nowMs: number): number {
+  return outAt === null ? Math.min(nowMs, getAutoCloseMs(inAt)) : toEpochMs(outAt);
+}
+
+/** Returns the entry minus its unpaid breaks. */
 export function listPaidIntervals(entry: EntryTimes, nowMs: number): MinuteInterval[] {
-  const outAt = entry.outAt ?? Math.min(nowMs, getAutoCloseMs(entry.inAt));
+  const outAt = getEntryEndMs(entry, nowMs);
   const outMinute = toEpochMinute(outAt);
   const intervals: MinuteInterval[] = [];
   let start = toEpochMinute(entry.inAt);

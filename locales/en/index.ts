@@ -1,9 +1,11 @@
 export { default as alerts } from "./alerts.json";
 export { default as auth } from "./auth.json";
+export { default as clock } from "./clock.json";
 export { default as common } from "./common.json";
 export { default as company } from "./company.json";
 export { default as errors } from "./errors.json";
 export { default as face } from "./face.json";
+export { default as hours } from "./hours.json";
 export { default as more } from "./more.json";
 export { default as people } from "./people.json";
 export { default as projects } from "./projects.json";

@@ -44,6 +44,7 @@ export const offlineApi = baseApi.injectEndpoints({
         const params: QueryParams<"/time-entries"> = {
           userId: requireUserId(getState() as RootState),
           from: subDays(Date.now(), RECENT_ENTRY_DAY_COUNT).toISOString(),
+          includeVoided: true,
         };
         return fetchAllPages(baseQuery, { url: "/time-entries", params });
       },

@@ -1,0 +1,14 @@
+import type { FeatureRoutes } from "@/app/featureRoutes";
+import { MyHours, MyHoursMenuRow } from "@/components/pages/hours";
+
+import { ReportProblemScreen } from "./ReportProblemScreen";
+import { TimeEntryScreen } from "./TimeEntryScreen";
+
+export const hoursRoutes: FeatureRoutes = {
+  screens: [
+    { name: "MyHours", component: MyHours, path: "hours" },
+    { name: "TimeEntry", component: TimeEntryScreen, path: "entries/:entryId" },
+    { name: "ReportProblem", component: ReportProblemScreen },
+  ],
+  menuItems: [{ section: "work", Row: MyHoursMenuRow }],
+};

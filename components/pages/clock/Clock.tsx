@@ -1,0 +1,88 @@
+import { useTranslation } from "react-i18next";
+
+import { ListCard, ListRow, Skeleton } from "@/components/common";
+import { ErrorState, ScreenContainer, StaleDataNotice } from "@/components/layout";
+import { SyncBanner } from "@/components/layout/SyncBanner";
+import { usePreloadFaceModel } from "@/components/pages/face";
+import { isCountedEntry, JobRow, useLocalEntries } from "@/components/pages/hours";
+import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
+import { useDateFormatter } from "@/services/useDateFormatter";
+import { useToday } from "@/services/useNow";
+
+import { ClockControls } from "./ClockControls";
+import { ClockNotices } from "./ClockNotices";
+import { useLocationTracker } from "@/services/useLocationTracker";
+import { NextJobCard } from "./NextJobCard";
+import { PunchDialogs } from "./PunchDialogs";
+import { TodayCard } from "./TodayCard";
+import { useNextJob } from "./useNextJob";
+import { usePunchFlow } from "./usePunchFlow";
+
+export function Clock() {
+  const { t } = useTranslation();
+  const { formatLongDate } = useDateFormatter();
+  const today = useToday();
+  const projectsQuery = useGetProjectsQuery();
+  const entriesQuery = useGetRecentTimeEntriesQuery();
+  const entries = useLocalEntries(entriesQuery.data);
+  const countedEntries = entries.filter(isCountedEntry);
+  const openEntry = countedEntries.findLast(({ outAt }) => outAt === null);
+  const lastEntry = openEntry ?? countedEntries.at(-1);
+
+  const tracker = useLocationTracker();
+  const { clockInRequest, changeJob } = useNextJob(tracker, lastEntry);
+  const flow = usePunchFlow(tracker, `${openEntry ? "during" : "after"}:${lastEntry?.id}`);
+  usePreloadFaceModel();
+
+  const screenProps = {
+    title: t("clock.title"),
+    subtitle: formatLongDate(today),
+    banner: <SyncBanner />,
+    onRefresh: () =>
+      Promise.all([projectsQuery.refetch(), entriesQuery.refetch(), tracker.refreshAccess({ canPrompt: false })]),
+  };
+
+  if (projectsQuery.data === undefined || entriesQuery.data === undefined) {
+    const { error, isFetching } = projectsQuery.data === undefined ? projectsQuery : entriesQuery;
+    return (
+      <ScreenContainer {...screenProps}>
+        {error ? <ErrorState error={error} isRetrying={isFetching} onRetry={screenProps.onRefresh} /> : <Skeleton />}
+      </ScreenContainer>
+    );
+  }
+
+  return (
+    <ScreenContainer
+      {...screenProps}
+      footer={<ClockControls openEntry={openEntry} clockInRequest={clockInRequest} tracker={tracker} flow={flow} />}
+      isFooterTransparent
+    >
+      <TodayCard entries={entries} openEntry={openEntry} lastEntry={lastEntry} nextProject={clockInRequest?.project} />
+      <ClockNotices lastEntry={lastEntry} firstAttempt={flow.firstAttempt} />
+      {openEntry && (
+        <ListCard>
+          <JobRow projectName={openEntry.projectName} costCodeId={openEntry.costCodeId} />
+        </ListCard>
+      )}
+      {!openEntry && clockInRequest && <NextJobCard job={clockInRequest} tracker={tracker} onChange={changeJob} />}
+      {!openEntry && !clockInRequest && (
+        <ListCard>
+          <ListRow
+            icon="helmet-safety"
+            tone="warning"
+            title={t("clock.noProject.rowTitle")}
+            subtitle={t("clock.noProject.rowSubtitle")}
+          />
+        </ListCard>
+      )}
+      {entriesQuery.error && entriesQuery.fulfilledTimeStamp !== undefined && (
+        <StaleDataNotice
+          error={entriesQuery.error}
+          updatedAtMs={entriesQuery.fulfilledTimeStamp}
+          onRetry={screenProps.onRefresh}
+        />
+      )}
+      <PunchDialogs flow={flow} />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Text } from "@/components/common";
+import { theme } from "@/constants/theme";
+
+type ClockInHintProps = {
+  isLocating: boolean;
+};
+
+export function ClockInHint({ isLocating }: ClockInHintProps) {
+  const { t } = useTranslation();
+
+  return (
+    <View aria-live="polite" style={styles.row}>
+      <Icon name={isLocating ? "location-crosshairs" : "lock"} size={14} color="textSecondary" />
+      <Text variant="caption" color="textSecondary">
+        {t(isLocating ? "clock.locatingHint" : "clock.faceCheckHint")}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: theme.spacing.sm },
+});

@@ -1,0 +1,84 @@
+import { useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { Icon, ListRow } from "@/components/common";
+import { theme } from "@/constants/theme";
+import type { Project } from "@/services/api/types";
+import { formatDistance } from "@/utils/format";
+
+import { describeRefusal, REFUSAL_TYPES } from "../refusals";
+import type { LocationTracker } from "@/services/locationTracker";
+import { evaluateSiteCheck, type FixFields } from "./siteCheck";
+
+type LocationStatusRowProps = {
+  tracker: LocationTracker;
+  project: Project;
+};
+
+/** Shows, before the tap, whether a clock-in at `project` would pass the geofence. */
+export function LocationStatusRow({ tracker, project }: LocationStatusRowProps) {
+  const { t } = useTranslation();
+  const location = useSyncExternalStore(tracker.addListener, tracker.getState);
+  const { fix, refusal } = evaluateSiteCheck(location, project);
+
+  function describeAccuracy({ accuracyM }: FixFields): string {
+    return t("clock.location.accuracy", { accuracy: formatDistance(accuracyM) });
+  }
+
+  if (location.access === "undetermined") {
+    return (
+      <ListRow
+        icon="location-dot"
+        tone="neutral"
+        title={t("clock.location.notChecked")}
+        subtitle={t("clock.location.checkedOnPunch")}
+      />
+    );
+  }
+  if (refusal === undefined) {
+    const checkMark = <Icon name="circle-check" size={20} color="success" />;
+    return (
+      <ListRow
+        icon="location-dot"
+        tone="success"
+        title={t("clock.location.onSite")}
+        subtitle={describeAccuracy(fix)}
+        trailing={checkMark}
+      />
+    );
+  }
+
+  const { icon } = REFUSAL_TYPES[refusal.reason];
+  const { title } = describeRefusal(refusal);
+  const spinner = <ActivityIndicator aria-hidden color={theme.colors.textSecondary} />;
+  switch (refusal.reason) {
+    case "no_fix":
+      return (
+        <ListRow
+          icon={icon}
+          tone="neutral"
+          title={t("clock.location.searching")}
+          subtitle={t("clock.location.searchingHint")}
+          trailing={spinner}
+        />
+      );
+    case "low_accuracy":
+      return (
+        <ListRow icon={icon} tone="warning" title={title} subtitle={describeAccuracy(refusal.fix)} trailing={spinner} />
+      );
+    case "outside_fence": {
+      const subtitle = t("clock.location.distance", { distance: formatDistance(refusal.distanceM) });
+      return <ListRow icon={icon} tone="warning" title={t("clock.location.offSite")} subtitle={subtitle} />;
+    }
+    default:
+      return (
+        <ListRow
+          icon={icon}
+          tone="danger"
+          title={t("clock.location.unavailable")}
+          subtitle={t(`clock.location.${refusal.reason}`)}
+        />
+      );
+  }
+}

@@ -1,0 +1,51 @@
+import { t } from "i18next";
+
+import type { IconName } from "@/components/common";
+import type { SyncItem } from "@/services/sync";
+import { formatDistance } from "@/utils/format";
+
+import type { LocationRefusal } from "./location/siteCheck";
+
+export type Refusal = LocationRefusal | { reason: "not_enrolled" | "template_unavailable" };
+export type HelpCause = Extract<SyncItem, { type: "help_request" }>["cause"];
+
+interface RefusalType {
+  icon: IconName;
+  helpCause: HelpCause;
+  /** What the worker must do before a retry can succeed. */
+  remedy?: "settings" | "enrollment";
+}
+
+export const REFUSAL_TYPES: Record<Refusal["reason"], RefusalType> = {
+  permission_denied: { icon: "location-pin-lock", helpCause: "no_fix", remedy: "settings" },
+  approximate_only: { icon: "location-crosshairs", helpCause: "no_fix", remedy: "settings" },
+  location_disabled: { icon: "location-pin-lock", helpCause: "no_fix" },
+  no_fix: { icon: "satellite-dish", helpCause: "no_fix" },
+  low_accuracy: { icon: "satellite-dish", helpCause: "no_fix" },
+  outside_fence: { icon: "location-dot", helpCause: "outside_fence" },
+  not_enrolled: { icon: "face-smile", helpCause: "not_enrolled", remedy: "enrollment" },
+  template_unavailable: { icon: "cloud-arrow-down", helpCause: "other" },
+};
+
+export function describeRefusal(refusal: Refusal): { title: string; message: string } {
+  switch (refusal.reason) {
+    case "outside_fence":
+      return {
+        title: t("clock.refusals.outside_fence.title", { distance: formatDistance(refusal.distanceM) }),
+        message: t("clock.refusals.outside_fence.message", {
+          radius: formatDistance(refusal.project.radiusM),
+          projectName: refusal.project.name,
+        }),
+      };
+    case "low_accuracy":
+      return {
+        title: t("clock.refusals.low_accuracy.title"),
+        message: t("clock.refusals.low_accuracy.message", { accuracy: formatDistance(refusal.fix.accuracyM) }),
+      };
+    default:
+      return {
+        title: t(`clock.refusals.${refusal.reason}.title`),
+        message: t(`clock.refusals.${refusal.reason}.message`),
+      };
+  }
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { DateField, showToast, Text, TextField } from "@/components/common";
+import { FormScreen } from "@/components/layout";
+import { useToday } from "@/services/useNow";
+import type { CalendarDate } from "@/utils/calendar";
+
+import { useCreateCorrectionRequestMutation } from "../services/api";
+
+const MAX_MESSAGE_LENGTH = 1000;
+
+type ReportProblemFormProps = {
+  /** Omitted to report time that has no entry. */
+  entryId?: string;
+  date?: CalendarDate;
+};
+
+export function ReportProblemForm({ entryId, date }: ReportProblemFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [createCorrectionRequest] = useCreateCorrectionRequestMutation();
+
+  const schema = z.object({
+    date: z.string().refine((value) => value <= today, t("hours.report.futureDate")),
+    message: z.string().trim().min(1, t("hours.report.messageRequired")).max(MAX_MESSAGE_LENGTH),
+  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { date: date ?? today, message: "" } });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("hours.report.title")}
+      submitLabel={t("hours.report.submit")}
+      onSubmit={(values) => createCorrectionRequest({ ...values, entryId }).unwrap()}
+      onSuccess={() => {
+        showToast(t("hours.report.sent"));
+        navigation.goBack();
+      }}
+    >
+      <Text color="textSecondary">{t("hours.report.introduction")}</Text>
+      <DateField control={form.control} name="date" label={t("hours.report.date")} disabled={entryId !== undefined} />
+      <TextField
+        control={form.control}
+        name="message"
+        label={t("hours.report.message")}
+        hint={t("hours.report.messageHint")}
+        multiline
+      />
+    </FormScreen>
+  );
+}

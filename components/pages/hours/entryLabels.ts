@@ -1,0 +1,41 @@
+import { t } from "i18next";
+
+import type { IconName, Tone } from "@/components/common";
+import type { DateFormatter } from "@/utils/format";
+import type { BreakTimes } from "@/utils/workedTime";
+
+import { isProvisionalEntry, type LocalEntry } from "./localEntries";
+
+export const BREAK_ICONS: Record<BreakTimes["type"], IconName> = { meal: "utensils", rest: "mug-hot" };
+
+const STATUS_TONES = {
+  voided: "neutral",
+  rejected: "danger",
+  pending: "warning",
+  autoClosed: "warning",
+  inReview: "warning",
+  open: "success",
+  closed: "neutral",
+  edited: "primary",
+  approved: "success",
+} as const satisfies Record<string, Tone>;
+
+type DisplayStatus = keyof typeof STATUS_TONES;
+
+/** Returns the one status that matters most to the reader. */
+export function getDisplayStatus(entry: LocalEntry): DisplayStatus {
+  if (entry.voidedAt !== null) return "voided";
+  if (entry.hasRejectedPunch) return "rejected";
+  if (entry.syncState === "pending") return "pending";
+  if (isProvisionalEntry(entry)) return "autoClosed";
+  return entry.needsReview && entry.status === "closed" ? "inReview" : entry.status;
+}
+
+export function getStatusChipProps(status: DisplayStatus): { label: string; tone: Tone } {
+  return { label: t(`hours.statuses.${status}`), tone: STATUS_TONES[status] };
+}
+
+/** "7:00 AM – 3:30 PM", or "7:00 AM – now" while `end` is null. */
+export function formatTimeRange(start: string, end: string | null, { formatTime }: DateFormatter): string {
+  return `${formatTime(start)} – ${end === null ? t("hours.now") : formatTime(end)}`;
+}

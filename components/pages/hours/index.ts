@@ -1,0 +1,14 @@
+export { ReportProblemForm } from "./corrections/ReportProblemForm";
+export { formatCostCode, useCostCodeLabel } from "./costCodes";
+export { EntryDetail } from "./EntryDetail";
+export { BREAK_ICONS } from "./entryLabels";
+export { JobRow } from "./JobRow";
+export { findOpenBreak, isCountedEntry, isProvisionalEntry, type LocalEntry } from "./localEntries";
+export { MyHours } from "./MyHours";
+export { MyHoursMenuRow } from "./MyHoursMenuRow";
+export type { PunchItem } from "./queuedPunches";
+export { type TimeEntryDetail, useGetTimeEntriesQuery, useGetTimeEntryQuery } from "./services/api";
+export { useLocalEntries } from "./useLocalEntries";
+export { useTimesheet } from "./useTimesheet";
+export { WeekNavigator } from "./week/WeekNavigator";
+export { WeekTotals } from "./week/WeekTotals";

@@ -1,0 +1,19 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import { useDependencies } from "@/services/dependencies";
+import { useIsAppActive } from "@/services/useIsAppActive";
+
+import { LocationTracker } from "@/services/locationTracker";
+
+/** Returns a tracker that runs only while the screen is in view. A new fix does not re-render the caller. */
+export function useLocationTracker(): LocationTracker {
+  const { location, crashReporter } = useDependencies();
+  const [tracker] = useState(() => new LocationTracker(location, crashReporter));
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+
+  useEffect(() => (isFocused && isAppActive ? tracker.startTracking() : undefined), [tracker, isFocused, isAppActive]);
+
+  return tracker;
+}
