@@ -8,6 +8,7 @@ import { openSettings } from "expo-linking";
 
 import { createApp } from "@/app/createApp";
 import { FaceCamera } from "@/components/native/FaceCamera";
+import { SiteMap } from "@/components/native/SiteMap";
 import type { Dependencies } from "@/services/dependencies";
 import { createWebSocketGateway } from "@/services/live/webSocketGateway";
 import { registerBackgroundSync } from "@/services/native/backgroundSync";
@@ -37,6 +38,7 @@ function createNativeDependencies(): Dependencies {
     pushGateway: createWebSocketGateway(apiUrl),
     system: { getUptimeMs: getUptimeAsync, openSettings },
     FaceCamera,
+    SiteMap,
   };
 }
 

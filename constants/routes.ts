@@ -24,6 +24,16 @@ export type RootStackParamList = {
   FaceEnrollment: { userId: string; userName: string } | undefined;
   FaceSettings: undefined;
   SyncQueue: undefined;
+  Projects: undefined;
+  ProjectEditor: { projectId: string } | undefined;
+  People: undefined;
+  Person: { userId: string };
+  PersonEditor: { userId: string } | undefined;
+  Company: undefined;
+  CompanySettings: undefined;
+  OvertimeRules: undefined;
+  OvertimeRuleEditor: undefined;
+  CostCodes: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

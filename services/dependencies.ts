@@ -12,7 +12,7 @@ import type {
 import type { FaceCameraProps } from "@/services/face/camera";
 import type { FaceModel } from "@/services/face/model";
 import type { PushGateway } from "@/services/live/pushGateway";
-import type { LocationProvider } from "@/services/location";
+import type { LocationProvider, SiteMapProps } from "@/services/location";
 
 /** All device I/O. An entry point supplies it to `createApp`. */
 export interface Dependencies {
@@ -28,6 +28,7 @@ export interface Dependencies {
   pushGateway: PushGateway;
   system: DeviceSystem;
   FaceCamera: ComponentType<FaceCameraProps>;
+  SiteMap: ComponentType<SiteMapProps>;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -5,6 +5,7 @@ import demoLogins from "@/dev/demo/logins.json";
 import demoProjects from "@/dev/demo/projects.json";
 import { browserFaceAssets } from "@/dev/face/browserFaceAssets";
 import { createFakeFaceDevices } from "@/dev/face/fakeFaceDevices";
+import { FakeSiteMap } from "@/dev/fakes/FakeSiteMap";
 import { createBrowserKeychain } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
@@ -51,5 +52,6 @@ export function createPreviewDependencies() {
       openSettings: async () =>
         window.alert("A phone opens its settings here. Use the toolbar to change a permission."),
     },
+    SiteMap: FakeSiteMap,
   } satisfies Dependencies;
 }

@@ -1,8 +1,20 @@
 import { alertRoutes } from "@/dev/server/alerts";
+import { companyRoutes } from "@/dev/server/company";
 import { faceRoutes } from "@/dev/server/face";
 import { offlineDataRoutes } from "@/dev/server/offlineData";
+import { peopleRoutes } from "@/dev/server/people";
+import { projectRoutes } from "@/dev/server/projects";
 import type { Route } from "@/dev/server/route";
 import { sessionRoutes } from "@/dev/server/session";
 import { syncRoutes } from "@/dev/server/sync";
 
-export const routes: Route[] = [...alertRoutes, ...faceRoutes, ...offlineDataRoutes, ...sessionRoutes, ...syncRoutes];
+export const routes: Route[] = [
+  ...alertRoutes,
+  ...faceRoutes,
+  ...offlineDataRoutes,
+  ...sessionRoutes,
+  ...syncRoutes,
+  ...companyRoutes,
+  ...peopleRoutes,
+  ...projectRoutes,
+];

@@ -1,5 +1,6 @@
 import { createFakeFaceDevices } from "@/dev/face/fakeFaceDevices";
 import { nodeFaceAssets } from "@/dev/face/nodeFaceAssets";
+import { FakeSiteMap } from "@/dev/fakes/FakeSiteMap";
 import { createMemoryStore } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance, type FakeFix } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
@@ -33,6 +34,7 @@ export function createTestPhone() {
     network,
     pushGateway: createFakePushGateway(),
     system: { getUptimeMs: jest.fn(async () => 0), openSettings: jest.fn(async () => undefined) },
+    SiteMap: FakeSiteMap,
   } satisfies Dependencies;
   return { ...dependencies, server };
 }

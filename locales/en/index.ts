@@ -5,6 +5,7 @@ export { default as common } from "./common.json";
 export { default as company } from "./company.json";
 export { default as errors } from "./errors.json";
 export { default as face } from "./face.json";
+export { default as forms } from "./forms.json";
 export { default as hours } from "./hours.json";
 export { default as more } from "./more.json";
 export { default as people } from "./people.json";
