@@ -80,5 +80,35 @@ export function createFaceTemplate(userId: string, templateVector = templates.co
 export function createTimeEntry(
   fields: Partial<TimeEntry> & Pick<TimeEntry, "userId" | "projectId" | "inAt">,
 ): TimeEntry {
-  return { id: randomUUID(), outAt: null, breaks: [], flags: [], status: fields.outAt ? "closed" : "open", ...fields };
+  return {
+    id: randomUUID(),
+    userName: "Ana Reyes",
+    projectName: "Oak Street Apartments",
+    costCodeId: null,
+    costCode: null,
+    costCodeName: null,
+    outAt: null,
+    breaks: [],
+    workedMinutes: 0,
+    status: fields.outAt ? "closed" : "open",
+    flags: [],
+    needsReview: false,
+    lateMinutes: 0,
+    inLat: 32.77742,
+    inLng: TEST_SITE.siteLng,
+    inAccuracyM: 10,
+    inDistanceM: 80,
+    faceScoreIn: 0.93,
+    deviceId: null,
+    outLat: null,
+    outLng: null,
+    outAccuracyM: null,
+    outDistanceM: null,
+    faceScoreOut: null,
+    editReason: null,
+    editedBy: null,
+    voidedAt: null,
+    version: 1,
+    ...fields,
+  };
 }

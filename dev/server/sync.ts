@@ -3,8 +3,18 @@ import { createTimeEntry } from "@/dev/server/factories";
 import { defineRoute } from "@/dev/server/route";
 import type { SyncItem, SyncResult } from "@/services/sync/types";
 
+function getJobFields(
+  database: Database,
+  { projectId, costCodeId = null }: { projectId: string; costCodeId?: string | null },
+) {
+  const costCode = database.costCodes.find(({ id }) => id === costCodeId);
+  const projectName = database.projects.find(({ id }) => id === projectId)?.name ?? "";
+  return { projectId, projectName, costCodeId, costCode: costCode?.code ?? null, costCodeName: costCode?.name ?? null };
+}
+
 /** Applies the user's own punches at their device time. Returns a rejection code, or undefined if `item` is accepted. */
-function applyItem({ timeEntries }: Database, userId: string, item: SyncItem): string | undefined {
+function applyItem(database: Database, userId: string, item: SyncItem): string | undefined {
+  const { timeEntries } = database;
   const punchedAt = item.deviceCreatedAt;
   const openEntry = timeEntries.find((entry) => entry.userId === userId && entry.outAt === null);
 
@@ -12,9 +22,10 @@ function applyItem({ timeEntries }: Database, userId: string, item: SyncItem): s
     if (openEntry !== undefined) {
       return "overlap";
     }
-    const { entryId: id, projectId, costCodeId = null } = item;
     const punch = { inLat: item.lat, inLng: item.lng, inAccuracyM: item.accuracyM, faceScoreIn: item.faceScore };
-    timeEntries.push(createTimeEntry({ id, userId, projectId, costCodeId, inAt: punchedAt, ...punch }));
+    timeEntries.push(
+      createTimeEntry({ id: item.entryId, userId, inAt: punchedAt, ...getJobFields(database, item), ...punch }),
+    );
     return undefined;
   }
   if (!("entryId" in item) || "userId" in item) {
@@ -32,8 +43,9 @@ function applyItem({ timeEntries }: Database, userId: string, item: SyncItem): s
     Object.assign(openEntry, { status: "closed", outAt: punchedAt, faceScoreOut: item.faceScore ?? null });
   }
   if (item.type === "switch_job") {
-    const { newEntryId: id, projectId, costCodeId = null } = item;
-    timeEntries.push(createTimeEntry({ id, userId, projectId, costCodeId, inAt: punchedAt }));
+    timeEntries.push(
+      createTimeEntry({ id: item.newEntryId, userId, inAt: punchedAt, ...getJobFields(database, item) }),
+    );
   }
   return undefined;
 }
@@ -51,6 +63,7 @@ function processItem(database: Database, userId: string, item: SyncItem): SyncRe
 
 export const syncRoutes = [
   defineRoute("post", "/sync", ({ database, user, body }) => ({
+    serverTime: new Date().toISOString(),
     results: body.items.map((item) => processItem(database, user.id, item)),
   })),
 ];
