@@ -11,6 +11,8 @@ from dev.demo.company import DemoCompany
 from dev.demo.faces import seed_faces
 from dev.demo.people import seed_people
 from dev.demo.projects import seed_projects
+from dev.demo.shifts import seed_shifts
+from dev.demo.timesheets import seed_timesheets
 from onboarding.services.companies import create_company
 
 COMPANY_AGE = timedelta(weeks=6)
@@ -20,6 +22,8 @@ STEPS = [
     seed_people,
     seed_faces,
     seed_projects,
+    seed_shifts,
+    seed_timesheets,
 ]
 
 
