@@ -25,7 +25,10 @@ export interface Timesheet extends PayMinutes {
 }
 
 /** The company's first rule also covers every week before it. */
-function getEffectiveRule(rules: readonly DatedOvertimeRule[], weekStart: CalendarDate): OvertimeRule {
+export function getEffectiveRule<Rule extends DatedOvertimeRule>(
+  rules: readonly Rule[],
+  weekStart: CalendarDate,
+): Rule {
   const rule = rules.findLast(({ effectiveFrom }) => effectiveFrom <= weekStart) ?? rules[0];
   if (rule === undefined) {
     throw new Error(`no overtime rule for weekStart=${weekStart}: overtimeRules is empty`);
