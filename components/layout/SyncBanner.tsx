@@ -1,9 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/common";
 import { useAppSelector } from "@/services/redux/hooks";
-import { selectPendingCount, selectRejectedCount } from "@/services/sync";
+import { selectPendingCount, selectRejectedCount, selectSyncError } from "@/services/sync";
+
+/** A first upload normally ends sooner, so the banner does not shift the screen after every punch. */
+const PENDING_DELAY_MS = 1_500;
 
 export function SyncBanner() {
   const { t } = useTranslation();
@@ -19,7 +23,21 @@ export function SyncBanner() {
     return <Notice tone="danger" {...texts} onPress={openQueue} />;
   }
   if (pendingCount > 0) {
-    return <Notice tone="warning" icon="cloud-arrow-up" message={pendingText} onPress={openQueue} />;
+    return <PendingNotice message={pendingText} onPress={openQueue} />;
   }
   return null;
+}
+
+type PendingNoticeProps = { message: string; onPress: () => void };
+
+function PendingNotice(props: PendingNoticeProps) {
+  const hasFlushFailed = useAppSelector(selectSyncError) !== null;
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), PENDING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasFlushFailed || hasDelayElapsed ? <Notice tone="warning" icon="cloud-arrow-up" {...props} /> : null;
 }

@@ -17,6 +17,10 @@ jest.mock("../../node_modules/expo-crypto/build/ExpoCrypto", () =>
 jest.mock("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES", () =>
   jest.requireActual("../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web"),
 );
+// Testing Library would include an aria-hidden icon's glyph in its parent's accessible name.
+jest.mock("@expo/vector-icons/FontAwesome6", () => () => null);
+// The test renderer has no native handles, and the bottom sheet warns without one.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
 // The bottom sheet passes dependency arrays, for which Reanimated warns on every render.

@@ -2,15 +2,17 @@ import { AppProcess } from "@/dev/testing/appProcess";
 import { createTestPhone, getUserByRole, storeSession, type TestPhone } from "@/dev/testing/testPhone";
 import { baseApi } from "@/services/api/baseApi";
 import type { AppStore } from "@/services/redux/store";
-import { restoreSession } from "@/services/session";
+import { restoreSession, selectSessionStatus } from "@/services/session";
+import { readSession } from "@/services/session/sessionStorage";
 
 /** Waits for running flushes, queries and session changes, and for the writes of their results. Starts no flush. */
 export function waitUntilIdle(store: AppStore): Promise<void> {
-  return store.dispatch(async (dispatch, getState, { readCache, runFlush, runSessionChange }) => {
+  return store.dispatch(async (dispatch, getState, context) => {
+    const { readCache, runFlush, runSessionChange } = context;
     await runFlush(async () => undefined);
     await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
     await Promise.allSettled(Object.keys(getState().api.queries).map((cacheKey) => readCache.waitForWrite(cacheKey)));
-    await runSessionChange(async () => undefined);
+    await runSessionChange(() => readSession(context));
   });
 }
 
@@ -18,7 +20,9 @@ export function waitUntilIdle(store: AppStore): Promise<void> {
 export async function startApp(phone: TestPhone): Promise<AppProcess> {
   const appProcess = new AppProcess(phone);
   await appProcess.store.dispatch(restoreSession());
-  await waitUntilIdle(appProcess.store);
+  if (selectSessionStatus(appProcess.store.getState()) === "signedIn") {
+    await waitUntilIdle(appProcess.store);
+  }
   return appProcess;
 }
 

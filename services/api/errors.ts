@@ -30,10 +30,10 @@ export function toApiError(error: unknown): ApiError {
   return apiError ?? { status: null, code: "unexpected_error", detail: String(error), fields: {} };
 }
 
-/** The server answers 403 for a colleague's record and 404 for another company's. */
+/** The server answers 403 for a colleague's record and 404 for another company's. A proxy's 403 or 404 does not count. */
 export function isAccessDenied(error: unknown): boolean {
-  const { status } = toApiError(error);
-  return status === 403 || status === 404;
+  const { status, code } = toApiError(error);
+  return (status === 403 || status === 404) && code !== "server_error";
 }
 
 export function isConnectionError(error: unknown): boolean {

@@ -1,9 +1,11 @@
+import { randomUUID } from "expo-crypto";
+
 import type { EncryptedCollection, EncryptedStorage } from "@/services/storage/encryptedStorage";
 
 export const MAX_EVICTABLE_QUERY_COUNT = 100;
 export const MAX_EVICTABLE_JSON_LENGTH = 1_000_000;
 /** Android cannot read back an AsyncStorage value above 2 MB, and base64 adds a third. */
-export const MAX_QUERY_JSON_LENGTH = 1_200_000;
+export const MAX_QUERY_JSON_LENGTH = 1_000_000;
 
 export interface CachedQuery {
   endpointName: string;
@@ -13,6 +15,9 @@ export interface CachedQuery {
 }
 
 interface CacheEntry {
+  /** Random, because storage keys are not encrypted and `cacheKey` can contain search text. */
+  storageId: string;
+  cacheKey: string;
   query: CachedQuery;
   jsonLength: number;
 }
@@ -32,7 +37,8 @@ export class ReadCache {
 
   async loadQueries(userId: string): Promise<void> {
     const collection = this.getCollection(userId);
-    this.entries = await collection.readAllValues();
+    const entries = [...(await collection.readAllValues()).values()];
+    this.entries = new Map(entries.map((entry) => [entry.cacheKey, entry]));
     this.collection = collection;
   }
 
@@ -52,20 +58,24 @@ export class ReadCache {
     if (this.collection === null) {
       return;
     }
-    const entry = { query, jsonLength: JSON.stringify(query).length };
+    const storageId = this.entries.get(cacheKey)?.storageId ?? randomUUID();
+    const entry = { storageId, cacheKey, query, jsonLength: JSON.stringify(query).length };
     if (entry.jsonLength > MAX_QUERY_JSON_LENGTH) {
       throw new Error(`endpoint=${query.endpointName} has jsonLength=${entry.jsonLength}, too large to cache`);
     }
-    const write = this.collection.writeValue(cacheKey, entry);
+    const write = this.collection.writeValue(storageId, entry);
     this.entries.set(cacheKey, entry);
     this.lastWrites.set(cacheKey, write);
     await Promise.all([write, ...this.listExcessKeys().map((excessKey) => this.removeQuery(excessKey))]);
   }
 
   async removeQuery(cacheKey: string): Promise<void> {
-    this.entries.delete(cacheKey);
-    this.lastWrites.delete(cacheKey);
-    await this.collection?.removeValue(cacheKey);
+    const entry = this.entries.get(cacheKey);
+    if (entry !== undefined) {
+      this.entries.delete(cacheKey);
+      this.lastWrites.delete(cacheKey);
+      await this.collection?.removeValue(entry.storageId);
+    }
   }
 
   /** Resolves once the latest result for `cacheKey` is on disk, and throws if its write failed. */
@@ -78,12 +88,12 @@ export class ReadCache {
   }
 
   private listExcessKeys(): string[] {
-    const newestFirst = [...this.entries]
-      .filter(([, { query }]) => query.originalArgs !== undefined)
-      .sort(([, first], [, second]) => second.query.fulfilledTimeStamp - first.query.fulfilledTimeStamp);
+    const newestFirst = [...this.entries.values()]
+      .filter(({ query }) => query.originalArgs !== undefined)
+      .sort((first, second) => second.query.fulfilledTimeStamp - first.query.fulfilledTimeStamp);
     const excessKeys: string[] = [];
     let totalJsonLength = 0;
-    for (const [index, [cacheKey, { jsonLength }]] of newestFirst.entries()) {
+    for (const [index, { cacheKey, jsonLength }] of newestFirst.entries()) {
       totalJsonLength += jsonLength;
       if (index >= MAX_EVICTABLE_QUERY_COUNT || totalJsonLength > MAX_EVICTABLE_JSON_LENGTH) {
         excessKeys.push(cacheKey);

@@ -11,7 +11,7 @@ export const MAX_BATCH_SIZE = 50;
 const MISSING_RESULT_ERROR: ApiError = {
   status: 200,
   code: "server_error",
-  detail: "POST /sync returned no final result for an item",
+  detail: "POST /sync returned no result for an item",
   fields: {},
 };
 

@@ -2,6 +2,7 @@ import { sendApiRequest } from "@/services/api/sendApiRequest";
 import type { AppThunk, RootState } from "@/services/redux/store";
 import { selectCurrentUser } from "@/services/session/sessionSlice";
 import { getOrCreateDeviceId } from "@/services/session/sessionStorage";
+import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
 import { updateQueueRecords } from "@/services/sync/queueStorage";
 import { selectQueueRecords, syncActions } from "@/services/sync/syncSlice";
 import type { QueueRecord, SyncItem, SyncRequest, SyncResponse, SyncResult } from "@/services/sync/types";
@@ -15,8 +16,9 @@ function isImmediateFirstAttempt(state: RootState, item: SyncItem): boolean {
 }
 
 function applyResult({ item, sequence }: QueueRecord, result: SyncResult): QueueRecord {
-  if (result.syncState !== "rejected") {
-    return { item, sequence, syncState: result.syncState };
+  // The server stores a rejected item too, so the phone keeps one only to show it.
+  if (result.syncState === "synced" || !SYNC_ITEM_TYPES[item.type].isListed) {
+    return { item, sequence, syncState: "synced" };
   }
   const dismissalReason = result.resolution === "dismissed" ? result.resolutionReason : undefined;
   return { item, sequence, syncState: "rejected", code: result.code, dismissalReason };

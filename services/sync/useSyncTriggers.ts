@@ -2,12 +2,15 @@ import { setupListeners } from "@reduxjs/toolkit/query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
+import { offlineApi } from "@/services/api/offlineQueries";
 import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
 import type { AppThunk } from "@/services/redux/store";
 import type { Unsubscribe } from "@/services/device";
 import { calculateBackoffMs } from "@/services/sync/backoff";
 import { flushSyncQueue } from "@/services/sync/flushSyncQueue";
-import { selectIsConnected, syncActions } from "@/services/sync/syncSlice";
+import { selectIsConnected, selectRejectedCount, selectSyncError, syncActions } from "@/services/sync/syncSlice";
+
+const selectRecentEntries = offlineApi.endpoints.getRecentTimeEntries.select();
 
 // The connection state only triggers a flush and never prevents one, because the OS can report it wrongly.
 function subscribeToDeviceEvents(): AppThunk<Unsubscribe> {
@@ -35,12 +38,25 @@ function subscribeToDeviceEvents(): AppThunk<Unsubscribe> {
     });
 }
 
+function refreshRejections(): AppThunk {
+  return (dispatch, getState) => {
+    // After a failure, the backoff schedules the next flush.
+    if (selectRejectedCount(getState()) > 0 && selectSyncError(getState()) === null) {
+      void dispatch(flushSyncQueue());
+    }
+  };
+}
+
 /** Flushes the queue and refetches open queries on foreground and on reconnect, and retries a failed flush. */
 export function useSyncTriggers(): void {
   const dispatch = useAppDispatch();
   const failureCount = useAppSelector((state) => state.sync.consecutiveFailureCount);
+  const entriesFetchedAtMs = useAppSelector((state) => selectRecentEntries(state).fulfilledTimeStamp);
 
   useEffect(() => dispatch(subscribeToDeviceEvents()), [dispatch]);
+
+  // A PM's decision on a rejection is published as a change to the user's time entries.
+  useEffect(() => dispatch(refreshRejections()), [dispatch, entriesFetchedAtMs]);
 
   useEffect(() => {
     if (failureCount === 0) {
