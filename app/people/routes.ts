@@ -1,0 +1,14 @@
+import type { FeatureRoutes } from "@/app/featureRoutes";
+import { PeopleList, PeopleMenuRow } from "@/components/pages/people";
+
+import { PersonEditorScreen } from "./PersonEditorScreen";
+import { PersonScreen } from "./PersonScreen";
+
+export const peopleRoutes: FeatureRoutes = {
+  screens: [
+    { name: "People", component: PeopleList, path: "people", minimumRole: "admin" },
+    { name: "Person", component: PersonScreen, path: "people/:userId", minimumRole: "admin" },
+    { name: "PersonEditor", component: PersonEditorScreen, minimumRole: "admin" },
+  ],
+  menuItems: [{ section: "company", minimumRole: "admin", Row: PeopleMenuRow }],
+};

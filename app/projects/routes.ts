@@ -1,0 +1,12 @@
+import type { FeatureRoutes } from "@/app/featureRoutes";
+import { ProjectList, ProjectsMenuRow } from "@/components/pages/projects";
+
+import { ProjectEditorScreen } from "./ProjectEditorScreen";
+
+export const projectRoutes: FeatureRoutes = {
+  screens: [
+    { name: "Projects", component: ProjectList, path: "projects", minimumRole: "pm" },
+    { name: "ProjectEditor", component: ProjectEditorScreen, path: "projects/:projectId", minimumRole: "pm" },
+  ],
+  menuItems: [{ section: "company", minimumRole: "pm", Row: ProjectsMenuRow }],
+};

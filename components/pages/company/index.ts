@@ -1,0 +1,6 @@
+export { CompanyMenu } from "./CompanyMenu";
+export { CompanyMenuRow } from "./CompanyMenuRow";
+export { CompanySettingsForm } from "./CompanySettingsForm";
+export { CostCodeList } from "./CostCodeList";
+export { OvertimeRuleForm } from "./OvertimeRuleForm";
+export { OvertimeRuleList } from "./OvertimeRuleList";

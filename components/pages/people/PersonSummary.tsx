@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import { Avatar, DetailRow, ListCard, ListRow } from "@/components/common";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+
+import { LastSyncRow } from "./LastSyncRow";
+import type { User } from "./services/api";
+import { describeJob, getDisplayName } from "./userLabels";
+
+const OPTIONAL_FIELD_NAMES = ["email", "phone", "employeeNumber"] as const;
+
+type PersonSummaryProps = {
+  user: User;
+};
+
+export function PersonSummary({ user }: PersonSummaryProps) {
+  const { t } = useTranslation();
+  const { data: projects = [] } = useGetProjectsQuery();
+  const displayName = getDisplayName(user);
+  const projectNames = projects
+    .filter(({ id, status }) => status === "active" && user.assignedProjectIds?.includes(id))
+    .map(({ name }) => name);
+
+  return (
+    <ListCard>
+      <ListRow leading={<Avatar name={displayName} />} title={displayName} subtitle={describeJob(user)} />
+      {OPTIONAL_FIELD_NAMES.map((name) =>
+        user[name] ? <DetailRow key={name} label={t(`people.fields.${name}`)} value={user[name]} /> : null,
+      )}
+      <DetailRow label={t("people.fields.projects")} value={projectNames.join(", ") || t("people.none")} />
+      <LastSyncRow lastSyncAt={user.lastSyncAt} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,7 @@
+export { PeopleList } from "./PeopleList";
+export { PeopleMenuRow } from "./PeopleMenuRow";
+export { PersonDetails } from "./PersonDetails";
+export { PersonEditor } from "./PersonEditor";
+export { PersonForm } from "./PersonForm";
+export { useGetAllUsersQuery } from "./services/api";
+export { describeJob, getDisplayName } from "./userLabels";

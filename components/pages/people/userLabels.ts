@@ -1,0 +1,13 @@
+import { t } from "i18next";
+
+import type { User } from "./services/api";
+
+/** The name is optional for the user who creates a company. */
+export function getDisplayName({ name, email }: User): string {
+  return name || (email ?? "");
+}
+
+/** "Foreman · Framer" */
+export function describeJob({ role, trade }: User): string {
+  return [t(`common.roles.${role}`), trade].filter(Boolean).join(" · ");
+}

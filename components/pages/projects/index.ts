@@ -1,0 +1,4 @@
+export { ProjectEditor } from "./ProjectEditor";
+export { ProjectForm } from "./ProjectForm";
+export { ProjectList } from "./ProjectList";
+export { ProjectsMenuRow } from "./ProjectsMenuRow";
