@@ -9,7 +9,9 @@ export interface Database {
   projects: Project[];
   costCodes: CostCode[];
   faceTemplates: FaceTemplate[];
-  timeEntries: TimeEntry[];
+  timeEntries: (TimeEntry & Partial<Schemas["TimeEntryDetail"]>)[];
+  timesheets: Schemas["Timesheet"][];
+  correctionRequests: Schemas["CorrectionRequest"][];
   /** Newest first. */
   alerts: Schemas["Alert"][];
   alertRules: Schemas["AlertRule"][];
@@ -34,6 +36,8 @@ export function createDatabase(): Database {
     costCodes: [],
     faceTemplates: users.map(({ id }) => createFaceTemplate(id)),
     timeEntries: [],
+    timesheets: [],
+    correctionRequests: [],
     alerts: [],
     alertRules: [],
     syncItems: [],

@@ -1,6 +1,7 @@
 import { alertRoutes } from "@/dev/server/alerts";
 import { companyRoutes } from "@/dev/server/company";
 import { faceRoutes } from "@/dev/server/face";
+import { hoursRoutes } from "@/dev/server/hours";
 import { offlineDataRoutes } from "@/dev/server/offlineData";
 import { peopleRoutes } from "@/dev/server/people";
 import { projectRoutes } from "@/dev/server/projects";
@@ -11,6 +12,7 @@ import { syncRoutes } from "@/dev/server/sync";
 export const routes: Route[] = [
   ...alertRoutes,
   ...faceRoutes,
+  ...hoursRoutes,
   ...offlineDataRoutes,
   ...sessionRoutes,
   ...syncRoutes,

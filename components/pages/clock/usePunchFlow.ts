@@ -39,6 +39,8 @@ export function usePunchFlow(tracker: LocationTracker, clockStateKey: string) {
   // A ref, because the second press of a double tap can arrive before the next render.
   const isRunningRef = useRef(false);
 
+  const recordError = (error: unknown) => crashReporter.recordError(error);
+
   async function runAction(pendingStep: PunchStep, action: () => Promise<PunchStep>): Promise<void> {
     if (isRunningRef.current) {
       return;
@@ -46,7 +48,7 @@ export function usePunchFlow(tracker: LocationTracker, clockStateKey: string) {
     isRunningRef.current = true;
     setStep(pendingStep);
     const nextStep = await action().catch((error: unknown): PunchStep => {
-      crashReporter.recordError(error);
+      recordError(error);
       return { name: "saveFailed", retryAction: () => runAction(pendingStep, action) };
     });
     isRunningRef.current = false;
@@ -65,7 +67,8 @@ export function usePunchFlow(tracker: LocationTracker, clockStateKey: string) {
 
   async function checkPunch(punchRequest: PunchRequest): Promise<PunchStep> {
     if (firstAttempt === undefined) {
-      await saveFirstAttempt({ attemptedAt: new Date().toISOString(), isHelpRequested: false });
+      // Not awaited, since the punch does not depend on it.
+      saveFirstAttempt({ attemptedAt: new Date().toISOString(), isHelpRequested: false }).catch(recordError);
     }
     if (faceTemplate.status !== "enrolled") {
       faceTemplate.refetch();
