@@ -68,6 +68,8 @@ SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SESSION_COOKIE_SECURE = REQUIRE_HTTPS
 CSRF_COOKIE_SECURE = REQUIRE_HTTPS
 CORS_ALLOW_ALL_ORIGINS = env.bool("CORS_ALLOW_ALL_ORIGINS", default=False)
+# The app reads the server time from this header.
+CORS_EXPOSE_HEADERS = ["Date"]
 
 # PostgreSQL. Persistent connections leak under ASGI, so requests borrow from a pool.
 
