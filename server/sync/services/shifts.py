@@ -25,12 +25,12 @@ class PunchItem(NamedTuple):
 
 
 def supersede_rejections(clock_out: SyncItem, data: ItemData) -> bool:
-    """Store the shift that `clock_out` ends, repeating every check. Return False if none of it was rejected."""
+    """Store the shift that `clock_out` ends, repeating every check. Return False unless an overlap rejected it."""
     if clock_out.type not in CLOCK_OUT_ITEM_TYPES:
         return False
     shift = _select_shift([*_load_rejected_punches(clock_out), PunchItem(clock_out, data)], clock_out)
     rejections = [punch.item for punch in shift[:-1]]
-    if not rejections:
+    if not any(rejection.code == "overlap" for rejection in rejections):
         return False
 
     replay_shift(shift)
