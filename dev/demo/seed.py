@@ -7,6 +7,7 @@ from django.utils import timezone
 from accounts.models import Company, User
 from accounts.services.overtime_rules import OvertimeLimits
 from common.redis_breaker import redis_breaker
+from dev.demo.alerts import seed_alerts
 from dev.demo.company import DemoCompany
 from dev.demo.faces import seed_faces
 from dev.demo.people import seed_people
@@ -24,6 +25,7 @@ STEPS = [
     seed_projects,
     seed_shifts,
     seed_timesheets,
+    seed_alerts,
 ]
 
 
