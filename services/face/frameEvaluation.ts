@@ -30,7 +30,7 @@ export function evaluateFrame(frame: CameraFrame, pose: Pose, previousBlinkState
     return { blinkState, hint: poseHint, passedCheckCount: 1 };
   }
   if (blinkState.phase !== "complete") {
-    return { blinkState, hint: blinkState.phase === "awaiting_open" ? "open_eyes" : "blink", passedCheckCount: 2 };
+    return { blinkState, hint: blinkState.phase === "awaiting_close" ? "blink" : "open_eyes", passedCheckCount: 2 };
   }
   if (!areEyesOpen(face)) {
     return { blinkState, hint: "open_eyes", passedCheckCount: 3 };
