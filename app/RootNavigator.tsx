@@ -12,23 +12,23 @@ import { JoinCompanyScreen } from "./auth/JoinCompanyScreen";
 import { OfficeCodeScreen } from "./auth/OfficeCodeScreen";
 import { SignInScreen } from "./auth/SignInScreen";
 import { navigationTheme } from "./libraryThemes";
-import { linking } from "./linking";
 import { DeleteAccountScreen } from "./more/DeleteAccountScreen";
 import { RoleGuard } from "./RoleGuard";
 import { screens } from "./routeTable";
 import { TabNavigator } from "./TabNavigator";
+import { useDeepLinks } from "./useDeepLinks";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const accountStatus = useAccountStatus();
+  const deepLinkProps = useDeepLinks(accountStatus === "active");
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={navigationTheme} {...deepLinkProps} documentTitle={{ enabled: false }}>
       {/* Sheets render into this host, so their content can navigate. */}
       <Portal.Host>
-        {/* `lastUnhandled` opens a deep link that arrived before sign-in once its screen exists. */}
-        <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
           {accountStatus === "signedOut" && (
             <>
               <Stack.Screen name="SignIn" component={SignInScreen} />

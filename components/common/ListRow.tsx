@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type AccessibilityProps, StyleSheet, View } from "react-native";
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { theme, type Tone } from "@/constants/theme";
 
@@ -7,6 +7,9 @@ import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** From this text size up, `trailing` moves below the labels to leave them the full width. */
+const STACKED_FONT_SCALE = 1.5;
 
 type ListRowProps = Pick<AccessibilityProps, "role" | "aria-checked" | "aria-label"> & {
   title: string;
@@ -30,6 +33,8 @@ export function ListRow({
   chevron = onPress ? "right" : "none",
   ...accessibilityProps
 }: ListRowProps) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE && accessibilityProps.role === undefined;
+  const hasTrailing = Boolean(trailing);
   const hasSubtitle = Boolean(subtitle);
   const rowStyle = [styles.row, hasSubtitle && styles.twoLineRow];
   const content = (
@@ -42,8 +47,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {hasTrailing && isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {hasTrailing && !isStacked && <View style={styles.trailing}>{trailing}</View>}
       {chevron !== "none" && <Icon name={`chevron-${chevron}`} size={16} color="link" />}
     </>
   );
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
   },
   twoLineRow: { paddingVertical: theme.spacing.md },
   labels: { flex: 1 },
+  stackedTrailing: { alignItems: "flex-start", gap: 2, marginTop: theme.spacing.xs },
   trailing: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
 });

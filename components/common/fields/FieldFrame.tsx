@@ -1,6 +1,16 @@
-import { createContext, type PropsWithChildren, type Ref, useContext, useImperativeHandle, useRef } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  type Ref,
+  type RefObject,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
-import { StyleSheet, View, type ViewInstance } from "react-native";
+import { Keyboard, StyleSheet, type TextInputInstance, View, type ViewInstance } from "react-native";
 
 import { theme } from "@/constants/theme";
 
@@ -24,21 +34,37 @@ type FieldFrameProps = PropsWithChildren<{
   label?: string;
   hint?: string;
   error?: string;
-  onFocusRequest?: () => void;
+  inputRef?: RefObject<TextInputInstance | null>;
 }>;
 
-export function FieldFrame({ ref, label, hint, error, onFocusRequest, children }: FieldFrameProps) {
+export function FieldFrame({ ref, label, hint, error, inputRef, children }: FieldFrameProps) {
   const viewRef = useRef<ViewInstance>(null);
   const scrollToView = useContext(ScrollToViewContext);
 
+  function scrollIntoView() {
+    if (viewRef.current) {
+      scrollToView?.(viewRef.current);
+    }
+  }
+
   useImperativeHandle(ref, () => ({
     focus() {
-      onFocusRequest?.();
-      if (viewRef.current) {
-        scrollToView?.(viewRef.current);
-      }
+      inputRef?.current?.focus();
+      scrollIntoView();
     },
   }));
+
+  // The footer rises with the keyboard and can cover the focused input.
+  const handleKeyboardShow = useEffectEvent(() => {
+    if (inputRef?.current?.isFocused()) {
+      scrollIntoView();
+    }
+  });
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => handleKeyboardShow());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.frame}>

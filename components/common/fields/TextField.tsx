@@ -24,13 +24,7 @@ export function TextField<Values extends FieldValues, Output>({
   const inputRef = useRef<TextInputInstance>(null);
 
   return (
-    <FieldFrame
-      ref={ref}
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      onFocusRequest={() => inputRef.current?.focus()}
-    >
+    <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message} inputRef={inputRef}>
       <TextBox
         ref={inputRef}
         aria-label={label}

@@ -1,10 +1,11 @@
-import type { PropsWithChildren } from "react";
-import type { FieldValues } from "react-hook-form";
+import { type PropsWithChildren, useContext, useEffect } from "react";
+import { type FieldValues, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../Button";
 import { type FormSubmissionOptions, useFormSubmission } from "../fields/useFormSubmission";
 import { Notice } from "../Notice";
+import { SetDismissibleContext } from "./SheetFrame";
 
 export type SheetFormLabels = {
   confirmLabel: string;
@@ -29,6 +30,14 @@ export function SheetForm<Values extends FieldValues, Output>({
 }: SheetFormProps<Values, Output>) {
   const { t } = useTranslation();
   const { submitForm, isSubmitting, errorMessage } = useFormSubmission({ form, onSubmit, onSuccess: () => onClose() });
+  const { isDirty } = useFormState({ control: form.control });
+  const setDismissible = useContext(SetDismissibleContext);
+
+  // An accidental touch must neither discard input nor hide the result of a request.
+  useEffect(() => {
+    setDismissible?.(!isDirty && !isSubmitting);
+    return () => setDismissible?.(true);
+  }, [isDirty, isSubmitting, setDismissible]);
 
   return (
     <>

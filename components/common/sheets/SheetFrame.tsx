@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
-import { type PropsWithChildren, useEffect } from "react";
+import { createContext, type PropsWithChildren, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
@@ -14,6 +14,9 @@ export type SheetVisibilityProps = {
   onClose: () => void;
 };
 
+/** Lets a sheet's content turn off dismissal by backdrop press and swipe. */
+export const SetDismissibleContext = createContext<((isDismissible: boolean) => void) | null>(null);
+
 type SheetFrameProps = PropsWithChildren<{
   label?: string;
   /** Omitted for a sheet that is as tall as its content. */
@@ -25,6 +28,7 @@ type SheetFrameProps = PropsWithChildren<{
 export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isDismissible, setIsDismissible] = useState(true);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -52,12 +56,17 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       >
         <View style={styles.fill}>
-          <Pressable role="button" aria-label={t("common.dismiss")} onPress={() => onClose()} style={styles.fill} />
+          <Pressable
+            role="button"
+            aria-label={t("common.dismiss")}
+            onPress={() => (isDismissible ? onClose() : Keyboard.dismiss())}
+            style={styles.fill}
+          />
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            enablePanDownToClose
+            enablePanDownToClose={isDismissible}
             enableDynamicSizing={snapPoints === undefined}
             snapPoints={snapPoints}
             topInset={insets.top + theme.spacing.xxl}
@@ -65,7 +74,9 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <FillColorContext value="background">{children}</FillColorContext>
+            <FillColorContext value="background">
+              <SetDismissibleContext value={setIsDismissible}>{children}</SetDismissibleContext>
+            </FillColorContext>
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import i18next from "i18next";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -14,6 +13,7 @@ import {
 } from "@/components/common";
 import { FormScreen } from "@/components/layout";
 import { useGetCurrentUserQuery } from "@/services/api/offlineQueries";
+import { createDecimalSchema } from "@/services/formSchemas";
 import { useCurrentUser } from "@/services/session";
 
 import { NameFields, nameSchema } from "./NameFields";
@@ -25,12 +25,7 @@ const HOURS_PER_WEEK = 168;
 const companySchema = nameSchema.extend({
   name: z.string().trim().min(1).max(120),
   timeZone: z.string().min(1),
-  weeklyOTHours: z
-    .string()
-    .transform((text) => Number(text.replace(",", ".")))
-    .refine((hours) => hours >= 1 && hours <= HOURS_PER_WEEK, {
-      error: () => i18next.t("auth.createCompany.invalidHours", { maxHours: HOURS_PER_WEEK }),
-    }),
+  weeklyOTHours: createDecimalSchema({ min: 1, max: HOURS_PER_WEEK }),
 });
 
 type CreateCompanyFormProps = {

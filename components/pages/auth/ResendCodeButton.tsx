@@ -1,7 +1,9 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Button, Notice, showToast } from "@/components/common";
+import { Button, Notice, showToast, Text } from "@/components/common";
+import { theme } from "@/constants/theme";
 import { getErrorMessage, useLanguage } from "@/services/i18n";
 
 import { useSendEmailCodeMutation } from "./services/api";
@@ -28,16 +30,17 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
     }
   }
 
+  if (seconds > 0) {
+    return (
+      <Text color="textSecondary" align="center" style={styles.countdown}>
+        {t("auth.emailCode.resendIn", { seconds })}
+      </Text>
+    );
+  }
   return (
     <>
       {error !== undefined && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        variant="link"
-        label={seconds > 0 ? t("auth.emailCode.resendIn", { seconds }) : t("auth.emailCode.resend")}
-        disabled={seconds > 0}
-        isLoading={isLoading}
-        onPress={resendCode}
-      />
+      <Button variant="link" label={t("auth.emailCode.resend")} isLoading={isLoading} onPress={resendCode} />
     </>
   );
 }
@@ -54,3 +57,7 @@ function useCountdown(durationSeconds: number): number {
 
   return remainingSeconds;
 }
+
+const styles = StyleSheet.create({
+  countdown: { padding: theme.spacing.md },
+});

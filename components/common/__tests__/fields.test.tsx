@@ -1,0 +1,64 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { useForm } from "react-hook-form";
+
+import { DateField, MultiSelectField, SelectField, SwitchField, TimeField } from "@/components/common";
+import { renderScreen } from "@/dev/testing/renderScreen";
+import { pressButton } from "@/dev/testing/userActions";
+
+const NAMES = ["Ana", "Ben", "Cam", "Dana", "Eli", "Fay", "Gus", "Hal", "José"];
+const options = NAMES.map((name) => ({ value: name, label: name }));
+
+function TestForm() {
+  const { control } = useForm({
+    defaultValues: { foreman: "", crew: ["Ana"], date: "2026-03-01", start: "00:30", isPaid: false },
+  });
+
+  return (
+    <>
+      <SelectField control={control} name="foreman" label="Foreman" options={options} />
+      <MultiSelectField control={control} name="crew" label="Crew" options={options.slice(0, 3)} />
+      <DateField control={control} name="date" label="Date" />
+      <TimeField control={control} name="start" label="Start" />
+      <SwitchField control={control} name="isPaid" label="Paid" />
+    </>
+  );
+}
+
+beforeEach(() => renderScreen(<TestForm />));
+
+test("a select field shows the chosen option", async () => {
+  await pressButton("Foreman: Choose");
+  await userEvent.press(await screen.findByRole("radio", { name: "Ben" }));
+
+  expect(await screen.findByRole("button", { name: "Foreman: Ben" })).toBeCollapsed();
+});
+
+test("the search in a long option list ignores case and accents", async () => {
+  await pressButton("Foreman: Choose");
+  await userEvent.type(await screen.findByLabelText("Search"), "jose");
+
+  expect(screen.getByRole("radio")).toHaveTextContent("José");
+});
+
+test("a multi-select field adds and removes options", async () => {
+  await pressButton("Crew: Ana");
+  for (const name of ["Cam", "Ben", "Ana"]) {
+    await userEvent.press(await screen.findByRole("checkbox", { name }));
+  }
+  await pressButton("Done");
+
+  expect(await screen.findByRole("button", { name: "Crew: Ben, Cam" })).toBeOnTheScreen();
+});
+
+test.each(["Date: Mar 1, 2026", "Start: 12:30 AM"])("confirming the picker of %s keeps the value", async (name) => {
+  await pressButton(name);
+  await pressButton("Done");
+
+  expect(await screen.findByRole("button", { name })).toBeCollapsed();
+});
+
+test("pressing a switch's label toggles it", async () => {
+  await userEvent.press(screen.getByText("Paid"));
+
+  expect(screen.getByRole("switch", { name: "Paid" })).toBeChecked();
+});

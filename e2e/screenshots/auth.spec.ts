@@ -1,0 +1,61 @@
+import { API_URL, createUniqueEmail, requestToken } from "../support";
+import { expect, test } from "../support/screenshots";
+
+test("sign-in", async ({ openApp, saveScreenshot, t }) => {
+  const { page, device } = await openApp(null);
+  const sendButton = page.getByRole("button", { name: t("auth.signIn.sendCode") });
+  await page.getByLabel(t("auth.signIn.email")).fill("ana@example");
+  await saveScreenshot(page, "sign-in");
+  await sendButton.click();
+  await saveScreenshot(page, "sign-in-invalid");
+
+  await page.getByLabel(t("auth.signIn.email")).fill(createUniqueEmail());
+  await device.setConnected(false);
+  await sendButton.click();
+  await saveScreenshot(page, "sign-in-offline");
+
+  await device.setConnected(true);
+  await sendButton.click();
+  await page.getByLabel(t("auth.emailCode.label")).fill("481");
+  await saveScreenshot(page, "email-code");
+  await page.getByLabel(t("auth.emailCode.label")).fill("481516");
+  await expect(page.getByText(t("errors.invalid_code"))).toBeVisible();
+  await saveScreenshot(page, "email-code-wrong");
+
+  await page.getByRole("button", { name: t("common.back") }).click();
+  await page.getByRole("button", { name: t("auth.signIn.haveOfficeCode") }).click();
+  await page.getByLabel(t("auth.officeCode.label")).fill("K7MWQ-4XH");
+  await saveScreenshot(page, "office-code");
+});
+
+test("create company", async ({ openApp, saveScreenshot, t }) => {
+  const { page } = await openApp({ token: await requestToken(createUniqueEmail()) });
+  await saveScreenshot(page, "create-company");
+  await page.getByRole("button", { name: t("auth.createCompany.title") }).click();
+  await saveScreenshot(page, "create-company-invalid");
+  await page.getByRole("button", { name: t("auth.createCompany.timeZone") }).click();
+  await saveScreenshot(page, "time-zone");
+  await page.getByRole("radio", { name: t("common.timeZones.central") }).click();
+  await page.getByRole("button", { name: t("auth.account") }).click();
+  await saveScreenshot(page, "account");
+});
+
+test("invite required", async ({ openApp, saveScreenshot }) => {
+  const { page, device } = await openApp(null);
+  // The test server allows additional companies.
+  await page.route(`${API_URL}/me`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), canCreateCompany: false } });
+  });
+  await device.signInWithToken(await requestToken(createUniqueEmail()));
+  await saveScreenshot(page, "invite-required");
+});
+
+test("deactivated", async ({ company, openApp, saveScreenshot, language, t }) => {
+  const worker = await company.createUser({ language });
+  const { page, launchAt } = await openApp(worker);
+  await company.admin.api.POST("/users/{id}/deactivate", { params: { path: { id: worker.id } } });
+  await launchAt("/");
+  await expect(page.getByText(t("auth.deactivated.title"))).toBeVisible();
+  await saveScreenshot(page, "deactivated");
+});

@@ -1,0 +1,38 @@
+import { expect, test } from "../support/screenshots";
+
+for (const role of ["worker", "admin"] as const) {
+  test(`menu of the ${role}`, async ({ openDemoApp, saveScreenshot, t }) => {
+    const { page } = await openDemoApp(role);
+    await page.getByRole("tab", { name: t("more.title") }).click();
+    await saveScreenshot(page, `menu-${role}`);
+  });
+}
+
+test("profile", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("worker", "/profile");
+  await page.getByLabel(t("more.profile.phone")).fill("303 555 0142");
+  await saveScreenshot(page, "profile");
+  await page.getByRole("button", { name: t("more.profile.language") }).click();
+  await saveScreenshot(page, "language");
+  await page.getByRole("radio", { checked: true }).click();
+  await page.getByRole("button", { name: t("common.back") }).click();
+  await saveScreenshot(page, "discard");
+  await page.getByRole("button", { name: t("common.discard.cancel") }).click();
+  await page.getByRole("button", { name: t("common.save") }).click();
+  await expect(page.getByText(t("more.profile.saved"))).toBeVisible();
+  await saveScreenshot(page, "profile-saved");
+});
+
+test("sign out", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("worker", "/more");
+  await page.getByRole("button", { name: t("auth.signOut.action") }).click();
+  await saveScreenshot(page, "sign-out");
+});
+
+test("delete account", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("admin", "/delete-account");
+  await expect(page.getByText(t("more.deleteAccount.removed"))).toBeVisible();
+  await saveScreenshot(page, "delete-account");
+  await page.getByRole("button", { name: t("more.deleteAccount.action") }).click();
+  await saveScreenshot(page, "delete-account-confirmation");
+});
