@@ -38,7 +38,13 @@ class IssuedOfficeCode(NamedTuple):
 
 
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    email = email.strip().lower()
+    try:
+        # Django's validator accepts some Unicode domains that its mail backends then fail to encode.
+        email.rpartition("@")[2].encode("idna")
+    except UnicodeError as error:
+        raise InvalidFieldError("email", "invalid", "email has a domain with no IDNA encoding") from error
+    return email
 
 
 def send_email_code(*, email: str, language: str = Language.ENGLISH) -> None:

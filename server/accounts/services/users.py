@@ -1,5 +1,5 @@
 import logging
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from typing import TypedDict, Unpack
 from uuid import UUID
 
@@ -118,8 +118,8 @@ def send_pending_invitations() -> None:
                 continue
             try:
                 send_invitation_mail(user)
-            except SMTPRecipientsRefused:
-                logger.warning("The SMTP server refused the address of user_id=%s", user.id)
+            except (SMTPRecipientsRefused, SMTPDataError):
+                logger.warning("The SMTP server refused the invitation of user_id=%s", user.id)
             save_changes(user, {"is_invitation_pending": False})
 
 

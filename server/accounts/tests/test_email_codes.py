@@ -113,6 +113,12 @@ def test_malformed_code_request_is_refused(create_api_client, body):
     assert create_api_client().post("/auth/code", body).json()["code"] == "invalid_input"
 
 
+def test_domain_that_mail_cannot_encode_is_refused(create_api_client):
+    response = create_api_client().post("/auth/code", {"email": f"ana@{'é' * 63}.example"})
+
+    assert response.json()["fields"] == {"email": "invalid"}
+
+
 def test_cleanup_keeps_the_codes_that_count_toward_the_send_limit(request_code, time_machine):
     time_machine.move_to("2026-10-07 12:00Z")
     request_code("old@example.com")

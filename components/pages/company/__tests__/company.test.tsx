@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
 import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
@@ -99,7 +99,7 @@ test("marks a cost code that is no longer offered as hidden", async () => {
   });
   await pressButton(/Framing/);
 
-  await userEvent.press(screen.getByRole("switch", { name: /Offer when clocking in/ }));
+  await fireEvent(screen.getByRole("switch", { name: "Offer when clocking in" }), "valueChange", false);
   await pressSheetButton("Save");
 
   expect(await screen.findByText("Hidden")).toBeOnTheScreen();
