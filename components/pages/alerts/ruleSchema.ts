@@ -1,5 +1,6 @@
-import { t } from "i18next";
 import { z } from "zod";
+
+import { createIntegerSchema } from "@/services/formSchemas";
 
 import { ALERT_TYPES, hasThreshold, THRESHOLDS } from "./alertTypes";
 
@@ -8,16 +9,18 @@ export const ruleSchema = z
     type: z.enum(ALERT_TYPES),
     /** Null for the company's rule. */
     projectId: z.string().min(1).nullable(),
-    thresholdMin: z.string().trim(),
+    thresholdMin: z.string(),
     recipientIds: z.array(z.string()),
     enabled: z.boolean(),
   })
-  .superRefine(({ type, thresholdMin }, context) => {
-    if (hasThreshold(type) && !(/^\d+$/.test(thresholdMin) && Number(thresholdMin) <= THRESHOLDS[type].maxMinutes)) {
-      const message = t("alerts.editor.thresholdInvalid", { maxMinutes: THRESHOLDS[type].maxMinutes });
-      context.addIssue({ code: "custom", path: ["thresholdMin"], message });
+  .transform((values, context) => {
+    if (!hasThreshold(values.type)) {
+      return { ...values, thresholdMin: 0 };
     }
-  })
-  .transform((values) => ({ ...values, thresholdMin: hasThreshold(values.type) ? Number(values.thresholdMin) : 0 }));
+    const thresholdSchema = createIntegerSchema({ min: 0, max: THRESHOLDS[values.type].maxMinutes });
+    const { data: thresholdMin, error } = thresholdSchema.safeParse(values.thresholdMin);
+    error?.issues.forEach(({ message }) => context.addIssue({ code: "custom", path: ["thresholdMin"], message }));
+    return { ...values, thresholdMin };
+  });
 
 export type RuleSettings = z.output<typeof ruleSchema>;

@@ -1,0 +1,86 @@
+import { API_URL } from "../support";
+import { sendOffSiteAttempt } from "../support/alerts";
+import { getData } from "../support/api";
+import { expect, test } from "../support/screenshots";
+
+test("feed", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, device } = await openDemoApp("pm", "/alerts");
+  const openAlert = (name: string) => page.getByRole("button", { name }).first().click();
+  await expect(page.getByText(t("alerts.resolved"))).toBeAttached();
+  await saveScreenshot(page, "feed");
+
+  await openAlert(t("alerts.types.outside_fence_attempt.title", { name: "Dana Whitt" }));
+  await saveScreenshot(page, "details");
+  await page.getByRole("button", { name: t("common.back") }).click();
+  await openAlert("Guadalupe");
+  await saveScreenshot(page, "details-resolved");
+  await page.getByRole("button", { name: t("common.back") }).click();
+
+  await page.getByRole("button", { name: t("alerts.markAllRead") }).click();
+  await expect(page.getByLabel(t("alerts.unread"))).toHaveCount(0);
+  await saveScreenshot(page, "feed-read");
+
+  await device.setConnected(false);
+  await page.reload();
+  await expect(page.getByText("Dana Whitt").first()).toBeVisible();
+  await saveScreenshot(page, "feed-offline");
+});
+
+test("feed without data", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm");
+  const feedUrl = `${API_URL}/alerts`;
+  const { promise: release, resolve: releaseRequest } = Promise.withResolvers<void>();
+  await page.route(feedUrl, (route) => release.then(() => route.abort()));
+  await page.getByRole("tab", { name: t("alerts.title") }).click();
+  await saveScreenshot(page, "feed-loading");
+
+  releaseRequest();
+  await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
+  await saveScreenshot(page, "feed-error");
+
+  await page.route(feedUrl, (route) => route.fulfill({ json: { results: [], nextCursor: null } }));
+  await page.getByRole("button", { name: t("alerts.markAllRead") }).click();
+  await expect(page.getByText(t("alerts.empty.title"))).toBeVisible();
+  await saveScreenshot(page, "feed-empty");
+});
+
+test("banner", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, api } = await openDemoApp("pm", "/more");
+  await expect(page.getByRole("tab", { name: t("alerts.title") })).toContainText(/\d/);
+  const { results: projects } = await getData(api.GET("/projects"));
+  await sendOffSiteAttempt(api, projects.find(({ code }) => code === "OAK")!.id);
+  const banner = page.getByText(t("alerts.types.outside_fence_attempt.title", { name: "Priya Nair" }));
+  await expect(banner).toBeVisible();
+  await saveScreenshot(page, "banner");
+
+  await banner.click();
+  await expect(page.getByText(t("alerts.details.noPunch"))).toBeVisible();
+  await saveScreenshot(page, "details-no-punch");
+});
+
+test("rules", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/alerts");
+  await page.getByRole("radio", { name: t("alerts.rules.title") }).click();
+  await saveScreenshot(page, "rules");
+
+  await page.getByRole("button", { name: "Priya Nair" }).click();
+  await saveScreenshot(page, "rule");
+  await page.getByRole("button", { name: t("alerts.deletion.action") }).click();
+  await saveScreenshot(page, "rule-deletion");
+  await page.getByRole("button", { name: t("common.cancel") }).click();
+  await page.getByRole("button", { name: t("alerts.editor.recipients") }).click();
+  await saveScreenshot(page, "rule-recipients");
+  await page.getByRole("button", { name: t("common.done") }).click();
+  await page.getByText(t("alerts.editor.enabled")).click();
+  await page.getByRole("button", { name: t("alerts.editor.save") }).click();
+  await expect(page.getByText(t("alerts.editor.saved"))).toBeVisible();
+  await saveScreenshot(page, "rule-saved");
+});
+
+test("new rule", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/alerts");
+  await page.getByRole("radio", { name: t("alerts.rules.title") }).click();
+  await page.getByRole("button", { name: t("alerts.rules.add") }).click();
+  await page.getByRole("button", { name: t("alerts.editor.save") }).click();
+  await saveScreenshot(page, "rule-new-invalid");
+});
