@@ -9,6 +9,7 @@ export { DetailRow } from "./DetailRow";
 export { Divider } from "./Divider";
 export { EmptyState, type EmptyStateProps } from "./EmptyState";
 export { DateField } from "./fields/DateField";
+export { DatePicker } from "./fields/DatePicker";
 export { FieldFrame, type FieldProps, ScrollToViewContext } from "./fields/FieldFrame";
 export { MultiSelectField } from "./fields/MultiSelectField";
 export { SearchInput } from "./fields/SearchInput";

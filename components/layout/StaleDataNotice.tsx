@@ -1,3 +1,4 @@
+import { differenceInMinutes } from "date-fns";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/common";
@@ -14,7 +15,9 @@ type StaleDataNoticeProps = {
 export function StaleDataNotice({ error, updatedAtMs, onRetry }: StaleDataNoticeProps) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useDateFormatter();
-  const age = formatRelativeTime(updatedAtMs, useNow());
+  const nowMs = useNow();
+  const isRecent = differenceInMinutes(nowMs, updatedAtMs) < 1;
+  const age = isRecent ? t("common.justNow") : formatRelativeTime(updatedAtMs, nowMs);
   const messageKey = isConnectionError(error) ? "common.staleData.offline" : "common.staleData.refreshFailed";
 
   return (

@@ -7,7 +7,7 @@ import { ModalSheet, type ModalSheetProps } from "./ModalSheet";
 import { SheetForm, type SheetFormLabels } from "./SheetForm";
 import { TextField } from "../fields/TextField";
 
-const MAX_REASON_LENGTH = 500;
+const MAX_REASON_LENGTH = 1000;
 const reasonSchema = z.object({ reason: z.string().trim().min(1).max(MAX_REASON_LENGTH) });
 
 type ReasonSheetProps = ModalSheetProps &
