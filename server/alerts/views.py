@@ -97,4 +97,4 @@ class AlertRecipientViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     ordering = ["first_name", "last_name", "id"]
 
     def get_queryset(self) -> UserQuerySet:
-        return services.get_eligible_recipients().filter(company_id=_get_manager(self.request).company_id)
+        return services.get_eligible_recipients().filter(company_id=_get_manager(self.request).get_company_id())

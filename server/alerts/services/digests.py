@@ -32,7 +32,7 @@ def send_due_digests() -> None:
 @transaction.atomic
 def _send_digest_if_due(recipient: User) -> None:
     state, _ = DigestState.objects.select_for_update().get_or_create(
-        recipient=recipient, defaults={"company": recipient.company}
+        recipient=recipient, defaults={"company": recipient.get_company()}
     )
     now = timezone.now()
     if state.last_sent_at is not None and now - state.last_sent_at < MIN_DIGEST_INTERVAL:

@@ -26,7 +26,7 @@ def _has_adjacent_geofence_alert(attempt: BlockedAttempt) -> bool:
     return Alert.objects.filter(
         user_id=attempt.user_id,
         type=AlertType.OUTSIDE_FENCE_ATTEMPT,
-        project_id=attempt.project_id,
+        project=attempt.project,
         occurred_at__gt=attempt.attempted_at - MIN_GEOFENCE_ALERT_INTERVAL,
         occurred_at__lt=attempt.attempted_at + MIN_GEOFENCE_ALERT_INTERVAL,
     ).exists()
