@@ -17,6 +17,7 @@ TASK_INTERVALS_S: dict[str, int] = {
     "alerts.tasks.send_digests": 60,
     "timekeeping.alert_checks.tasks.check_all_alerts": 60,
     "timekeeping.tasks.auto_close_overdue_entries": 60,
+    "timekeeping.tasks.expire_help_requests": 600,
 }
 
 app.conf.beat_schedule = {name: {"task": name, "schedule": interval_s} for name, interval_s in TASK_INTERVALS_S.items()}

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from typing import Any, ClassVar
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -12,11 +13,20 @@ from timekeeping.services.punch_input import DeviceTiming
 ItemData = dict[str, Any]
 
 
+class ItemIdField(serializers.UUIDField):
+    """`UUIDField` also accepts integers, and two phones that numbered their items would replay each other's results."""
+
+    def to_internal_value(self, data: Any) -> UUID:
+        if not isinstance(data, str):
+            self.fail("invalid")
+        return super().to_internal_value(data)
+
+
 class ItemSerializer(serializers.Serializer):
     # The value of the `type` discriminator.
     item_type: ClassVar[str]
 
-    id = serializers.UUIDField()
+    id = ItemIdField()
     deviceCreatedAt = TimestampField(source="device_created_at")
     isOffline = serializers.BooleanField(source="is_offline", help_text="The item was queued or retried.")
     earliestPossibleAt = TimestampField(

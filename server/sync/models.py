@@ -6,6 +6,7 @@ from django.utils import timezone
 from accounts.models import Company, User
 from common.models import BaseModel
 from projects.models import Project
+from timekeeping.models import TimeEntry
 from timekeeping.models.querysets import OwnRecordQuerySet
 
 MALFORMED_ITEM_CODES = ("invalid_input", "unknown_item_type")
@@ -56,6 +57,11 @@ class SyncItem(BaseModel):
     project = models.ForeignKey(
         Project, null=True, blank=True, on_delete=models.PROTECT, related_name="+", db_index=False
     )
+    entry = models.ForeignKey(
+        TimeEntry, null=True, blank=True, on_delete=models.PROTECT, related_name="+", db_index=False
+    )
+    distance_m = models.FloatField(null=True, blank=True)
+    face_score = models.FloatField(null=True, blank=True)
     resolution = models.CharField(max_length=10, choices=Resolution, blank=True)
     resolved_at = models.DateTimeField(null=True, blank=True)
     resolved_by = models.ForeignKey(

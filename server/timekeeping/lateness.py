@@ -3,18 +3,16 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from django.db.models import Q
-
 from timekeeping.calendar import get_day_end, get_day_start
 from timekeeping.models import Flag, TimeEntry
 from timekeeping.worked_time import count_minutes
 
 
-def build_same_day_condition(entry: TimeEntry) -> Q:
-    """Match the entries that start on the same day as `entry`."""
+def get_shift_day_bounds(entry: TimeEntry) -> tuple[datetime, datetime]:
+    """Return the start and the exclusive end of the day on which `entry` starts."""
     zone = ZoneInfo(entry.project.time_zone)
     day = entry.in_at.astimezone(zone).date()
-    return Q(in_at__gte=get_day_start(zone, day), in_at__lt=get_day_end(zone, day))
+    return get_day_start(zone, day), get_day_end(zone, day)
 
 
 def refresh_late_flag(entry: TimeEntry) -> None:

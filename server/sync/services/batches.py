@@ -15,10 +15,10 @@ from accounts.models import User
 from accounts.permissions import require_active_user
 from common.errors import ServiceError
 from common.notifications import Topic, publish_change
-from common.serializer_fields import TimestampField
-from projects.models import Project
 from sync import registry
+from sync.item_types import ItemIdField
 from sync.models import SyncItem
+from sync.payloads import describe_rejection, read_field
 from sync.services.shifts import supersede_rejections
 from timekeeping.services.punches import NoOpenEntryError
 
@@ -53,8 +53,8 @@ def process_batch(*, actor: User, device_id: str, device_sent_at: datetime, item
         item = SyncItem(
             company_id=company_id,
             user=actor,
-            item_id=_read_field(payload, "id", serializers.UUIDField()) or uuid5(NAMESPACE_OID, json.dumps(payload)),
-            type=_read_field(payload, "type", serializers.ChoiceField(list(registry.SERIALIZERS_BY_TYPE))) or "",
+            item_id=read_field(payload, "id", ItemIdField()) or uuid5(NAMESPACE_OID, json.dumps(payload)),
+            type=read_field(payload, "type", serializers.ChoiceField(list(registry.SERIALIZERS_BY_TYPE))) or "",
             device_id=device_id,
             device_sent_at=device_sent_at,
             received_at=received_at,
@@ -62,7 +62,7 @@ def process_batch(*, actor: User, device_id: str, device_sent_at: datetime, item
         stored_item = _process_item(item, payload)
         if stored_item.superseded_ids:
             _refresh_superseded_results(results, stored_item)
-        echoed_id = _read_field(payload, "id", serializers.CharField(max_length=MAX_ECHOED_ID_LENGTH))
+        echoed_id = read_field(payload, "id", serializers.CharField(max_length=MAX_ECHOED_ID_LENGTH))
         results.append(ItemResult(echoed_id, stored_item))
     return results
 
@@ -105,22 +105,10 @@ def _reject_item(item: SyncItem, payload: Any, code: str, detail: str) -> SyncIt
     # Validation messages quote the input, which can hold characters that PostgreSQL refuses.
     item.detail = detail.encode("unicode_escape").decode()[:MAX_DETAIL_LENGTH]
     item.payload = json.dumps(payload)
-    _describe_rejection(item, payload)
+    describe_rejection(item, payload)
     item.save()
     publish_change(Topic.TIME_ENTRIES, company_id=item.company_id, user_id=item.user_id)
     return item
-
-
-def _describe_rejection(item: SyncItem, payload: Any) -> None:
-    """Copy whichever of the worker, project and time are readable, for the review list."""
-    worker_id = _read_field(payload, "userId", serializers.UUIDField())
-    project_id = _read_field(payload, "projectId", serializers.UUIDField())
-    item.worker = User.objects.filter(company_id=item.company_id, id=worker_id).first() or item.user
-    item.project = Project.objects.filter(company_id=item.company_id, id=project_id).first()
-    item.device_created_at = _read_field(payload, "deviceCreatedAt", TimestampField())
-    is_offline = _read_field(payload, "isOffline", serializers.BooleanField())
-    stated_at = _read_field(payload, "punchedAt", TimestampField())
-    item.occurred_at = stated_at or (item.device_created_at if is_offline else None) or item.received_at
 
 
 def _lock_and_find_stored_item(item: SyncItem) -> SyncItem | None:
@@ -137,11 +125,3 @@ def _refresh_superseded_results(results: list[ItemResult], clock_out: SyncItem) 
     for result in results:
         if result.item.item_id in clock_out.superseded_ids:
             result.item.refresh_from_db()
-
-
-def _read_field(payload: Any, name: str, field: serializers.Field) -> Any:
-    """Return the validated value of `name`, or None if `payload` has no valid one."""
-    try:
-        return field.run_validation(payload.get(name)) if isinstance(payload, dict) else None
-    except serializers.ValidationError:
-        return None

@@ -1,7 +1,14 @@
 import pytest
 
+from alerts.services import create_default_rules
 from faces.tests.factories import FaceProfileFactory
 from sync.tests.phone import Phone
+
+
+@pytest.fixture
+def company(company):
+    create_default_rules(company=company)
+    return company
 
 
 @pytest.fixture

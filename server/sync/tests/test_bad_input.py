@@ -22,6 +22,7 @@ LONE_SURROGATE = "\ud83d"
     [
         ({"id": "not-a-uuid"}, "invalid_input"),
         ({"id": None}, "invalid_input"),
+        ({"id": 7}, "invalid_input"),
         ({"id": {"nested": 1}}, "invalid_input"),
         ({"id": LONE_SURROGATE}, "invalid_input"),
         ({"type": "teleport"}, "unknown_item_type"),

@@ -69,6 +69,13 @@ def test_a_worker_without_a_face_template_cannot_clock_in(phone):
     assert phone.send_online("clock_in", "07:00") == "not_enrolled"
 
 
+def test_a_punch_made_before_consent_was_withdrawn_is_accepted(phone, worker):
+    item = phone.build_item("clock_in", "07:00")
+    assert phone.client.delete(f"/users/{worker.id}/face-profile").status_code == 204
+
+    assert list_outcomes(phone.upload_items(item)) == ["synced"]
+
+
 def test_a_worker_cannot_clock_in_on_an_unassigned_project(phone, company):
     assert phone.send_online("clock_in", "07:00", projectId=ProjectFactory(company=company).id) == "not_assigned"
 

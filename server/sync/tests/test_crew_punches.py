@@ -73,7 +73,7 @@ def test_a_worker_of_another_company_is_not_found(record_time, other_company_adm
 def test_a_punch_for_a_deactivated_worker_goes_to_review(record_time, worker):
     User.objects.filter(id=worker.id).update(deactivated_at=timezone.now())
 
-    assert record_time("foreman_clock_in", "07:00") == "user_deactivated"
+    assert record_time("foreman_clock_in", "07:00") == "user_inactive"
 
 
 def test_a_foreman_records_a_flagged_shift_with_no_face_check_or_fix(record_time, foreman_phone, worker):

@@ -9,9 +9,9 @@ from accounts.tests.factories import UserFactory
 from projects.tests.factories import CostCodeFactory, ProjectFactory
 from sync.models import SyncItem
 from timekeeping.models import BlockedAttempt, CorrectionRequest, HelpRequest, TimeEntry
-from timekeeping.tasks import auto_close_overdue_entries
+from timekeeping.tasks import auto_close_overdue_entries, expire_help_requests
 from timekeeping.tests.factories import TimeEntryFactory
-from timekeeping.tests.helpers import MONDAY, parse_local_time
+from timekeeping.tests.helpers import MONDAY, TUESDAY, parse_local_time
 
 MAX_PUNCH_STATEMENT_COUNT = 15
 
@@ -23,6 +23,8 @@ def test_no_punch_takes_more_than_fifteen_statements(
     fields = {"userId": worker.id, "costCodeId": CostCodeFactory(company=company).id, "reason": "No phone"}
     next_project = ProjectFactory(company=company, assigned_users=[worker])
     punches = [
+        (phone, "outside_fence_attempt", "06:50", fields),
+        (foreman_phone, "face_mismatch", "06:55", fields),
         (phone, "clock_in", "07:00", fields),
         (phone, "break_start", "08:00", fields),
         (phone, "break_end", "08:30", fields),
@@ -51,7 +53,7 @@ def create_crew_records(project, worker_count):
             TimeEntryFactory.build(user=user, in_at=in_at, out_at=out_at, **job) for user in workers
         )
     for model, fields in [
-        (HelpRequest, {"project": project, "punch_type": "clock_out", "cause": "no_fix", "first_attempt_at": now}),
+        (HelpRequest, {"project": project, "punch_type": "clock_in", "cause": "no_fix", "first_attempt_at": now}),
         (BlockedAttempt, {"project": project, "kind": "face_mismatch", "attempted_at": now, "recorded_by": workers[0]}),
         (CorrectionRequest, {"date": MONDAY, "message": "Missing time"}),
         (
@@ -110,3 +112,15 @@ def test_auto_close_makes_as_many_queries_for_a_thousand_workers_as_for_ten(time
         assert not TimeEntry.objects.filter_open().exists()
 
     assert count_queries(project, 1000, close_open_entries) == count_queries(project, 10, close_open_entries)
+
+
+def test_help_request_expiry_makes_as_many_queries_for_a_thousand_workers_as_for_ten(time_machine, project):
+    time_machine.move_to(parse_local_time("18:00", TUESDAY))
+
+    def expire_unanswered_requests():
+        TimeEntry.objects.update(voided_at=parse_local_time("18:00"))
+        expire_help_requests()
+        assert CorrectionRequest.objects.count() == 2 * HelpRequest.objects.count()
+
+    expected = count_queries(project, 10, expire_unanswered_requests)
+    assert count_queries(project, 1000, expire_unanswered_requests) == expected

@@ -32,7 +32,16 @@ def test_the_review_list_describes_a_rejected_item(create_api_client, pm, projec
 
     assert (row["type"], row["code"], row["canApply"]) == ("clock_in", "outside_fence", True)
     assert (row["workerName"], row["projectName"]) == ("Ana Reyes", project.name)
-    assert row["occurredAt"] == format_local_time("07:00")
+    assert (row["occurredAt"], round(row["distanceM"]), row["faceScore"]) == (format_local_time("07:00"), 400, 0.91)
+
+
+def test_a_rejected_clock_out_names_its_entry_and_project(phone, project):
+    phone.send_online("clock_in", "07:00")
+    phone.send_online("clock_out", "22:00", projectId=None)
+
+    [row] = phone.client.get("/rejected-items").json()["results"]
+
+    assert (row["entryId"], row["projectName"]) == (phone.entry_id, project.name)
 
 
 @pytest.mark.parametrize("reader", ["foreman", "other_company_admin"])

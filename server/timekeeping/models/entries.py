@@ -89,7 +89,7 @@ class TimeEntry(BaseModel):
         User, null=True, blank=True, on_delete=models.PROTECT, related_name="+", db_index=False
     )
     voided_at = models.DateTimeField(null=True, blank=True)
-    # Incremented by every change, for optimistic concurrency.
+    # Incremented by every punch and revision, for optimistic concurrency.
     version = models.PositiveIntegerField(default=1)
 
     objects = TimeEntryQuerySet.as_manager()

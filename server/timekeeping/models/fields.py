@@ -21,7 +21,7 @@ class BreakListField(models.JSONField):
             for stored in super().from_db_value(value, expression, connection) or []
         ]
 
-    def get_prep_value(self, value: list[Break]) -> list[dict[str, Any]]:
+    def get_prep_value(self, value: Any) -> list[dict[str, Any]]:
         return serialize_breaks(value)
 
 

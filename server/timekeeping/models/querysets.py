@@ -1,10 +1,28 @@
-from typing import Self
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Protocol, Self, TypeVar
+from uuid import UUID
 
 from django.db.models import Q
 
 from accounts.models import User
 from accounts.querysets import CompanyQuerySet, ModelT
 from accounts.roles import Role
+
+
+class UserRecord(Protocol):
+    @property
+    def user_id(self) -> UUID: ...
+
+
+UserRecordT = TypeVar("UserRecordT", bound=UserRecord)
+
+
+def group_by_user(records: Iterable[UserRecordT]) -> defaultdict[UUID, list[UserRecordT]]:
+    records_by_user_id = defaultdict(list)
+    for record in records:
+        records_by_user_id[record.user_id].append(record)
+    return records_by_user_id
 
 
 class OwnRecordQuerySet(CompanyQuerySet[ModelT]):

@@ -1,10 +1,12 @@
 from django.db import models
+from django.db.models import Q
 
 from accounts.models import Company, User
 from common.models import BaseModel
 from projects.models import Project
 from timekeeping.models.entries import TimeEntry
 from timekeeping.models.querysets import CrewRecordQuerySet, OwnRecordQuerySet
+from timekeeping.worked_time import AUTO_CLOSE_DURATION
 
 
 class HelpRequestQuerySet(CrewRecordQuerySet["HelpRequest"]):
@@ -12,7 +14,7 @@ class HelpRequestQuerySet(CrewRecordQuerySet["HelpRequest"]):
 
 
 class HelpRequest(BaseModel):
-    """An "Ask my foreman" request. It has no status: Crew status shows it until the worker's entries answer it."""
+    """An "Ask my foreman" request. Crew status shows it until the worker's entries answer it."""
 
     class PunchType(models.TextChoices):
         CLOCK_IN = "clock_in"
@@ -31,11 +33,30 @@ class HelpRequest(BaseModel):
     punch_type = models.CharField(max_length=10, choices=PunchType)
     cause = models.CharField(max_length=15, choices=Cause)
     first_attempt_at = models.DateTimeField()
+    # Set 14 hours after the attempt, when an unanswered request becomes a correction request.
+    is_expired = models.BooleanField(default=False)
 
     objects = HelpRequestQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(fields=["project", "first_attempt_at"])]
+        indexes = [
+            models.Index(fields=["project", "first_attempt_at"]),
+            models.Index(name="unexpired_help_requests", fields=["first_attempt_at"], condition=Q(is_expired=False)),
+        ]
+
+    def is_answered_by(self, entries: list[TimeEntry]) -> bool:
+        """Decide from the worker's `entries` in time order, since a request can arrive after the punch it asked for."""
+        attempted_at = self.first_attempt_at
+        if self.punch_type == self.PunchType.CLOCK_OUT:
+            started_entries = [entry for entry in entries if entry.in_at <= attempted_at]
+            return bool(started_entries) and not started_entries[-1].accepts_punches
+
+        shift_entries = [entry for entry in entries if entry.in_at < attempted_at + AUTO_CLOSE_DURATION]
+        return any(
+            entry.in_at >= attempted_at
+            or (entry.project_id == self.project_id and (entry.out_at is None or entry.out_at > attempted_at))
+            for entry in shift_entries
+        )
 
 
 class CorrectionRequestQuerySet(OwnRecordQuerySet["CorrectionRequest"]):

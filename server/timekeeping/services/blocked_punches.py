@@ -3,13 +3,19 @@
 from datetime import datetime
 from uuid import UUID
 
+from django.db import transaction
+from django.utils import formats, timezone, translation
+
 from accounts.models import User
-from common.notifications import Topic, publish_change
+from common.notifications import Topic, publish_change, publish_to_scopes
 from projects.models import Project
 from timekeeping.alert_checks import handle_blocked_attempt
-from timekeeping.models import BlockedAttempt, HelpRequest
+from timekeeping.calendar import get_local_date
+from timekeeping.models import BlockedAttempt, CorrectionRequest, HelpRequest, TimeEntry
+from timekeeping.models.querysets import group_by_user
 from timekeeping.services.punch_checks import resolve_worker
 from timekeeping.services.punch_input import PunchInput
+from timekeeping.worked_time import AUTO_CLOSE_DURATION
 
 
 def log_blocked_attempt(
@@ -47,3 +53,38 @@ def request_help(
     )
     publish_change(Topic.TIME_ENTRIES, company_id=help_request.company_id, project_id=project_id)
     return help_request
+
+
+@transaction.atomic
+def expire_help_requests() -> None:
+    """Send each shift that nobody clocked a worker in for to review. A missing clock-out gets there by auto-close."""
+    now = timezone.now()
+    overdue_requests = HelpRequest.objects.filter(is_expired=False, first_attempt_at__lte=now - AUTO_CLOSE_DURATION)
+    locked_requests = overdue_requests.select_related("company", "user", "project").select_for_update(of=["self"])
+    requests = list(locked_requests.order_by("first_attempt_at", "id"))
+    if not requests:
+        return
+    HelpRequest.objects.filter(id__in=[request.id for request in requests]).update(is_expired=True)
+
+    worker_entries = TimeEntry.objects.filter(user_id__in={request.user_id for request in requests}).filter_counted()
+    entries = group_by_user(worker_entries.filter_overlapping(requests[0].first_attempt_at, now).order_by("in_at"))
+    correction_requests = CorrectionRequest.objects.bulk_create(
+        _build_correction_request(request)
+        for request in requests
+        if request.punch_type == HelpRequest.PunchType.CLOCK_IN and not request.is_answered_by(entries[request.user_id])
+    )
+    publish_to_scopes(Topic.TIME_ENTRIES, {request.company_id for request in correction_requests})
+
+
+def _build_correction_request(request: HelpRequest) -> CorrectionRequest:
+    with translation.override(request.user.language):
+        local_time = formats.time_format(request.first_attempt_at.astimezone(request.company.zone_info))
+        template = translation.gettext(
+            "I could not clock in at %(project)s (%(time)s). I asked my foreman, but no time was recorded."
+        )
+    return CorrectionRequest(
+        company=request.company,
+        user=request.user,
+        date=get_local_date(request.company, request.first_attempt_at),
+        message=template % {"project": request.project.name, "time": local_time},
+    )

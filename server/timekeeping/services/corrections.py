@@ -94,7 +94,8 @@ def void_entry(*, actor: User, entry_id: UUID, version: int, edit_reason: str) -
 def _finish_correction(versions: list[TimeEntry]) -> None:
     """Update what depends on an entry, given its `versions` from oldest to newest."""
     entry = versions[-1]
-    same_day_entries = TimeEntry.objects.filter(lateness.build_same_day_condition(entry), user=entry.user)
+    day_start, day_end = lateness.get_shift_day_bounds(entry)
+    same_day_entries = TimeEntry.objects.filter(user=entry.user, in_at__gte=day_start, in_at__lt=day_end)
     lateness.clear_later_late_flags(entry, list(same_day_entries.lock_rows()))
     entry_writes.clear_sign_offs(versions)
     entry_writes.publish_entry_changes(versions)

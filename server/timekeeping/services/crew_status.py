@@ -5,7 +5,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User
@@ -14,6 +14,7 @@ from accounts.roles import Role
 from projects.models import Project
 from timekeeping.calendar import get_day_end, get_day_start
 from timekeeping.models import BlockedAttempt, Flag, HelpRequest, Punch, TimeEntry
+from timekeeping.models.querysets import group_by_user
 from timekeeping.worked_time import AUTO_CLOSE_DURATION, MAX_ENTRY_DURATION
 
 ATTENTION_FLAGS = {Flag.LATE_CLOCK_IN, Flag.OUTSIDE_FENCE_CLOCK_OUT, Flag.MOCK_LOCATION, Flag.AUTO_CLOSED}
@@ -84,27 +85,28 @@ def get_crew_status(*, actor: User, project_id: UUID) -> CrewStatus:
 
     # A refusal on a night shift stays listed after midnight.
     since = min(day_start, now - AUTO_CLOSE_DURATION)
-    help_requests = project.help_requests.filter(first_attempt_at__gte=since).order_by("first_attempt_at")
-    attempts = _filter_unresolved_attempts(project, since, day_end).order_by("-attempted_at")
+    help_requests = group_by_user(
+        project.help_requests.filter(first_attempt_at__gte=since).order_by("first_attempt_at")
+    )
+    attempts = group_by_user(_filter_unresolved_attempts(project, since, day_end).order_by("attempted_at"))
     recent_entries = TimeEntry.objects.filter_counted().filter_overlapping(since, day_end)
 
     # A project's creator is assigned to it, so a PM or admin is listed only after using the clock.
     expected_users = project.assigned_users.filter(deactivated_at=None, role__in=[Role.WORKER, Role.FOREMAN])
     project_entries = recent_entries.filter(project=project).filter_overlapping(day_start, day_end)
-    user_ids = expected_users.values("id").union(
-        *(records.order_by().values("user_id") for records in (project_entries, help_requests, attempts))
-    )
-    users = User.objects.filter(id__in=user_ids).prefetch_related(
-        Prefetch("time_entries", recent_entries.order_by("in_at", "out_at")),
-        Prefetch("help_requests", help_requests),
-        Prefetch("blocked_attempts", attempts),
-    )
-    members = [_build_member(user, project, day_start) for user in users.order_by("first_name", "last_name", "id")]
+    listed_ids = expected_users.values_list("id", flat=True).union(project_entries.values_list("user_id"))
+    user_ids = {*listed_ids, *help_requests, *attempts}
+
+    entries = group_by_user(recent_entries.filter(user_id__in=user_ids).order_by("in_at", "out_at"))
+    members = [
+        _build_member(user, project, day_start, entries[user.id], help_requests[user.id], attempts[user.id])
+        for user in User.objects.filter(id__in=user_ids).order_by("first_name", "last_name", "id")
+    ]
     return CrewStatus(project=project, date=today, members=sorted(members, key=_get_sort_key))
 
 
 def _filter_unresolved_attempts(project: Project, start: datetime, end: datetime) -> QuerySet[BlockedAttempt]:
-    """Return the attempts after which no punch was made. `punched_at` will not do, since a foreman can backdate it."""
+    """Return the attempts after which no punch was made. A foreman can backdate `punched_at`, so it is not used."""
     later_punches = Punch.objects.filter(
         Q(is_offline=True, device_created_at__gte=OuterRef("attempted_at"))
         | Q(is_offline=False, received_at__gte=OuterRef("attempted_at")),
@@ -114,16 +116,21 @@ def _filter_unresolved_attempts(project: Project, start: datetime, end: datetime
     return project.blocked_attempts.filter(~Exists(later_punches), attempted_at__range=(start, end))
 
 
-def _build_member(user: User, project: Project, day_start: datetime) -> CrewMember:
-    recent_entries = list(user.time_entries.all())
-    today_entries = [entry for entry in recent_entries if entry.out_at is None or entry.out_at > day_start]
-    help_requests = (request for request in user.help_requests.all() if _is_unanswered(request, recent_entries))
+def _build_member(
+    user: User,
+    project: Project,
+    day_start: datetime,
+    entries: list[TimeEntry],
+    help_requests: list[HelpRequest],
+    attempts: list[BlockedAttempt],
+) -> CrewMember:
+    today_entries = [entry for entry in entries if entry.out_at is None or entry.out_at > day_start]
     return CrewMember(
         user=user,
         state=_get_state(today_entries, project),
         entries=[entry for entry in today_entries if entry.project_id == project.id],
-        help_request=next(help_requests, None),
-        blocked_attempt=next(iter(user.blocked_attempts.all()), None),
+        help_request=next((request for request in help_requests if not request.is_answered_by(entries)), None),
+        blocked_attempt=attempts[-1] if attempts else None,
     )
 
 
@@ -135,18 +142,6 @@ def _get_state(entries: list[TimeEntry], project: Project) -> CrewState:
     if entries[-1].out_at is not None:
         return CrewState.CLOCKED_OUT
     return CrewState.ON_BREAK if entries[-1].is_on_break else CrewState.WORKING
-
-
-def _is_unanswered(request: HelpRequest, entries: list[TimeEntry]) -> bool:
-    """Derived from the entries, because the request and the punch that answers it can arrive in either order."""
-    if request.punch_type == HelpRequest.PunchType.CLOCK_OUT:
-        started_entries = [entry for entry in entries if entry.in_at <= request.first_attempt_at]
-        return not started_entries or started_entries[-1].accepts_punches
-    return not any(
-        entry.in_at >= request.first_attempt_at
-        or (entry.project_id == request.project_id and (not entry.out_at or entry.out_at > request.first_attempt_at))
-        for entry in entries
-    )
 
 
 def _get_sort_key(member: CrewMember) -> tuple[bool, bool, bool, int]:

@@ -1,11 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Prefetch
-
 from accounts.models import User
 from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
-from timekeeping.models import Punch, TimeEntry, TimeEntryRevision
+from timekeeping.models import TimeEntry
 from timekeeping.models.entries import TimeEntryQuerySet
 
 
@@ -31,8 +29,5 @@ def filter_entries(
 
 
 def get_entry_with_history(*, actor: User, entry_id: UUID) -> TimeEntry:
-    entries = TimeEntry.objects.select_labels().prefetch_related(
-        Prefetch("punches", Punch.objects.select_related("recorded_by")),
-        Prefetch("revisions", TimeEntryRevision.objects.select_related("changed_by")),
-    )
+    entries = TimeEntry.objects.select_labels().prefetch_related("punches__recorded_by", "revisions__changed_by")
     return entries.get_for_user(actor, entry_id)

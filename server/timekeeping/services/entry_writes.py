@@ -15,7 +15,7 @@ from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from common.errors import AccessDeniedError, ConflictError, InvalidFieldError
-from common.notifications import Topic, publish_change
+from common.notifications import Topic, publish_to_scopes
 from timekeeping.calendar import get_local_date
 from timekeeping.models import TimeEntry, TimeEntryRevision, WeekSignOff
 from timekeeping.models.entries import OVERLAP_CONSTRAINT_NAME
@@ -143,8 +143,8 @@ def clear_sign_offs(entries: list[TimeEntry]) -> None:
 
 
 def publish_entry_changes(entries: list[TimeEntry]) -> None:
-    for company_id, project_id, user_id in {(entry.company_id, entry.project_id, entry.user_id) for entry in entries}:
-        publish_change(Topic.TIME_ENTRIES, company_id=company_id, project_id=project_id, user_id=user_id)
+    scope_ids = {scope_id for entry in entries for scope_id in (entry.company_id, entry.project_id, entry.user_id)}
+    publish_to_scopes(Topic.TIME_ENTRIES, scope_ids)
 
 
 def _get_last_instant(entry: TimeEntry) -> datetime:

@@ -2,12 +2,10 @@
 
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef
-
 from accounts.models import User
 from accounts.permissions import require_active_user, require_role
 from accounts.roles import Role
-from common.errors import AccessDeniedError, ConflictError, InvalidFieldError, NotFoundError
+from common.errors import AccessDeniedError, ConflictError, InvalidFieldError, NotFoundError, ServiceError
 from faces.services import MIN_MATCH_SCORE, was_enrolled_since
 from projects.geofence import GeofenceStatus, calculate_distance_m, evaluate_geofence
 from projects.models import CostCode, Project
@@ -34,31 +32,21 @@ def authorize_punch(actor: User, punch: PunchInput) -> User:
 
     if punch.reviewer is None:
         require_active_user(actor)
-        require_active_user(worker)
+        if worker.deactivated_at is not None:
+            raise ConflictError("user_inactive", f"user_id={worker.id} is deactivated")
     else:
         require_time_decision_right(punch.reviewer, worker.id)
     return worker
 
 
 def get_punch_project(actor: User, worker: User, project_id: UUID, punch: PunchInput) -> Project:
-    """Return the project on which `punch` opens an entry, checking both users' assignments in the same query."""
-    project = (
-        Project.objects.filter(company_id=actor.get_company_id(), id=project_id)
-        .annotate(
-            is_worker_assigned=Exists(worker.assigned_projects.filter(id=OuterRef("id"))),
-            is_accessible=Exists(Project.objects.filter_by_user_access(actor).filter(id=OuterRef("id"))),
-        )
-        .first()
-    )
-    if project is None:
-        raise NotFoundError("not_found", f"Project id={project_id} does not exist")
+    """Return the project on which `punch` opens an entry."""
     if punch.reviewer is not None:
-        return project
+        return Project.objects.get_for_user(punch.reviewer, project_id)
 
-    if not project.is_worker_assigned:
-        raise AccessDeniedError("not_assigned", f"user_id={worker.id} is not assigned to project_id={project_id}")
-    if not project.is_accessible:
-        raise AccessDeniedError("access_denied", f"user_id={actor.id} may not access project_id={project_id}")
+    project = Project.objects.filter_by_user_access(actor).filter(id=project_id, assigned_users=worker).first()
+    if project is None:
+        raise _build_project_error(actor, worker, project_id)
     if project.closed_at is not None and project.closed_at <= punch.timing.occurred_at:
         raise ConflictError("project_closed", f"project_id={project_id} was closed at {project.closed_at}")
     return project
@@ -89,6 +77,14 @@ def check_face(worker: User, punch: PunchInput) -> None:
         raise ConflictError("not_enrolled", f"user_id={worker.id} has no face template")
     if punch.face_score is None or punch.face_score < MIN_MATCH_SCORE:
         raise ConflictError("face_mismatch", f"face_score={punch.face_score}, expected at least {MIN_MATCH_SCORE}")
+
+
+def _build_project_error(actor: User, worker: User, project_id: UUID) -> ServiceError:
+    if not Project.objects.filter(company_id=actor.get_company_id(), id=project_id).exists():
+        return NotFoundError("not_found", f"Project id={project_id} does not exist")
+    if not worker.assigned_projects.filter(id=project_id).exists():
+        return AccessDeniedError("not_assigned", f"user_id={worker.id} is not assigned to project_id={project_id}")
+    return AccessDeniedError("access_denied", f"user_id={actor.id} may not access project_id={project_id}")
 
 
 def _is_exempt_from_evidence(punch: PunchInput) -> bool:

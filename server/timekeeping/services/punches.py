@@ -108,14 +108,14 @@ def _build_entry(
 
 def _reconcile_with_stored_entries(entry: TimeEntry) -> None:
     """Auto-close a forgotten entry that the periodic task has not reached, and decide which clock-in is late."""
-    same_day = lateness.build_same_day_condition(entry)
-    worker_entries = TimeEntry.objects.filter(user=entry.user).filter_counted().lock_rows()
-    stored_entries = list(worker_entries.filter(same_day | Q(out_at=None)).annotate(is_same_day=same_day))
+    day_start, day_end = lateness.get_shift_day_bounds(entry)
+    worker_entries = TimeEntry.objects.filter(user=entry.user).filter_counted().select_for_update(no_key=True)
+    stored_entries = list(worker_entries.filter(Q(in_at__gte=day_start, in_at__lt=day_end) | Q(out_at=None)))
 
     auto_close_entries(
         [other for other in stored_entries if not other.out_at and entry.in_at - other.in_at >= AUTO_CLOSE_DURATION]
     )
-    same_day_entries: list[TimeEntry] = [other for other in stored_entries if other.is_same_day]
+    same_day_entries = [other for other in stored_entries if day_start <= other.in_at < day_end]
     if all(other.in_at > entry.in_at for other in same_day_entries):
         lateness.refresh_late_flag(entry)
         lateness.clear_later_late_flags(entry, same_day_entries)

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, Value
+from django.db.models import Exists, OuterRef, Q, QuerySet, Value
 from django.db.models.functions import Concat
 
 from accounts.models import Company, User
@@ -79,7 +79,7 @@ def filter_timesheet_users(
     if search:
         users = users.alias(name=Concat("first_name", Value(" "), "last_name"))
         users = users.filter(Q(name__icontains=search) | Q(employee_number=search))
-    return users.filter(is_expected | Q(id__in=entries.values("user_id")))
+    return users.filter(is_expected | Exists(entries.filter(user=OuterRef("id"))))
 
 
 def build_timesheets(*, actor: User, users: Sequence[User], week_start: date) -> list[Timesheet]:
