@@ -4075,6 +4075,19 @@ components:
         projectName:
           type: string
           nullable: true
+        entryId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The stored entry that it refers to.
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        faceScore:
+          type: number
+          format: double
+          nullable: true
         occurredAt:
           type: string
           format: date-time
@@ -4099,6 +4112,9 @@ components:
       - createdAt
       - detail
       - deviceCreatedAt
+      - distanceM
+      - entryId
+      - faceScore
       - id
       - itemId
       - occurredAt
