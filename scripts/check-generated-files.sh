@@ -7,8 +7,8 @@ cd "$(dirname "$0")/.."
 copy_directory=$(mktemp -d)
 trap 'rm -rf "$copy_directory"' EXIT
 
-git ls-files -z --cached --others --exclude-standard package.json dev/server.env server services/api/schema.ts |
-  tar --create --null --files-from - --file - | tar --extract --directory "$copy_directory" --file -
+tar --create --file - --exclude .venv --exclude '.*_cache' --exclude server/media package.json dev/server.env server |
+  tar --extract --file - --directory "$copy_directory"
 ln -s "$PWD/node_modules" "$copy_directory/node_modules"
 ln -s "$PWD/server/.venv" "$copy_directory/server/.venv"
 

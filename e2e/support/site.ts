@@ -1,8 +1,11 @@
-const METERS_PER_LATITUDE_DEGREE = 111_195;
+import demoProjects from "@/dev/demo/projects.json";
+import { createFixAtDistance, type FakeFix } from "@/dev/fakes/location";
 
-/** The default test project's pin, and that of the demo company's first project. */
-export const SITE = { lat: 39.7392, lng: -104.9903 };
+const FIRST_DEMO_PROJECT = demoProjects[0]!;
 
-export function createFixNearSite({ distanceM, accuracyM = 10 }: { distanceM: number; accuracyM?: number }) {
-  return { lat: SITE.lat + distanceM / METERS_PER_LATITUDE_DEGREE, lng: SITE.lng, accuracyM };
+/** The pin of both the default test project and the demo company's first project. */
+export const SITE = { lat: FIRST_DEMO_PROJECT.siteLat, lng: FIRST_DEMO_PROJECT.siteLng };
+
+export function createFixNearSite({ distanceM, accuracyM }: { distanceM: number; accuracyM?: number }): FakeFix {
+  return createFixAtDistance(FIRST_DEMO_PROJECT, distanceM, accuracyM);
 }
