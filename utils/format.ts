@@ -1,5 +1,5 @@
 import { tz } from "@date-fns/tz";
-import { format, formatDistanceStrict, parseISO } from "date-fns";
+import { differenceInMinutes, format, formatDistanceStrict, parseISO } from "date-fns";
 import { minutesInHour } from "date-fns/constants";
 import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
@@ -85,8 +85,11 @@ export function createDateFormatter(language: string, timeZone: string) {
       return `${formatStart(start)} – ${formatEnd(end)}`;
     },
 
-    /** "5 minutes ago" */
+    /** "5 minutes ago". An `instant` after `now` counts as recent, since the phone's clock can lag the server's. */
     formatRelativeTime(instant: Instant, now: Instant): string {
+      if (differenceInMinutes(now, instant) < 1) {
+        return locale.formatDistance("lessThanXMinutes", 1, { addSuffix: true, comparison: -1 });
+      }
       return formatDistanceStrict(instant, now, { locale, addSuffix: true, roundingMethod: "floor" });
     },
   };

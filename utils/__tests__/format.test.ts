@@ -62,3 +62,7 @@ test.each([
 test("describes an instant's age in the given language", () => {
   expect(spanish.formatRelativeTime("2026-10-08T12:00:00Z", "2026-10-08T12:05:40Z")).toBe("hace 5 minutos");
 });
+
+test("never describes an age in the future tense", () => {
+  expect(english.formatRelativeTime("2026-10-08T12:00:13Z", "2026-10-08T12:00:00Z")).toBe("less than a minute ago");
+});

@@ -6,6 +6,7 @@ import { z } from "zod";
 
 import { DateField, showToast, Text, TextField } from "@/components/common";
 import { FormScreen } from "@/components/layout";
+import { useDateFormatter } from "@/services/useDateFormatter";
 import { useToday } from "@/services/useNow";
 import type { CalendarDate } from "@/utils/calendar";
 
@@ -22,6 +23,7 @@ type ReportProblemFormProps = {
 export function ReportProblemForm({ entryId, date }: ReportProblemFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatLongDate } = useDateFormatter();
   const today = useToday();
   const [createCorrectionRequest] = useCreateCorrectionRequestMutation();
 
@@ -35,6 +37,7 @@ export function ReportProblemForm({ entryId, date }: ReportProblemFormProps) {
     <FormScreen
       form={form}
       title={t("hours.report.title")}
+      subtitle={entryId && date && formatLongDate(date)}
       submitLabel={t("hours.report.submit")}
       onSubmit={(values) => createCorrectionRequest({ ...values, entryId }).unwrap()}
       onSuccess={() => {
@@ -43,7 +46,7 @@ export function ReportProblemForm({ entryId, date }: ReportProblemFormProps) {
       }}
     >
       <Text color="textSecondary">{t("hours.report.introduction")}</Text>
-      <DateField control={form.control} name="date" label={t("hours.report.date")} disabled={entryId !== undefined} />
+      {entryId === undefined && <DateField control={form.control} name="date" label={t("hours.report.date")} />}
       <TextField
         control={form.control}
         name="message"

@@ -5,6 +5,7 @@ import { DetailRow, Divider, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { formatDuration } from "@/utils/format";
+import { sumBy } from "@/utils/sum";
 import { calculateWorkedMinutes } from "@/utils/workedTime";
 
 import { isCountedEntry } from "../localEntries";
@@ -21,6 +22,7 @@ export function DayRow({ day: { date, entries, workedMinutes }, nowMs }: DayRowP
   const { formatDayOfMonth, formatLongDate, formatWeekday } = useDateFormatter();
   const entryMinutes = entries.filter(isCountedEntry).map((entry) => calculateWorkedMinutes(entry, nowMs));
   const needsTotal = workedMinutes > 0 && !entryMinutes.includes(workedMinutes);
+  const isSplitAtMidnight = sumBy(entryMinutes, (minutes) => minutes) !== workedMinutes;
 
   return (
     <View style={styles.row}>
@@ -39,7 +41,7 @@ export function DayRow({ day: { date, entries, workedMinutes }, nowMs }: DayRowP
         {needsTotal && entries.length > 0 && <Divider />}
         {needsTotal && (
           <DetailRow
-            label={t(entries.length > 0 ? "hours.dayTotal" : "hours.afterMidnight")}
+            label={t(isSplitAtMidnight ? "hours.splitDayTotal" : "hours.dayTotal")}
             value={formatDuration(workedMinutes)}
           />
         )}
