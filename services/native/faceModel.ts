@@ -1,6 +1,7 @@
 import { Asset } from "expo-asset";
 import { loadTensorflowModel } from "react-native-fast-tflite";
 
+// eslint-disable-next-line import/no-unresolved -- The weights are downloaded only for a phone build.
 import modelAssetId from "@/assets/models/MobileFaceNet.tflite";
 import { createFaceModel, type RunInference } from "@/services/face/model";
 

@@ -49,7 +49,7 @@ export function FaceCaptureView({ onPermissionDenied, ...cameraProps }: FaceCapt
 function GuidedCamera({ poses, onComplete, onError }: GuidedCameraProps) {
   const { t } = useTranslation();
   const { FaceCamera } = useDependencies();
-  const { hint, passedCheckCount, capturedCount, handleFrame } = useFaceCapture(poses, onComplete);
+  const { hint, passedCheckCount, hasBlinked, capturedCount, handleFrame } = useFaceCapture(poses, onComplete);
   const hintText = t(`face.capture.hints.${hint}`);
   const poseLabel = t(`face.capture.poses.${poses[capturedCount] ?? "any"}`);
 
@@ -71,14 +71,17 @@ function GuidedCamera({ poses, onComplete, onError }: GuidedCameraProps) {
         {hintText}
       </Text>
       <View style={styles.checks}>
-        {CAPTURE_CHECKS.map((check, index) => (
-          <StatusChip
-            key={check}
-            label={check === "pose" ? poseLabel : t(`face.capture.checks.${check}`)}
-            tone={index < passedCheckCount ? "success" : "neutral"}
-            icon={index < passedCheckCount ? "check" : PENDING_CHECK_ICONS[check]}
-          />
-        ))}
+        {CAPTURE_CHECKS.map((check, index) => {
+          const isPassed = check === "blink" ? hasBlinked : index < passedCheckCount;
+          return (
+            <StatusChip
+              key={check}
+              label={check === "pose" ? poseLabel : t(`face.capture.checks.${check}`)}
+              tone={isPassed ? "success" : "neutral"}
+              icon={isPassed ? "check" : PENDING_CHECK_ICONS[check]}
+            />
+          );
+        })}
       </View>
       <Text variant="caption" color="textSecondary" align="center" style={styles.tip}>
         {t("face.capture.tip")}

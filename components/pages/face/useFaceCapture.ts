@@ -6,6 +6,8 @@ import type { Pose } from "@/services/face/captureChecks";
 import { type CaptureGuidance, evaluateFrame } from "@/services/face/frameEvaluation";
 
 interface FaceCaptureState extends CaptureGuidance {
+  /** One blink lasts for every pose, as long as the same face stays tracked. */
+  hasBlinked: boolean;
   capturedCount: number;
   handleFrame: (frame: CameraFrame) => void;
 }
@@ -21,6 +23,7 @@ export function useFaceCapture(
   // Separate primitives, so that a frame that changes nothing causes no render.
   const [hint, setHint] = useState<CaptureGuidance["hint"]>("no_face");
   const [passedCheckCount, setPassedCheckCount] = useState(0);
+  const [hasBlinked, setHasBlinked] = useState(false);
   const [capturedCount, setCapturedCount] = useState(0);
 
   function handleFrame(frame: CameraFrame): void {
@@ -32,6 +35,7 @@ export function useFaceCapture(
     blinkStateRef.current = evaluation.blinkState;
     setHint(evaluation.hint);
     setPassedCheckCount(evaluation.passedCheckCount);
+    setHasBlinked(evaluation.blinkState.phase === "complete");
     if (evaluation.capture === undefined) return;
 
     captures.push(evaluation.capture);
@@ -43,5 +47,5 @@ export function useFaceCapture(
     }
   }
 
-  return { hint, passedCheckCount, capturedCount, handleFrame };
+  return { hint, passedCheckCount, hasBlinked, capturedCount, handleFrame };
 }

@@ -1,16 +1,13 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import templates from "@/dev/face/templates.json";
 import { HttpError } from "@/dev/server/route";
 import { setAppState } from "@/dev/testing/appState";
 import { type RenderedApp, renderApp } from "@/dev/testing/renderApp";
+import { pressButton } from "@/dev/testing/userActions";
 import { computeCosineSimilarity } from "@/services/face/vector";
 
 const PROFILE_PATH = "/users/{id}/face-profile";
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openConsent(): Promise<RenderedApp> {
   const app = await renderApp({

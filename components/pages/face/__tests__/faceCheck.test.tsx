@@ -4,12 +4,14 @@ import { minutesToMilliseconds } from "date-fns";
 import templates from "@/dev/face/templates.json";
 import { type RenderedApp, renderApp } from "@/dev/testing/renderApp";
 import { waitUntilIdle } from "@/dev/testing/startApp";
+import { pressButton } from "@/dev/testing/userActions";
 import type { AttemptRecord } from "@/services/face/attempts";
 import calibration from "@/services/face/calibration.json";
 import { addVectors, normalizeVector } from "@/services/face/vector";
 import { saveUserRecord } from "@/services/storage/userRecords";
 
-async function pressButton(name: string): Promise<void> {
+/** The button is disabled until the template has loaded. */
+async function pressClockButton(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
@@ -46,7 +48,7 @@ test.each([
 ] as const)("the camera condition %s shows the hint %j", async (condition, expectedHint) => {
   const { face } = await renderApp({ role: "worker" });
   face.setCondition("no_blink");
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
   await screen.findByText("Blink once");
 
   face.setCondition(condition);
@@ -59,7 +61,7 @@ test("closed eyes, then scores of 0.61, 0.72 and 0.79, log one mismatch and no e
   const runInference = jest.spyOn(app.faceModel, "runInference");
   [0.61, 0.72, 0.79].forEach((score) => runInference.mockResolvedValueOnce(createModelOutput(score)));
   app.face.setCondition("eyes_closed");
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
   await screen.findByText("Open your eyes");
 
   app.face.setCondition("normal");
@@ -75,7 +77,7 @@ test.each(["load_error", "zeros", "nan"] as const)(
   "the model fault %s uses no attempt and saves no entry",
   async (modelFault) => {
     const app = await renderApp({ role: "worker", prepare: ({ face }) => face.setModelFault(modelFault) });
-    await pressButton("CLOCK IN");
+    await pressClockButton("CLOCK IN");
     await screen.findByText("Face check is not working");
 
     app.face.setModelFault("none");
@@ -89,11 +91,11 @@ test.each(["load_error", "zeros", "nan"] as const)(
 
 test("the attempt count survives a restart", async () => {
   const { restartApp } = await renderApp({ role: "worker", prepare: ({ face }) => face.setPerson("hopper") });
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
   await screen.findByText(/^2 tries left/);
 
   await restartApp();
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
 
   expect(await screen.findByText(/^1 try left/)).toBeOnTheScreen();
 });
@@ -101,11 +103,11 @@ test("the attempt count survives a restart", async () => {
 test("a match resets the attempt count", async () => {
   const app = await renderApp({ role: "worker" });
   await saveAttemptRecord(app, app.user.id, { mismatchCount: 2, blockedAtMs: null });
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
   await screen.findByRole("button", { name: "CLOCK OUT" });
 
   app.face.setPerson("hopper");
-  await pressButton("CLOCK OUT");
+  await pressClockButton("CLOCK OUT");
 
   expect(await screen.findByText(/^2 tries left/)).toBeOnTheScreen();
 });
@@ -114,7 +116,7 @@ test("another worker's block on the same phone does not stop a punch", async () 
   const app = await renderApp({ role: "foreman" });
   await saveAttemptRecord(app, "another-worker", { mismatchCount: 0, blockedAtMs: Date.now() });
 
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
 
   expect(await screen.findByRole("button", { name: "CLOCK OUT" })).toBeOnTheScreen();
 });
@@ -122,7 +124,7 @@ test("another worker's block on the same phone does not stop a punch", async () 
 test("the block ends after 10 minutes", async () => {
   const app = await renderApp({ role: "worker", prepare: ({ face }) => face.setPerson("hopper") });
   await saveAttemptRecord(app, app.user.id, { mismatchCount: 2, blockedAtMs: null });
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
   await screen.findByText("Face check is locked");
 
   app.face.setPerson("collins");
@@ -139,7 +141,7 @@ test("closing the check while it is scoring saves no entry", async () => {
   const app = await renderApp({ role: "worker" });
   const inference = Promise.withResolvers<number[]>();
   const runInference = jest.spyOn(app.faceModel, "runInference").mockReturnValue(inference.promise);
-  await pressButton("CLOCK IN");
+  await pressClockButton("CLOCK IN");
   await waitFor(() => expect(runInference).toHaveBeenCalled());
 
   await pressButton("Close");

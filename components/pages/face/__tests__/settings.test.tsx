@@ -1,20 +1,21 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
+import { pressButton } from "@/dev/testing/userActions";
 import { offlineApi } from "@/services/api/offlineQueries";
 
 const SETTINGS_URL = "hourbeam://face";
 
 async function withdrawConsent(): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name: "Withdraw consent" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Delete my face data" }));
+  await pressButton("Withdraw consent");
+  await pressButton("Delete my face data");
 }
 
 test("More opens the face settings with the enrollment date", async () => {
   await renderApp({ role: "worker" });
 
   await userEvent.press(await screen.findByRole("tab", { name: "More" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Face check" }));
+  await pressButton("Face check");
 
   expect(await screen.findByText("Since Jan 5, 2026")).toBeOnTheScreen();
 });
