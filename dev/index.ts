@@ -1,5 +1,4 @@
 import "@expo/metro-runtime";
-import "@/dev/preview/preview.css";
 
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 
@@ -13,8 +12,7 @@ async function loadPreview(): Promise<void> {
   await startPreview();
 }
 
-if (window.innerWidth >= MIN_FRAMED_WIDTH) {
-  showPhoneFrame();
-} else {
-  void loadPreview();
-}
+// The frame's size and the safe area come from the stylesheet, so both wait for it.
+const stylesheet = Object.assign(document.createElement("link"), { rel: "stylesheet", href: "/preview.css" });
+stylesheet.addEventListener("load", window.innerWidth >= MIN_FRAMED_WIDTH ? showPhoneFrame : loadPreview);
+document.head.append(stylesheet);

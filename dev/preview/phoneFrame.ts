@@ -1,5 +1,5 @@
 /** A narrower window shows the app alone, at the size of the viewport. */
-export const MIN_FRAMED_WIDTH = 700;
+export const MIN_FRAMED_WIDTH = 780;
 
 /** Runs the app in an iframe, so that its window size, modals and media queries are those of a phone. */
 export function showPhoneFrame(): void {

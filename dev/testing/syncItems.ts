@@ -5,7 +5,7 @@ import { waitUntilIdle } from "@/dev/testing/startApp";
 import { createFixNearSite } from "@/dev/testing/testPhone";
 import type { AppStore } from "@/services/redux/store";
 import { enqueueSyncItem } from "@/services/sync";
-import type { SyncItem, SyncItemInput, SyncResult } from "@/services/sync/types";
+import type { SyncItem, SyncItemInput, SyncRequest, SyncResult } from "@/services/sync/types";
 
 /** Returns the punches of one shift. */
 export function createShiftInputs(projectId: string = randomUUID()) {
@@ -31,6 +31,10 @@ export async function enqueueShift(store: AppStore, projectId?: string): Promise
     itemIds.push((await enqueueAndWait(store, input)).id);
   }
   return itemIds;
+}
+
+export function listSentBatches(server: MemoryServer): SyncRequest[] {
+  return server.requests.filter(({ url }) => url === "/sync").map(({ body }) => body as SyncRequest);
 }
 
 export function listReceivedItems(server: MemoryServer): SyncItem[] {

@@ -21,9 +21,10 @@ function selectRecordsInState(state: RootState, userId: string, syncState: Queue
   return isSignedIn ? selectQueueRecords(state).filter((record) => record.syncState === syncState) : [];
 }
 
+/** Sends one empty batch if there are no `records`, which updates the last sync time that the foreman sees. */
 function uploadInBatches(userId: string, records: QueueRecord[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    for (let start = 0; start < records.length; start += MAX_BATCH_SIZE) {
+    for (let start = 0; start < Math.max(records.length, 1); start += MAX_BATCH_SIZE) {
       await dispatch(uploadRecords(userId, records.slice(start, start + MAX_BATCH_SIZE)));
     }
   };
@@ -46,12 +47,12 @@ function syncRecords(userId: string): AppThunk<Promise<void>> {
 
 function attemptFlush(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { crashReporter }) => {
-    const userId = selectCurrentUser(getState())?.id;
-    if (userId === undefined) {
+    const user = selectCurrentUser(getState());
+    if (!user?.company) {
       return;
     }
     try {
-      await dispatch(syncRecords(userId));
+      await dispatch(syncRecords(user.id));
       dispatch(syncActions.flushSucceeded());
     } catch (error) {
       const apiError = toApiError(error);

@@ -3,7 +3,7 @@ import { waitFor } from "@testing-library/react-native";
 import { EMAIL_CODE } from "@/dev/server/session";
 import { holdNextResponse } from "@/dev/testing/heldResponse";
 import { startApp, startSignedInApp, waitUntilIdle } from "@/dev/testing/startApp";
-import { enqueueShift, listReceivedItemIds } from "@/dev/testing/syncItems";
+import { enqueueShift, listReceivedItemIds, listSentBatches } from "@/dev/testing/syncItems";
 import { createTestPhone } from "@/dev/testing/testPhone";
 import { offlineApi } from "@/services/api/offlineQueries";
 import type { AppStore } from "@/services/redux/store";
@@ -17,7 +17,6 @@ import {
   signOut,
 } from "@/services/session";
 import { flushSyncQueue, selectPendingCount, selectQueueRecords } from "@/services/sync";
-import type { SyncRequest } from "@/services/sync/types";
 
 const WORKER_EMAIL = "ana@example.com";
 const FOREMAN_EMAIL = "frank@example.com";
@@ -50,9 +49,7 @@ test("the device id is the same after a restart", async () => {
   await enqueueShift(store);
   await enqueueShift(await restartApp());
 
-  const batches = server.requests.filter(({ url }) => url === "/sync").map(({ body }) => body as SyncRequest);
-
-  expect(new Set(batches.map(({ deviceId }) => deviceId)).size).toBe(1);
+  expect(new Set(listSentBatches(server).map(({ deviceId }) => deviceId)).size).toBe(1);
 });
 
 describe("sign-out", () => {

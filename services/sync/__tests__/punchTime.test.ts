@@ -1,7 +1,7 @@
 import { offlineApi } from "@/services/api/offlineQueries";
 import { holdNextResponse } from "@/dev/testing/heldResponse";
 import { startSignedInApp, waitUntilIdle } from "@/dev/testing/startApp";
-import { createShiftInputs, enqueueAndWait, listReceivedItems } from "@/dev/testing/syncItems";
+import { createShiftInputs, enqueueAndWait, listReceivedItems, listSentBatches } from "@/dev/testing/syncItems";
 import { enqueueSyncItem, flushSyncQueue } from "@/services/sync";
 import { MAX_FIRST_ATTEMPT_DELAY_MS } from "@/services/sync/uploadRecords";
 
@@ -71,7 +71,7 @@ test("an item uploaded 90 minutes later keeps its device time, and the batch has
   network.setConnected(true);
   await store.dispatch(flushSyncQueue());
 
-  expect(server.requests.find(({ url }) => url === "/sync")?.body).toMatchObject({
+  expect(listSentBatches(server).at(-1)).toMatchObject({
     deviceSentAt: "2026-10-08T13:30:00.000Z",
     items: [{ deviceCreatedAt: START_TIME, isOffline: true }],
   });

@@ -33,7 +33,7 @@ body.framed {
 }
 
 #toolbar {
-  width: 280px;
+  width: 320px;
   max-height: 100vh;
   overflow-y: auto;
 }
@@ -63,7 +63,8 @@ body.framed {
 }
 
 #toolbar select {
-  width: 160px;
+  flex: none;
+  width: 180px;
   padding: 6px;
   font: inherit;
 }
