@@ -50,7 +50,7 @@ test("a new alert shows a banner on another tab, which opens its details", async
 
   await sendOffSiteAttempt(worker.api, project.id);
 
-  await page.getByText("Ana Reyes tried to clock in off site").click();
+  await page.getByTestId("toastAnimatedContainer").getByText("Ana Reyes tried to clock in off site").click();
   await expect(page.getByText("No punch received")).toBeVisible();
 });
 

@@ -46,7 +46,16 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
         super().__init__()
         self._dispatcher = dispatcher
         self._subscription: Subscription | None = None
-        self._expiry_task: asyncio.Task[None] | None = None
+        self._is_closed = False
+
+    async def __call__(self, *args: Any) -> None:
+        expiry_task = asyncio.create_task(self._close_after_lifetime())
+        try:
+            await super().__call__(*args)
+        finally:
+            # Channels skips `disconnect` when a handler raises, as a send to a departed client does.
+            expiry_task.cancel()
+            self._dispatcher.remove_subscriber(self)
 
     def load_user(self) -> User:
         """Verify the socket's credential against the database, or raise `AuthenticationFailed`.
@@ -58,7 +67,6 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
     async def connect(self) -> None:
         # A client can read a close code only after the handshake.
         await self.accept(self.subprotocol if self.subprotocol in self.scope["subprotocols"] else None)
-        self._expiry_task = asyncio.create_task(self._close_after_lifetime())
         try:
             await self._dispatcher.add_subscriber(self)
         except (RedisError, TimeoutError) as error:
@@ -69,11 +77,6 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any) -> None:
         await self._close_socket(CloseCode.UNEXPECTED_MESSAGE)
-
-    async def disconnect(self, code: int) -> None:
-        self._dispatcher.remove_subscriber(self)
-        if self._expiry_task is not None:
-            self._expiry_task.cancel()
 
     def is_affected_by_change(self, topic: Topic, scope_ids: set[str]) -> bool:
         subscription = self._subscription
@@ -105,7 +108,7 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
             logger.exception("Loading a socket's subscription failed")
             await self._close_socket(CloseCode.UNAVAILABLE)
         else:
-            if subscription != self._subscription:
+            if not self._is_closed and subscription != self._subscription:
                 self._subscription = subscription
                 await self.send_json({"type": "subscribed"})
 
@@ -114,8 +117,10 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
         await self._close_socket(CloseCode.EXPIRED)
 
     async def _close_socket(self, code: CloseCode) -> None:
-        self._subscription = None
-        await self.close(code)
+        if not self._is_closed:
+            self._is_closed = True
+            self._subscription = None
+            await self.close(code)
 
 
 class TokenChangeConsumer(ChangeConsumer):

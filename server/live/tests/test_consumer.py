@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from django.utils import timezone
 from redis import Redis
@@ -8,6 +10,7 @@ from accounts.tests.factories import UserFactory
 from common.notifications import Topic, publish_change
 from common.tests.polling import wait_until
 from live.consumers import CloseCode
+from live.dispatcher import ChangeDispatcher
 
 TIME_ENTRIES_CHANGE = {"type": "change", "topic": "timeEntries"}
 
@@ -56,6 +59,15 @@ def test_a_message_from_the_client_closes_the_socket(subscribe_user, pm):
     client.connection.send("{")
 
     assert client.receive_close_code() == CloseCode.UNEXPECTED_MESSAGE
+
+
+def test_a_client_that_leaves_during_authentication_is_unsubscribed(connect_user, pm):
+    with patch.object(ChangeDispatcher, "remove_subscriber") as remove_subscriber:
+        connect_user(pm).connection.close()
+
+        wait_until(lambda: remove_subscriber.called)
+
+    assert remove_subscriber.call_count == 1
 
 
 def test_signing_out_closes_the_socket(subscribe_user, create_api_client, pm):
