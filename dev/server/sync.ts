@@ -63,7 +63,6 @@ function processItem(database: Database, userId: string, item: SyncItem): SyncRe
 
 export const syncRoutes = [
   defineRoute("post", "/sync", ({ database, user, body }) => ({
-    serverTime: new Date().toISOString(),
     results: body.items.map((item) => processItem(database, user.id, item)),
   })),
 ];

@@ -54,7 +54,6 @@ class SyncResultSerializer(serializers.Serializer):
 
 
 class SyncResponseSerializer(serializers.Serializer):
-    serverTime = serializers.DateTimeField(source="server_time")
     results = SyncResultSerializer(many=True, help_text="One for each item, in the same order.")
 
 

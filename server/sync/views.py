@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins, viewsets
 from rest_framework.decorators import action
@@ -29,7 +28,7 @@ class SyncView(APIView):
     def post(self, request: Request) -> Response:
         batch = validate_input(SyncBatchSerializer, request.data)
         results = batches.process_batch(actor=get_actor(request), **batch)
-        return Response(SyncResponseSerializer({"server_time": timezone.now(), "results": results}).data)
+        return Response(SyncResponseSerializer({"results": results}).data)
 
 
 class RejectedItemViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
