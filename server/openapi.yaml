@@ -4291,9 +4291,6 @@ components:
     SyncResponse:
       type: object
       properties:
-        serverTime:
-          type: string
-          format: date-time
         results:
           type: array
           items:
@@ -4301,7 +4298,6 @@ components:
           description: One for each item, in the same order.
       required:
       - results
-      - serverTime
     SyncResult:
       type: object
       properties:
