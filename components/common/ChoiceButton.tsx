@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { theme } from "@/constants/theme";
 
@@ -10,16 +10,13 @@ type ChoiceButtonProps = {
   isSelected: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
+  highlightStyle?: StyleProp<ViewStyle>;
 };
 
-export function ChoiceButton({ label, isSelected, onPress, style }: ChoiceButtonProps) {
+export function ChoiceButton({ label, isSelected, onPress, style, highlightStyle }: ChoiceButtonProps) {
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.button, style, isSelected && styles.selected]}
-    >
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.button, style]}>
+      {isSelected && <View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />}
       <Text variant="bodyMedium" color={isSelected ? "surface" : "text"} align="center">
         {label}
       </Text>
@@ -29,5 +26,5 @@ export function ChoiceButton({ label, isSelected, onPress, style }: ChoiceButton
 
 const styles = StyleSheet.create({
   button: { minHeight: theme.heights.touchTarget, justifyContent: "center", borderRadius: theme.radii.card },
-  selected: { backgroundColor: theme.colors.primary },
+  highlight: { borderRadius: theme.radii.card, backgroundColor: theme.colors.primary },
 });

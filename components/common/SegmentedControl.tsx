@@ -12,6 +12,7 @@ export function SegmentedControl<Value extends OptionValue>({ options, value, on
         <ChoiceButton
           key={option.value}
           style={styles.segment}
+          highlightStyle={styles.highlight}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -23,13 +24,6 @@ export function SegmentedControl<Value extends OptionValue>({ options, value, on
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: theme.radii.card, backgroundColor: theme.colors.divider },
-  // An inset outline in the track's color shrinks the highlight without shrinking the touch target.
-  segment: {
-    flex: 1,
-    padding: theme.spacing.sm,
-    outlineStyle: "solid",
-    outlineColor: theme.colors.divider,
-    outlineWidth: theme.spacing.xs + 1,
-    outlineOffset: -theme.spacing.xs,
-  },
+  segment: { flex: 1, padding: theme.spacing.sm },
+  highlight: { margin: theme.spacing.xs, borderRadius: theme.radii.chip },
 });

@@ -1,5 +1,13 @@
-import { API_URL, createUniqueEmail, requestToken } from "../support";
+import type { Language } from "@/services/i18n";
+
+import { API_URL, createApiClient, createUniqueEmail, getData, requestToken } from "../support";
 import { expect, test } from "../support/screenshots";
+
+async function createNewUserToken(language: Language): Promise<string> {
+  const token = await requestToken(createUniqueEmail());
+  await getData(createApiClient(token).PATCH("/me", { body: { language } }));
+  return token;
+}
 
 test("sign-in", async ({ openApp, saveScreenshot, t }) => {
   const { page, device } = await openApp(null);
@@ -28,8 +36,9 @@ test("sign-in", async ({ openApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "office-code");
 });
 
-test("create company", async ({ openApp, saveScreenshot, t }) => {
-  const { page } = await openApp({ token: await requestToken(createUniqueEmail()) });
+test("create company", async ({ openApp, saveScreenshot, language, t }) => {
+  const { page } = await openApp({ token: await createNewUserToken(language) });
+  await expect(page.getByLabel(t("auth.createCompany.name"))).toBeVisible();
   await saveScreenshot(page, "create-company");
   await page.getByRole("button", { name: t("auth.createCompany.title") }).click();
   await saveScreenshot(page, "create-company-invalid");
@@ -40,14 +49,15 @@ test("create company", async ({ openApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "account");
 });
 
-test("invite required", async ({ openApp, saveScreenshot }) => {
+test("invite required", async ({ openApp, saveScreenshot, language, t }) => {
   const { page, device } = await openApp(null);
   // The test server allows additional companies.
   await page.route(`${API_URL}/me`, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), canCreateCompany: false } });
   });
-  await device.signInWithToken(await requestToken(createUniqueEmail()));
+  await device.signInWithToken(await createNewUserToken(language));
+  await expect(page.getByText(t("auth.invite.title"))).toBeVisible();
   await saveScreenshot(page, "invite-required");
 });
 

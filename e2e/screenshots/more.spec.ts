@@ -1,3 +1,4 @@
+import { API_URL } from "../support";
 import { expect, test } from "../support/screenshots";
 
 for (const role of ["worker", "admin"] as const) {
@@ -27,6 +28,19 @@ test("sign out", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page } = await openDemoApp("worker", "/more");
   await page.getByRole("button", { name: t("auth.signOut.action") }).click();
   await saveScreenshot(page, "sign-out");
+});
+
+test("pending items", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, launchAt } = await openDemoApp("worker");
+  await page.route(`${API_URL}/sync`, (route) => route.abort());
+  await page.getByRole("button", { name: t("clock.clockIn") }).click();
+  await expect(page.getByText(t("sync.pendingCount", { count: 1 }))).toBeVisible();
+  await page.getByRole("tab", { name: t("more.title") }).click();
+  await page.getByRole("button", { name: t("auth.signOut.action") }).click();
+  await saveScreenshot(page, "sign-out-pending");
+  await launchAt("/delete-account");
+  await expect(page.getByText(t("more.deleteAccount.pending"))).toBeVisible();
+  await saveScreenshot(page, "delete-account-pending");
 });
 
 test("delete account", async ({ openDemoApp, saveScreenshot, t }) => {
