@@ -33,7 +33,7 @@ test("acceptance 1: a new account creates Test Build Co, is its admin and is pro
 
 test("an invited foreman gets a mail and joins the company by signing in", async ({ company, openApp }) => {
   const email = createUniqueEmail();
-  await company.createProject();
+  const project = await company.createProject();
   const { page: adminPage } = await openApp(company.admin, "/people");
   await adminPage.getByRole("button", { name: "Invite person" }).click();
   await adminPage.getByLabel("First name").fill("Luis");
@@ -53,7 +53,8 @@ test("an invited foreman gets a mail and joins the company by signing in", async
   expect(invitation.subject).toBe("Test Build Co invited you to Hourbeam");
   await page.getByRole("tab", { name: "More" }).click();
   await expect(page.getByText("Foreman · Test Build Co")).toBeVisible();
-  await expect(adminPage.getByText("Oak Street")).toBeVisible();
+  const crew = await getData(company.admin.api.GET("/users", { params: { query: { projectId: project.id } } }));
+  expect(crew.results.map(({ name }) => name)).toContain("Luis Ortega");
 });
 
 test("a worker with no email signs in with the code that the admin creates", async ({ company, openApp }) => {
@@ -101,7 +102,7 @@ test("California rules scheduled for next week leave this week's rules in effect
 
   await page.getByRole("button", { name: "Save rules" }).click();
 
-  await expect(page.getByText("Scheduled")).toBeVisible();
+  await expect(page.getByText("Scheduled", { exact: true })).toBeVisible();
   expect(await getData(company.admin.api.GET("/company"))).toMatchObject({
     dailyOTHours: null,
     overtimeRules: [{ dailyOTHours: null }, { dailyOTHours: 8, dailyDoubleTimeHours: 12, seventhDayRule: true }],

@@ -45,3 +45,18 @@ test("a PM closes a project", async ({ company, openApp }) => {
   const { results } = await getData(company.admin.api.GET("/projects", { params: { query: { status: "active" } } }));
   expect(results).toEqual([]);
 });
+
+test("an admin adds a no-work date", async ({ company, openApp }) => {
+  const { id } = await company.createProject();
+  const { page } = await openApp(company.admin, `/projects/${id}`);
+  await page.getByRole("button", { name: "Add a date" }).click();
+  await page.getByRole("button", { name: "Type in date" }).click();
+  await page.getByRole("dialog").getByRole("textbox").fill("12/25/2099");
+  await page.getByRole("button", { name: "Done" }).click();
+
+  await page.getByRole("button", { name: "Save project" }).click();
+
+  await expect(page.getByText("Project saved")).toBeVisible();
+  const project = await getData(company.admin.api.GET("/projects/{id}", { params: { path: { id } } }));
+  expect(project.noWorkDates).toEqual(["2099-12-25"]);
+});

@@ -18,7 +18,7 @@ test("overtime rules", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("button", { name: t("company.overtime.effectiveFrom") }).click();
   await page.getByRole("dialog").getByRole("radio").nth(1).click();
   await page.getByRole("button", { name: t("company.overtime.save") }).click();
-  await expect(page.getByText(t("company.overtime.statuses.scheduled"))).toBeVisible();
+  await expect(page.getByText(t("company.overtime.statuses.scheduled"), { exact: true })).toBeVisible();
   await saveScreenshot(page, "overtime-history");
 });
 
