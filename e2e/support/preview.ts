@@ -26,10 +26,22 @@ function createDevice(page: Page): Device {
   });
 }
 
+/**
+ * Runs in the page, so that saving a file does not reload a page under test. Playwright's `routeWebSocket` would
+ * replace the app's own socket too.
+ */
+function disableMetroSockets(): void {
+  window.WebSocket = new Proxy(WebSocket, {
+    construct: (NativeWebSocket, [url, protocols]) =>
+      /\/(hot|message)$/.test(url)
+        ? Object.assign(new EventTarget(), { send: () => undefined, close: () => undefined })
+        : new NativeWebSocket(url, protocols),
+  });
+}
+
 export async function launchApp(context: BrowserContext): Promise<App> {
   if (RUNNING_PREVIEW_URL !== undefined) {
-    // Metro's sockets stay unconnected, so saving a file does not reload a page under test.
-    await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+    await context.addInitScript(disableMetroSockets);
   }
   const page = await context.newPage();
 
