@@ -4,6 +4,8 @@ import type { PreviewControls } from "@/dev/preview/controls";
 
 import { API_URL, RUNNING_PREVIEW_URL } from "./environment";
 
+const LAUNCH_TIMEOUT_MS = 120_000;
+
 /** The preview's controls, called from the test process. */
 export type Device = {
   [Name in keyof PreviewControls]: (...args: Parameters<PreviewControls[Name]>) => Promise<void>;
@@ -46,12 +48,16 @@ export async function launchApp(context: BrowserContext): Promise<App> {
   const page = await context.newPage();
 
   async function launchAt(path: string): Promise<void> {
-    const bundleResponse = page.waitForResponse((response) => response.request().resourceType() === "script");
-    await page.goto(`${path}${path.includes("?") ? "&" : "?"}apiUrl=${API_URL}`);
-    if (!(await bundleResponse).ok()) {
-      throw new Error(`The preview's bundle failed to build: ${await (await bundleResponse).text()}`);
+    const [bundleResponse] = await Promise.all([
+      page.waitForResponse((response) => response.request().resourceType() === "script", {
+        timeout: LAUNCH_TIMEOUT_MS,
+      }),
+      page.goto(`${path}${path.includes("?") ? "&" : "?"}apiUrl=${API_URL}`, { timeout: LAUNCH_TIMEOUT_MS }),
+    ]);
+    if (bundleResponse.status() >= 400) {
+      throw new Error(`The preview's bundle has status=${bundleResponse.status()}: ${await bundleResponse.text()}`);
     }
-    await page.waitForFunction(() => "hourbeam" in window);
+    await page.waitForFunction(() => "hourbeam" in window, undefined, { timeout: LAUNCH_TIMEOUT_MS });
   }
 
   await launchAt("/");
