@@ -9,6 +9,8 @@ import { ALERT_STYLES } from "./alertTypes";
 import { describeAlert, describeResolution } from "./describeAlert";
 import type { Alert } from "./services/api";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 type AlertRowProps = {
   alert: Alert;
   onPress: () => void;
@@ -22,7 +24,10 @@ export function AlertRow({ alert, onPress }: AlertRowProps) {
   const resolution = describeResolution(alert, t);
   // The heading is the day of arrival, and an offline attempt can arrive days after it happened.
   const isSameDay = formatDate(alert.occurredAt) === formatDate(alert.createdAt);
-  const subtitle = `${detail} · ${isSameDay ? formatTime(alert.occurredAt) : formatDateTime(alert.occurredAt)}`;
+  const timeText = isSameDay ? formatTime(alert.occurredAt) : formatDateTime(alert.occurredAt);
+  // A late alert's detail already states the shift's start time.
+  const subtitle =
+    alert.type === "late_clock_in" && isSameDay ? detail : `${detail} · ${timeText.replaceAll(" ", NO_BREAK_SPACE)}`;
   const rowProps = { icon, title, subtitle, onPress };
 
   if (resolution !== null) {

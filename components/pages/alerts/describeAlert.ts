@@ -18,7 +18,7 @@ export function describeAlert(alert: Alert, t: TFunction): { title: string; deta
   };
 
   return {
-    title: workedMinutes > limitMinutes ? t("alerts.inOvertime", values) : t(`alerts.types.${type}.title`, values),
+    title: t(getTitleKey(alert), values),
     detail: projectName === null ? t("alerts.faceTries") : t(`alerts.types.${type}.detail`, values),
   };
 }
@@ -29,4 +29,11 @@ export function describeResolution({ type, resolvedAt }: Alert, t: TFunction): s
     return null;
   }
   return type === "late_clock_in" ? t("alerts.resolutions.punchArrived") : t("alerts.resolutions.entryUpdated");
+}
+
+function getTitleKey({ type, resolvedAt, parameters: { workedMinutes = 0, limitMinutes = 0 } }: Alert) {
+  if (type === "late_clock_in" && resolvedAt !== null) {
+    return "alerts.wasOnTime";
+  }
+  return workedMinutes > limitMinutes ? "alerts.inOvertime" : (`alerts.types.${type}.title` as const);
 }

@@ -45,17 +45,27 @@ test("a failed request does not look like an empty feed", async () => {
 });
 
 test.each<[Alert["type"], Alert["parameters"], string, string]>([
-  ["late_clock_in", { shiftStart: "07:00" }, "was late", "Due at Oak Street at 7:00 AM"],
-  ["approaching_overtime", { workedMinutes: 2285, limitMinutes: 2400 }, "is near overtime", "38 h 05 m of 40 h"],
-  ["approaching_overtime", { workedMinutes: 2285, limitMinutes: 2250 }, "is in overtime", "38 h 05 m of 37.5 h"],
-  ["outside_fence_attempt", { distanceM: 400 }, "tried to clock in off site", "400 m from Oak Street"],
-  ["face_mismatch", {}, "failed the face check", "3 tries at Oak Street"],
-  ["missed_clock_out", {}, "did not clock out", "Closed after 14 h"],
+  ["late_clock_in", { shiftStart: "07:00" }, "was late", "7:00 AM shift at Oak Street"],
+  [
+    "approaching_overtime",
+    { workedMinutes: 2285, limitMinutes: 2400 },
+    "is near overtime",
+    "38 h 05 m of 40 h · 7:04 AM",
+  ],
+  [
+    "approaching_overtime",
+    { workedMinutes: 2285, limitMinutes: 2250 },
+    "is in overtime",
+    "38 h 05 m of 37.5 h · 7:04 AM",
+  ],
+  ["outside_fence_attempt", { distanceM: 400 }, "tried to clock in off site", "400 m from Oak Street · 7:04 AM"],
+  ["face_mismatch", {}, "failed the face check", "3 tries at Oak Street · 7:04 AM"],
+  ["missed_clock_out", {}, "did not clock out", "Closed after 14 h · 7:04 AM"],
 ])("describes %s with %j", async (type, parameters, expectedTitle, expectedDetail) => {
   await renderFeed({ type, parameters, createdAt: "2026-10-05T12:04:00Z" });
 
   expect(await screen.findByText(`Dana Whitt ${expectedTitle}`)).toBeOnTheScreen();
-  expect(screen.getByText(`${expectedDetail} · 7:04 AM`)).toBeOnTheScreen();
+  expect(screen.getByText(expectedDetail)).toBeOnTheScreen();
 });
 
 test("groups alerts by day in the company's time zone", async () => {
@@ -74,8 +84,8 @@ test("an attempt that arrived on a later day shows its own date", async () => {
 test("a resolved late alert says why", async () => {
   await renderFeed({ type: "late_clock_in", resolvedAt: "2026-10-05T15:00:00Z", isUnread: false });
 
-  expect(await screen.findByText("Resolved")).toBeOnTheScreen();
-  expect(screen.getByText("On-time punch synced later")).toBeOnTheScreen();
+  expect(await screen.findByText("Dana Whitt was on time")).toBeOnTheScreen();
+  expect(screen.getByText("Punch synced later")).toBeOnTheScreen();
 });
 
 test("opening an alert marks only that alert as read", async () => {
