@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from photos.views import PhotoViewSet
+
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router.register("photos", PhotoViewSet, basename="photo")
+
+urlpatterns = router.urls
