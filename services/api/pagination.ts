@@ -1,5 +1,3 @@
-import type { InfiniteData } from "@reduxjs/toolkit/query";
-
 import type { BaseQuery, Topic } from "@/services/api/baseApi";
 import type { ApiRequest } from "@/services/api/client";
 import type { ApiError } from "@/services/api/errors";
@@ -38,10 +36,6 @@ export function definePagedQuery<Row, Arg = void>({
     query: ({ queryArg, pageParam }) => addParams(getRequest(queryArg), { cursor: pageParam }),
     providesTags,
   };
-}
-
-export function flattenPages<Row>(data: InfiniteData<Page<Row>, unknown> | undefined): Row[] {
-  return data?.pages.flatMap((page) => page.results) ?? [];
 }
 
 /** Implements the `queryFn` of a paginated list that is needed whole. */

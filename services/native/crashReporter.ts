@@ -6,11 +6,8 @@ import type { CrashReporter } from "@/services/device";
 
 function createCrashlyticsReporter(): CrashReporter {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import throws in a build without Firebase.
-  const {
-    getCrashlytics,
-    recordError,
-    setUserId,
-  }: typeof CrashlyticsModule = require("@react-native-firebase/crashlytics");
+  const sdk: typeof CrashlyticsModule = require("@react-native-firebase/crashlytics");
+  const { getCrashlytics, recordError, setUserId } = sdk;
   const crashlytics = getCrashlytics();
   return {
     setUserId: (userId) => void setUserId(crashlytics, userId ?? ""),

@@ -4,7 +4,7 @@ import type { Dependencies } from "@/services/dependencies";
 import { decryptJson, encryptJson } from "@/services/storage/cipher";
 import { createSerialRunner } from "@/services/taskRunners";
 
-export const ENCRYPTION_KEY_NAME = "encryptionKey.v1";
+const ENCRYPTION_KEY_NAME = "encryptionKey.v1";
 const ROOT_PREFIX = "encrypted/";
 
 type StorageDependencies = Pick<Dependencies, "asyncStorage" | "crashReporter" | "keychain">;

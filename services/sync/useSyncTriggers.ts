@@ -3,9 +3,9 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { offlineApi } from "@/services/api/offlineQueries";
+import type { Unsubscribe } from "@/services/device";
 import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
 import type { AppThunk } from "@/services/redux/store";
-import type { Unsubscribe } from "@/services/device";
 import { calculateBackoffMs } from "@/services/sync/backoff";
 import { flushSyncQueue } from "@/services/sync/flushSyncQueue";
 import { selectIsConnected, selectRejectedCount, selectSyncError, syncActions } from "@/services/sync/syncSlice";

@@ -1,7 +1,7 @@
 import { defineRoute, HttpError } from "@/dev/server/route";
 import { startSignedInApp, waitUntilIdle } from "@/dev/testing/startApp";
 import { offlineApi } from "@/services/api/offlineQueries";
-import { definePagedQuery, flattenPages } from "@/services/api/pagination";
+import { definePagedQuery } from "@/services/api/pagination";
 import type { CostCode } from "@/services/api/types";
 
 const COST_CODES = ["0", "1", "2"].map((id) => ({ id, code: `06-11${id}`, name: "Framing", isActive: true }));
@@ -57,7 +57,7 @@ test("fetchAllPages returns the error of a later page and no partial list", asyn
 test("a paged query appends the next page", async () => {
   const { data } = await startWithTwoPages();
 
-  expect(flattenPages(data)).toEqual(COST_CODES.slice(0, 2));
+  expect(data?.pages.flatMap((page) => page.results)).toEqual(COST_CODES.slice(0, 2));
 });
 
 test("a paged query has its first page after a start with no network", async () => {
@@ -66,5 +66,5 @@ test("a paged query has its first page after a start with no network", async () 
 
   const { data } = await (await restartApp()).dispatch(endpoints.getTestPages.initiate());
 
-  expect(flattenPages(data)).toEqual(COST_CODES.slice(0, 1));
+  expect(data?.pages.flatMap((page) => page.results)).toEqual(COST_CODES.slice(0, 1));
 });

@@ -1,7 +1,7 @@
-import { offlineApi } from "@/services/api/offlineQueries";
 import { holdNextResponse } from "@/dev/testing/heldResponse";
 import { startSignedInApp, waitUntilIdle } from "@/dev/testing/startApp";
 import { createShiftInputs, enqueueAndWait, listReceivedItems, listSentBatches } from "@/dev/testing/syncItems";
+import { offlineApi } from "@/services/api/offlineQueries";
 import { enqueueSyncItem, flushSyncQueue } from "@/services/sync";
 import { MAX_FIRST_ATTEMPT_DELAY_MS } from "@/services/sync/uploadRecords";
 

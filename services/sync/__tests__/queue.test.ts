@@ -49,7 +49,7 @@ test("saves an item with one write and no read when 1,000 are pending", async ()
   const setItem = jest.spyOn(asyncStorage, "setItem");
   const getItem = jest.spyOn(asyncStorage, "getItem");
 
-  await enqueueAndWait(store, clockIn);
+  await store.dispatch(enqueueSyncItem(clockIn));
 
   expect(setItem.mock.calls).toEqual([[expect.any(String), expect.stringMatching(/^.{1,1000}$/)]]);
   expect(getItem).not.toHaveBeenCalled();
