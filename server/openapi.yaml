@@ -803,6 +803,240 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /photos:
+    get:
+      operationId: photos_list
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          enum:
+          - after
+          - before
+          - delivery
+          - issue
+          - other
+          - progress
+          - safety
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPhotoList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}:
+    get:
+      operationId: photos_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/annotated:
+    get:
+      operationId: photos_annotated_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/annotations/{annotation_id}:
+    put:
+      operationId: photos_annotations_update
+      parameters:
+      - in: path
+        name: annotation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+          image/jpeg:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/original:
+    get:
+      operationId: photos_original_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: photos_original_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+          image/jpeg:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/thumbnail:
+    get:
+      operationId: photos_thumbnail_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /projects:
     get:
       operationId: projects_list
@@ -2111,6 +2345,20 @@ components:
           nullable: true
       required:
       - type
+    AnnotationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        shapes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShapeRequest'
+          maxItems: 100
+      required:
+      - id
+      - shapes
     ApprovalResult:
       type: object
       properties:
@@ -3182,6 +3430,14 @@ components:
       - projectId
       - punchType
       - type
+    ImageUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Me:
       type: object
       properties:
@@ -3496,6 +3752,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedPhotoList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedProjectList:
       type: object
       required:
@@ -3777,6 +4046,231 @@ components:
           minimum: 1
       required:
       - hourlyRateCents
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        category:
+          enum:
+          - progress
+          - issue
+          - safety
+          - delivery
+          - before
+          - after
+          - other
+          type: string
+        note:
+          type: string
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        isImported:
+          type: boolean
+        shapes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shape'
+        annotationId:
+          type: string
+          format: uuid
+          nullable: true
+        originalUri:
+          type: string
+          nullable: true
+          readOnly: true
+        annotatedUri:
+          type: string
+          nullable: true
+          readOnly: true
+        imageVersion:
+          type: integer
+        syncState:
+          enum:
+          - pending
+          - synced
+          type: string
+      required:
+      - annotatedUri
+      - annotationId
+      - category
+      - id
+      - imageVersion
+      - isImported
+      - lat
+      - lng
+      - note
+      - originalUri
+      - projectId
+      - projectName
+      - shapes
+      - syncState
+      - takenAt
+      - userId
+      - userName
+    PhotoCreateItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - photo_create
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        photoId:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - progress
+          - issue
+          - safety
+          - delivery
+          - before
+          - after
+          - other
+          type: string
+        note:
+          type: string
+          maxLength: 1000
+        annotation:
+          $ref: '#/components/schemas/AnnotationRequest'
+        projectId:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        isImported:
+          type: boolean
+      required:
+      - category
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - photoId
+      - projectId
+      - takenAt
+      - type
+    PhotoUpdateItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - photo_update
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        photoId:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - progress
+          - issue
+          - safety
+          - delivery
+          - before
+          - after
+          - other
+          type: string
+        note:
+          type: string
+          maxLength: 1000
+        annotation:
+          $ref: '#/components/schemas/AnnotationRequest'
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - photoId
+      - type
+    Point:
+      type: object
+      description: A position in the original's pixels.
+      properties:
+        x:
+          type: integer
+          maximum: 2048
+          minimum: 0
+        y:
+          type: integer
+          maximum: 2048
+          minimum: 0
+      required:
+      - x
+      - y
+    PointRequest:
+      type: object
+      description: A position in the original's pixels.
+      properties:
+        x:
+          type: integer
+          maximum: 2048
+          minimum: 0
+        y:
+          type: integer
+          maximum: 2048
+          minimum: 0
+      required:
+      - x
+      - y
     Project:
       type: object
       description: The markups are null for a worker or a foreman.
@@ -4155,6 +4649,71 @@ components:
       - flaggedEntryCount
       - rejectedItemCount
       - totalCount
+    Shape:
+      type: object
+      properties:
+        type:
+          enum:
+          - pen
+          - arrow
+          - rectangle
+          - text
+          type: string
+        color:
+          enum:
+          - red
+          - yellow
+          - blue
+          - white
+          type: string
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/Point'
+          description: A pen's path, an arrow's tail and tip, a rectangle's opposite
+            corners, or a text's center.
+          maxItems: 500
+          minItems: 1
+        text:
+          type: string
+          maxLength: 60
+      required:
+      - color
+      - points
+      - type
+    ShapeRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - pen
+          - arrow
+          - rectangle
+          - text
+          type: string
+        color:
+          enum:
+          - red
+          - yellow
+          - blue
+          - white
+          type: string
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointRequest'
+          description: A pen's path, an arrow's tail and tip, a rectangle's opposite
+            corners, or a text's center.
+          maxItems: 500
+          minItems: 1
+        text:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - color
+      - points
+      - type
     SkippedEntry:
       type: object
       properties:
@@ -4273,6 +4832,8 @@ components:
       - $ref: '#/components/schemas/OutsideFenceAttemptItemRequest'
       - $ref: '#/components/schemas/FaceMismatchItemRequest'
       - $ref: '#/components/schemas/HelpRequestItemRequest'
+      - $ref: '#/components/schemas/PhotoCreateItemRequest'
+      - $ref: '#/components/schemas/PhotoUpdateItemRequest'
       discriminator:
         propertyName: type
         mapping:
@@ -4288,6 +4849,8 @@ components:
           outside_fence_attempt: '#/components/schemas/OutsideFenceAttemptItemRequest'
           face_mismatch: '#/components/schemas/FaceMismatchItemRequest'
           help_request: '#/components/schemas/HelpRequestItemRequest'
+          photo_create: '#/components/schemas/PhotoCreateItemRequest'
+          photo_update: '#/components/schemas/PhotoUpdateItemRequest'
     SyncResponse:
       type: object
       properties:
