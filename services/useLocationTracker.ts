@@ -2,9 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useDependencies } from "@/services/dependencies";
-import { useIsAppActive } from "@/services/useIsAppActive";
-
 import { LocationTracker } from "@/services/locationTracker";
+import { useIsAppActive } from "@/services/useIsAppActive";
 
 /** Returns a tracker that runs only while the screen is in view. A new fix does not re-render the caller. */
 export function useLocationTracker(): LocationTracker {

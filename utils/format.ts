@@ -8,7 +8,8 @@ import type { CalendarDate, Instant } from "@/utils/calendar";
 
 const METERS_PER_KILOMETER = 1000;
 const CENTS_PER_DOLLAR = 100;
-const TIME_PATTERN = "h:mm a";
+// The no-break space keeps AM or PM on the same line as the digits.
+const TIME_PATTERN = "h:mm\u00a0a";
 
 const DATE_FORMATS = {
   en: { locale: enUS, short: "MMM d", medium: "MMM d, yyyy", weekday: "EEE, MMM d", long: "EEEE, MMMM d" },

@@ -35,11 +35,11 @@ test("formats cents as dollars with a thousands separator", () => {
 });
 
 test("formats a wall-clock time with AM or PM", () => {
-  expect(formatTimeOfDay("19:05")).toBe("7:05 PM");
+  expect(formatTimeOfDay("19:05")).toBe("7:05\u00a0PM");
 });
 
 test("shows an instant in the given time zone, without rounding its seconds up", () => {
-  expect(english.formatDateTime("2026-10-09T03:58:40Z")).toBe("Oct 8, 10:58 PM");
+  expect(english.formatDateTime("2026-10-09T03:58:40Z")).toBe("Oct 8, 10:58\u00a0PM");
 });
 
 test.each(["Pacific/Honolulu", "Pacific/Auckland"])("shows a calendar date as the same day in %s", (timeZone) => {

@@ -7,11 +7,11 @@ import { usePreloadFaceModel } from "@/components/pages/face";
 import { isCountedEntry, JobRow, useLocalEntries } from "@/components/pages/hours";
 import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { useLocationTracker } from "@/services/useLocationTracker";
 import { useToday } from "@/services/useNow";
 
 import { ClockControls } from "./ClockControls";
 import { ClockNotices } from "./ClockNotices";
-import { useLocationTracker } from "@/services/useLocationTracker";
 import { NextJobCard } from "./NextJobCard";
 import { PunchDialogs } from "./PunchDialogs";
 import { TodayCard } from "./TodayCard";

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import type { LocalEntry } from "@/components/pages/hours";
+import type { LocationTracker } from "@/services/locationTracker";
 
 import { ClockButton } from "./ClockButton";
 import { ClockInHint } from "./ClockInHint";
-import type { LocationTracker } from "@/services/locationTracker";
 import { NoProjectSheet } from "./NoProjectSheet";
 import type { PunchRequest } from "./punchRequests";
 import { ShiftActions } from "./ShiftActions";

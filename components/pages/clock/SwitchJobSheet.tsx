@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Button, ModalSheet } from "@/components/common";
 import type { LocalEntry } from "@/components/pages/hours";
 import type { Project } from "@/services/api/types";
+import type { LocationTracker } from "@/services/locationTracker";
 
 import { ClockInHint } from "./ClockInHint";
 import { JobFields } from "./JobFields";
-import type { LocationTracker } from "@/services/locationTracker";
 import type { Job } from "./punchRequests";
 
 type SwitchJobSheetProps = {

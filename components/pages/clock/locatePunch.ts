@@ -1,7 +1,7 @@
+import type { LocationTracker } from "@/services/locationTracker";
 import type { AppThunk } from "@/services/redux/store";
 import { findNearestSite } from "@/utils/geofence";
 
-import type { LocationTracker } from "@/services/locationTracker";
 import {
   CLOCK_IN_FIX_TIMEOUT_MS,
   CLOCK_OUT_FIX_TIMEOUT_MS,

@@ -1,9 +1,9 @@
 import { useState, useSyncExternalStore } from "react";
 
 import type { LocalEntry } from "@/components/pages/hours";
+import type { LocationTracker } from "@/services/locationTracker";
 import { findNearestSite } from "@/utils/geofence";
 
-import type { LocationTracker } from "@/services/locationTracker";
 import type { Job, PunchRequest } from "./punchRequests";
 import { useActiveCostCodes, useAssignedProjects } from "./useJobOptions";
 

@@ -5,11 +5,11 @@ import { useRef, useState } from "react";
 import { useOwnFaceTemplate } from "@/components/pages/face";
 import type { PunchItem } from "@/components/pages/hours";
 import { useDependencies } from "@/services/dependencies";
+import type { LocationTracker } from "@/services/locationTracker";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { enqueueSyncItem, type SyncItemInput } from "@/services/sync";
 
 import { locatePunch } from "./locatePunch";
-import type { LocationTracker } from "@/services/locationTracker";
 import { createPunchItem, type LocatedPunch, type PunchRequest } from "./punchRequests";
 import type { HelpCause, Refusal } from "./refusals";
 import { useFirstAttempt } from "./useFirstAttempt";

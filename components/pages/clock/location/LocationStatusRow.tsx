@@ -5,10 +5,10 @@ import { ActivityIndicator } from "react-native";
 import { Icon, ListRow } from "@/components/common";
 import { theme } from "@/constants/theme";
 import type { Project } from "@/services/api/types";
+import type { LocationTracker } from "@/services/locationTracker";
 import { formatDistance } from "@/utils/format";
 
 import { describeRefusal, REFUSAL_TYPES } from "../refusals";
-import type { LocationTracker } from "@/services/locationTracker";
 import { evaluateSiteCheck, type FixFields } from "./siteCheck";
 
 type LocationStatusRowProps = {

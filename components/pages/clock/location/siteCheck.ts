@@ -1,10 +1,9 @@
 import type { Project } from "@/services/api/types";
 import type { LocationFix } from "@/services/location";
+import type { LocationState } from "@/services/locationTracker";
 import type { AppThunk } from "@/services/redux/store";
 import { enqueueSyncItem } from "@/services/sync";
 import { checkGeofence } from "@/utils/geofence";
-
-import type { LocationState } from "@/services/locationTracker";
 
 export const CLOCK_IN_FIX_TIMEOUT_MS = 15_000;
 /** Location never blocks a clock-out: after this long it proceeds with no fix. */

@@ -102,10 +102,9 @@ test("the history shows who changed which values, and why", async () => {
 
   expect(await screen.findByText("Edited by Priya Nair")).toBeOnTheScreen();
   expect(screen.getByText("Stayed late")).toBeOnTheScreen();
-  expect(screen.getAllByText(/\(was /).map(({ props }) => props.children)).toEqual([
-    "4:00 PM (was 3:30 PM)",
-    "9 h 00 m (was 8 h 30 m)",
-  ]);
+  expect(screen.getByText("4:00 PM (was 3:30 PM)")).toBeOnTheScreen();
+  expect(screen.getByText("9 h 00 m (was 8 h 30 m)")).toBeOnTheScreen();
+  expect(screen.queryByText("Clock-in")).not.toBeOnTheScreen();
 });
 
 test("Report a problem names the entry", async () => {

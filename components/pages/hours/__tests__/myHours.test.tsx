@@ -22,7 +22,7 @@ test("an entry shows its times, project, meal and worked hours", async () => {
 
   const row = screen.getByRole("button", { name: /7:00 AM – 3:30 PM/ });
 
-  expect(row).toHaveTextContent(/Oak Street Apartments · 30 min meal.*8 h 00 m/);
+  expect(row).toHaveTextContent(/Oak Street Apartments, 30 min meal.*8 h 00 m/);
 });
 
 test("a week over the limit shows its total and an overtime badge", async () => {
