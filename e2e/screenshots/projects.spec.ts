@@ -1,6 +1,7 @@
 import { expect, test } from "../support/screenshots";
 
-test("first project", async ({ company, openApp, saveScreenshot, t }) => {
+test("first project", async ({ company, language, openApp, saveScreenshot, t }) => {
+  await company.admin.api.PATCH("/me", { body: { language } });
   const { page, device } = await openApp(company.admin, "/projects");
   await expect(page.getByText(t("projects.empty.title"))).toBeVisible();
   await saveScreenshot(page, "empty");

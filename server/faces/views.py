@@ -1,8 +1,6 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework import generics, status
 from rest_framework.request import Request
@@ -15,11 +13,7 @@ from faces import services
 from faces.models import FaceProfile
 from faces.serializers import FaceEnrollmentSerializer, FaceProfileSerializer, FaceTemplateSerializer
 
-# A phone's HTTP cache is not encrypted, so it must not store a template.
-disable_caching = method_decorator(never_cache, name="dispatch")
 
-
-@disable_caching
 class FaceTemplateListView(generics.ListAPIView):
     """The templates that this user's phone needs offline: their own and, for a foreman or above, their crews'."""
 
@@ -31,7 +25,6 @@ class FaceTemplateListView(generics.ListAPIView):
         return FaceProfile.objects.filter_by_user_access(get_actor(self.request))
 
 
-@disable_caching
 class FaceProfileView(APIView):
     @extend_schema(responses=FaceTemplateSerializer)
     def get(self, request: Request, pk: UUID) -> Response:
