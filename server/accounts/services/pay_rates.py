@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
@@ -27,5 +28,10 @@ def set_pay_rate(*, actor: User, user_id: UUID, hourly_rate_cents: int, effectiv
 
 def get_hourly_rate_cents(user: User, day: date) -> int | None:
     """Return the rate in effect on `day`. Makes no query when `pay_rates` is prefetched."""
-    rates = [rate.hourly_rate_cents for rate in user.pay_rates.all() if rate.effective_from <= day]
+    return find_hourly_rate_cents(user.pay_rates.all(), day)
+
+
+def find_hourly_rate_cents(pay_rates: Iterable[PayRate], day: date) -> int | None:
+    """Return the rate in effect on `day` among one user's `pay_rates`, which are in date order."""
+    rates = [rate.hourly_rate_cents for rate in pay_rates if rate.effective_from <= day]
     return rates[-1] if rates else None
