@@ -2977,6 +2977,10 @@ components:
           format: date-time
           nullable: true
           description: Today's first clock-in.
+        lastInAt:
+          type: string
+          format: date-time
+          nullable: true
         outAt:
           type: string
           format: date-time
@@ -3015,6 +3019,7 @@ components:
       - flags
       - helpRequest
       - inAt
+      - lastInAt
       - lastSyncAt
       - lateMinutes
       - name
