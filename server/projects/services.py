@@ -15,7 +15,7 @@ from accounts.roles import Role
 from accounts.services.company import validate_time_zone
 from common.database import convert_unique_violation, save_changes
 from common.errors import InvalidFieldError
-from common.notifications import Topic, publish_change
+from common.notifications import Topic, publish_change, publish_to_scopes
 from projects.models import CostCode, Project
 
 convert_duplicate_project_code = convert_unique_violation(
@@ -78,6 +78,18 @@ def update_project(
     save_changes(project, _clean_project_fields(changes))
     if assigned_user_ids is not None:
         _set_crew(project, set(assigned_user_ids))
+    _publish_project_change(project)
+    return project
+
+
+@transaction.atomic
+def change_crew(
+    *, actor: User, project_id: UUID, added_user_ids: Collection[UUID] = (), removed_user_ids: Collection[UUID] = ()
+) -> Project:
+    """Add and remove crew members, and keep the others, including any that a concurrent request added."""
+    project = _lock_project(actor, project_id)
+    user_ids = set(project.assigned_users.values_list("id", flat=True))
+    _set_crew(project, user_ids.union(added_user_ids).difference(removed_user_ids))
     _publish_project_change(project)
     return project
 
@@ -173,5 +185,4 @@ def _publish_project_change(project: Project) -> None:
 def _publish_assignment_changes(company_id: UUID, user_ids: Iterable[UUID]) -> None:
     publish_change(Topic.USERS, company_id=company_id)
     publish_change(Topic.FACE_PROFILES, company_id=company_id)
-    for user_id in user_ids:
-        publish_change(Topic.PROJECTS, company_id=company_id, user_id=user_id)
+    publish_to_scopes(Topic.PROJECTS, [company_id, *user_ids])

@@ -1,6 +1,7 @@
 import logging
 import re
 import secrets
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -12,7 +13,7 @@ from django.utils.crypto import constant_time_compare, get_random_string, salted
 from rest_framework.authtoken.models import Token
 
 from accounts.mail import send_sign_in_mail
-from accounts.models import EmailCode, Language, OfficeCode, User
+from accounts.models import EmailCode, Language, OfficeCode, User, UserQuerySet
 from accounts.permissions import require_active_user, require_role
 from accounts.roles import Role
 from common.database import acquire_advisory_lock, save_changes
@@ -33,6 +34,7 @@ OFFICE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
 
 class IssuedOfficeCode(NamedTuple):
+    user: User
     code: str
     expires_at: datetime
 
@@ -72,7 +74,7 @@ def verify_code(*, code: str, email: str | None = None, language: str = Language
 
     Call this outside any transaction: a rollback would erase the count of failed attempts.
     """
-    code = re.sub(r"[\s-]", "", code).upper()
+    code = _normalize_code(code)
     if email and len(code) != OFFICE_CODE_LENGTH:
         email = normalize_email(email)
         _consume_email_code(email, code)
@@ -100,15 +102,46 @@ def issue_office_code(*, actor: User, user_id: UUID) -> IssuedOfficeCode:
     require_role(actor, Role.ADMIN)
     if user.deactivated_at is not None:
         raise ConflictError("user_inactive", f"user_id={user.id} is deactivated")
+    return _replace_office_codes([user])[0]
 
-    code = get_random_string(OFFICE_CODE_LENGTH, OFFICE_CODE_ALPHABET)
-    expires_at = timezone.now() + OFFICE_CODE_LIFETIME
-    OfficeCode.objects.update_or_create(user=user, defaults={"code_hash": _hash_code(code), "expires_at": expires_at})
-    return IssuedOfficeCode(code, expires_at)
+
+def issue_office_codes(*, actor: User, users: UserQuerySet) -> list[IssuedOfficeCode]:
+    """Like `issue_office_code` for each active user of the actor's company in `users`, in that order."""
+    require_role(actor, Role.ADMIN)
+    return _replace_office_codes(users.filter_by_user_access(actor).filter_active())
+
+
+def verify_email_ownership(*, email: str, code: str) -> User | None:
+    """Use up the email code of `email` without signing in, and return the address's user, even a deactivated one.
+
+    Call this outside any transaction, like `verify_code`.
+    """
+    email = normalize_email(email)
+    _consume_email_code(email, _normalize_code(code))
+    return User.objects.filter(email=email).first()
 
 
 def delete_expired_email_codes() -> None:
     EmailCode.objects.filter(created_at__lt=timezone.now() - SEND_WINDOW).delete()
+
+
+def _replace_office_codes(users: Iterable[User]) -> list[IssuedOfficeCode]:
+    expires_at = timezone.now() + OFFICE_CODE_LIFETIME
+    issued_codes = [
+        IssuedOfficeCode(user, get_random_string(OFFICE_CODE_LENGTH, OFFICE_CODE_ALPHABET), expires_at)
+        for user in users
+    ]
+    OfficeCode.objects.bulk_create(
+        [OfficeCode(user=user, code_hash=_hash_code(code), expires_at=expires_at) for user, code, _ in issued_codes],
+        update_conflicts=True,
+        unique_fields=["user"],
+        update_fields=["code_hash", "expires_at"],
+    )
+    return issued_codes
+
+
+def _normalize_code(code: str) -> str:
+    return re.sub(r"[\s-]", "", code).upper()
 
 
 def _consume_email_code(email: str, code: str) -> None:

@@ -17,6 +17,13 @@ from common.notifications import Topic, publish_change
 
 logger = logging.getLogger(__name__)
 
+convert_duplicate_email = convert_unique_violation(
+    constraint_name="accounts_user_email_key", field="email", code="email_in_use"
+)
+convert_duplicate_employee_number = convert_unique_violation(
+    constraint_name="unique_employee_number_per_company", field="employeeNumber", code="employee_number_in_use"
+)
+
 
 class ProfileFields(TypedDict, total=False):
     first_name: str
@@ -123,10 +130,8 @@ def send_pending_invitations() -> None:
             save_changes(user, {"is_invitation_pending": False})
 
 
-@convert_unique_violation(constraint_name="accounts_user_email_key", field="email", code="email_in_use")
-@convert_unique_violation(
-    constraint_name="unique_employee_number_per_company", field="employeeNumber", code="employee_number_in_use"
-)
+@convert_duplicate_email
+@convert_duplicate_employee_number
 def _save_user(user: User, changes: dict[str, object]) -> None:
     save_changes(user, changes)
     publish_user_change(user)
