@@ -17,6 +17,18 @@ export type RootStackParamList = {
   MyHours: undefined;
   TimeEntry: { entryId: string };
   ReportProblem: { entryId?: string; date: string } | undefined;
+  CrewStatus: { projectId?: string } | undefined;
+  CrewMode: { projectId: string; punchType: "clock_in" | "clock_out" };
+  RecordTime: {
+    projectId: string;
+    userId: string;
+    /** The crew mode punch that was refused. */
+    refusedPunch?: { punchType: "clock_in" | "clock_out"; costCodeId: string | null; reason: string };
+  };
+  Timesheets: undefined;
+  PersonTimesheet: { userId: string; userName: string; date: string };
+  AddEntry: { userId?: string; date?: string } | undefined;
+  EditEntry: { entryId: string };
   Alert: { alertId: string };
   AlertRule: { ruleId: string } | undefined;
   Profile: undefined;

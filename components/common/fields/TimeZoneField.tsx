@@ -1,4 +1,5 @@
 import { getCalendars } from "expo-localization";
+import { t } from "i18next";
 import { type FieldValues, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -18,6 +19,11 @@ const US_TIME_ZONES = {
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? "";
+}
+
+/** Returns the hint of a time that is entered in `timeZone`, unless that is the device's zone. */
+export function getTimeZoneHint(timeZone: string): string | undefined {
+  return timeZone === getDeviceTimeZone() ? undefined : t("forms.timeZoneHint", { city: getCityName(timeZone) });
 }
 
 /** Holds an IANA zone name. Offers the US zones, the device's zone and the current value. */
