@@ -18,12 +18,13 @@ const DATE_FORMATS = {
 
 // US English and US Spanish write numbers, dollars and unit symbols alike, so these take no language.
 const dollarFormat = new Intl.NumberFormat("en-US", { style: "currency", currency: "USD" });
+const integerFormat = new Intl.NumberFormat("en-US");
 const kilometerFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 1 });
 
 /** 483 → "8 h 03 m" */
 export function formatDuration(minutes: number): string {
   const remainder = String(minutes % minutesInHour).padStart(2, "0");
-  return `${Math.floor(minutes / minutesInHour)} h ${remainder} m`;
+  return `${integerFormat.format(Math.floor(minutes / minutesInHour))} h ${remainder} m`;
 }
 
 /** 483 → "8.05" */

@@ -1,8 +1,10 @@
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type ColorName, theme } from "@/constants/theme";
 
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 const EMPTY_BAR_HEIGHT = 4;
 const MAX_LABEL_FONT_SCALE = 1.2;
@@ -14,6 +16,7 @@ export type ChartBar = {
   accessibilityLabel: string;
   /** Ordered from the bottom of the bar to its top. */
   segments: readonly { value: number; color: ColorName }[];
+  onPress?: () => void;
 };
 
 type StackedBarChartProps = {
@@ -28,7 +31,7 @@ export function StackedBarChart({ bars, height = 72 }: StackedBarChartProps) {
   return (
     <View style={styles.chart}>
       {bars.map((bar) => (
-        <View key={bar.key} accessible role="img" aria-label={bar.accessibilityLabel} style={styles.column}>
+        <Column key={bar.key} bar={bar}>
           <Text variant="captionMedium" align="center" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {bar.valueLabel}
           </Text>
@@ -51,8 +54,20 @@ export function StackedBarChart({ bars, height = 72 }: StackedBarChartProps) {
           >
             {bar.label}
           </Text>
-        </View>
+        </Column>
       ))}
+    </View>
+  );
+}
+
+function Column({ bar: { accessibilityLabel, onPress }, children }: PropsWithChildren<{ bar: ChartBar }>) {
+  return onPress ? (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.column}>
+      {children}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={accessibilityLabel} style={styles.column}>
+      {children}
     </View>
   );
 }

@@ -13,6 +13,7 @@ const spanish = createDateFormatter("es", "America/Chicago");
 test.each([
   [0, "0 h 00 m"],
   [483, "8 h 03 m"],
+  [120850, "2,014 h 10 m"],
   [2550, "42 h 30 m"],
 ])("formats %d minutes as %s", (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
