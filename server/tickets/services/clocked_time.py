@@ -1,0 +1,82 @@
+"""Compares a ticket's labor with the time clock. Labor lines never feed payroll."""
+
+from collections import Counter
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from accounts.models import User
+from accounts.permissions import require_role
+from accounts.roles import Role
+from projects.models import Project
+from tickets.models import Ticket
+from timekeeping.calendar import get_day_end, get_day_start
+from timekeeping.models import Flag, TimeEntry, TimeEntryRevision
+from timekeeping.worked_time import get_epoch_minute, get_open_entry_end, get_paid_intervals
+
+UNVERIFIED_FLAGS = {
+    Flag.CLOCK_SKEW,
+    Flag.MOCK_LOCATION,
+    Flag.OUTSIDE_FENCE_CLOCK_OUT,
+    Flag.RECORDED_BY_FOREMAN,
+    Flag.AUTO_CLOSED,
+}
+MANUAL_ACTIONS = [
+    TimeEntryRevision.Action.ADDED,
+    TimeEntryRevision.Action.EDITED,
+    TimeEntryRevision.Action.PUNCH_APPLIED,
+]
+
+
+@dataclass
+class ClockedTime:
+    """One worker's paid minutes on one project and day."""
+
+    user: User
+    clocked_minutes: int = 0
+    # The part from face-checked, on-site punches that nobody has edited.
+    verified_minutes: int = 0
+    is_clocked_in: bool = False
+
+
+def list_clocked_time(*, actor: User, project_id: UUID, day: date) -> list[ClockedTime]:
+    project = Project.objects.get_for_user(actor, project_id)
+    require_role(actor, Role.FOREMAN)
+    return sorted(_sum_clocked_time(project, day), key=lambda clocked_time: clocked_time.user.full_name)
+
+
+def get_covered_line_ids(ticket: Ticket) -> set[UUID]:
+    """Return the labor lines whose worker has verified time for all of their hours on `ticket`."""
+    billed_minutes: Counter[UUID | None] = Counter()
+    for line in ticket.labor_lines:
+        billed_minutes[line.worker_id] += int(line.quantity * 60)
+    covered_worker_ids = {
+        clocked_time.user.id
+        for clocked_time in _sum_clocked_time(ticket.project, ticket.date)
+        if clocked_time.verified_minutes >= billed_minutes[clocked_time.user.id]
+    }
+    return {line.id for line in ticket.labor_lines if line.worker_id in covered_worker_ids}
+
+
+def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
+    zone = project.company.zone_info
+    day_start, day_end = get_day_start(zone, day), get_day_end(zone, day)
+    first_minute, now = get_epoch_minute(day_start), timezone.now()
+    manual_revisions = TimeEntryRevision.objects.filter(entry=OuterRef("id"), action__in=MANUAL_ACTIONS)
+    entries = TimeEntry.objects.filter(project=project).filter_counted().filter_overlapping(day_start, day_end)
+
+    times_by_user_id: dict[UUID, ClockedTime] = {}
+    for entry in entries.select_related("user").annotate(is_manual=Exists(manual_revisions)):
+        out_at = min(entry.out_at or get_open_entry_end(entry.in_at, now), day_end)
+        intervals = get_paid_intervals(entry.in_at, out_at, entry.breaks)
+        minutes = sum(end - max(start, first_minute) for start, end in intervals if end > first_minute)
+
+        clocked_time = times_by_user_id.setdefault(entry.user_id, ClockedTime(entry.user))
+        clocked_time.clocked_minutes += minutes
+        clocked_time.is_clocked_in |= entry.out_at is None
+        if not entry.is_manual and UNVERIFIED_FLAGS.isdisjoint(entry.flags):
+            clocked_time.verified_minutes += minutes
+    return list(times_by_user_id.values())
