@@ -15,9 +15,12 @@ import { registerBackgroundSync } from "@/services/native/backgroundSync";
 import { cameraPermission } from "@/services/native/cameraPermission";
 import { createCrashReporter } from "@/services/native/crashReporter";
 import { faceModel } from "@/services/native/faceModel";
+import { cacheFiles, documentFiles } from "@/services/native/fileStores";
+import { imagePicker } from "@/services/native/imagePicker";
 import { keychain } from "@/services/native/keychain";
 import { location } from "@/services/native/location";
 import { createNetworkMonitor } from "@/services/native/network";
+import { createSharing } from "@/services/native/sharing";
 import { createStore } from "@/services/redux/store";
 
 function createNativeDependencies(): Dependencies {
@@ -28,14 +31,18 @@ function createNativeDependencies(): Dependencies {
   return {
     apiUrl,
     asyncStorage: AsyncStorage,
+    cacheFiles,
     cameraPermission,
     crashReporter: createCrashReporter(),
+    documentFiles,
     faceModel,
     httpAdapter: getAdapter("xhr"),
+    imagePicker,
     keychain,
     location,
     network: createNetworkMonitor(apiUrl),
     pushGateway: createWebSocketGateway(apiUrl),
+    sharing: createSharing(),
     system: { getUptimeMs: getUptimeAsync, openSettings },
     FaceCamera,
     SiteMap,

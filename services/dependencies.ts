@@ -11,6 +11,8 @@ import type {
 } from "@/services/device";
 import type { FaceCameraProps } from "@/services/face/camera";
 import type { FaceModel } from "@/services/face/model";
+import type { FileStore, Sharing } from "@/services/files";
+import type { ImagePicker } from "@/services/imagePicker";
 import type { PushGateway } from "@/services/live/pushGateway";
 import type { LocationProvider, SiteMapProps } from "@/services/location";
 
@@ -18,14 +20,19 @@ import type { LocationProvider, SiteMapProps } from "@/services/location";
 export interface Dependencies {
   apiUrl: string;
   asyncStorage: EnumerableKeyValueStore;
+  /** The OS can delete these when storage runs low. */
+  cacheFiles: FileStore;
   cameraPermission: Permission;
   crashReporter: CrashReporter;
+  documentFiles: FileStore;
   faceModel: FaceModel;
   httpAdapter: AxiosAdapter;
+  imagePicker: ImagePicker;
   keychain: KeyValueStore;
   location: LocationProvider;
   network: NetworkMonitor;
   pushGateway: PushGateway;
+  sharing: Sharing;
   system: DeviceSystem;
   FaceCamera: ComponentType<FaceCameraProps>;
   SiteMap: ComponentType<SiteMapProps>;

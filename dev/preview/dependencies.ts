@@ -9,6 +9,7 @@ import { FakeSiteMap } from "@/dev/fakes/FakeSiteMap";
 import { createBrowserKeychain } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
+import { browserPhotoDevices } from "@/dev/photos/browserPhotoDevices";
 import type { Dependencies } from "@/services/dependencies";
 import { createWebSocketGateway } from "@/services/live/webSocketGateway";
 
@@ -39,6 +40,7 @@ export function createPreviewDependencies() {
   const network = createFakeNetwork(sendRequest, localStorage);
   return {
     ...createFakeFaceDevices(browserFaceAssets, localStorage),
+    ...browserPhotoDevices,
     apiUrl: getApiUrl(),
     asyncStorage: AsyncStorage,
     crashReporter: { setUserId: () => undefined, recordError: console.warn },

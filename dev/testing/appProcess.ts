@@ -1,6 +1,7 @@
 import { baseApi } from "@/services/api/baseApi";
 import type { Dependencies } from "@/services/dependencies";
 import type { KeyValueStore } from "@/services/device";
+import type { FileStore } from "@/services/files";
 import { type AppStore, createStore } from "@/services/redux/store";
 
 const startedProcesses = new Set<AppProcess>();
@@ -18,6 +19,7 @@ export class AppProcess {
       ...phone,
       asyncStorage: { ...this.guardStore(phone.asyncStorage), getAllKeys: () => phone.asyncStorage.getAllKeys() },
       keychain: this.guardStore(phone.keychain),
+      documentFiles: this.guardFiles(phone.documentFiles),
       httpAdapter: (config) => this.runEffect(() => phone.httpAdapter(config)),
     };
     this.store = createStore(this.dependencies);
@@ -33,6 +35,14 @@ export class AppProcess {
       getItem: (key) => store.getItem(key),
       setItem: (key, value) => this.runEffect(() => store.setItem(key, value)),
       removeItem: (key) => this.runEffect(() => store.removeItem(key)),
+    };
+  }
+
+  private guardFiles(store: FileStore): FileStore {
+    return {
+      ...store,
+      writeFile: (path, bytes) => this.runEffect(() => store.writeFile(path, bytes)),
+      removeFile: (path) => this.runEffect(() => store.removeFile(path)),
     };
   }
 

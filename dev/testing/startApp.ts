@@ -8,8 +8,9 @@ import { readSession } from "@/services/session/sessionStorage";
 /** Waits for running flushes, queries and session changes, and for the writes of their results. Starts no flush. */
 export function waitUntilIdle(store: AppStore): Promise<void> {
   return store.dispatch(async (dispatch, getState, context) => {
-    const { readCache, runFlush, runSessionChange } = context;
+    const { readCache, runFileUploads, runFlush, runSessionChange } = context;
     await runFlush(async () => undefined);
+    await runFileUploads(async () => undefined);
     await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
     await Promise.allSettled(Object.keys(getState().api.queries).map((cacheKey) => readCache.waitForWrite(cacheKey)));
     await runSessionChange(() => readSession(context));

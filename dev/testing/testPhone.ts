@@ -5,6 +5,7 @@ import { createMemoryStore } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance, type FakeFix } from "@/dev/fakes/location";
 import { createFakeNetwork } from "@/dev/fakes/network";
 import { createFakePushGateway } from "@/dev/fakes/pushGateway";
+import { createTestPhotoDevices } from "@/dev/photos/testPhotoDevices";
 import { TEST_SITE } from "@/dev/server/factories";
 import { MemoryServer } from "@/dev/server/memoryServer";
 import { issueToken } from "@/dev/server/session";
@@ -25,6 +26,7 @@ export function createTestPhone() {
   const network = createFakeNetwork(server.httpAdapter);
   const dependencies = {
     ...createFakeFaceDevices(nodeFaceAssets),
+    ...createTestPhotoDevices(),
     apiUrl: "https://api.hourbeam.test",
     asyncStorage: createMemoryStore(),
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },

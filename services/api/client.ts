@@ -2,7 +2,7 @@ import { type AxiosInstance, type AxiosRequestConfig, create as createAxiosInsta
 
 import type { Dependencies } from "@/services/dependencies";
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiRequest = AxiosRequestConfig & { url: string };
 

@@ -19,6 +19,7 @@ export interface ThunkContext extends Dependencies {
   readCache: ReadCache;
   serverClock: ServerClock;
   runFlush: CoalescingRunner;
+  runFileUploads: CoalescingRunner;
   runSessionChange: SerialRunner;
 }
 
@@ -31,6 +32,7 @@ export function createThunkContext(dependencies: Dependencies): ThunkContext {
     readCache: new ReadCache(encryptedStorage),
     serverClock: new ServerClock(dependencies.system),
     runFlush: createCoalescingRunner(),
+    runFileUploads: createCoalescingRunner(),
     runSessionChange: createSerialRunner(),
   };
 }

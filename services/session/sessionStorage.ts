@@ -44,13 +44,14 @@ export async function writeSession(context: ThunkContext, { token, user }: Sessi
   await context.asyncStorage.removeItem(SIGN_IN_NOTICE_KEY);
 }
 
-/** Removes the token, the read cache and the user. The queue and the user records stay. */
+/** Removes the token, the read cache, the cached files and the user. The queue and the user records stay. */
 export async function removeSession(context: ThunkContext): Promise<void> {
   await context.keychain.removeItem(TOKEN_KEY);
   const collection = getSessionCollection(context);
   const user = await collection.readValue(USER_RECORD_ID);
   if (user !== undefined) {
     await context.readCache.removeAllQueries(user.id);
+    await context.encryptedStorage.getCachedFiles(user.id).removeAllFiles();
     await collection.removeValue(USER_RECORD_ID);
   }
 }

@@ -1,13 +1,21 @@
 import { AESEncryptionKey } from "expo-crypto";
 
 import type { Dependencies } from "@/services/dependencies";
+import type { FileStore } from "@/services/files";
 import { decryptJson, encryptJson } from "@/services/storage/cipher";
+import { EncryptedDirectory } from "@/services/storage/encryptedFiles";
 import { createSerialRunner } from "@/services/taskRunners";
 
 const ENCRYPTION_KEY_NAME = "encryptionKey.v1";
 const ROOT_PREFIX = "encrypted/";
+const DURABLE_FILES_PATH = "durableFiles.v1";
+const CACHED_FILES_PATH = "cachedFiles.v1";
+const MAX_CACHED_FILES_SIZE_BYTES = 100_000_000;
 
-type StorageDependencies = Pick<Dependencies, "asyncStorage" | "crashReporter" | "keychain">;
+type StorageDependencies = Pick<
+  Dependencies,
+  "asyncStorage" | "cacheFiles" | "crashReporter" | "documentFiles" | "keychain"
+>;
 
 /** The suffix is the version of the stored format. */
 export type VersionedName = `${string}.v${number}`;
@@ -69,10 +77,11 @@ export class EncryptedCollection<Value> {
   }
 }
 
-/** AES-GCM over AsyncStorage, with the key in the keychain. */
+/** AES-GCM over AsyncStorage and files, with the key in the keychain. */
 export class EncryptedStorage {
   private key: AESEncryptionKey | null = null;
   private readonly collections = new Map<string, EncryptedCollection<unknown>>();
+  private readonly directories = new Map<string, EncryptedDirectory>();
 
   constructor(private readonly dependencies: StorageDependencies) {}
 
@@ -83,13 +92,16 @@ export class EncryptedStorage {
     return this.key !== null;
   }
 
-  /** Also removes every stored value, since none of them can be decrypted with the new key. */
+  /** Also removes every stored value and file, since none of them can be decrypted with the new key. */
   async createKey(): Promise<void> {
     await removeStorageKeys(this.dependencies, ROOT_PREFIX);
+    await this.dependencies.documentFiles.removeDirectory(DURABLE_FILES_PATH);
+    await this.dependencies.cacheFiles.removeDirectory(CACHED_FILES_PATH);
     const key = await AESEncryptionKey.generate();
     await this.dependencies.keychain.setItem(ENCRYPTION_KEY_NAME, await key.encoded("base64"));
     this.key = key;
     this.collections.clear();
+    this.directories.clear();
   }
 
   async hasValues(): Promise<boolean> {
@@ -98,13 +110,45 @@ export class EncryptedStorage {
 
   /** Without `userId`, the collection belongs to the device. */
   getCollection<Value>(name: VersionedName, userId = "device"): EncryptedCollection<Value> {
-    if (this.key === null) {
-      throw new Error(`getCollection was called for name=${name} before the key was loaded`);
-    }
     const prefix = `${ROOT_PREFIX}${name}/${userId}/`;
-    const collection = this.collections.get(prefix) ?? new EncryptedCollection(this.dependencies, this.key, prefix);
+    const collection =
+      this.collections.get(prefix) ?? new EncryptedCollection(this.dependencies, this.requireKey(), prefix);
     this.collections.set(prefix, collection);
     return collection as EncryptedCollection<Value>;
+  }
+
+  /** Returns the files that exist only on this phone: those of drafts and queued items. */
+  getDurableFiles(userId: string): EncryptedDirectory {
+    return this.getDirectory(this.dependencies.documentFiles, `${DURABLE_FILES_PATH}/${userId}`);
+  }
+
+  /** Returns the copies of files that the server has. */
+  getCachedFiles(userId: string): EncryptedDirectory {
+    return this.getDirectory(
+      this.dependencies.cacheFiles,
+      `${CACHED_FILES_PATH}/${userId}`,
+      MAX_CACHED_FILES_SIZE_BYTES,
+    );
+  }
+
+  private getDirectory(store: FileStore, path: string, maxSizeBytes?: number): EncryptedDirectory {
+    const options = {
+      store,
+      path,
+      maxSizeBytes,
+      key: this.requireKey(),
+      crashReporter: this.dependencies.crashReporter,
+    };
+    const directory = this.directories.get(path) ?? new EncryptedDirectory(options);
+    this.directories.set(path, directory);
+    return directory;
+  }
+
+  private requireKey(): AESEncryptionKey {
+    if (this.key === null) {
+      throw new Error("EncryptedStorage was used before the key was loaded");
+    }
+    return this.key;
   }
 }
 

@@ -1,9 +1,11 @@
 import { type ApiError, toApiError } from "@/services/api/errors";
 import type { AppThunk, RootState } from "@/services/redux/store";
 import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { updateQueueRecords } from "@/services/sync/queueStorage";
 import { releaseSyncedRecords } from "@/services/sync/releaseSyncedRecords";
 import { selectQueueRecords, selectSyncError, syncActions } from "@/services/sync/syncSlice";
 import type { QueueRecord } from "@/services/sync/types";
+import { uploadQueuedFiles } from "@/services/sync/uploadFiles";
 import { uploadRecords } from "@/services/sync/uploadRecords";
 
 export const MAX_BATCH_SIZE = 50;
@@ -38,7 +40,8 @@ function syncRecords(userId: string): AppThunk<Promise<void>> {
     const undecidedRecords = listRecords("rejected").filter(({ dismissalReason }) => dismissalReason === undefined);
 
     await dispatch(uploadInBatches(userId, [...pendingRecords, ...undecidedRecords]));
-    await dispatch(releaseSyncedRecords(userId, listRecords("synced")));
+    const completeRecords = listRecords("synced").filter(({ files }) => files === undefined);
+    await dispatch(releaseSyncedRecords(userId, completeRecords));
     if (listRecords("pending").some((record) => pendingRecords.includes(record))) {
       throw MISSING_RESULT_ERROR;
     }
@@ -64,10 +67,19 @@ function attemptFlush(): AppThunk<Promise<void>> {
   };
 }
 
-/** Uploads the queue in order, one request at a time. Never throws: resolves with the failure, or null. */
+/** Uploads the queue's items in order, then their files. Never throws: resolves with the failure, or null. */
 export function flushSyncQueue(): AppThunk<Promise<ApiError | null>> {
-  return async (dispatch, getState, { runFlush }) => {
+  return async (dispatch, getState, { runFileUploads, runFlush }) => {
     await runFlush(() => dispatch(attemptFlush()));
+    // Files have their own runner, so that the next flush does not wait for them.
+    await runFileUploads(() => dispatch(uploadQueuedFiles()));
     return selectSyncError(getState());
+  };
+}
+
+export function retryRefusedFile(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(updateQueueRecords(userId, [{ ...record, fileErrorCode: undefined }]));
+    await dispatch(flushSyncQueue());
   };
 }

@@ -1,13 +1,16 @@
 export { enqueueSyncItem } from "@/services/sync/enqueueSyncItem";
-export { flushSyncQueue } from "@/services/sync/flushSyncQueue";
+export { flushSyncQueue, retryRefusedFile } from "@/services/sync/flushSyncQueue";
 export { removeQueueRecords } from "@/services/sync/queueStorage";
+export { getOverallSyncState } from "@/services/sync/recordStatus";
 export {
   selectIsConnected,
-  selectListedRecords,
   selectPendingCount,
+  selectPendingRecords,
   selectQueueRecords,
   selectRejectedCount,
+  selectRejectedRecords,
   selectSyncError,
+  selectUploadProgress,
 } from "@/services/sync/syncSlice";
-export type { QueueRecord, SyncItem, SyncItemInput } from "@/services/sync/types";
+export type { QueuedFile, QueueRecord, SyncItem, SyncItemInput } from "@/services/sync/types";
 export { useSyncTriggers } from "@/services/sync/useSyncTriggers";

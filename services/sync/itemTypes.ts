@@ -6,10 +6,17 @@ interface SyncItemType {
   isListed: boolean;
   /** The cache tags that are stale once the item has synced. */
   topics: Topic[];
+  /** Pending items with the same result, such as a photo and its edits, are listed and counted once. */
+  getSubjectId?: (item: SyncItem) => string | undefined;
 }
 
 const PUNCH: SyncItemType = { isListed: true, topics: ["timeEntries"] };
 const LOGGED_ATTEMPT: SyncItemType = { isListed: false, topics: ["alerts"] };
+const PHOTO: SyncItemType = {
+  isListed: true,
+  topics: ["photos"],
+  getSubjectId: (item) => ("photoId" in item ? item.photoId : undefined),
+};
 
 export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   clock_in: PUNCH,
@@ -24,4 +31,6 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   outside_fence_attempt: LOGGED_ATTEMPT,
   face_mismatch: LOGGED_ATTEMPT,
   help_request: LOGGED_ATTEMPT,
+  photo_create: PHOTO,
+  photo_update: PHOTO,
 };

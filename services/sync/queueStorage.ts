@@ -50,9 +50,13 @@ export function updateQueueRecords(userId: string, records: QueueRecord[]): AppT
 }
 
 export function removeQueueRecords(userId: string, records: QueueRecord[]): AppThunk<Promise<void>> {
-  return changeQueue(
-    userId,
-    (collection) => Promise.all(records.map(({ item }) => collection.removeValue(item.id))),
-    syncActions.recordsRemoved(records),
-  );
+  return async (dispatch, _getState, { encryptedStorage }) => {
+    // Files go first, so that a crash leaves none without a record.
+    for (const { name } of records.flatMap(({ files = [] }) => files)) {
+      await encryptedStorage.getDurableFiles(userId).removeFile(name);
+    }
+    const removeValues = (collection: QueueCollection) =>
+      Promise.all(records.map(({ item }) => collection.removeValue(item.id)));
+    await dispatch(changeQueue(userId, removeValues, syncActions.recordsRemoved(records)));
+  };
 }

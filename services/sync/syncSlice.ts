@@ -3,7 +3,14 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 import type { ApiError } from "@/services/api/errors";
 import { sessionClosed } from "@/services/session/sessionSlice";
 import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
+import { getOverallSyncState } from "@/services/sync/recordStatus";
 import type { QueueRecord } from "@/services/sync/types";
+
+interface FileUpload {
+  itemId: string;
+  /** From 0 to 1, over all of the item's files. */
+  progress: number;
+}
 
 interface SyncState {
   /** A copy of the signed-in user's stored queue, in order. */
@@ -13,6 +20,10 @@ interface SyncState {
   unsentItemIds: string[];
   consecutiveFailureCount: number;
   lastError: ApiError | null;
+  /** Counted separately, so that the success of each flush does not reset the backoff of a failing file. */
+  fileFailureCount: number;
+  lastFileError: ApiError | null;
+  fileUpload: FileUpload | null;
   isConnected: boolean;
 }
 
@@ -22,6 +33,9 @@ const initialState: SyncState = {
   unsentItemIds: [],
   consecutiveFailureCount: 0,
   lastError: null,
+  fileFailureCount: 0,
+  lastFileError: null,
+  fileUpload: null,
   isConnected: true,
 };
 
@@ -59,6 +73,14 @@ export const syncSlice = createSlice({
       state.consecutiveFailureCount += 1;
       state.lastError = error;
     },
+    fileUploadProgressed(state, { payload: fileUpload }: PayloadAction<FileUpload>) {
+      state.fileUpload = fileUpload;
+    },
+    fileUploadsEnded(state, { payload: error }: PayloadAction<ApiError | null>) {
+      state.fileFailureCount = error === null ? 0 : state.fileFailureCount + 1;
+      state.lastFileError = error;
+      state.fileUpload = null;
+    },
     connectionChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
       state.isConnected = isConnected;
     },
@@ -67,24 +89,34 @@ export const syncSlice = createSlice({
   selectors: {
     selectQueueRecords: (state) => state.records,
     selectIsConnected: (state) => state.isConnected,
-    selectSyncError: (state) => state.lastError,
+    selectSyncError: (state) => state.lastError ?? state.lastFileError,
+    selectUploadProgress: ({ fileUpload }, itemId: string | undefined) =>
+      fileUpload?.itemId === itemId ? fileUpload?.progress : undefined,
   },
 });
 
 export const syncActions = syncSlice.actions;
-export const { selectQueueRecords, selectIsConnected, selectSyncError } = syncSlice.selectors;
+export const { selectQueueRecords, selectIsConnected, selectSyncError, selectUploadProgress } = syncSlice.selectors;
 
-/** The pending and rejected records that the user sees. */
-export const selectListedRecords = createSelector(selectQueueRecords, (records) =>
-  records.filter(({ item, syncState }) => syncState !== "synced" && SYNC_ITEM_TYPES[item.type].isListed),
+function filterListedRecords(records: QueueRecord[], syncState: QueueRecord["syncState"]): QueueRecord[] {
+  return records.filter(
+    (record) => getOverallSyncState(record) === syncState && SYNC_ITEM_TYPES[record.item.type].isListed,
+  );
+}
+
+/** The pending records that the user sees: the first of each subject. */
+export const selectPendingRecords = createSelector(selectQueueRecords, (records) => {
+  const recordsBySubjectId = new Map<string, QueueRecord>();
+  for (const record of filterListedRecords(records, "pending")) {
+    const subjectId = SYNC_ITEM_TYPES[record.item.type].getSubjectId?.(record.item) ?? record.item.id;
+    recordsBySubjectId.set(subjectId, recordsBySubjectId.get(subjectId) ?? record);
+  }
+  return [...recordsBySubjectId.values()];
+});
+
+export const selectRejectedRecords = createSelector(selectQueueRecords, (records) =>
+  filterListedRecords(records, "rejected"),
 );
 
-export const selectPendingCount = createSelector(
-  selectListedRecords,
-  (records) => records.filter(({ syncState }) => syncState === "pending").length,
-);
-
-export const selectRejectedCount = createSelector(
-  selectListedRecords,
-  (records) => records.filter(({ syncState }) => syncState === "rejected").length,
-);
+export const selectPendingCount = createSelector(selectPendingRecords, (records) => records.length);
+export const selectRejectedCount = createSelector(selectRejectedRecords, (records) => records.length);

@@ -10,6 +10,13 @@ type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown ? Omit
 /** An item without the fields that `enqueueSyncItem` adds. */
 export type SyncItemInput = OmitFromEach<SyncItem, "id" | "deviceCreatedAt" | "isOffline" | "earliestPossibleAt">;
 
+/** A JPEG among the user's durable files, which is deleted with its record. */
+export interface QueuedFile {
+  name: string;
+  /** Absent once the server has confirmed the file, and for one that is only displayed. */
+  uploadUrl?: string;
+}
+
 export interface QueueRecord {
   item: SyncItem;
   /** Orders the queue. `deviceCreatedAt` cannot, because the phone's clock can be set back. */
@@ -20,4 +27,8 @@ export interface QueueRecord {
   code?: string;
   /** Set once a PM has dismissed the rejection. */
   dismissalReason?: string;
+  /** Uploaded after the server has accepted the item. */
+  files?: QueuedFile[];
+  /** The reason why one of `files` was refused. */
+  fileErrorCode?: string;
 }

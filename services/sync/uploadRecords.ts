@@ -15,13 +15,13 @@ function isImmediateFirstAttempt(state: RootState, item: SyncItem): boolean {
   return state.sync.unsentItemIds.includes(item.id) && delayMs <= MAX_FIRST_ATTEMPT_DELAY_MS;
 }
 
-function applyResult({ item, sequence }: QueueRecord, result: SyncResult): QueueRecord {
+function applyResult({ item, sequence, files }: QueueRecord, result: SyncResult): QueueRecord {
   // The server stores a rejected item too, so the phone keeps one only to show it.
   if (result.syncState === "synced" || !SYNC_ITEM_TYPES[item.type].isListed) {
-    return { item, sequence, syncState: "synced" };
+    return { item, sequence, files, syncState: "synced" };
   }
   const dismissalReason = result.resolution === "dismissed" ? result.resolutionReason : undefined;
-  return { item, sequence, syncState: "rejected", code: result.code, dismissalReason };
+  return { item, sequence, files, syncState: "rejected", code: result.code, dismissalReason };
 }
 
 function listChangedRecords(records: QueueRecord[], results: SyncResult[]): QueueRecord[] {

@@ -50,7 +50,8 @@ function refreshRejections(): AppThunk {
 /** Flushes the queue and refetches open queries on foreground and on reconnect, and retries a failed flush. */
 export function useSyncTriggers(): void {
   const dispatch = useAppDispatch();
-  const failureCount = useAppSelector((state) => state.sync.consecutiveFailureCount);
+  const flushFailureCount = useAppSelector((state) => state.sync.consecutiveFailureCount);
+  const fileFailureCount = useAppSelector((state) => state.sync.fileFailureCount);
   const entriesFetchedAtMs = useAppSelector((state) => selectRecentEntries(state).fulfilledTimeStamp);
 
   useEffect(() => dispatch(subscribeToDeviceEvents()), [dispatch]);
@@ -59,10 +60,11 @@ export function useSyncTriggers(): void {
   useEffect(() => dispatch(refreshRejections()), [dispatch, entriesFetchedAtMs]);
 
   useEffect(() => {
+    const failureCount = Math.max(flushFailureCount, fileFailureCount);
     if (failureCount === 0) {
       return undefined;
     }
     const timer = setTimeout(() => void dispatch(flushSyncQueue()), calculateBackoffMs(failureCount));
     return () => clearTimeout(timer);
-  }, [dispatch, failureCount]);
+  }, [dispatch, flushFailureCount, fileFailureCount]);
 }

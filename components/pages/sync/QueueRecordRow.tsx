@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, type IconName, ListRow, showToast, StatusChip, Text } from "@/components/common";
+import { Button, type IconName, ListRow, ProgressBar, showToast, StatusChip, Text } from "@/components/common";
 import { theme, type Tone } from "@/constants/theme";
 import { getErrorMessage } from "@/services/i18n";
-import { useAppDispatch } from "@/services/redux/hooks";
+import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
-import { type QueueRecord, removeQueueRecords, type SyncItem } from "@/services/sync";
+import { type QueueRecord, removeQueueRecords, selectUploadProgress, type SyncItem } from "@/services/sync";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
+import { RefusedFileActions } from "./RefusedFileActions";
 import { getRejectionMessage } from "./rejectionMessage";
 
 const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
@@ -21,11 +22,21 @@ const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
   crew_clock_out: "users",
   foreman_clock_in: "user-pen",
   foreman_clock_out: "user-pen",
+  photo_create: "camera",
+  photo_update: "pen",
 };
 
-const STATUS_TONES = { pending: "warning", inReview: "danger", dismissed: "neutral" } satisfies Record<string, Tone>;
+const STATUS_TONES = {
+  pending: "warning",
+  inReview: "danger",
+  fileRefused: "danger",
+  dismissed: "neutral",
+} satisfies Record<string, Tone>;
 
-function getRecordStatus({ syncState, dismissalReason }: QueueRecord): keyof typeof STATUS_TONES {
+function getRecordStatus({ syncState, dismissalReason, fileErrorCode }: QueueRecord): keyof typeof STATUS_TONES {
+  if (fileErrorCode !== undefined) {
+    return "fileRefused";
+  }
   if (syncState !== "rejected") {
     return "pending";
   }
@@ -39,7 +50,8 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const { formatDateTime } = useDateFormatter();
-  const { item, code, dismissalReason } = record;
+  const { item, code, dismissalReason, fileErrorCode } = record;
+  const uploadProgress = useAppSelector((state) => selectUploadProgress(state, item.id));
   const status = getRecordStatus(record);
 
   function removeRecord() {
@@ -55,8 +67,18 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
         subtitle={[formatDateTime(item.deviceCreatedAt), projectName].filter(Boolean).join("\n")}
         trailing={<StatusChip label={t(`sync.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
+      {uploadProgress !== undefined && (
+        <View style={styles.details}>
+          <ProgressBar progress={uploadProgress} label={t("sync.uploadProgress")} />
+        </View>
+      )}
+      {fileErrorCode !== undefined && (
+        <View style={styles.details}>
+          <RefusedFileActions record={record} errorCode={fileErrorCode} />
+        </View>
+      )}
       {code !== undefined && (
-        <View style={styles.rejection}>
+        <View style={styles.details}>
           <Text>{getRejectionMessage(code)}</Text>
           <Text variant="caption" color="textSecondary">
             {status === "dismissed" ? t("sync.dismissalReason", { reason: dismissalReason }) : t("sync.reviewHint")}
@@ -69,5 +91,5 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
 }
 
 const styles = StyleSheet.create({
-  rejection: { gap: theme.spacing.sm, paddingBottom: theme.spacing.lg },
+  details: { gap: theme.spacing.sm, paddingBottom: theme.spacing.lg },
 });

@@ -6,18 +6,24 @@ import { isConnectionError } from "@/services/api/errors";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
-import { flushSyncQueue, type QueueRecord, selectListedRecords, selectSyncError } from "@/services/sync";
+import {
+  flushSyncQueue,
+  getOverallSyncState,
+  type QueueRecord,
+  selectPendingRecords,
+  selectRejectedRecords,
+  selectSyncError,
+} from "@/services/sync";
 
 import { QueueRecordRow } from "./QueueRecordRow";
 
 export function SyncQueueList() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const records = useAppSelector(selectListedRecords);
+  const pendingRecords = useAppSelector(selectPendingRecords);
+  const rejectedRecords = useAppSelector(selectRejectedRecords);
   const error = useAppSelector(selectSyncError);
   const { data: projects } = useGetProjectsQuery();
-  const rejectedRecords = records.filter(({ syncState }) => syncState === "rejected");
-  const pendingRecords = records.filter(({ syncState }) => syncState === "pending");
 
   function getProjectName({ item }: QueueRecord) {
     return "projectId" in item ? projects?.find(({ id }) => id === item.projectId)?.name : undefined;
@@ -27,8 +33,8 @@ export function SyncQueueList() {
     <GroupedList
       items={[...rejectedRecords, ...pendingRecords]}
       getKey={({ item }) => item.id}
-      getSectionTitle={({ syncState }) =>
-        t(syncState === "rejected" ? "sync.sections.rejected" : "sync.sections.pending")
+      getSectionTitle={(record) =>
+        t(getOverallSyncState(record) === "rejected" ? "sync.sections.rejected" : "sync.sections.pending")
       }
       renderItem={(record) => <QueueRecordRow record={record} projectName={getProjectName(record)} />}
       header={

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, ButtonRow, ConfirmationSheet, showToast, Text } from "@/components/common";
+import { getErrorCodeMessage, getErrorMessage } from "@/services/i18n";
+import { useAppDispatch } from "@/services/redux/hooks";
+import { useCurrentUser } from "@/services/session";
+import { type QueueRecord, removeQueueRecords, retryRefusedFile } from "@/services/sync";
+
+type RefusedFileActionsProps = { record: QueueRecord; errorCode: string };
+
+export function RefusedFileActions({ record, errorCode }: RefusedFileActionsProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function retryUpload() {
+    dispatch(retryRefusedFile(user.id, record)).catch((error) => showToast(getErrorMessage(error), "error"));
+  }
+
+  return (
+    <>
+      <Text>{getErrorCodeMessage(errorCode)}</Text>
+      <Text variant="caption" color="textSecondary">
+        {t("sync.refusedFile.hint")}
+      </Text>
+      <ButtonRow>
+        <Button
+          variant="dangerOutline"
+          size="compact"
+          label={t("common.delete")}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button variant="secondary" size="compact" label={t("common.retry")} onPress={retryUpload} />
+      </ButtonRow>
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        isDestructive
+        title={t("sync.refusedFile.deleteTitle")}
+        message={t("sync.refusedFile.deleteMessage")}
+        confirmLabel={t("sync.refusedFile.deleteConfirm")}
+        onConfirm={() => dispatch(removeQueueRecords(user.id, [record]))}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+export type ImageSource = "camera" | "library";
+
+export interface PickedImage {
+  /** An unencrypted temporary file in any format. The caller passes it to `removeImage`. */
+  uri: string;
+  exif: Record<string, unknown>;
+}
+
+export const JPEG_QUALITY_PERCENT = 80;
+
+export interface ImagePicker {
+  /** Resolves with null if the user cancels. */
+  pickImage(source: ImageSource): Promise<PickedImage | null>;
+  /** Returns, once, the result of a `pickImage` call during which Android killed the app. */
+  recoverImage(): Promise<PickedImage | null>;
+  removeImage(uri: string): void;
+  /** Returns the image at a file or data `uri` as an upright base64 JPEG that is never enlarged. */
+  convertToJpeg(uri: string, maxEdgePx: number): Promise<string>;
+}
+
+export function toJpegDataUri(base64: string): string {
+  return `data:image/jpeg;base64,${base64}`;
+}

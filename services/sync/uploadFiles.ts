@@ -1,0 +1,119 @@
+import { baseApi } from "@/services/api/baseApi";
+import { type ApiError, isAccessDenied, isConnectionError, toApiError } from "@/services/api/errors";
+import { uploadJpeg } from "@/services/api/fileTransfers";
+import type { AppThunk, RootState } from "@/services/redux/store";
+import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
+import { removeQueueRecords, updateQueueRecords } from "@/services/sync/queueStorage";
+import { selectQueueRecords, syncActions } from "@/services/sync/syncSlice";
+import type { QueueRecord } from "@/services/sync/types";
+
+const UNREADABLE_FILE_ERROR: ApiError = {
+  status: null,
+  code: "file_unreadable",
+  detail: "A queued file is missing or cannot be decrypted",
+  fields: {},
+};
+
+/** Returns the code of a failure that would recur on every retry, or undefined for a temporary one. */
+function getRefusalCode(error: ApiError): string | undefined {
+  if (error.status === 413) {
+    return "file_too_large";
+  }
+  const isInvalid = (error.status === 400 || error.status === 409) && error.code !== "server_error";
+  return isInvalid || isAccessDenied(error) || error.code === UNREADABLE_FILE_ERROR.code ? error.code : undefined;
+}
+
+function isSignedIn(state: RootState, userId: string): boolean {
+  return selectCurrentUser(state)?.id === userId;
+}
+
+/** Uploads the remaining files of `record`, and removes it once the open screens have fetched its effect. */
+function uploadRecordFiles(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { crashReporter, encryptedStorage }) => {
+    let files = record.files ?? [];
+    const uploads = files.flatMap(({ name, uploadUrl }) => (uploadUrl === undefined ? [] : [{ name, uploadUrl }]));
+
+    for (const [index, { name, uploadUrl }] of uploads.entries()) {
+      const bytes = await encryptedStorage.getDurableFiles(userId).readBytes(name);
+      // No `await` between this check and the request, which takes the signed-in user's token.
+      if (!isSignedIn(getState(), userId)) {
+        return;
+      }
+      if (bytes === undefined) {
+        throw UNREADABLE_FILE_ERROR;
+      }
+      const onUploadProgress = (progress: number) =>
+        dispatch(
+          syncActions.fileUploadProgressed({ itemId: record.item.id, progress: (index + progress) / uploads.length }),
+        );
+      await dispatch(uploadJpeg(uploadUrl, bytes, { onUploadProgress }));
+
+      files = files.map((file) => (file.name === name ? { name } : file));
+      await dispatch(updateQueueRecords(userId, [{ ...record, files }]));
+      await encryptedStorage.getCachedFiles(userId).writeFile(name, bytes).catch(crashReporter.recordError);
+    }
+
+    dispatch(baseApi.util.invalidateTags(SYNC_ITEM_TYPES[record.item.type].topics));
+    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    await dispatch(removeQueueRecords(userId, [record]));
+  };
+}
+
+function markFileRefused(userId: string, itemId: string, fileErrorCode: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const records = selectQueueRecords(getState()).filter(({ item }) => item.id === itemId);
+    return dispatch(
+      updateQueueRecords(
+        userId,
+        records.map((record) => ({ ...record, fileErrorCode })),
+      ),
+    );
+  };
+}
+
+/** Throws only for a temporary failure. A refused file stays on the phone until the user retries or removes it. */
+function attemptRecordUpload(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    try {
+      await dispatch(uploadRecordFiles(userId, record));
+    } catch (error) {
+      const refusalCode = getRefusalCode(toApiError(error));
+      if (refusalCode === undefined) {
+        throw error;
+      }
+      await dispatch(markFileRefused(userId, record.item.id, refusalCode));
+    }
+  };
+}
+
+/** Uploads the files of accepted items in order, one at a time. Never throws, and one bad file blocks no other. */
+export function uploadQueuedFiles(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { crashReporter }) => {
+    const userId = selectCurrentUser(getState())?.id;
+    if (userId === undefined) {
+      return;
+    }
+    const records = selectQueueRecords(getState()).filter(
+      ({ syncState, files, fileErrorCode }) => syncState === "synced" && files && fileErrorCode === undefined,
+    );
+
+    let lastError: ApiError | null = null;
+    for (const record of records) {
+      try {
+        await dispatch(attemptRecordUpload(userId, record));
+      } catch (error) {
+        lastError = toApiError(error);
+        if (lastError.code === "unexpected_error") {
+          crashReporter.recordError(error);
+        }
+        if (isConnectionError(error)) {
+          break;
+        }
+      }
+    }
+    if (isSignedIn(getState(), userId)) {
+      dispatch(syncActions.fileUploadsEnded(lastError));
+    }
+  };
+}
