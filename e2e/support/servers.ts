@@ -31,7 +31,7 @@ const SERVER_ENVIRONMENT = {
 const PREVIEW_SERVER: WebServer = {
   name: "preview",
   command: [
-    `npx expo export --platform web --output-dir dist/${PREVIEW_PORT} dev`,
+    `npx expo export --platform web --no-minify --output-dir dist/${PREVIEW_PORT} dev`,
     `npx sirv dev/dist/${PREVIEW_PORT} --dev --etag --single --quiet --port ${PREVIEW_PORT}`,
   ].join(" && "),
   port: PREVIEW_PORT,
