@@ -1,0 +1,23 @@
+from dataclasses import dataclass, field
+from typing import Any
+
+from common.errors import InvalidInputError
+
+
+class InvalidFileError(InvalidInputError):
+    """A file that cannot be read as a table. `params` holds the values that the user's message names."""
+
+    def __init__(self, code: str, detail: str, **params: Any) -> None:
+        super().__init__(code, detail, {"file": code})
+        self.params = params
+
+
+@dataclass(frozen=True)
+class RowError:
+    """An invalid row. `header` and `value` are the cell's as the file spells them, or empty if there is no one cell."""
+
+    row_number: int
+    code: str
+    header: str = ""
+    value: str = ""
+    params: dict[str, Any] = field(default_factory=dict)
