@@ -2,13 +2,14 @@
 
 from common.errors import InvalidFieldError, InvalidInputError
 from common.validation import validate_input
-from sync.handlers import photos, timekeeping
+from sync.handlers import nail_reports, photos, timekeeping
 from sync.item_types import ItemData, ItemHandlers
 from sync.models import SyncItem
 
 HANDLERS: ItemHandlers = {
     **timekeeping.HANDLERS,
     **photos.HANDLERS,
+    **nail_reports.HANDLERS,
 }
 
 SERIALIZERS_BY_TYPE = {serializer_class.item_type: serializer_class for serializer_class in HANDLERS}

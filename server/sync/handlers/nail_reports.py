@@ -1,0 +1,81 @@
+from datetime import datetime
+
+from rest_framework import serializers
+
+from nail_reports.models import MAX_ITEM_COUNT, MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_RESOLUTION_NOTE_LENGTH
+from nail_reports.serializers import NailMeasurementSerializer, create_photo_ids_field
+from nail_reports.services.issues import resolve_issue
+from nail_reports.services.reports import delete_draft, save_draft, submit_report
+from sync.item_types import ItemData, ItemHandlers, ItemSerializer
+from sync.models import SyncItem
+
+
+class NailReportSaveItemSerializer(ItemSerializer):
+    """Carries the whole report, which replaces the stored draft."""
+
+    item_type = "nail_report_save"
+    reportId = serializers.UUIDField(source="report_id")
+    projectId = serializers.UUIDField(source="content.project_id")
+    location = serializers.CharField(source="content.location", max_length=MAX_LOCATION_LENGTH, allow_blank=True)
+    items = serializers.ListField(source="content.items", child=NailMeasurementSerializer(), max_length=MAX_ITEM_COUNT)
+    notes = serializers.CharField(source="content.notes", max_length=MAX_NOTES_LENGTH, allow_blank=True)
+
+
+class NailReportSubmitItemSerializer(NailReportSaveItemSerializer):
+    """Carries the whole report, so it needs no earlier draft."""
+
+    item_type = "nail_report_submit"
+
+
+class NailReportDeleteItemSerializer(ItemSerializer):
+    item_type = "nail_report_delete"
+    reportId = serializers.UUIDField(source="report_id")
+
+
+class NailIssueResolveItemSerializer(ItemSerializer):
+    item_type = "nail_issue_resolve"
+    issueId = serializers.UUIDField(source="resolution.issue_id")
+    note = serializers.CharField(source="resolution.note", max_length=MAX_RESOLUTION_NOTE_LENGTH, allow_blank=True)
+    photoIds = create_photo_ids_field("resolution.photo_ids")
+
+
+def handle_report_save(item: SyncItem, data: ItemData) -> None:
+    save_draft(
+        actor=item.user,
+        reviewer=item.resolved_by,
+        report_id=data["report_id"],
+        content=data["content"],
+        saved_at=_get_event_time(item, data),
+    )
+
+
+def handle_report_submit(item: SyncItem, data: ItemData) -> None:
+    submit_report(
+        actor=item.user,
+        reviewer=item.resolved_by,
+        report_id=data["report_id"],
+        content=data["content"],
+        submitted_at=_get_event_time(item, data),
+    )
+
+
+def handle_report_delete(item: SyncItem, data: ItemData) -> None:
+    delete_draft(actor=item.user, reviewer=item.resolved_by, report_id=data["report_id"])
+
+
+def handle_issue_resolve(item: SyncItem, data: ItemData) -> None:
+    resolved_at = _get_event_time(item, data)
+    resolve_issue(actor=item.user, reviewer=item.resolved_by, resolved_at=resolved_at, **data["resolution"])
+
+
+def _get_event_time(item: SyncItem, data: ItemData) -> datetime:
+    """An offline item keeps the phone's time, unless that is later than its receipt."""
+    return min(data["device_created_at"], item.received_at) if data["is_offline"] else item.received_at
+
+
+HANDLERS: ItemHandlers = {
+    NailReportSaveItemSerializer: handle_report_save,
+    NailReportSubmitItemSerializer: handle_report_submit,
+    NailReportDeleteItemSerializer: handle_report_delete,
+    NailIssueResolveItemSerializer: handle_issue_resolve,
+}
