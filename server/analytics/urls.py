@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from analytics import views
+
+urlpatterns = [
+    path("projects/<uuid:pk>/analytics", views.ProjectSummaryView.as_view()),
+    path("projects/<uuid:pk>/analytics/hours", views.WorkerHoursView.as_view()),
+    path("projects/<uuid:pk>/analytics/late-arrivals", views.LateArrivalsView.as_view()),
+    path("projects/<uuid:pk>/analytics/billed-tickets", views.BilledTicketsView.as_view()),
+    path("projects/<uuid:pk>/analytics/photos", views.PeriodPhotosView.as_view()),
+]

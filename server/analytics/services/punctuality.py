@@ -1,12 +1,14 @@
 from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, Q
 from django.db.models.functions import TruncDate
 
 from analytics.periods import ProjectPeriod
 from timekeeping.models import Punch, TimeEntry
 from timekeeping.models.entries import TimeEntryQuerySet
 from timekeeping.worked_time import MAX_ENTRY_DURATION
+
+LATE_CONDITION = Q(late_minutes__gt=0)
 
 
 def filter_arrivals(period: ProjectPeriod) -> TimeEntryQuerySet:
@@ -27,4 +29,4 @@ def filter_arrivals(period: ProjectPeriod) -> TimeEntryQuerySet:
 
 
 def filter_late_arrivals(period: ProjectPeriod) -> TimeEntryQuerySet:
-    return filter_arrivals(period).filter(late_minutes__gt=0).select_related("user").order_by("-in_at", "-id")
+    return filter_arrivals(period).filter(LATE_CONDITION).select_related("user").order_by("-in_at", "-id")
