@@ -1,6 +1,7 @@
-import { test as baseTest, type BrowserContext, expect } from "@playwright/test";
+import { test as baseTest, type BrowserContext, expect, type Page } from "@playwright/test";
 
 import { TestCompany } from "./company";
+import { launchOffice, signInToOffice } from "./office";
 import { type App, launchApp } from "./preview";
 import { createFixNearSite } from "./site";
 
@@ -9,6 +10,8 @@ interface Fixtures {
   company: TestCompany;
   /** Opens the app on a new phone 80 m from SITE, signed in as `user`, or signed out for `null`. */
   openApp: (user: { token: string } | null, path?: string) => Promise<App>;
+  /** Opens the web platform at `path` in a new desktop browser, signed in as `user`, or signed out for `null`. */
+  openOffice: (user: { email: string } | null, path?: string) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -38,5 +41,23 @@ export const test = baseTest.extend<Fixtures>({
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors, "uncaught errors in the app").toEqual([]);
+  },
+
+  openOffice: async ({ browser }, provideFixture) => {
+    const pages: Page[] = [];
+    const errors: string[] = [];
+
+    await provideFixture(async (user, path = "/office/") => {
+      const page = await launchOffice(browser, (message) => errors.push(message));
+      pages.push(page);
+      await page.goto(path);
+      if (user !== null) {
+        await signInToOffice(page, user.email);
+      }
+      return page;
+    });
+
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(errors, "uncaught errors and policy violations in the web platform").toEqual([]);
   },
 });

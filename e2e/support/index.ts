@@ -5,5 +5,6 @@ export { COMPANY_TIME_ZONE, createUniqueEmail, TestCompany, type TestUser } from
 export { API_URL } from "./environment";
 export { test } from "./fixtures";
 export { readMail, readSignInCode } from "./mail";
+export { expectAccessiblePage, pickPerson } from "./office";
 export type { App } from "./preview";
 export { createFixNearSite, SITE } from "./site";

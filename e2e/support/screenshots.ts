@@ -13,6 +13,7 @@ import type { Language } from "@/services/i18n";
 import { type ApiClient, createApiClient, getData } from "./api";
 import { DATABASE_DUMP_PATH, DATABASE_URL, ROOT_DIRECTORY } from "./environment";
 import { test as baseTest } from "./fixtures";
+import { MIN_OFFICE_WIDTH, OFFICE_VIEWPORT } from "./office";
 import type { App } from "./preview";
 
 export { expect } from "@playwright/test";
@@ -27,6 +28,8 @@ interface Fixtures {
   t: TFunction;
   /** Opens the app as the demo login of `role`. The result's `api` sends requests as that user. */
   openDemoApp: (role: Role, path?: string) => Promise<App & { api: ApiClient }>;
+  /** Opens the web platform as the demo login of `role`: 1440 px wide in English, and 768 px in Spanish. */
+  openDemoOffice: (role: Role, path?: string) => Promise<Page>;
   /** Writes screenshots/<project>/<spec file>-<name>.png. */
   saveScreenshot: (page: Page, name: string) => Promise<void>;
 }
@@ -57,6 +60,24 @@ export const test = baseTest.extend<Fixtures>({
       const api = createApiClient(login.token);
       await getData(api.PATCH("/me", { body: { language } }));
       return { ...(await openApp(login, deepLinkPath)), api };
+    });
+  },
+
+  openOffice: async ({ openOffice, language }, provideFixture) => {
+    await provideFixture(async (user, officePath) => {
+      const page = await openOffice(user, officePath);
+      if (language === "es") {
+        await page.setViewportSize({ ...OFFICE_VIEWPORT, width: MIN_OFFICE_WIDTH });
+      }
+      return page;
+    });
+  },
+
+  openDemoOffice: async ({ openOffice, language }, provideFixture) => {
+    await provideFixture(async (role, officePath) => {
+      const login = demoLogins.find((candidate) => candidate.role === role)!;
+      await getData(createApiClient(login.token).PATCH("/me", { body: { language } }));
+      return openOffice(login, officePath);
     });
   },
 

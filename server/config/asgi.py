@@ -8,6 +8,8 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 # This call sets Django up, so it precedes every import of a model.
 http_application = get_asgi_application()
 
+from backoffice.consumers import SessionChangeConsumer  # noqa: E402
 from live.routing import create_websocket_application  # noqa: E402
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": create_websocket_application()})
+websocket_application = create_websocket_application(("office/live", SessionChangeConsumer))
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

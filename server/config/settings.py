@@ -20,9 +20,14 @@ ALLOW_ADDITIONAL_COMPANIES = env.bool("ALLOW_ADDITIONAL_COMPANIES", default=Fals
 INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "django.forms",
     "corsheaders",
     "django_filters",
+    "django_htmx",
     "drf_spectacular",
     "pgtrigger",
     "rest_framework",
@@ -44,6 +49,7 @@ INSTALLED_APPS = [
     "backoffice",
 ]
 
+# The web platform adds its middleware per view, in backoffice/decorators.py.
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
@@ -54,8 +60,6 @@ ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
-
-TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 TIME_ZONE = "UTC"
 LANGUAGE_CODE = "en"
@@ -105,6 +109,46 @@ EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Hourbeam <no-reply@{ALLOWED_HOSTS[0]}>")
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+
+# Web platform. Each package in backoffice/ has its own templates, static files and translations.
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "DIRS": sorted(BASE_DIR.glob("backoffice/*/templates")),
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "builtins": ["django.templatetags.i18n", "django.templatetags.static", "backoffice.templatetags.office"],
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.messages.context_processors.messages",
+            ],
+        },
+    }
+]
+FORM_RENDERER = "backoffice.forms.OfficeFormRenderer"
+FORMAT_MODULE_PATH = "backoffice.formats"
+LOCALE_PATHS = sorted(BASE_DIR.glob("backoffice/*/locale"))
+
+STATIC_URL = "/static/"
+STATICFILES_DIRS = sorted(BASE_DIR.glob("backoffice/*/static"))
+# WhiteNoise serves the source files, so a deployment needs no collectstatic step.
+WHITENOISE_USE_FINDERS = True
+
+AUTHENTICATION_BACKENDS = ["backoffice.authentication.OfficeBackend"]
+CSRF_FAILURE_VIEW = "backoffice.views.show_csrf_failure"
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
+CONTENT_SECURITY_POLICY = {
+    "DIRECTIVES": {
+        "default-src": ["'self'"],
+        # Chromium draws the icons of date and time inputs from data URLs.
+        "img-src": ["'self'", "data:"],
+        "form-action": ["'self'"],
+        "base-uri": ["'none'"],
+        "frame-ancestors": ["'none'"],
+        "object-src": ["'none'"],
+    }
+}
 
 # API
 

@@ -18,3 +18,5 @@ urlpatterns = [
     path("", include("sync.urls")),
     path("", include("backoffice.urls")),
 ]
+
+handler500 = "backoffice.views.show_server_error"

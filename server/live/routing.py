@@ -2,15 +2,17 @@ from channels.routing import URLRouter
 from channels.security.websocket import WebsocketDenier
 from django.urls import path, re_path
 
-from live.consumers import TokenChangeConsumer
+from live.consumers import ChangeConsumer, TokenChangeConsumer
 from live.dispatcher import ChangeDispatcher
 
 
-def create_websocket_application() -> URLRouter:
+def create_websocket_application(*extra_routes: tuple[str, type[ChangeConsumer]]) -> URLRouter:
+    """Serve the app's socket and `extra_routes` from one dispatcher."""
+    routes = [("live", TokenChangeConsumer), *extra_routes]
     dispatcher = ChangeDispatcher()
     return URLRouter(
         [
-            path("live", TokenChangeConsumer.as_asgi(dispatcher=dispatcher)),
+            *(path(route, consumer_class.as_asgi(dispatcher=dispatcher)) for route, consumer_class in routes),
             re_path("", WebsocketDenier.as_asgi()),
         ]
     )

@@ -1,0 +1,15 @@
+import pytest
+from django.test import Client
+
+
+@pytest.fixture
+def create_office_client(db):
+    """Return a browser that is signed in as `user`. With `is_htmx`, every request has htmx's header."""
+
+    def create_client(user=None, *, is_htmx=False):
+        client = Client(headers={"HX-Request": "true"} if is_htmx else {})
+        if user is not None:
+            client.force_login(user)
+        return client
+
+    return create_client

@@ -1,0 +1,116 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Any
+
+from django import forms
+from django.core.exceptions import ValidationError
+from django.forms.renderers import TemplatesSetting
+from django.utils.text import camel_case_to_spaces
+
+from accounts.models import User
+from accounts.querysets import CompanyQuerySet
+from backoffice.errors import describe_error
+from common.errors import ServiceError
+from projects.models import Project
+
+
+class OfficeFormRenderer(TemplatesSetting):
+    form_template_name = "office/forms/form.html"
+    field_template_name = "office/forms/field.html"
+
+
+class OfficeForm(forms.Form):
+    """Limits every model choice field to the rows that `actor` may read, or to none without an actor."""
+
+    # Maps a ServiceError's field path to a form field, where the name is not the path in snake_case.
+    service_field_names: dict[str, str] = {}
+
+    def __init__(self, *args: Any, actor: User | None = None, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        for field in self.fields.values():
+            if isinstance(field, forms.ModelChoiceField) and isinstance(field.queryset, CompanyQuerySet):
+                field.queryset = field.queryset.filter_by_user_access(actor) if actor else field.queryset.none()
+
+    @contextmanager
+    def capture_service_errors(self) -> Iterator[None]:
+        """Suppress a ServiceError of the block, and add it to its fields or to the top of the form."""
+        try:
+            yield
+        except ServiceError as error:
+            for path, code in (error.fields or {"": error.code}).items():
+                name = self.service_field_names.get(path, camel_case_to_spaces(path).replace(" ", "_"))
+                self.add_error(name if name in self.fields else None, describe_error(code))
+
+
+class FilterForm(OfficeForm):
+    """A form bound to the query string. Every field is optional."""
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **{"auto_id": "filter_%s", **kwargs})
+        for field in self.fields.values():
+            field.required = False
+            field.template_name = "office/forms/filter_field.html"
+
+    def get_values(self) -> dict[str, Any]:
+        """Return each field's value, or `None` for one that is invalid."""
+        self.full_clean()
+        return {name: self.cleaned_data.get(name) for name in self.fields}
+
+
+class DateInput(forms.DateInput):
+    input_type = "date"
+
+    def __init__(self, attrs: dict[str, Any] | None = None) -> None:
+        super().__init__(attrs, format="%Y-%m-%d")
+
+
+class TimeInput(forms.TimeInput):
+    input_type = "time"
+
+    def __init__(self, attrs: dict[str, Any] | None = None) -> None:
+        super().__init__(attrs, format="%H:%M")
+
+
+class PersonPicker(forms.Select):
+    """A combobox that searches on the server. It renders only the selected people, in one query."""
+
+    template_name = "office/forms/person_picker.html"
+    choices: Any
+
+    def get_context(self, name: str, value: Any, attrs: dict[str, Any] | None) -> dict[str, Any]:
+        # Select.get_context would load every choice.
+        context = forms.Widget.get_context(self, name, value, attrs)
+        try:
+            people = list(self.choices.queryset.filter(id__in=filter(None, context["widget"]["value"])))
+        except ValidationError:
+            people = []
+        return {**context, "people": people, "is_multiple": self.allow_multiple_selected}
+
+    def use_required_attribute(self, initial: Any) -> bool:
+        return False
+
+
+class PeoplePicker(PersonPicker, forms.SelectMultiple):
+    pass
+
+
+class PersonField(forms.ModelChoiceField):
+    widget = PersonPicker
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(User.objects.all(), **kwargs)
+
+
+class PeopleField(forms.ModelMultipleChoiceField):
+    widget = PeoplePicker
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(User.objects.order_by("first_name", "last_name"), **kwargs)
+
+
+class ProjectField(forms.ModelChoiceField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(Project.objects.order_by("status", "name"), **kwargs)
+
+    def label_from_instance(self, project: Project) -> str:
+        return project.name

@@ -1,0 +1,58 @@
+@page {
+  margin: 14mm;
+}
+
+:root {
+  font-size: 12px;
+  print-color-adjust: exact;
+}
+
+body {
+  background: none;
+}
+
+.sidebar,
+.skip-link,
+.breadcrumb,
+.page-actions,
+.filters,
+.pagination,
+.toasts,
+.button,
+.link-button,
+.icon-button,
+.screen-only {
+  display: none !important;
+}
+
+.page {
+  min-height: 0;
+  margin: 0;
+  padding: 0;
+}
+
+.card {
+  border: 1px solid var(--divider);
+  overflow: visible;
+}
+
+a {
+  color: inherit;
+}
+
+th,
+td {
+  padding-block: 5px;
+}
+
+tr,
+figure,
+.row,
+.stat-tile {
+  break-inside: avoid;
+}
+
+h2,
+.section-header {
+  break-after: avoid;
+}

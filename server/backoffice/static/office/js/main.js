@@ -1,0 +1,10 @@
+import "./dialogs.js";
+import "./liveUpdates.js";
+import "./personPicker.js";
+import "./requests.js";
+
+document.addEventListener("click", ({ target }) => {
+  if (target.closest("[data-print]")) {
+    window.print();
+  }
+});

@@ -1,0 +1,3 @@
+{% extends "office/base.html" %}
+
+{% block title %}{% translate "Today" %}{% endblock %}
