@@ -735,6 +735,178 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /nail-issues:
+    get:
+      operationId: nail_issues_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - open
+          - resolved
+      tags:
+      - nail-issues
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNailIssueList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /nail-issues/{id}:
+    get:
+      operationId: nail_issues_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - nail-issues
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NailIssue'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /nail-reports:
+    get:
+      operationId: nail_reports_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - draft
+          - submitted
+      tags:
+      - nail-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNailReportList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /nail-reports/{id}:
+    get:
+      operationId: nail_reports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - nail-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NailReport'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /nail-reports/{id}/pdf:
+    get:
+      operationId: nail_reports_pdf_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - nail-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /overtime-rules:
     post:
       operationId: overtime_rules_create
@@ -1158,6 +1330,259 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /projects/{id}/analytics:
+    get:
+      operationId: projects_analytics_retrieve
+      parameters:
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          default: 30
+        description: Ending today.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectSummary'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /projects/{id}/analytics/billed-tickets:
+    get:
+      operationId: projects_analytics_billed_tickets_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          default: 30
+        description: Ending today.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBilledTicketList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /projects/{id}/analytics/hours:
+    get:
+      operationId: projects_analytics_hours_list
+      parameters:
+      - in: query
+        name: costCodeId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          default: 30
+        description: Ending today.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: subset
+        schema:
+          enum:
+          - overtime
+          - no_pay_rate
+          - no_cost_code
+          type: string
+          minLength: 1
+      - in: query
+        name: week
+        schema:
+          type: string
+          format: date
+        description: Any day of one of the period's weeks.
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkerHoursList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /projects/{id}/analytics/late-arrivals:
+    get:
+      operationId: projects_analytics_late_arrivals_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          default: 30
+        description: Ending today.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLateArrivalList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /projects/{id}/analytics/photos:
+    get:
+      operationId: projects_analytics_photos_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          default: 30
+        description: Ending today.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - projects
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPhotoList'
           description: ''
         default:
           description: A refusal or a failure
@@ -2374,6 +2799,27 @@ components:
       required:
       - approvedIds
       - skipped
+    BilledTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+        description:
+          type: string
+        grandTotalCents:
+          type: integer
+      required:
+      - date
+      - description
+      - grandTotalCents
+      - id
+      - number
     BlockedAttempt:
       type: object
       properties:
@@ -2807,6 +3253,27 @@ components:
       - id
       - isActive
       - name
+    CostCodeHours:
+      type: object
+      properties:
+        regularMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        doubleTimeMinutes:
+          type: integer
+        workedMinutes:
+          type: integer
+        costCode:
+          allOf:
+          - $ref: '#/components/schemas/CostCode'
+          nullable: true
+      required:
+      - costCode
+      - doubleTimeMinutes
+      - overtimeMinutes
+      - regularMinutes
+      - workedMinutes
     CostCodeInputRequest:
       type: object
       properties:
@@ -3443,6 +3910,24 @@ components:
           format: binary
       required:
       - file
+    LateArrival:
+      type: object
+      properties:
+        entryId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        inAt:
+          type: string
+          format: date-time
+        lateMinutes:
+          type: integer
+      required:
+      - entryId
+      - inAt
+      - lateMinutes
+      - userName
     Me:
       type: object
       properties:
@@ -3513,6 +3998,431 @@ components:
       - phone
       - role
       - trade
+    MinuteTotals:
+      type: object
+      properties:
+        regularMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        doubleTimeMinutes:
+          type: integer
+        workedMinutes:
+          type: integer
+      required:
+      - doubleTimeMinutes
+      - overtimeMinutes
+      - regularMinutes
+      - workedMinutes
+    NailIssue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Equals the id of the failed item.
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        reportId:
+          type: string
+          format: uuid
+        reportNumber:
+          type: integer
+        location:
+          type: string
+        item:
+          $ref: '#/components/schemas/NailItem'
+        status:
+          enum:
+          - open
+          - resolved
+          type: string
+        openedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - item
+      - location
+      - openedAt
+      - projectId
+      - projectName
+      - reportId
+      - reportNumber
+      - status
+    NailIssueResolveItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - nail_issue_resolve
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        issueId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          maxLength: 1000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - issueId
+      - note
+      - photoIds
+      - type
+    NailItem:
+      type: object
+      description: The part of an item that its author writes.
+      properties:
+        id:
+          type: string
+          format: uuid
+        assembly:
+          enum:
+          - wall
+          - roof
+          - floor
+          - shear_wall
+          type: string
+        spacingType:
+          enum:
+          - edge
+          - field
+          type: string
+        fastener:
+          type: string
+          maxLength: 80
+        specSpacingIn:
+          type: number
+          format: double
+          maximum: 96
+          minimum: 0.25
+          nullable: true
+        observedSpacingIn:
+          type: number
+          format: double
+          maximum: 96
+          minimum: 0.25
+          nullable: true
+        result:
+          enum:
+          - pass
+          - fail
+          - null
+          type: string
+          nullable: true
+        note:
+          type: string
+          maxLength: 500
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+        resolution:
+          allOf:
+          - $ref: '#/components/schemas/NailResolution'
+          nullable: true
+          readOnly: true
+          description: Set once the issue of a failed item is resolved.
+      required:
+      - assembly
+      - fastener
+      - id
+      - note
+      - observedSpacingIn
+      - photoIds
+      - resolution
+      - result
+      - spacingType
+      - specSpacingIn
+    NailMeasurementRequest:
+      type: object
+      description: The part of an item that its author writes.
+      properties:
+        id:
+          type: string
+          format: uuid
+        assembly:
+          enum:
+          - wall
+          - roof
+          - floor
+          - shear_wall
+          type: string
+        spacingType:
+          enum:
+          - edge
+          - field
+          type: string
+        fastener:
+          type: string
+          maxLength: 80
+        specSpacingIn:
+          type: number
+          format: double
+          maximum: 96
+          minimum: 0.25
+          nullable: true
+        observedSpacingIn:
+          type: number
+          format: double
+          maximum: 96
+          minimum: 0.25
+          nullable: true
+        result:
+          enum:
+          - pass
+          - fail
+          - null
+          type: string
+          nullable: true
+        note:
+          type: string
+          maxLength: 500
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+      required:
+      - assembly
+      - fastener
+      - id
+      - note
+      - observedSpacingIn
+      - photoIds
+      - result
+      - spacingType
+      - specSpacingIn
+    NailReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          nullable: true
+          description: Per project, assigned at submission.
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        location:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NailItem'
+        notes:
+          type: string
+        status:
+          enum:
+          - draft
+          - submitted
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - authorId
+      - authorName
+      - id
+      - items
+      - location
+      - notes
+      - number
+      - projectId
+      - projectName
+      - status
+      - submittedAt
+      - updatedAt
+    NailReportDeleteItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - nail_report_delete
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        reportId:
+          type: string
+          format: uuid
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - reportId
+      - type
+    NailReportSaveItemRequest:
+      type: object
+      description: Carries the whole report, which replaces the stored draft.
+      properties:
+        type:
+          enum:
+          - nail_report_save
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        reportId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        location:
+          type: string
+          maxLength: 120
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NailMeasurementRequest'
+          maxItems: 100
+        notes:
+          type: string
+          maxLength: 4000
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - items
+      - location
+      - notes
+      - projectId
+      - reportId
+      - type
+    NailReportSubmitItemRequest:
+      type: object
+      description: Carries the whole report, so it needs no earlier draft.
+      properties:
+        type:
+          enum:
+          - nail_report_submit
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        reportId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        location:
+          type: string
+          maxLength: 120
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NailMeasurementRequest'
+          maxItems: 100
+        notes:
+          type: string
+          maxLength: 4000
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - items
+      - location
+      - notes
+      - projectId
+      - reportId
+      - type
+    NailResolution:
+      type: object
+      properties:
+        note:
+          type: string
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+        resolvedAt:
+          type: string
+          format: date-time
+        resolvedByName:
+          type: string
+      required:
+      - note
+      - photoIds
+      - resolvedAt
+      - resolvedByName
     OfficeCode:
       type: object
       properties:
@@ -3718,6 +4628,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedBilledTicketList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BilledTicket'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCorrectionRequestList:
       type: object
       required:
@@ -3754,6 +4677,45 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FaceTemplate'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLateArrivalList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LateArrival'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedNailIssueList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NailIssue'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedNailReportList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NailReport'
         nextCursor:
           type: string
           nullable: true
@@ -3832,6 +4794,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/User'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedWorkerHoursList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkerHours'
         nextCursor:
           type: string
           nullable: true
@@ -4443,6 +5418,61 @@ components:
       - name
       - siteLat
       - siteLng
+    ProjectSummary:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        totals:
+          $ref: '#/components/schemas/MinuteTotals'
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekHours'
+        costCodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CostCodeHours'
+        laborCostCents:
+          type: integer
+          nullable: true
+          description: Null when withheld, or when no minute has a pay rate.
+        isLaborCostWithheld:
+          type: boolean
+        unratedMinutes:
+          type: integer
+        billedCents:
+          type: integer
+        photoCount:
+          type: integer
+        openIssueCount:
+          type: integer
+        overtimeShare:
+          type: number
+          format: double
+          nullable: true
+        onTimeRate:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - billedCents
+      - costCodes
+      - endDate
+      - isLaborCostWithheld
+      - laborCostCents
+      - onTimeRate
+      - openIssueCount
+      - overtimeShare
+      - photoCount
+      - startDate
+      - totals
+      - unratedMinutes
+      - weeks
     Punch:
       type: object
       properties:
@@ -4839,6 +5869,10 @@ components:
       - $ref: '#/components/schemas/HelpRequestItemRequest'
       - $ref: '#/components/schemas/PhotoCreateItemRequest'
       - $ref: '#/components/schemas/PhotoUpdateItemRequest'
+      - $ref: '#/components/schemas/NailReportSaveItemRequest'
+      - $ref: '#/components/schemas/NailReportSubmitItemRequest'
+      - $ref: '#/components/schemas/NailReportDeleteItemRequest'
+      - $ref: '#/components/schemas/NailIssueResolveItemRequest'
       discriminator:
         propertyName: type
         mapping:
@@ -4856,6 +5890,10 @@ components:
           help_request: '#/components/schemas/HelpRequestItemRequest'
           photo_create: '#/components/schemas/PhotoCreateItemRequest'
           photo_update: '#/components/schemas/PhotoUpdateItemRequest'
+          nail_report_save: '#/components/schemas/NailReportSaveItemRequest'
+          nail_report_submit: '#/components/schemas/NailReportSubmitItemRequest'
+          nail_report_delete: '#/components/schemas/NailReportDeleteItemRequest'
+          nail_issue_resolve: '#/components/schemas/NailIssueResolveItemRequest'
     SyncResponse:
       type: object
       properties:
@@ -5607,6 +6645,30 @@ components:
       required:
       - editReason
       - version
+    WeekHours:
+      type: object
+      properties:
+        regularMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        doubleTimeMinutes:
+          type: integer
+        workedMinutes:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - doubleTimeMinutes
+      - endDate
+      - overtimeMinutes
+      - regularMinutes
+      - startDate
+      - workedMinutes
     WeekSignOff:
       type: object
       properties:
@@ -5628,6 +6690,32 @@ components:
           format: date
       required:
       - weekStart
+    WorkerHours:
+      type: object
+      properties:
+        regularMinutes:
+          type: integer
+        overtimeMinutes:
+          type: integer
+        doubleTimeMinutes:
+          type: integer
+        workedMinutes:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        trade:
+          type: string
+      required:
+      - doubleTimeMinutes
+      - overtimeMinutes
+      - regularMinutes
+      - trade
+      - userId
+      - userName
+      - workedMinutes
   securitySchemes:
     tokenAuth:
       type: apiKey
