@@ -4,6 +4,7 @@ from typing import Any
 
 from django import forms
 from django.core.exceptions import ValidationError
+from django.db.models import F
 from django.forms.renderers import TemplatesSetting
 from django.utils.text import camel_case_to_spaces
 
@@ -110,7 +111,7 @@ class PeopleField(forms.ModelMultipleChoiceField):
 
 class ProjectField(forms.ModelChoiceField):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(Project.objects.order_by("status", "name"), **kwargs)
+        super().__init__(Project.objects.order_by(F("closed_at").desc(nulls_first=True), "name"), **kwargs)
 
     def label_from_instance(self, project: Project) -> str:
         return project.name
