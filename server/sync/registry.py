@@ -2,13 +2,14 @@
 
 from common.errors import InvalidFieldError, InvalidInputError
 from common.validation import validate_input
-from sync.handlers import nail_reports, photos, timekeeping
+from sync.handlers import nail_reports, photos, tickets, timekeeping
 from sync.item_types import ItemData, ItemHandlers
 from sync.models import SyncItem
 
 HANDLERS: ItemHandlers = {
     **timekeeping.HANDLERS,
     **photos.HANDLERS,
+    **tickets.HANDLERS,
     **nail_reports.HANDLERS,
 }
 

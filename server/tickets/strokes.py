@@ -1,4 +1,8 @@
-"""A signature's geometry. Vectors fit in one sync item with the snapshot, and print sharply at any size."""
+"""A signature's geometry. Vectors fit in one sync item with the snapshot."""
+
+from io import BytesIO
+
+from PIL import Image, ImageDraw
 
 from common.errors import InvalidFieldError
 
@@ -6,6 +10,7 @@ Strokes = list[list[list[int]]]
 
 MIN_STROKE_EXTENT = 20
 PEN_WIDTH = 3
+PNG_EDGE_PX = 1200
 
 
 def validate_strokes(strokes: Strokes) -> None:
@@ -36,6 +41,21 @@ def render_signature_svg(strokes: Strokes) -> str:
         f'<svg xmlns="http://www.w3.org/2000/svg" viewBox="{view_box}"><path d="{path}" fill="none" stroke="#242424" '
         f'stroke-width="{PEN_WIDTH}" stroke-linecap="round" stroke-linejoin="round"/></svg>'
     )
+
+
+def render_signature_png(strokes: Strokes) -> bytes:
+    width, height = (length + 2 * PEN_WIDTH for length in measure_strokes(strokes))
+    scale = PNG_EDGE_PX / max(width, height)
+    image = Image.new("L", (round(width * scale), round(height * scale)), "white")
+    drawing = ImageDraw.Draw(image)
+    for stroke in strokes:
+        points = [((x + PEN_WIDTH) * scale, (y + PEN_WIDTH) * scale) for x, y in stroke]
+        drawing.line(points, "black", round(PEN_WIDTH * scale))
+        for point in points:
+            drawing.circle(point, PEN_WIDTH * scale / 2, "black")
+    output = BytesIO()
+    image.save(output, "PNG")
+    return output.getvalue()
 
 
 def _list_coordinates(strokes: Strokes) -> tuple[list[int], list[int]]:

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from tickets.views import RateClassViewSet, TicketViewSet
+
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router.register("tickets", TicketViewSet)
+router.register("rate-classes", RateClassViewSet)
+
+urlpatterns = router.urls

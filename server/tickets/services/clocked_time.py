@@ -2,7 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef
@@ -14,7 +14,7 @@ from accounts.roles import Role
 from projects.models import Project
 from tickets.models import Ticket
 from timekeeping.calendar import get_day_end, get_day_start
-from timekeeping.models import Flag, TimeEntry, TimeEntryRevision
+from timekeeping.models import Flag, Punch, TimeEntry, TimeEntryRevision
 from timekeeping.worked_time import get_epoch_minute, get_open_entry_end, get_paid_intervals
 
 UNVERIFIED_FLAGS = {
@@ -66,10 +66,17 @@ def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
     day_start, day_end = get_day_start(zone, day), get_day_end(zone, day)
     first_minute, now = get_epoch_minute(day_start), timezone.now()
     manual_revisions = TimeEntryRevision.objects.filter(entry=OuterRef("id"), action__in=MANUAL_ACTIONS)
-    entries = TimeEntry.objects.filter(project=project).filter_counted().filter_overlapping(day_start, day_end)
+    face_checks = Punch.objects.filter(entry=OuterRef("id"), type=Punch.Type.CLOCK_IN, face_score__isnull=False)
+    entries = (
+        TimeEntry.objects.filter(project=project)
+        .filter_counted()
+        .filter_overlapping(day_start, day_end)
+        .annotate(is_manual=Exists(manual_revisions), has_face_check=Exists(face_checks))
+    )
 
     times_by_user_id: dict[UUID, ClockedTime] = {}
-    for entry in entries.select_related("user").annotate(is_manual=Exists(manual_revisions)):
+    verified_until: dict[UUID, datetime] = {}
+    for entry in entries.select_related("user").order_by("in_at"):
         out_at = min(entry.out_at or get_open_entry_end(entry.in_at, now), day_end)
         intervals = get_paid_intervals(entry.in_at, out_at, entry.breaks)
         minutes = sum(end - max(start, first_minute) for start, end in intervals if end > first_minute)
@@ -77,6 +84,9 @@ def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
         clocked_time = times_by_user_id.setdefault(entry.user_id, ClockedTime(entry.user))
         clocked_time.clocked_minutes += minutes
         clocked_time.is_clocked_in |= entry.out_at is None
-        if not entry.is_manual and UNVERIFIED_FLAGS.isdisjoint(entry.flags):
+        # A change of cost code opens an entry with no face check, which continues the previous one.
+        has_verified_start = entry.has_face_check or verified_until.get(entry.user_id) == entry.in_at
+        if has_verified_start and not entry.is_manual and UNVERIFIED_FLAGS.isdisjoint(entry.flags):
             clocked_time.verified_minutes += minutes
+            verified_until[entry.user_id] = out_at
     return list(times_by_user_id.values())

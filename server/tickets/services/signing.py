@@ -109,8 +109,9 @@ def _build_line_snapshot(line: TicketLine) -> dict[str, Any]:
 
 
 def _replace_lines(ticket: Ticket, signed_lines: Sequence[LineInput], actor: User) -> list[TicketLine]:
-    unsigned_lines = [line for line in ticket.lines.all() if LineInput.from_line(line) not in signed_lines]
+    stored_lines = {LineInput.from_line(line): line for line in ticket.lines.all()}
     ticket.lines.exclude(id__in=[line.id for line in signed_lines]).delete()
     for line in signed_lines:
-        write_line(ticket, line, author=actor)
-    return unsigned_lines
+        if line not in stored_lines:
+            write_line(ticket, line, author=actor)
+    return [line for content, line in stored_lines.items() if content not in signed_lines]

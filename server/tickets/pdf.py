@@ -1,0 +1,158 @@
+"""A ticket as the customer receives it."""
+
+from collections.abc import Iterator
+from decimal import Decimal
+
+from django.utils.formats import date_format
+from django.utils.translation import gettext as _
+from django.utils.translation import pgettext
+from reportlab.platypus import Flowable
+
+from common import pdf
+from photos.services.files import Variant, read_image
+from photos.services.records import get_project_photos
+from tickets.models import Ticket, TicketLine
+from tickets.money import format_cents, format_quantity
+from tickets.services.clocked_time import get_covered_line_ids
+from tickets.services.pricing import PricedTicket
+from tickets.strokes import render_signature_png
+
+
+def render_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None = None) -> bytes:
+    """Render in the active language. Labor rates and markups appear only with `priced_ticket`."""
+    header = pdf.DocumentHeader(
+        company_name=ticket.company.name,
+        project_name=f"{ticket.project.name} · {ticket.project.code}",
+        title=_("T&M ticket %(number)d") % {"number": ticket.number},
+        subtitle=date_format(ticket.date),
+    )
+    content = [
+        _create_summary(ticket),
+        *_create_text_section(_("Work done"), ticket.description),
+        *_create_text_section(_("Reason for rejection"), ticket.rejection_reason),
+        *_create_labor_section(ticket, priced_ticket),
+        *_create_item_section(_("Materials"), ticket.material_lines),
+        *_create_item_section(_("Equipment"), ticket.equipment_lines),
+        _create_grand_total(priced_ticket) if priced_ticket else _create_total(ticket),
+        *_create_signature_section(ticket),
+        *pdf.create_photo_grid(_load_photos(ticket)),
+    ]
+    return pdf.render_document(header, content)
+
+
+def _create_summary(ticket: Ticket) -> Flowable:
+    fields = [
+        (_("Customer"), ticket.project.customer_name),
+        (_("Work date"), date_format(ticket.date)),
+        (_("Written by"), ticket.author.full_name),
+        (_("Status"), ticket.get_status_display()),
+    ]
+    return pdf.create_field_grid(fields, column_count=4)
+
+
+def _create_text_section(title: str, text: str) -> list[Flowable]:
+    return pdf.create_section(title, pdf.create_text(text)) if text else []
+
+
+def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) -> list[Flowable]:
+    if not ticket.labor_lines:
+        return []
+    covered_line_ids = get_covered_line_ids(ticket)
+    columns = [
+        pdf.Column(_("Worker"), 2.1),
+        pdf.Column(_("Time clock"), 1.5),
+        pdf.Column(_("Rate class"), 1.4),
+        pdf.Column(_("Hours"), 1, is_right_aligned=True),
+    ]
+
+    def create_row(line: TicketLine, rate_class_name: str, *amounts_cents: int | None) -> list[pdf.Cell]:
+        return [
+            [pdf.create_text(line.name), pdf.create_caption(line.trade)],
+            _create_coverage_label(is_covered=line.id in covered_line_ids),
+            rate_class_name,
+            format_quantity(line.quantity),
+            *(format_cents(cents or 0) for cents in amounts_cents),
+        ]
+
+    if priced_ticket is None:
+        rows = [create_row(line, line.rate_class_name) for line in ticket.labor_lines]
+    else:
+        columns += _create_price_columns()
+        rows = [
+            create_row(labor.line, labor.rate_class_name, labor.hourly_rate_cents, labor.amount_cents)
+            for labor in priced_ticket.labor
+        ]
+    note = _("Clocked on site: the worker's face-checked time inside the site boundary that day covers these hours.")
+    return pdf.create_section(_("Labor"), pdf.create_table(columns, rows), pdf.create_caption(f"\n{note}"))
+
+
+def _create_coverage_label(*, is_covered: bool) -> Flowable:
+    if is_covered:
+        return pdf.create_text(_("Clocked on site"), color=pdf.TextColor.SUCCESS)
+    return pdf.create_text(_("Not verified"), color=pdf.TextColor.SECONDARY)
+
+
+def _create_item_section(title: str, lines: list[TicketLine]) -> list[Flowable]:
+    if not lines:
+        return []
+    columns = [
+        pdf.Column(pgettext("ticket line", "Item"), 4.5),
+        pdf.Column(_("Quantity"), 1.5, is_right_aligned=True),
+        *_create_price_columns(),
+    ]
+    rows = [
+        [
+            line.name,
+            f"{format_quantity(line.quantity)} {line.unit if line.kind == TicketLine.Kind.MATERIAL else 'h'}",
+            format_cents(line.unit_cost_cents),
+            format_cents(line.amount_cents),
+        ]
+        for line in lines
+    ]
+    return pdf.create_section(title, pdf.create_table(columns, rows))
+
+
+def _create_price_columns() -> list[pdf.Column]:
+    return [pdf.Column(title, 1.3, is_right_aligned=True) for title in (_("Unit price"), _("Amount"))]
+
+
+def _create_total(ticket: Ticket) -> Flowable:
+    labor_hours = [(_("Labor, priced separately"), f"{format_quantity(ticket.labor_hours)} h")]
+    total = (_("Materials and equipment"), format_cents(ticket.total_cents))
+    return pdf.create_totals(labor_hours if ticket.labor_lines else [], total)
+
+
+def _create_grand_total(priced_ticket: PricedTicket) -> Flowable:
+    def label_markup(label: str, percent: Decimal) -> str:
+        return f"{label} ({format_quantity(percent)}%)"
+
+    pricing = priced_ticket.pricing
+    subtotals = [
+        (_("Labor"), pricing.labor_cents),
+        (label_markup(_("Labor markup"), pricing.labor_markup_percent), pricing.labor_markup_cents),
+        (_("Materials"), pricing.material_cents),
+        (label_markup(_("Material markup"), pricing.material_markup_percent), pricing.material_markup_cents),
+        (_("Equipment"), pricing.equipment_cents),
+        (label_markup(_("Equipment markup"), pricing.equipment_markup_percent), pricing.equipment_markup_cents),
+    ]
+    rows = [(label, format_cents(cents)) for label, cents in subtotals if cents]
+    return pdf.create_totals(rows, (_("Grand total"), format_cents(pricing.grand_total_cents)))
+
+
+def _create_signature_section(ticket: Ticket) -> list[Flowable]:
+    title = _("Customer signature")
+    if not ticket.is_locked:
+        return _create_text_section(title, _("Not signed yet"))
+    signature = ticket.signature
+    signed_at = pdf.format_timestamp(signature.signed_at, ticket.company.zone_info)
+    image = pdf.Signature(render_signature_png(signature.strokes), signature.signer_name, signed_at)
+    return [
+        pdf.create_signature_block(title, [image], statement=signature.statement),
+        pdf.create_caption(_("SHA-256 of the signed content: %(hash)s") % {"hash": signature.snapshot_sha256}),
+    ]
+
+
+def _load_photos(ticket: Ticket) -> Iterator[pdf.CaptionedPhoto]:
+    for photo in get_project_photos(project=ticket.project, photo_ids=ticket.photo_ids):
+        jpeg = read_image(photo, Variant.DISPLAY) if photo.original else None
+        yield pdf.CaptionedPhoto(jpeg, pdf.format_timestamp(photo.taken_at, ticket.company.zone_info), photo.note)
