@@ -56,6 +56,7 @@ def create_field_grid(fields: Sequence[tuple[str, str | Flowable]], *, column_co
         split_into_rows(cells, column_count),
         colWidths=CONTENT_WIDTH / column_count,
         cornerRadii=[6] * 4,
+        splitInRow=1,
         style=[
             ("BACKGROUND", *ALL_CELLS, FILL_COLOR),
             ("VALIGN", *ALL_CELLS, "TOP"),
