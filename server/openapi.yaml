@@ -621,6 +621,154 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /exports:
+    get:
+      operationId: exports_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: target
+        schema:
+          type: string
+          enum:
+          - accounting
+          - payroll
+          - pm
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIntegrationExportList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: exports_create
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationExport'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{id}:
+    get:
+      operationId: exports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationExport'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{id}/file:
+    get:
+      operationId: exports_file_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{id}/retry:
+    post:
+      operationId: exports_retry_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IntegrationExport'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /face-profiles:
     get:
       operationId: face_profiles_list
@@ -1671,6 +1819,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rate-classes:
+    get:
+      operationId: rate_classes_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - rate-classes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRateClassList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: rate_classes_create
+      tags:
+      - rate-classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RateClassInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateClass'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rate-classes/{id}:
+    patch:
+      operationId: rate_classes_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rate-classes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRateClassInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateClass'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /rejected-items:
     get:
       operationId: rejected_items_list
@@ -1818,6 +2056,388 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets:
+    get:
+      operationId: tickets_list
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - approved
+          - draft
+          - rejected
+          - signed
+          - submitted
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTicketList'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}:
+    get:
+      operationId: tickets_retrieve
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/approve:
+    post:
+      operationId: tickets_approve_create
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketApprovalRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/copy:
+    post:
+      operationId: tickets_copy_create
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/email:
+    post:
+      operationId: tickets_email_create
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketEmailRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/pdf:
+    get:
+      operationId: tickets_pdf_retrieve
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/pricing-preview:
+    post:
+      operationId: tickets_pricing_preview_create
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PricingOptionsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketPricing'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/reject:
+    post:
+      operationId: tickets_reject_create
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketRejectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/{id}/signature:
+    get:
+      operationId: tickets_signature_retrieve
+      description: Tickets are written and signed through `POST /sync`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/svg+xml:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/clocked-time:
+    get:
+      operationId: tickets_clocked_time_list
+      description: Each worker's minutes on one project and day.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClockedTime'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/options:
+    get:
+      operationId: tickets_options_retrieve
+      description: The project's crew, the names of the rate classes, and recently
+        used materials and equipment.
+      parameters:
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TicketOptions'
+          description: ''
+        default:
+          description: A refusal or a failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tickets/recent:
+    get:
+      operationId: tickets_recent_list
+      description: The most recently changed tickets, which a phone keeps for offline
+        use.
+      tags:
+      - tickets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Ticket'
           description: ''
         default:
           description: A refusal or a failure
@@ -3073,6 +3693,23 @@ components:
       - id
       - isOffline
       - type
+    ClockedTime:
+      type: object
+      properties:
+        worker:
+          $ref: '#/components/schemas/TicketWorker'
+        clockedMinutes:
+          type: integer
+        verifiedMinutes:
+          type: integer
+          description: Face-checked and on site.
+        isClockedIn:
+          type: boolean
+      required:
+      - clockedMinutes
+      - isClockedIn
+      - verifiedMinutes
+      - worker
     Company:
       type: object
       description: The top-level overtime limits are those of the current week.
@@ -3582,6 +4219,72 @@ components:
           type: string
       required:
       - email
+    EquipmentLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - equipment
+          type: string
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        item:
+          type: string
+          maxLength: 200
+        hours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        rateCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+      required:
+      - authorId
+      - hours
+      - id
+      - item
+      - kind
+      - rateCents
+    EquipmentLineRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - equipment
+          type: string
+        item:
+          type: string
+          minLength: 1
+          maxLength: 200
+        hours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        rateCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+      required:
+      - hours
+      - id
+      - item
+      - kind
+      - rateCents
     Error:
       type: object
       properties:
@@ -3596,6 +4299,26 @@ components:
       required:
       - code
       - detail
+    ExportInputRequest:
+      type: object
+      properties:
+        target:
+          enum:
+          - payroll
+          - accounting
+          - pm
+          type: string
+        periodStart:
+          type: string
+          format: date
+        periodEnd:
+          type: string
+          format: date
+          description: The period's last day.
+      required:
+      - periodEnd
+      - periodStart
+      - target
     FaceConsent:
       type: object
       properties:
@@ -3910,6 +4633,160 @@ components:
           format: binary
       required:
       - file
+    IntegrationExport:
+      type: object
+      properties:
+        target:
+          enum:
+          - payroll
+          - accounting
+          - pm
+          type: string
+        periodStart:
+          type: string
+          format: date
+        periodEnd:
+          type: string
+          format: date
+          description: The period's last day.
+        id:
+          type: string
+          format: uuid
+        format:
+          enum:
+          - csv
+          - xlsx
+          - adp
+          - gusto
+          - paychex
+          - iif
+          - quickbooks_online
+          - xero
+          type: string
+        status:
+          enum:
+          - queued
+          - sent
+          - failed
+          type: string
+        error:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Why the export failed, in the user's language.
+        createdAt:
+          type: string
+          format: date-time
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        nextRetryAt:
+          type: string
+          format: date-time
+          nullable: true
+        fileName:
+          type: string
+          description: Empty until the file is built.
+        sha256:
+          type: string
+          description: Empty until the file is built.
+        manualAdjustmentCount:
+          type: integer
+          description: Negative adjustments that the format could not carry.
+      required:
+      - createdAt
+      - error
+      - fileName
+      - format
+      - id
+      - manualAdjustmentCount
+      - nextRetryAt
+      - periodEnd
+      - periodStart
+      - sentAt
+      - sha256
+      - status
+      - target
+    LaborLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - labor
+          type: string
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        trade:
+          type: string
+          maxLength: 60
+        hours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        rateClass:
+          type: string
+          maxLength: 60
+      required:
+      - authorId
+      - hours
+      - id
+      - kind
+      - name
+      - rateClass
+      - trade
+      - userId
+    LaborLineRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - labor
+          type: string
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        trade:
+          type: string
+          maxLength: 60
+        hours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        rateClass:
+          type: string
+          maxLength: 60
+      required:
+      - hours
+      - id
+      - kind
+      - name
+      - rateClass
+      - trade
+      - userId
     LateArrival:
       type: object
       properties:
@@ -3928,6 +4805,80 @@ components:
       - inAt
       - lateMinutes
       - userName
+    MaterialLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - material
+          type: string
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        item:
+          type: string
+          maxLength: 200
+        qty:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        unit:
+          type: string
+          maxLength: 20
+        unitCostCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+      required:
+      - authorId
+      - id
+      - item
+      - kind
+      - qty
+      - unit
+      - unitCostCents
+    MaterialLineRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - material
+          type: string
+        item:
+          type: string
+          minLength: 1
+          maxLength: 200
+        qty:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+        unit:
+          type: string
+          maxLength: 20
+        unitCostCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+      required:
+      - id
+      - item
+      - kind
+      - qty
+      - unit
+      - unitCostCents
     Me:
       type: object
       properties:
@@ -4680,6 +5631,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedIntegrationExportList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntegrationExport'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedLateArrivalList:
       type: object
       required:
@@ -4745,6 +5709,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedRateClassList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RateClass'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedRejectedItemList:
       type: object
       required:
@@ -4755,6 +5732,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RejectedItem'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedTicketList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
         nextCursor:
           type: string
           nullable: true
@@ -4954,6 +5944,20 @@ components:
           format: double
           maximum: 100
           minimum: 0
+    PatchedRateClassInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        hourlyRateCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+        isActive:
+          type: boolean
     PatchedUserInputRequest:
       type: object
       properties:
@@ -5083,8 +6087,6 @@ components:
           type: string
           nullable: true
           readOnly: true
-        imageVersion:
-          type: integer
         syncState:
           enum:
           - pending
@@ -5095,7 +6097,6 @@ components:
       - annotationId
       - category
       - id
-      - imageVersion
       - isImported
       - lat
       - lng
@@ -5251,6 +6252,62 @@ components:
       required:
       - x
       - y
+    PricedLabor:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        hours:
+          type: number
+          format: double
+        rateClassId:
+          type: string
+          format: uuid
+          nullable: true
+        rateClassName:
+          type: string
+        hourlyRateCents:
+          type: integer
+          nullable: true
+        amountCents:
+          type: integer
+          nullable: true
+      required:
+      - amountCents
+      - hourlyRateCents
+      - hours
+      - lineId
+      - name
+      - rateClassId
+      - rateClassName
+    PricingOptionsRequest:
+      type: object
+      description: An omitted labor line takes its default rate class, and an omitted
+        markup is the project's.
+      properties:
+        rateClassIds:
+          type: array
+          items:
+            $ref: '#/components/schemas/RateClassChoiceRequest'
+          maxItems: 200
+        laborMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        materialMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        equipmentMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
     Project:
       type: object
       description: The markups are null for a worker or a foreman.
@@ -5554,6 +6611,52 @@ components:
       - recordedBy
       - recordedByName
       - type
+    RateClass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        hourlyRateCents:
+          type: integer
+          nullable: true
+        isActive:
+          type: boolean
+      required:
+      - hourlyRateCents
+      - id
+      - isActive
+      - name
+    RateClassChoiceRequest:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        rateClassId:
+          type: string
+          format: uuid
+      required:
+      - lineId
+      - rateClassId
+    RateClassInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        hourlyRateCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+        isActive:
+          type: boolean
+      required:
+      - name
     RejectedItem:
       type: object
       description: A queue item that the server refused. `userId` uploaded it, and
@@ -5869,6 +6972,12 @@ components:
       - $ref: '#/components/schemas/HelpRequestItemRequest'
       - $ref: '#/components/schemas/PhotoCreateItemRequest'
       - $ref: '#/components/schemas/PhotoUpdateItemRequest'
+      - $ref: '#/components/schemas/TicketCreateItemRequest'
+      - $ref: '#/components/schemas/TicketUpdateItemRequest'
+      - $ref: '#/components/schemas/TicketLineSaveItemRequest'
+      - $ref: '#/components/schemas/TicketLineDeleteItemRequest'
+      - $ref: '#/components/schemas/TicketSubmitItemRequest'
+      - $ref: '#/components/schemas/TicketSignItemRequest'
       - $ref: '#/components/schemas/NailReportSaveItemRequest'
       - $ref: '#/components/schemas/NailReportSubmitItemRequest'
       - $ref: '#/components/schemas/NailReportDeleteItemRequest'
@@ -5890,6 +6999,12 @@ components:
           help_request: '#/components/schemas/HelpRequestItemRequest'
           photo_create: '#/components/schemas/PhotoCreateItemRequest'
           photo_update: '#/components/schemas/PhotoUpdateItemRequest'
+          ticket_create: '#/components/schemas/TicketCreateItemRequest'
+          ticket_update: '#/components/schemas/TicketUpdateItemRequest'
+          ticket_line_save: '#/components/schemas/TicketLineSaveItemRequest'
+          ticket_line_delete: '#/components/schemas/TicketLineDeleteItemRequest'
+          ticket_submit: '#/components/schemas/TicketSubmitItemRequest'
+          ticket_sign: '#/components/schemas/TicketSignItemRequest'
           nail_report_save: '#/components/schemas/NailReportSaveItemRequest'
           nail_report_submit: '#/components/schemas/NailReportSubmitItemRequest'
           nail_report_delete: '#/components/schemas/NailReportDeleteItemRequest'
@@ -5939,6 +7054,576 @@ components:
       required:
       - id
       - syncState
+    Ticket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        projectId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+        description:
+          type: string
+        labor:
+          type: array
+          items:
+            $ref: '#/components/schemas/LaborLine'
+        materials:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaterialLine'
+        equipment:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentLine'
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        totalCents:
+          type: integer
+          description: Materials and equipment.
+        status:
+          enum:
+          - draft
+          - submitted
+          - signed
+          - approved
+          - rejected
+          type: string
+        signerName:
+          type: string
+          nullable: true
+        signatureUri:
+          type: string
+          nullable: true
+          readOnly: true
+        signature:
+          allOf:
+          - $ref: '#/components/schemas/TicketSignature'
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        decidedByName:
+          type: string
+          nullable: true
+        rejectionReason:
+          type: string
+        pricing:
+          allOf:
+          - $ref: '#/components/schemas/TicketPricing'
+          nullable: true
+          readOnly: true
+          description: Null before approval, and for a worker or a foreman.
+      required:
+      - authorId
+      - authorName
+      - createdAt
+      - date
+      - decidedAt
+      - decidedByName
+      - description
+      - equipment
+      - id
+      - labor
+      - materials
+      - number
+      - photoIds
+      - pricing
+      - projectId
+      - rejectionReason
+      - signature
+      - signatureUri
+      - signerName
+      - status
+      - totalCents
+      - updatedAt
+    TicketApprovalRequest:
+      type: object
+      description: An omitted labor line takes its default rate class, and an omitted
+        markup is the project's.
+      properties:
+        rateClassIds:
+          type: array
+          items:
+            $ref: '#/components/schemas/RateClassChoiceRequest'
+          maxItems: 200
+        laborMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        materialMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        equipmentMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        expectedGrandTotalCents:
+          type: integer
+          description: The previewed total. Any other is a 409.
+    TicketCreateItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_create
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 2000
+        sourceTicketId:
+          type: string
+          format: uuid
+      required:
+      - date
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - projectId
+      - ticketId
+      - type
+    TicketEmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    TicketLineDeleteItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_line_delete
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+        lineId:
+          type: string
+          format: uuid
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - lineId
+      - ticketId
+      - type
+    TicketLineRequest:
+      oneOf:
+      - $ref: '#/components/schemas/LaborLineRequest'
+      - $ref: '#/components/schemas/MaterialLineRequest'
+      - $ref: '#/components/schemas/EquipmentLineRequest'
+      discriminator:
+        propertyName: kind
+        mapping:
+          labor: '#/components/schemas/LaborLineRequest'
+          material: '#/components/schemas/MaterialLineRequest'
+          equipment: '#/components/schemas/EquipmentLineRequest'
+    TicketLineSaveItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_line_save
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+        line:
+          $ref: '#/components/schemas/TicketLineRequest'
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - line
+      - ticketId
+      - type
+    TicketOptions:
+      type: object
+      properties:
+        crew:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketWorker'
+        rateClasses:
+          type: array
+          items:
+            type: string
+        recentMaterials:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaterialLine'
+        recentEquipment:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentLine'
+      required:
+      - crew
+      - rateClasses
+      - recentEquipment
+      - recentMaterials
+    TicketPricing:
+      type: object
+      properties:
+        labor:
+          type: array
+          items:
+            $ref: '#/components/schemas/PricedLabor'
+        hasUnpricedLabor:
+          type: boolean
+          description: The amounts then omit it.
+        laborCents:
+          type: integer
+        materialCents:
+          type: integer
+        equipmentCents:
+          type: integer
+        laborMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        materialMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        equipmentMarkupPercent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        laborMarkupCents:
+          type: integer
+        materialMarkupCents:
+          type: integer
+        equipmentMarkupCents:
+          type: integer
+        grandTotalCents:
+          type: integer
+      required:
+      - equipmentCents
+      - equipmentMarkupCents
+      - equipmentMarkupPercent
+      - grandTotalCents
+      - hasUnpricedLabor
+      - labor
+      - laborCents
+      - laborMarkupCents
+      - laborMarkupPercent
+      - materialCents
+      - materialMarkupCents
+      - materialMarkupPercent
+    TicketRejectionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+    TicketSignItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_sign
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+        snapshot:
+          $ref: '#/components/schemas/TicketSnapshotRequest'
+        signerName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        signerEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        strokes:
+          type: array
+          items:
+            type: array
+            items:
+              type: array
+              items:
+                type: integer
+                maximum: 5000
+                minimum: -5000
+              maxItems: 2
+              minItems: 2
+            maxItems: 10000
+            minItems: 1
+          description: Each stroke is a list of [x, y] points on the pad.
+          maxItems: 500
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - signerName
+      - snapshot
+      - strokes
+      - ticketId
+      - type
+    TicketSignature:
+      type: object
+      properties:
+        signerEmail:
+          type: string
+        signedAt:
+          type: string
+          format: date-time
+        statement:
+          type: string
+        strokes:
+          type: array
+          items:
+            type: array
+            items:
+              type: array
+              items:
+                type: integer
+                maximum: 5000
+                minimum: -5000
+              maxItems: 2
+              minItems: 2
+            maxItems: 10000
+            minItems: 1
+          description: Each stroke is a list of [x, y] points on the pad.
+          maxItems: 500
+        snapshotSha256:
+          type: string
+      required:
+      - signedAt
+      - signerEmail
+      - statement
+      - strokes
+    TicketSnapshotRequest:
+      type: object
+      description: The ticket as the phone displayed it to the signer.
+      properties:
+        date:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 2000
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/TicketLineRequest'
+          maxItems: 200
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        totalCents:
+          type: integer
+        statement:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - date
+      - description
+      - lines
+      - photoIds
+      - statement
+      - totalCents
+    TicketSubmitItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_submit
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - ticketId
+      - type
+    TicketUpdateItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_update
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 2000
+        addedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        removedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - ticketId
+      - type
+    TicketWorker:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        trade:
+          type: string
+      required:
+      - name
+      - trade
+      - userId
     TimeEntry:
       type: object
       properties:
