@@ -1,0 +1,123 @@
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from projects.tests.factories import ProjectFactory
+from tickets.tests.factories import RateClassFactory, build_labor, build_material, create_ticket
+
+STATUSES = ["draft", "submitted", "signed", "approved", "rejected"]
+FOREMAN_ROUTES = [("get", ""), ("get", "/pdf"), ("get", "/signature"), ("post", "/copy"), ("post", "/email")]
+PM_ROUTES = [("post", "/pricing-preview"), ("post", "/approve"), ("post", "/reject")]
+
+
+def request_route(client, ticket, method, suffix):
+    return getattr(client, method)(f"/tickets/{ticket.id}{suffix}", {"email": "gc@example.com", "reason": "Duplicate"})
+
+
+def list_statuses(client, **query):
+    return [ticket["status"] for ticket in client.get("/tickets", query).json()["results"]]
+
+
+def test_workers_list_drafts_and_foremen_every_ticket_of_their_projects(create_api_client, project, worker, foreman):
+    for status in STATUSES:
+        create_ticket(project, status)
+    create_ticket(ProjectFactory(company=project.company))
+
+    assert list_statuses(create_api_client(worker)) == ["draft"]
+    assert list_statuses(create_api_client(foreman)) == STATUSES[::-1]
+
+
+def test_the_list_filters_by_project_and_status(create_api_client, project, pm):
+    create_ticket(project)
+    create_ticket(project, "signed")
+    create_ticket(ProjectFactory(company=project.company), "signed")
+
+    assert list_statuses(create_api_client(pm), projectId=project.id, status="signed") == ["signed"]
+
+
+@pytest.mark.parametrize("url", ["/tickets", "/tickets/recent"])
+def test_a_list_makes_a_constant_number_of_queries(create_api_client, project, pm, django_assert_num_queries, url):
+    client = create_api_client(pm)
+    RateClassFactory(company=project.company)
+    create_ticket(project)
+    with CaptureQueriesContext(connection) as queries:
+        client.get(url)
+    query_count = len(queries)
+    for status in STATUSES:
+        create_ticket(project, status, lines=[build_labor(pm)])
+
+    with django_assert_num_queries(query_count):
+        assert client.get(url).status_code == 200
+
+
+@pytest.mark.parametrize(("method", "suffix"), FOREMAN_ROUTES + PM_ROUTES)
+def test_a_signed_ticket_is_403_for_a_worker_and_404_for_another_company(
+    create_api_client, project, worker, other_company_admin, method, suffix
+):
+    ticket = create_ticket(project, "signed")
+
+    assert request_route(create_api_client(worker), ticket, method, suffix).status_code == 403
+    assert request_route(create_api_client(other_company_admin), ticket, method, suffix).status_code == 404
+
+
+@pytest.mark.parametrize(("method", "suffix"), PM_ROUTES)
+def test_only_a_pm_prices_and_decides(create_api_client, project, foreman, pm, method, suffix):
+    ticket = create_ticket(project, "signed")
+
+    assert request_route(create_api_client(foreman), ticket, method, suffix).status_code == 403
+    assert request_route(create_api_client(pm), ticket, method, suffix).status_code == 200
+
+
+def test_approval_applies_the_chosen_rate_class_and_markup(create_api_client, project, worker, pm):
+    line = build_labor(worker, "2")
+    ticket = create_ticket(project, "signed", lines=[line])
+    rate_class = RateClassFactory(company=project.company, name="Overtime", hourly_rate_cents=10000)
+    body = {"rateClassIds": [{"lineId": line.id, "rateClassId": rate_class.id}], "laborMarkupPercent": 15}
+
+    approved = create_api_client(pm).post(f"/tickets/{ticket.id}/approve", body).json()
+
+    assert (approved["status"], approved["decidedByName"]) == ("approved", "Priya Nair")
+    assert approved["pricing"]["grandTotalCents"] == 23000
+
+
+def test_a_foreman_cannot_read_billing_rates(create_api_client, project, foreman):
+    client = create_api_client(foreman)
+
+    assert client.get(f"/tickets/{create_ticket(project, 'approved').id}").json()["pricing"] is None
+    assert client.get("/rate-classes").status_code == 403
+
+
+def test_a_copy_is_an_unsigned_draft_with_the_next_number(create_api_client, project, foreman):
+    source = create_ticket(project, "rejected")
+
+    copy = create_api_client(foreman).post(f"/tickets/{source.id}/copy").json()
+
+    assert (copy["number"], copy["status"], copy["totalCents"], copy["signature"]) == (2, "draft", 11750, None)
+    assert source.lines.count() == 2
+
+
+def test_options_offer_each_recent_material_once_at_its_latest_price(create_api_client, project, foreman):
+    create_ticket(project, "signed", lines=[build_material("Rebar", unit_cost_cents=900)])
+    create_ticket(project, lines=[build_material("rebar", unit_cost_cents=950)])
+    create_ticket(ProjectFactory(), lines=[build_material("Another company's item")])
+
+    options = create_api_client(foreman).get("/tickets/options", {"projectId": project.id}).json()
+
+    assert [(line["item"], line["unitCostCents"]) for line in options["recentMaterials"]] == [("rebar", 950)]
+
+
+def test_a_pm_creates_and_prices_a_rate_class(create_api_client, pm):
+    client = create_api_client(pm)
+    rate_class = client.post("/rate-classes", {"name": "Laborer"}).json()
+
+    client.patch(f"/rate-classes/{rate_class['id']}", {"hourlyRateCents": 5200})
+
+    assert client.get("/rate-classes").json()["results"] == [rate_class | {"hourlyRateCents": 5200}]
+
+
+def test_rate_class_names_are_unique_ignoring_case(create_api_client, pm):
+    RateClassFactory(company=pm.company, name="Laborer")
+
+    response = create_api_client(pm).post("/rate-classes", {"name": "LABORER"})
+
+    assert (response.status_code, response.json()["fields"]) == (409, {"name": "rate_class_in_use"})

@@ -1,0 +1,88 @@
+import pytest
+
+from faces.tests.factories import FaceProfileFactory
+from sync.tests.phone import OFF_SITE_LAT, Phone, list_outcomes
+from tickets.services.clocked_time import get_covered_line_ids
+from tickets.tests.factories import build_labor, create_ticket
+from timekeeping.tests.helpers import MONDAY, TUESDAY, create_entry, format_local_time
+
+
+@pytest.fixture
+def clock(create_api_client, project, worker, time_machine):
+    FaceProfileFactory(user=worker)
+    clock = Phone(create_api_client(worker), project, time_machine)
+    clock.set_time("18:00", TUESDAY)
+    return clock
+
+
+@pytest.fixture
+def get_minutes(create_api_client, project, foreman):
+    def get_clocked_and_verified_minutes(day=MONDAY):
+        [row] = create_api_client(foreman).get("/tickets/clocked-time", {"projectId": project.id, "date": day}).json()
+        return row["clockedMinutes"], row["verifiedMinutes"]
+
+    return get_clocked_and_verified_minutes
+
+
+def test_a_face_checked_shift_is_verified_without_its_meal_break(clock, get_minutes):
+    clock.upload_items(*clock.build_shift())
+
+    assert get_minutes() == (480, 480)
+
+
+def test_an_open_entry_counts_until_now(clock, get_minutes):
+    clock.send_online("clock_in", "07:00")
+    clock.set_time("10:30")
+
+    assert get_minutes() == (210, 210)
+
+
+def test_a_night_shift_splits_at_midnight(clock, get_minutes):
+    clock.upload_items(clock.build_item("clock_in", "22:00"), clock.build_item("clock_out", "03:00", TUESDAY))
+
+    assert (get_minutes(), get_minutes(TUESDAY)) == ((120, 120), (180, 180))
+
+
+def test_a_job_switch_without_a_face_check_continues_a_verified_shift(clock, get_minutes):
+    clock_in, job_switch = clock.build_item("clock_in", "07:00"), clock.build_item("switch_job", "09:00")
+    del job_switch["faceScore"]
+
+    results = clock.upload_items(clock_in, job_switch, clock.build_item("clock_out", "10:00"))
+
+    assert (list_outcomes(results), get_minutes()) == (["synced"] * 3, (180, 180))
+
+
+def test_a_shift_that_ended_off_site_is_not_verified(clock, get_minutes):
+    clock.upload_items(clock.build_item("clock_in", "07:00"), clock.build_item("clock_out", "09:00", lat=OFF_SITE_LAT))
+
+    assert get_minutes() == (120, 0)
+
+
+def test_an_edited_shift_is_not_verified(clock, get_minutes, create_api_client, pm):
+    clock.upload_items(*clock.build_shift())
+    edit = {"outAt": format_local_time("16:30"), "editReason": "Stayed late", "version": clock.get_entry().version}
+
+    create_api_client(pm).put(f"/time-entries/{clock.entry_id}", edit)
+
+    assert get_minutes() == (540, 0)
+
+
+def test_an_entry_without_punches_is_not_verified(worker, project, get_minutes):
+    create_entry(worker, project)
+
+    assert get_minutes()[1] == 0
+
+
+@pytest.mark.parametrize(("line_hours", "covered_count"), [(["8"], 1), (["8.25"], 0), (["4", "4"], 2), (["5", "5"], 0)])
+def test_verified_time_must_cover_all_of_a_workers_lines(clock, project, worker, line_hours, covered_count):
+    clock.upload_items(*clock.build_shift())
+
+    ticket = create_ticket(project, date=MONDAY, lines=[build_labor(worker, hours) for hours in line_hours])
+
+    assert len(get_covered_line_ids(ticket)) == covered_count
+
+
+def test_a_worker_cannot_read_the_crews_clocked_time(create_api_client, project, worker):
+    query = {"projectId": project.id, "date": MONDAY}
+
+    assert create_api_client(worker).get("/tickets/clocked-time", query).status_code == 403
