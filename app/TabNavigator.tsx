@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, Text, Touchable } from "@/components/common";
 import { useNewAlertBanner } from "@/components/pages/alerts";
+import { useOfflineCrews } from "@/components/pages/crew";
 import type { TabParamList } from "@/constants/routes";
 import { useLiveUpdates } from "@/services/live/useLiveUpdates";
 import { hasRole } from "@/services/roles";
@@ -25,6 +26,7 @@ export function TabNavigator() {
   // The tabs are mounted exactly while an active member of a company is signed in.
   useLiveUpdates();
   useNewAlertBanner();
+  useOfflineCrews();
 
   return (
     <Tab.Navigator

@@ -1,18 +1,22 @@
 import { alertRoutes } from "./alerts/routes";
 import { clockRoutes } from "./clock/routes";
 import { companyRoutes } from "./company/routes";
+import { crewRoutes } from "./crew/routes";
 import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
 import { hoursRoutes } from "./hours/routes";
 import { peopleRoutes } from "./people/routes";
 import { projectRoutes } from "./projects/routes";
 import { syncRoutes } from "./sync/routes";
+import { timesheetRoutes } from "./timesheets/routes";
 
 /** Tabs and More menu rows appear in this order. */
 export const features: FeatureRoutes[] = [
   clockRoutes,
   alertRoutes,
   hoursRoutes,
+  crewRoutes,
+  timesheetRoutes,
   projectRoutes,
   peopleRoutes,
   companyRoutes,

@@ -40,7 +40,7 @@ export { SelectionIndicator } from "./SelectionIndicator";
 export { ConfirmationSheet } from "./sheets/ConfirmationSheet";
 export { ModalSheet } from "./sheets/ModalSheet";
 export { OptionSheet } from "./sheets/OptionSheet";
-export { ReasonSheet } from "./sheets/ReasonSheet";
+export { ReasonSheet, reasonTextSchema } from "./sheets/ReasonSheet";
 export { SheetForm } from "./sheets/SheetForm";
 export type { SheetVisibilityProps } from "./sheets/SheetFrame";
 export { Skeleton } from "./Skeleton";

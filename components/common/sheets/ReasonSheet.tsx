@@ -8,7 +8,9 @@ import { SheetForm, type SheetFormLabels } from "./SheetForm";
 import { TextField } from "../fields/TextField";
 
 const MAX_REASON_LENGTH = 1000;
-const reasonSchema = z.object({ reason: z.string().trim().min(1).max(MAX_REASON_LENGTH) });
+
+export const reasonTextSchema = z.string().trim().min(1).max(MAX_REASON_LENGTH);
+const reasonSchema = z.object({ reason: reasonTextSchema });
 
 type ReasonSheetProps = ModalSheetProps &
   SheetFormLabels & {

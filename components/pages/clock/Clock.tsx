@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow, Skeleton } from "@/components/common";
@@ -6,6 +7,8 @@ import { SyncBanner } from "@/components/layout/SyncBanner";
 import { usePreloadFaceModel } from "@/components/pages/face";
 import { isCountedEntry, JobRow, useLocalEntries } from "@/components/pages/hours";
 import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
+import { hasRole } from "@/services/roles";
+import { useCurrentUser } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { useLocationTracker } from "@/services/useLocationTracker";
 import { useToday } from "@/services/useNow";
@@ -20,6 +23,8 @@ import { usePunchFlow } from "./usePunchFlow";
 
 export function Clock() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
   const { formatLongDate } = useDateFormatter();
   const today = useToday();
   const projectsQuery = useGetProjectsQuery();
@@ -34,9 +39,16 @@ export function Clock() {
   const flow = usePunchFlow(tracker, `${openEntry ? "during" : "after"}:${lastEntry?.id}`);
   usePreloadFaceModel();
 
+  const projectId = openEntry?.projectId ?? clockInRequest?.project.id;
+  const crewAction = {
+    icon: "users",
+    label: t("crew.title"),
+    onPress: () => navigation.navigate("CrewStatus", { projectId }),
+  };
   const screenProps = {
     title: t("clock.title"),
     subtitle: formatLongDate(today),
+    headerAction: hasRole(user, "foreman") ? crewAction : undefined,
     banner: <SyncBanner />,
     onRefresh: () =>
       Promise.all([projectsQuery.refetch(), entriesQuery.refetch(), tracker.refreshAccess({ canPrompt: false })]),
@@ -82,7 +94,7 @@ export function Clock() {
           onRetry={screenProps.onRefresh}
         />
       )}
-      <PunchDialogs flow={flow} />
+      <PunchDialogs flow={flow} fallbackLabel={t("face.check.askForeman")} onFallback={flow.askForeman} />
     </ScreenContainer>
   );
 }

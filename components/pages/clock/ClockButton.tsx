@@ -24,7 +24,7 @@ export function ClockButton({ direction, flow: { step, isBusy, resetFlow }, onPr
   if (step.name === "confirmed") {
     return (
       <PunchConfirmation
-        title={t(`clock.confirmations.${step.itemType}`)}
+        title={t(`clock.confirmations.${step.item.type}`)}
         savedAt={step.savedAt}
         onFinish={resetFlow}
       />

@@ -6,41 +6,60 @@ import { useAppDispatch } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
 import { enqueueSyncItem } from "@/services/sync";
 
-import { REFUSAL_TYPES } from "./refusals";
+import { getCrewWorker, type PunchRequest } from "./punchRequests";
+import { type HelpCause, REFUSAL_TYPES } from "./refusals";
 import { RefusalSheet } from "./RefusalSheet";
-import type { PunchFlow } from "./usePunchFlow";
+import type { PunchSteps } from "./usePunchSteps";
 
 type PunchDialogsProps = {
-  flow: PunchFlow;
+  flow: PunchSteps;
+  fallbackLabel: string;
+  /** Gets the time of a refused punch recorded by a foreman. */
+  onFallback: (request: PunchRequest, cause: HelpCause) => void;
 };
 
 /** Renders the modal or sheet, if any, of the flow's current step. */
-export function PunchDialogs({ flow: { step, startPunch, completePunch, askForeman, resetFlow } }: PunchDialogsProps) {
+export function PunchDialogs({
+  flow: { step, startPunch, completePunch, resetFlow },
+  fallbackLabel,
+  onFallback,
+}: PunchDialogsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
 
   switch (step.name) {
-    case "faceCheck":
+    case "faceCheck": {
+      const worker = getCrewWorker(step.request);
       return (
         <FaceCheckModal
-          userId={user.id}
+          userId={worker?.userId ?? user.id}
+          workerName={worker?.name}
           templateVector={step.templateVector}
           onMatch={(faceScore) => completePunch(step, faceScore)}
           onAttemptsExhausted={(faceScore) =>
-            dispatch(enqueueSyncItem({ type: "face_mismatch", projectId: step.request.project.id, faceScore }))
+            dispatch(
+              enqueueSyncItem({
+                type: "face_mismatch",
+                projectId: step.request.project.id,
+                userId: worker?.userId,
+                faceScore,
+              }),
+            )
           }
-          onAskForeman={() => askForeman(step.request, "face_mismatch")}
+          fallbackLabel={fallbackLabel}
+          onFallback={(cause) => onFallback(step.request, cause)}
           onClose={resetFlow}
         />
       );
+    }
     case "refused":
       return (
         <RefusalSheet
           refusal={step.refusal}
           fallbackAction={{
-            label: t("face.check.askForeman"),
-            onPress: () => askForeman(step.request, REFUSAL_TYPES[step.refusal.reason].helpCause),
+            label: fallbackLabel,
+            onPress: () => onFallback(step.request, REFUSAL_TYPES[step.refusal.reason].helpCause),
           }}
           onRetry={() => startPunch(step.request)}
           onClose={resetFlow}

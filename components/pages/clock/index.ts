@@ -1,13 +1,9 @@
 export { Clock } from "./Clock";
+export { CostCodeRow } from "./CostCodeRow";
 export { LocationStatusRow } from "./location/LocationStatusRow";
-export {
-  CLOCK_IN_FIX_TIMEOUT_MS,
-  CLOCK_OUT_FIX_TIMEOUT_MS,
-  type FixFields,
-  runSiteCheck,
-  toFixFields,
-} from "./location/siteCheck";
 export { PunchConfirmation } from "./PunchConfirmation";
-export type { Refusal } from "./refusals";
-export { RefusalSheet } from "./RefusalSheet";
-export { useActiveCostCodes } from "./useJobOptions";
+export { PunchDialogs } from "./PunchDialogs";
+export { getCrewWorker, type PunchRequest } from "./punchRequests";
+export type { HelpCause } from "./refusals";
+export { useActiveCostCodes, useAssignedProjects } from "./useJobOptions";
+export { type PunchSteps, usePunchSteps } from "./usePunchSteps";

@@ -10,20 +10,39 @@ export interface Job {
   costCodeId: string | null;
 }
 
-/** A punch that needs a fix and a face check. */
-export type PunchRequest =
+/** The person who punches on a foreman's phone. */
+interface CrewWorker {
+  userId: string;
+  name: string;
+}
+
+type ArrivalRequest =
   | (Job & {
       type: "clock_in";
       /** Once there is a fix, the nearest of these replaces `project`. */
       candidateProjects: readonly Project[];
     })
   | (Job & { type: "switch_job"; entryId: string })
-  | { type: "clock_out"; entryId: string; project: Pick<Project, "id"> };
+  | (Job & { type: "crew_clock_in"; worker: CrewWorker });
+
+type ClockOutRequest = { project: Pick<Project, "id"> } & (
+  { type: "clock_out"; entryId: string } | { type: "crew_clock_out"; worker: CrewWorker }
+);
+
+/** A punch that needs a fix and a face check. */
+export type PunchRequest = ArrivalRequest | ClockOutRequest;
 
 /** A request that has passed its location step and lacks only the face score. */
-export type LocatedPunch =
-  | (Exclude<PunchRequest, { type: "clock_out" }> & { fix: FixFields })
-  | (Extract<PunchRequest, { type: "clock_out" }> & { fix: FixFields | null });
+export type LocatedPunch = (ArrivalRequest & { fix: FixFields }) | (ClockOutRequest & { fix: FixFields | null });
+
+/** Returns undefined for the user's own punch. */
+export function getCrewWorker(request: PunchRequest): CrewWorker | undefined {
+  return "worker" in request ? request.worker : undefined;
+}
+
+function createClockInFields({ project, costCodeId }: Job) {
+  return { entryId: randomUUID(), projectId: project.id, costCodeId };
+}
 
 export function createSwitchJobItem(entryId: string, { project, costCodeId }: Job) {
   return {
@@ -40,10 +59,18 @@ export function createPunchItem(
   faceScore: number,
 ): Extract<SyncItemInput, Pick<PunchRequest, "type">> {
   switch (punch.type) {
-    case "clock_in": {
-      const { project, costCodeId, fix } = punch;
-      return { type: "clock_in", entryId: randomUUID(), projectId: project.id, costCodeId, faceScore, ...fix };
-    }
+    case "clock_in":
+      return { type: "clock_in", ...createClockInFields(punch), ...punch.fix, faceScore };
+    case "crew_clock_in":
+      return {
+        type: "crew_clock_in",
+        userId: punch.worker.userId,
+        ...createClockInFields(punch),
+        ...punch.fix,
+        faceScore,
+      };
+    case "crew_clock_out":
+      return { type: "crew_clock_out", userId: punch.worker.userId, faceScore, ...punch.fix };
     case "switch_job":
       return { ...createSwitchJobItem(punch.entryId, punch), faceScore, ...punch.fix };
     case "clock_out":

@@ -6,7 +6,10 @@ import { formatDistance } from "@/utils/format";
 
 import type { LocationRefusal } from "./location/siteCheck";
 
-export type Refusal = LocationRefusal | { reason: "not_enrolled" | "template_unavailable" };
+export type Refusal =
+  | LocationRefusal
+  | { reason: "not_enrolled" | "template_unavailable" }
+  | { reason: "worker_not_enrolled"; workerName: string };
 export type HelpCause = Extract<SyncItem, { type: "help_request" }>["cause"];
 
 interface RefusalType {
@@ -24,6 +27,7 @@ export const REFUSAL_TYPES: Record<Refusal["reason"], RefusalType> = {
   low_accuracy: { icon: "satellite-dish", helpCause: "no_fix" },
   outside_fence: { icon: "location-dot", helpCause: "outside_fence" },
   not_enrolled: { icon: "face-smile", helpCause: "not_enrolled", remedy: "enrollment" },
+  worker_not_enrolled: { icon: "face-smile", helpCause: "not_enrolled" },
   template_unavailable: { icon: "cloud-arrow-down", helpCause: "other" },
 };
 
@@ -41,6 +45,11 @@ export function describeRefusal(refusal: Refusal): { title: string; message: str
       return {
         title: t("clock.refusals.low_accuracy.title"),
         message: t("clock.refusals.low_accuracy.message", { accuracy: formatDistance(refusal.fix.accuracyM) }),
+      };
+    case "worker_not_enrolled":
+      return {
+        title: t("clock.refusals.worker_not_enrolled.title", { name: refusal.workerName }),
+        message: t("clock.refusals.worker_not_enrolled.message"),
       };
     default:
       return {

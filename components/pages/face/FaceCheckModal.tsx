@@ -19,11 +19,14 @@ type FaceCheckModalProps = FaceCheckOptions & {
   /** Shown when the worker is not the phone's owner. */
   workerName?: string;
   onClose: () => void;
-  onAskForeman?: () => void;
+  /** Names the action that gets the time recorded without a face check. */
+  fallbackLabel: string;
+  /** `cause` is `other` unless a face was compared: the camera or the model failed, or nothing was captured. */
+  onFallback: (cause: "face_mismatch" | "other") => void;
 };
 
 /** Open while it is mounted. After `onMatch` it shows progress until the caller has saved the punch and unmounts it. */
-export function FaceCheckModal({ workerName, onClose, onAskForeman, ...options }: FaceCheckModalProps) {
+export function FaceCheckModal({ workerName, onClose, fallbackLabel, onFallback, ...options }: FaceCheckModalProps) {
   const { t } = useTranslation();
   const { status, remainingAttemptCount, checkCapture, reportError, restartCapture } = useFaceCheck(options);
   const blockMinutes = useFaceBlock(options.userId);
@@ -66,15 +69,11 @@ export function FaceCheckModal({ workerName, onClose, onAskForeman, ...options }
   const footer = (
     <>
       {canRetry && <Button label={t("common.retry")} icon="rotate-right" onPress={restartCapture} />}
-      {onAskForeman ? (
-        <Button
-          label={t("face.check.askForeman")}
-          variant={blockMinutes > 0 ? "primary" : "secondary"}
-          onPress={onAskForeman}
-        />
-      ) : (
-        <Button label={t("common.cancel")} variant="secondary" onPress={onClose} />
-      )}
+      <Button
+        label={fallbackLabel}
+        variant={blockMinutes > 0 ? "primary" : "secondary"}
+        onPress={() => onFallback(blockMinutes > 0 || status === "mismatch" ? "face_mismatch" : "other")}
+      />
     </>
   );
 

@@ -3,5 +3,5 @@ export { FaceEnrollment } from "./FaceEnrollment";
 export { FaceMenuRow } from "./FaceMenuRow";
 export { FaceSettings } from "./FaceSettings";
 export { useFaceBlock } from "./useAttemptRecord";
-export { useOwnFaceTemplate } from "./useOwnFaceTemplate";
+export { type FaceTemplateState, useOwnFaceTemplate } from "./useOwnFaceTemplate";
 export { usePreloadFaceModel } from "./usePreloadFaceModel";

@@ -1,13 +1,13 @@
 import { useGetOwnFaceProfileQuery } from "@/services/api/offlineQueries";
 import { FACE_MODEL_VERSION } from "@/services/face/embedding";
 
-type OwnFaceTemplate = { refetch: () => unknown } & (
+export type FaceTemplateState = { refetch: () => unknown } & (
   | { status: "enrolled"; templateVector: number[] }
   | { status: "loading" | "not_enrolled" | "unavailable"; templateVector?: undefined }
 );
 
 /** Return the signed-in user's template, from the read cache when offline. `unavailable` means it was never loaded. */
-export function useOwnFaceTemplate(): OwnFaceTemplate {
+export function useOwnFaceTemplate(): FaceTemplateState {
   const { data: profile, isError, refetch } = useGetOwnFaceProfileQuery();
 
   if (profile === undefined) return { status: isError ? "unavailable" : "loading", refetch };

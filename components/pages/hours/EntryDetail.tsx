@@ -19,7 +19,7 @@ import type { TimeEntryDetail } from "./services/api";
 
 type EntryDetailProps = {
   entryId: string;
-  /** Replaces the worker's "Report a problem" button. */
+  /** Replaces the worker's "Report a problem" button, unless it returns null. */
   renderFooter?: (detail: TimeEntryDetail) => ReactNode;
 };
 
@@ -61,7 +61,7 @@ export function EntryDetail({ entryId, renderFooter }: EntryDetailProps) {
     <ScreenContainer
       title={t("hours.entryTitle")}
       subtitle={isOwnEntry ? undefined : serverEntry.userName}
-      footer={renderFooter && query.currentData ? renderFooter(query.currentData) : reportButton}
+      footer={(query.currentData && renderFooter?.(query.currentData)) ?? reportButton}
       onRefresh={serverEntry && query.refetch}
     >
       {entry.hasRejectedPunch && (

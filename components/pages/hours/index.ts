@@ -1,14 +1,21 @@
 export { ReportProblemForm } from "./corrections/ReportProblemForm";
-export { formatCostCode, useCostCodeLabel } from "./costCodes";
+export { useCostCodeLabel, useCostCodeOptions } from "./costCodes";
+export { FLAG_APPEARANCES, FlagList } from "./detail/FlagList";
 export { EntryDetail } from "./EntryDetail";
-export { BREAK_ICONS } from "./entryLabels";
+export { BREAK_ICONS, formatTimeRange } from "./entryLabels";
 export { JobRow } from "./JobRow";
 export { findOpenBreak, isCountedEntry, isProvisionalEntry, type LocalEntry } from "./localEntries";
 export { MyHours } from "./MyHours";
 export { MyHoursMenuRow } from "./MyHoursMenuRow";
 export type { PunchItem } from "./queuedPunches";
-export { type TimeEntryDetail, useGetTimeEntriesQuery, useGetTimeEntryQuery } from "./services/api";
+export {
+  type CorrectionRequest,
+  type TimeEntryDetail,
+  useGetTimeEntriesQuery,
+  useGetTimeEntryQuery,
+} from "./services/api";
 export { useLocalEntries } from "./useLocalEntries";
 export { useTimesheet } from "./useTimesheet";
+export { useWeek } from "./week/useWeek";
+export { WeekHours } from "./week/WeekHours";
 export { WeekNavigator } from "./week/WeekNavigator";
-export { WeekTotals } from "./week/WeekTotals";

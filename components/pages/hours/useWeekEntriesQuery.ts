@@ -5,15 +5,16 @@ import { addCalendarDays, addCalendarWeeks, type CalendarDate, getDayStartMs } f
 
 import { useGetTimeEntriesQuery } from "./services/api";
 
-/** Returns a query whose result includes the user's entries in the week. Recent weeks are always available offline. */
-export function useWeekEntriesQuery(weekStart: CalendarDate) {
-  const user = useCurrentUser();
+/** Returns a query whose result includes the week's entries of `userId`. One's own recent weeks are available offline. */
+export function useWeekEntriesQuery(userId: string, weekStart: CalendarDate) {
+  const isOwnWeek = useCurrentUser().id === userId;
   const { timeZone } = useCompany();
   const isRecentWeek = weekStart > addCalendarDays(useToday(), -RECENT_ENTRY_DAY_COUNT);
+  const isInRecentEntries = isOwnWeek && isRecentWeek;
   const from = new Date(getDayStartMs(weekStart, timeZone)).toISOString();
   const to = new Date(getDayStartMs(addCalendarWeeks(weekStart, 1), timeZone)).toISOString();
 
   const recentQuery = useGetRecentTimeEntriesQuery();
-  const weekQuery = useGetTimeEntriesQuery({ userId: user.id, from, to, includeVoided: true }, { skip: isRecentWeek });
-  return isRecentWeek ? recentQuery : weekQuery;
+  const weekQuery = useGetTimeEntriesQuery({ userId, from, to, includeVoided: true }, { skip: isInRecentEntries });
+  return isInRecentEntries ? recentQuery : weekQuery;
 }

@@ -1,29 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState, SearchInput, SegmentedControl } from "@/components/common";
 import { PaginatedList, ScreenContainer } from "@/components/layout";
+import { useDebouncedSearch } from "@/services/useDebouncedSearch";
 
 import { DuplicateFaceNotice } from "./DuplicateFaceNotice";
 import { PersonRow } from "./PersonRow";
 import { useGetUsersInfiniteQuery } from "./services/api";
 
 const FILTERS = ["active", "deactivated"] as const;
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function PeopleList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("active");
   const [searchText, setSearchText] = useState("");
-  const [search, setSearch] = useState("");
+  const search = useDebouncedSearch(searchText);
   const query = useGetUsersInfiniteQuery({ active: filter === "active", search });
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(searchText.trim()), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [searchText]);
 
   const emptyState = search ? (
     <EmptyState

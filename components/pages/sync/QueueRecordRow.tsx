@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, type IconName, ListRow, ProgressBar, showToast, StatusChip, Text } from "@/components/common";
 import { theme, type Tone } from "@/constants/theme";
+import { selectCrewMemberName } from "@/services/api/crewQueries";
 import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
@@ -52,6 +53,9 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
   const { formatDateTime } = useDateFormatter();
   const { item, code, dismissalReason, fileErrorCode } = record;
   const uploadProgress = useAppSelector((state) => selectUploadProgress(state, item.id));
+  const workerName = useAppSelector((state) =>
+    "userId" in item ? selectCrewMemberName(state, item.userId) : undefined,
+  );
   const status = getRecordStatus(record);
 
   function removeRecord() {
@@ -64,7 +68,7 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
         icon={ITEM_ICONS[item.type]}
         tone={STATUS_TONES[status]}
         title={t(`sync.itemTypes.${item.type}`)}
-        subtitle={[formatDateTime(item.deviceCreatedAt), projectName].filter(Boolean).join("\n")}
+        subtitle={[workerName, formatDateTime(item.deviceCreatedAt), projectName].filter(Boolean).join("\n")}
         trailing={<StatusChip label={t(`sync.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
       {uploadProgress !== undefined && (

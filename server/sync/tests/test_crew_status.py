@@ -48,6 +48,15 @@ def test_a_worker_with_no_punch_today_shows_the_last_sync_time(get_worker_row, p
     assert (row["state"], row["inAt"], row["lastSyncAt"]) == ("not_in", None, format_local_time("18:00"))
 
 
+def test_a_second_entry_changes_only_the_latest_clock_in(get_worker_row, worker, project):
+    create_entry(worker, project, "07:00", "11:00")
+    create_entry(worker, project, "13:00", None)
+
+    row = get_worker_row()
+
+    assert (row["inAt"], row["lastInAt"]) == (format_local_time("07:00"), format_local_time("13:00"))
+
+
 def test_a_night_shift_is_still_working_after_midnight(get_worker_row, phone):
     phone.send_online("clock_in", "22:00")
     phone.set_time("02:00", TUESDAY)

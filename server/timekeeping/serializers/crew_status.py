@@ -25,6 +25,7 @@ class CrewMemberSerializer(serializers.Serializer):
     state = serializers.ChoiceField([state.value for state in CrewState])
     entryId = serializers.UUIDField(source="last_entry.id", allow_null=True, help_text="Today's latest entry.")
     inAt = serializers.DateTimeField(source="first_entry.in_at", allow_null=True, help_text="Today's first clock-in.")
+    lastInAt = serializers.DateTimeField(source="last_entry.in_at", allow_null=True)
     outAt = serializers.DateTimeField(source="last_entry.out_at", allow_null=True)
     workedMinutes = serializers.IntegerField(source="worked_minutes")
     lateMinutes = serializers.IntegerField(source="late_minutes")

@@ -1,0 +1,15 @@
+import type { FeatureRoutes } from "@/app/featureRoutes";
+import { CrewMenuRow } from "@/components/pages/crew";
+
+import { CrewModeScreen } from "./CrewModeScreen";
+import { CrewStatusScreen } from "./CrewStatusScreen";
+import { RecordTimeScreen } from "./RecordTimeScreen";
+
+export const crewRoutes: FeatureRoutes = {
+  screens: [
+    { name: "CrewStatus", component: CrewStatusScreen, path: "crew", minimumRole: "foreman" },
+    { name: "CrewMode", component: CrewModeScreen, minimumRole: "foreman" },
+    { name: "RecordTime", component: RecordTimeScreen, minimumRole: "foreman" },
+  ],
+  menuItems: [{ section: "work", minimumRole: "foreman", Row: CrewMenuRow }],
+};

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, OptionSheet } from "@/components/common";
+import { useCostCodeLabel, useCostCodeOptions } from "@/components/pages/hours";
+
+type CostCodeRowProps = {
+  costCodeId: string | null;
+  onChange: (costCodeId: string | null) => void;
+};
+
+export function CostCodeRow({ costCodeId, onChange }: CostCodeRowProps) {
+  const { t } = useTranslation();
+  const options = useCostCodeOptions();
+  const label = useCostCodeLabel(costCodeId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <>
+      <ListRow
+        icon="tag"
+        title={label ?? t("clock.job.noCostCode")}
+        subtitle={t("clock.job.costCode")}
+        chevron="down"
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <OptionSheet
+        isVisible={isPickerOpen}
+        title={t("clock.job.costCode")}
+        options={options}
+        selectedValues={[costCodeId]}
+        onSelect={onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export { CrewMenuRow } from "./CrewMenuRow";
+export { CrewMode } from "./mode/CrewMode";
+export { useOfflineCrews } from "./offlineCrews";
+export { RecordTime } from "./record/RecordTime";
+export { CrewStatus } from "./status/CrewStatus";

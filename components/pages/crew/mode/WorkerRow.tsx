@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { Avatar, ListRow, StatusChip } from "@/components/common";
+import { theme } from "@/constants/theme";
+
+import { type CrewMember, getNextPunchType, type PunchType } from "../crewMembers";
+import { MemberChips } from "../MemberChips";
+
+const ACTION_APPEARANCES = {
+  clock_in: { icon: "play", tone: "success" },
+  clock_out: { icon: "stop", tone: "danger" },
+} as const;
+
+type WorkerRowProps = {
+  member: CrewMember;
+  punchType: PunchType;
+  isLocating: boolean;
+  onPress: () => void;
+};
+
+export function WorkerRow({ member, punchType, isLocating, onPress }: WorkerRowProps) {
+  const { t } = useTranslation();
+  const chips =
+    getNextPunchType(member) === punchType ? (
+      <StatusChip label={t(`crew.mode.actions.${punchType}`)} {...ACTION_APPEARANCES[punchType]} />
+    ) : (
+      <MemberChips member={member} />
+    );
+
+  return (
+    <ListRow
+      leading={<Avatar name={member.name} />}
+      title={member.name}
+      subtitle={isLocating ? t("clock.locatingHint") : member.trade}
+      trailing={isLocating ? <ActivityIndicator aria-hidden color={theme.colors.primary} /> : chips}
+      chevron="none"
+      onPress={onPress}
+    />
+  );
+}

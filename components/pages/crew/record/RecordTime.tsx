@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+
+import { AccessDeniedState, QueryContent, ScreenContainer } from "@/components/layout";
+import type { RootStackParamList } from "@/constants/routes";
+
+import { useSaveCrewProject } from "../offlineCrews";
+import { useCrew } from "../useCrew";
+import { RecordTimeForm } from "./RecordTimeForm";
+
+export function RecordTime(params: RootStackParamList["RecordTime"]) {
+  const { t } = useTranslation();
+  const { query, members } = useCrew(params.projectId);
+  const member = members.find(({ userId }) => userId === params.userId);
+  useSaveCrewProject(params.projectId);
+
+  if (member === undefined) {
+    return (
+      <ScreenContainer title={t("crew.record.title")}>
+        <QueryContent query={query}>{() => <AccessDeniedState />}</QueryContent>
+      </ScreenContainer>
+    );
+  }
+  return <RecordTimeForm {...params} member={member} isStatusCurrent={query.error === undefined} />;
+}

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState, OptionSheet } from "@/components/common";
+import { QueryContent, ScreenContainer } from "@/components/layout";
+import { useAssignedProjects } from "@/components/pages/clock";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+
+import { ProjectCrew } from "./ProjectCrew";
+
+type CrewStatusProps = {
+  /** Defaults to the user's first project. */
+  projectId?: string;
+};
+
+export function CrewStatus({ projectId }: CrewStatusProps) {
+  const { t } = useTranslation();
+  const projectsQuery = useGetProjectsQuery();
+  const [firstAssignedProject] = useAssignedProjects();
+  const [selectedId, setSelectedId] = useState(projectId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const projects = projectsQuery.data?.filter(({ status }) => status === "active") ?? [];
+  const project = projects.find(({ id }) => id === selectedId) ?? firstAssignedProject ?? projects[0];
+
+  if (project === undefined) {
+    return (
+      <ScreenContainer title={t("crew.title")}>
+        <QueryContent query={projectsQuery}>
+          {() => (
+            <EmptyState icon="helmet-safety" title={t("crew.noProject.title")} message={t("crew.noProject.message")} />
+          )}
+        </QueryContent>
+      </ScreenContainer>
+    );
+  }
+
+  const pickerAction = { icon: "chevron-down", label: t("crew.changeProject"), onPress: () => setIsPickerOpen(true) };
+  return (
+    <>
+      <ProjectCrew key={project.id} project={project} headerAction={projects.length > 1 ? pickerAction : undefined} />
+      <OptionSheet
+        isVisible={isPickerOpen}
+        title={t("clock.job.project")}
+        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+        selectedValues={[project.id]}
+        onSelect={setSelectedId}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar, ChipButton, ListRow } from "@/components/common";
+import { theme } from "@/constants/theme";
+import { useDateFormatter } from "@/services/useDateFormatter";
+
+import type { CrewMember } from "../crewMembers";
+import { MemberChips } from "../MemberChips";
+import { describePunches, describeRefusal } from "../memberLabels";
+
+type MemberRowProps = {
+  member: CrewMember;
+  nowMs: number;
+  onPress: () => void;
+  /** Omitted for the signed-in user, who cannot record their own time. */
+  onRecord?: () => void;
+};
+
+export function MemberRow({ member, nowMs, onPress, onRecord }: MemberRowProps) {
+  const { t } = useTranslation();
+  const formatter = useDateFormatter();
+  const refusal = describeRefusal(member, formatter);
+  const hasRecordButton = refusal !== undefined && onRecord !== undefined;
+
+  // The button is the row's sibling, because a screen reader cannot reach a button inside another.
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <ListRow
+          leading={<Avatar name={member.name} />}
+          title={member.name}
+          subtitle={refusal ?? describePunches(member, formatter, nowMs)}
+          trailing={!hasRecordButton && <MemberChips member={member} />}
+          chevron="none"
+          onPress={onPress}
+        />
+      </View>
+      {hasRecordButton && (
+        <ChipButton
+          icon="pen"
+          label={t("crew.record.shortTitle")}
+          accessibilityLabel={t("crew.record.titleFor", { name: member.name })}
+          onPress={onRecord}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
+  row: { flex: 1 },
+});

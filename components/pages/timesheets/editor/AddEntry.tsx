@@ -1,0 +1,61 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Notice, SelectField } from "@/components/common";
+import { describeJob, getDisplayName, useGetAllUsersQuery } from "@/components/pages/people";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { getErrorMessage } from "@/services/i18n";
+import { useCompany, useCurrentUser } from "@/services/session";
+import { useToday } from "@/services/useNow";
+import type { CalendarDate } from "@/utils/calendar";
+
+import { canDecideTime } from "../permissions";
+import { useAddEntryMutation } from "../services/api";
+import { EntryForm } from "./EntryForm";
+import { createEmptyValues, createEntrySchema, type EntryInput } from "./entrySchema";
+
+type AddEntryProps = {
+  userId?: string;
+  date?: CalendarDate;
+};
+
+export function AddEntry({ userId = "", date }: AddEntryProps) {
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  const today = useToday();
+  const [addEntry] = useAddEntryMutation();
+  const { data: users = [], error, isLoading, refetch } = useGetAllUsersQuery({});
+  const { data: projects = [] } = useGetProjectsQuery();
+  const [project, otherProject] = projects.filter(
+    ({ status, assignedUserIds }) => status === "active" && (userId === "" || assignedUserIds.includes(userId)),
+  );
+
+  const form = useForm({
+    resolver: zodResolver(createEntrySchema(useCompany().timeZone, false)),
+    defaultValues: createEmptyValues({
+      userId,
+      projectId: project && !otherProject ? project.id : "",
+      date: date ?? today,
+    }),
+  });
+  const userOptions = users
+    .filter(({ id, active }) => (active || id === userId) && canDecideTime(currentUser, id))
+    .map((user) => ({ value: user.id, label: getDisplayName(user), description: describeJob(user) }));
+
+  // The schema of a closed entry requires `outAt`.
+  const saveEntry = (input: EntryInput) => addEntry({ ...input, outAt: input.outAt! }).unwrap();
+
+  return (
+    <EntryForm form={form} onSubmit={saveEntry}>
+      {error && <Notice tone="danger" actionIcon="rotate-right" message={getErrorMessage(error)} onPress={refetch} />}
+      <SelectField
+        control={form.control}
+        name="userId"
+        label={t("timesheets.editor.person")}
+        placeholder={isLoading ? t("common.loading") : undefined}
+        options={userOptions}
+      />
+    </EntryForm>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+
+import { QueryContent, ScreenContainer } from "@/components/layout";
+import { useGetTimeEntryQuery } from "@/components/pages/hours";
+
+import { EditEntryForm } from "./EditEntryForm";
+
+type EditEntryProps = {
+  entryId: string;
+};
+
+export function EditEntry({ entryId }: EditEntryProps) {
+  const { t } = useTranslation();
+  const query = useGetTimeEntryQuery(entryId);
+
+  if (query.currentData === undefined) {
+    return (
+      <ScreenContainer title={t("timesheets.editor.editTitle")}>
+        <QueryContent query={query}>{() => null}</QueryContent>
+      </ScreenContainer>
+    );
+  }
+  return <EditEntryForm initialEntry={query.currentData} fetchLatestEntry={() => query.refetch().unwrap()} />;
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+
+import { Button, showToast } from "@/components/common";
+import { getErrorMessage } from "@/services/i18n";
+
+import { type TimesheetFilter, useFetchAllTimesheetsMutation } from "../services/api";
+import { ApprovalSheet } from "./ApprovalSheet";
+
+type ApproveWeekButtonProps = {
+  filter: TimesheetFilter;
+};
+
+/** Covers everyone whom `filter` matches, not only the pages that the list has loaded. */
+export function ApproveWeekButton({ filter }: ApproveWeekButtonProps) {
+  const { t } = useTranslation();
+  const [fetchAllTimesheets, { data: timesheets, isLoading, reset }] = useFetchAllTimesheetsMutation();
+
+  async function openSheet() {
+    const { error } = await fetchAllTimesheets(filter);
+    if (error) {
+      showToast(getErrorMessage(error), "error");
+    }
+  }
+
+  return (
+    <>
+      <Button icon="check" label={t("timesheets.approval.weekAction")} isLoading={isLoading} onPress={openSheet} />
+      {timesheets && (
+        <ApprovalSheet timesheets={timesheets} isFilteredByProject={filter.projectId !== undefined} onClose={reset} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/common";
+import { PaginatedList } from "@/components/layout";
+
+import { type TimesheetFilter, useGetTimesheetsInfiniteQuery } from "../services/api";
+import { TimesheetRow } from "./TimesheetRow";
+
+type TimesheetListProps = {
+  filter: TimesheetFilter;
+};
+
+export function TimesheetList({ filter }: TimesheetListProps) {
+  const { t } = useTranslation();
+
+  return (
+    <PaginatedList
+      query={useGetTimesheetsInfiniteQuery(filter)}
+      getKey={({ userId }) => userId}
+      renderItem={(timesheet) => <TimesheetRow timesheet={timesheet} />}
+      emptyState={
+        <EmptyState
+          icon="magnifying-glass"
+          title={t("people.empty.noMatchesTitle")}
+          message={t("timesheets.week.noMatches")}
+        />
+      }
+    />
+  );
+}

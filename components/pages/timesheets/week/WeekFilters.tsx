@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card, IconButton, Notice, OptionSheet, SearchInput } from "@/components/common";
+import { WeekNavigator } from "@/components/pages/hours";
+import { theme } from "@/constants/theme";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import type { CalendarDate } from "@/utils/calendar";
+
+export interface WeekSelection {
+  weekStart: CalendarDate;
+  search: string;
+  projectId?: string;
+}
+
+type WeekFiltersProps = {
+  selection: WeekSelection;
+  onChange: (changes: Partial<WeekSelection>) => void;
+};
+
+export function WeekFilters({ selection: { weekStart, search, projectId }, onChange }: WeekFiltersProps) {
+  const { t } = useTranslation();
+  const { data: projects = [] } = useGetProjectsQuery();
+  const project = projects.find(({ id }) => id === projectId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
+
+  return (
+    <>
+      <Card>
+        <WeekNavigator weekStart={weekStart} onChange={(nextWeekStart) => onChange({ weekStart: nextWeekStart })} />
+      </Card>
+      <View style={styles.row}>
+        <View style={styles.search}>
+          <SearchInput value={search} onChangeText={(text) => onChange({ search: text })} />
+        </View>
+        {projects.length > 1 && (
+          <IconButton icon="filter" color="primary" label={t("timesheets.week.filter")} onPress={openPicker} />
+        )}
+      </View>
+      {project && <Notice icon="helmet-safety" actionIcon="chevron-down" message={project.name} onPress={openPicker} />}
+      <OptionSheet
+        isVisible={isPickerOpen}
+        title={t("timesheets.week.filter")}
+        options={[
+          { value: null, label: t("timesheets.week.allProjects") },
+          ...projects.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        selectedValues={[projectId ?? null]}
+        onSelect={(selectedId) => onChange({ projectId: selectedId ?? undefined })}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
+  search: { flex: 1 },
+});
