@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
+from enum import IntEnum
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet, Value
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Value, When
 from django.db.models.functions import Concat
 
 from accounts.models import Company, User
@@ -14,9 +15,19 @@ from accounts.roles import Role
 from projects.models import Project
 from timekeeping.calendar import get_day_end, get_day_start, get_local_date, get_week_end, list_days
 from timekeeping.classification import MinuteTotals, iterate_classified_minutes
-from timekeeping.models import TimeEntry, WeekSignOff
+from timekeeping.models import BLOCKING_FLAGS, TimeEntry, WeekSignOff
 from timekeeping.models.entries import TimeEntryQuerySet
 from timekeeping.services.approval import get_skip_code
+
+
+class TimesheetStatus(IntEnum):
+    """Most urgent first. A week has the first status that one of its entries has."""
+
+    NEEDS_REVIEW = 1
+    READY = 2
+    OPEN = 3
+    APPROVED = 4
+    EMPTY = 5
 
 
 @dataclass(kw_only=True)
@@ -52,6 +63,11 @@ class Timesheet(MinuteTotals):
     def approved_entry_count(self) -> int:
         return sum(entry.status == TimeEntry.Status.APPROVED for entry in self.entries)
 
+    @property
+    def review_flags(self) -> list[str]:
+        flags = {flag for entry in self.entries if entry.needs_review for flag in entry.flags}
+        return [flag for flag in BLOCKING_FLAGS if flag in flags]
+
     def get_day(self, day: date) -> TimesheetDay:
         """Return the row of `day`; an entry that started in the previous week belongs to the first."""
         return self.days[max((day - self.week_start).days, 0)]
@@ -80,6 +96,24 @@ def filter_timesheet_users(
         users = users.alias(name=Concat("first_name", Value(" "), "last_name"))
         users = users.filter(Q(name__icontains=search) | Q(employee_number=search))
     return users.filter(is_expected | Exists(entries.filter(user=OuterRef("id"))))
+
+
+def annotate_timesheet_status(users: QuerySet[User], company: Company, week_start: date) -> QuerySet[User]:
+    """Annotate `timesheet_status`, so that the database can filter, count and sort by it."""
+    entries = _filter_week_entries(company, week_start)
+    entries_by_status = {
+        TimesheetStatus.NEEDS_REVIEW: entries.filter_needing_review(),
+        TimesheetStatus.READY: entries.filter(status__in=[TimeEntry.Status.CLOSED, TimeEntry.Status.EDITED]),
+        TimesheetStatus.OPEN: entries.filter_open(),
+        TimesheetStatus.APPROVED: entries,
+    }
+    cases = [When(id__in=rows.values("user_id"), then=status.value) for status, rows in entries_by_status.items()]
+    return users.annotate(timesheet_status=Case(*cases, default=TimesheetStatus.EMPTY.value))
+
+
+def list_unapproved_entry_ids(*, actor: User, users: QuerySet[User], week_start: date) -> list[UUID]:
+    entries = _filter_week_entries(actor.get_company(), week_start).filter(user__in=users.values("id"))
+    return list(entries.exclude(status=TimeEntry.Status.APPROVED).values_list("id", flat=True))
 
 
 def build_timesheets(*, actor: User, users: Sequence[User], week_start: date) -> list[Timesheet]:
