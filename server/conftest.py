@@ -6,6 +6,7 @@ from accounts.roles import Role
 from accounts.tests.factories import CompanyFactory, UserFactory
 from common.redis_breaker import redis_breaker
 from common.tests.redis_server import RedisServer
+from common.tests.smtp_server import reserve_smtp_server
 from projects.tests.factories import ProjectFactory
 
 
@@ -71,3 +72,9 @@ def redis_server(settings, unused_tcp_port_factory):
     settings.CELERY_BROKER_URL = server.url
     yield server
     server.kill_process()
+
+
+@pytest.fixture
+def start_smtp_server(settings):
+    with reserve_smtp_server(settings) as start_server:
+        yield start_server

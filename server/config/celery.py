@@ -17,6 +17,7 @@ TASK_INTERVALS_S: dict[str, int] = {
     "alerts.tasks.send_digests": 60,
     "backoffice.tasks.delete_expired_sessions": 3600,
     "tickets.tasks.send_signer_copies": 60,
+    "exports.tasks.enqueue_due_exports": 30,
     "timekeeping.alert_checks.tasks.check_all_alerts": 60,
     "timekeeping.tasks.auto_close_overdue_entries": 60,
     "timekeeping.tasks.expire_help_requests": 600,

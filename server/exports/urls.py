@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from exports.views import ExportViewSet
+
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router.register("exports", ExportViewSet)
+
+urlpatterns = router.urls

@@ -1,52 +1,15 @@
 """Sends through Django's SMTP backend to a real listener on loopback."""
 
 import re
-import socket
-from contextlib import ExitStack
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from accounts.models import User
 from accounts.tasks import send_pending_invitations
 from accounts.tests.factories import UserFactory
+from common.tests.smtp_server import REFUSED_ADDRESS
 
-REFUSED_ADDRESS = "unknown@example.com"
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
-        if address == REFUSED_ADDRESS:
-            return "550 No such user"
-        envelope.rcpt_tos.append(address)
-        return "250 OK"
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
-@pytest.fixture(autouse=True)
-def start_smtp_server(settings):
-    """Point Django at a closed loopback port, and return a function that listens there and returns the inbox."""
-    reserved_socket = socket.socket()
-    reserved_socket.bind(("127.0.0.1", 0))
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
-    settings.EMAIL_HOST, settings.EMAIL_PORT = reserved_socket.getsockname()
-    controller = Controller(RecordingHandler(), hostname=settings.EMAIL_HOST, port=settings.EMAIL_PORT)
-
-    def start_server():
-        reserved_socket.close()
-        controller.start()
-        cleanup.callback(controller.stop)
-        return controller.handler.messages
-
-    with reserved_socket, ExitStack() as cleanup:
-        yield start_server
+pytestmark = pytest.mark.usefixtures("start_smtp_server")
 
 
 def test_code_delivered_over_smtp_signs_the_user_in(worker, start_smtp_server, create_api_client, verify_code):

@@ -1,0 +1,43 @@
+import re
+from collections.abc import Iterable, Iterator
+from itertools import groupby
+
+from exports.errors import ErrorCode
+from exports.formats.base import FormatContext, PayrollFormat
+from exports.formats.worker_checks import normalize_name, require_distinct_keys
+from exports.formats.writers import UTF8_CSV, Cells
+from exports.labels import Worker
+from exports.pay_minutes import sum_minutes
+from exports.payroll.rows import PayrollRow
+
+HEADER = [
+    "last_name",
+    "first_name",
+    "title",
+    "gusto_employee_id",
+    "regular_hours",
+    "overtime_hours",
+    "double_overtime_hours",
+]
+
+
+class GustoFormat(PayrollFormat):
+    file_type = UTF8_CSV
+
+    def validate_workers(self, workers: list[Worker]) -> None:
+        names_without_id = {normalize_name(worker) for worker in workers if not _get_gusto_id(worker)}
+        matched_by_name = [worker for worker in workers if normalize_name(worker) in names_without_id]
+        require_distinct_keys(matched_by_name, normalize_name, ErrorCode.DUPLICATE_NAME)
+
+    def lay_out_rows(self, rows: Iterable[PayrollRow], context: FormatContext) -> Iterator[Cells]:
+        yield HEADER
+        # Gusto takes one row per employee.
+        for worker, worker_rows in groupby(rows, lambda row: row.worker):
+            minutes = sum_minutes(row.minutes.positive_part for row in worker_rows)
+            if any(minutes):
+                yield [worker.last_name, worker.first_name, "", _get_gusto_id(worker), *minutes.hours]
+
+
+def _get_gusto_id(worker: Worker) -> str:
+    """Return the employee number if it has the form of a Gusto id. Without an id, Gusto matches by name."""
+    return worker.employee_number if re.fullmatch(r"[A-Za-z0-9]{6}", worker.employee_number) else ""
