@@ -11,6 +11,7 @@ from common.models import BaseModel
 
 MIN_RADIUS_M = 50
 MAX_RADIUS_M = 2000
+MAX_NO_WORK_DATE_COUNT = 1000
 
 
 def get_default_workdays() -> list[int]:

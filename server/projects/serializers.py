@@ -7,7 +7,7 @@ from rest_framework import serializers
 
 from accounts.roles import Role
 from accounts.serializers import RoleRestrictedSerializer
-from projects.models import MAX_RADIUS_M, MIN_RADIUS_M, Project
+from projects.models import MAX_NO_WORK_DATE_COUNT, MAX_RADIUS_M, MIN_RADIUS_M, Project
 
 
 @extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
@@ -66,7 +66,7 @@ class ProjectInputSerializer(serializers.Serializer):
     timeZone = serializers.CharField(source="time_zone", max_length=64, required=False)
     workdays = serializers.ListField(child=serializers.IntegerField(min_value=1, max_value=7), required=False)
     noWorkDates = serializers.ListField(
-        source="no_work_dates", child=serializers.DateField(), max_length=1000, required=False
+        source="no_work_dates", child=serializers.DateField(), max_length=MAX_NO_WORK_DATE_COUNT, required=False
     )
     customerName = serializers.CharField(source="customer_name", max_length=120, allow_blank=True, required=False)
     customerEmail = serializers.EmailField(source="customer_email", max_length=254, allow_blank=True, required=False)

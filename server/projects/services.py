@@ -16,7 +16,7 @@ from accounts.services.company import validate_time_zone
 from common.database import convert_unique_violation, save_changes
 from common.errors import InvalidFieldError
 from common.notifications import Topic, publish_change, publish_to_scopes
-from projects.models import CostCode, Project
+from projects.models import MAX_NO_WORK_DATE_COUNT, CostCode, Project
 
 convert_duplicate_project_code = convert_unique_violation(
     constraint_name="unique_project_code_per_company", field="code", code="project_code_in_use"
@@ -92,6 +92,17 @@ def change_crew(
     _set_crew(project, user_ids.union(added_user_ids).difference(removed_user_ids))
     _publish_project_change(project)
     return project
+
+
+@transaction.atomic
+def change_no_work_dates(
+    *, actor: User, project_id: UUID, added_dates: Collection[date] = (), removed_dates: Collection[date] = ()
+) -> Project:
+    dates = set(_lock_project(actor, project_id).no_work_dates).union(added_dates).difference(removed_dates)
+    if len(dates) > MAX_NO_WORK_DATE_COUNT:
+        detail = f"noWorkDates would have {len(dates)} dates, over {MAX_NO_WORK_DATE_COUNT}"
+        raise InvalidFieldError("noWorkDates", "too_many_no_work_dates", detail)
+    return update_project(actor=actor, project_id=project_id, no_work_dates=list(dates))
 
 
 @transaction.atomic

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import EmailCode, OfficeCode, User
-from accounts.services import users
+from accounts.services import sign_in, users
 from accounts.services.users import UserFields
 from accounts.tasks import send_pending_invitations
 from common.background import enqueue_task
@@ -77,6 +77,14 @@ def delete_account(*, actor: User) -> None:
     save_changes(actor, changes)
     delete_face_profile(user=actor, reason=FaceProfileDeletion.Reason.ACCOUNT_DELETION, deleted_by=actor)
     users.delete_credentials(actor)
+
+
+def delete_account_by_email(*, email: str, code: str) -> bool:
+    """Delete the account of `email` if `code` is its email code, and return whether the address had an account."""
+    user = sign_in.verify_email_ownership(email=email, code=code)
+    if user is not None:
+        delete_account(actor=user)
+    return user is not None
 
 
 def _assign_and_notify(actor: User, user: User, project_ids: Collection[UUID] | None) -> None:

@@ -6,7 +6,7 @@ from itertools import islice
 
 from onboarding.imports.columns import TableSchema
 
-MAX_COLUMN_COUNT = 200
+MAX_COLUMN_COUNT = 100
 MAX_HEADER_ROW_NUMBER = 30
 
 
