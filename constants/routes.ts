@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Clock: undefined;
+  Reports: { section?: "nailReports" | "tickets"; projectId?: string } | undefined;
   Alerts: undefined;
   More: undefined;
 };
@@ -29,6 +30,10 @@ export type RootStackParamList = {
   PersonTimesheet: { userId: string; userName: string; date: string };
   AddEntry: { userId?: string; date?: string } | undefined;
   EditEntry: { entryId: string };
+  NailReport: { reportId: string };
+  NailReportEditor: { reportId: string; projectId?: string };
+  NailIssues: { projectId?: string } | undefined;
+  NailIssue: { issueId: string };
   Alert: { alertId: string };
   AlertRule: { ruleId: string } | undefined;
   Profile: undefined;

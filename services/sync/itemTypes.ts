@@ -17,6 +17,11 @@ const PHOTO: SyncItemType = {
   topics: ["photos"],
   getSubjectId: (item) => ("photoId" in item ? item.photoId : undefined),
 };
+const NAIL_REPORT: SyncItemType = {
+  isListed: true,
+  topics: ["nailReports"],
+  getSubjectId: (item) => ("reportId" in item ? item.reportId : undefined),
+};
 
 export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   clock_in: PUNCH,
@@ -33,4 +38,8 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   help_request: LOGGED_ATTEMPT,
   photo_create: PHOTO,
   photo_update: PHOTO,
+  nail_report_save: NAIL_REPORT,
+  nail_report_submit: NAIL_REPORT,
+  nail_report_delete: NAIL_REPORT,
+  nail_issue_resolve: NAIL_REPORT,
 };

@@ -25,6 +25,10 @@ const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
   foreman_clock_out: "user-pen",
   photo_create: "camera",
   photo_update: "pen",
+  nail_report_save: "hammer",
+  nail_report_submit: "hammer",
+  nail_report_delete: "trash-can",
+  nail_issue_resolve: "clipboard-check",
 };
 
 const STATUS_TONES = {
