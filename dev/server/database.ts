@@ -12,6 +12,9 @@ export interface Database {
   timeEntries: (TimeEntry & Partial<Schemas["TimeEntryDetail"]>)[];
   timesheets: Schemas["Timesheet"][];
   correctionRequests: Schemas["CorrectionRequest"][];
+  rejectedItems: Schemas["RejectedItem"][];
+  /** By user id, the fields of a crew status that do not come from `timeEntries`. */
+  crewMemberOverrides: Record<string, Partial<Schemas["CrewMember"]>>;
   /** Newest first. */
   alerts: Schemas["Alert"][];
   alertRules: Schemas["AlertRule"][];
@@ -38,6 +41,8 @@ export function createDatabase(): Database {
     timeEntries: [],
     timesheets: [],
     correctionRequests: [],
+    rejectedItems: [],
+    crewMemberOverrides: {},
     alerts: [],
     alertRules: [],
     syncItems: [],

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createPage, defineRoute, getRowById, HttpError } from "@/dev/server/route";
 
-const EMPTY_TIMESHEET = {
+export const EMPTY_TIMESHEET = {
   days: [],
   workedMinutes: 0,
   regularMinutes: 0,
@@ -41,8 +41,12 @@ export const hoursRoutes = [
     });
     return signOff;
   }),
-  defineRoute("get", "/correction-requests", ({ database, query: { entryId } }) =>
-    createPage(database.correctionRequests.filter((request) => entryId === undefined || request.entryId === entryId)),
+  defineRoute("get", "/correction-requests", ({ database, query: { entryId, isResolved } }) =>
+    createPage(
+      database.correctionRequests
+        .filter((request) => entryId === undefined || request.entryId === entryId)
+        .filter(({ resolvedAt }) => isResolved === undefined || isResolved === (resolvedAt !== null)),
+    ),
   ),
   defineRoute("post", "/correction-requests", ({ database, user, body: { entryId = null, date = "", message } }) => {
     const request = {

@@ -1,9 +1,10 @@
 import { createPage, defineRoute, HttpError } from "@/dev/server/route";
 import type { QueryParams, TimeEntry } from "@/services/api/types";
 
-function matchesFilter(entry: TimeEntry, { userId, from, to }: QueryParams<"/time-entries">): boolean {
+function matchesFilter(entry: TimeEntry, { userId, from, to, needsReview }: QueryParams<"/time-entries">): boolean {
   return (
     (userId === undefined || entry.userId === userId) &&
+    (!needsReview || entry.needsReview) &&
     (from === undefined || entry.outAt === null || Date.parse(entry.outAt) > Date.parse(from)) &&
     (to === undefined || Date.parse(entry.inAt) < Date.parse(to))
   );

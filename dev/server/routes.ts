@@ -1,5 +1,6 @@
 import { alertRoutes } from "@/dev/server/alerts";
 import { companyRoutes } from "@/dev/server/company";
+import { crewRoutes } from "@/dev/server/crew";
 import { faceRoutes } from "@/dev/server/face";
 import { hoursRoutes } from "@/dev/server/hours";
 import { offlineDataRoutes } from "@/dev/server/offlineData";
@@ -8,11 +9,14 @@ import { projectRoutes } from "@/dev/server/projects";
 import type { Route } from "@/dev/server/route";
 import { sessionRoutes } from "@/dev/server/session";
 import { syncRoutes } from "@/dev/server/sync";
+import { timesheetRoutes } from "@/dev/server/timesheets";
 
 export const routes: Route[] = [
   ...alertRoutes,
   ...faceRoutes,
   ...hoursRoutes,
+  ...crewRoutes,
+  ...timesheetRoutes,
   ...offlineDataRoutes,
   ...sessionRoutes,
   ...syncRoutes,

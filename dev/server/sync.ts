@@ -1,3 +1,4 @@
+import { applyCrewPunch } from "@/dev/server/crew";
 import type { Database } from "@/dev/server/database";
 import { createTimeEntry } from "@/dev/server/factories";
 import { defineRoute } from "@/dev/server/route";
@@ -12,7 +13,7 @@ function getJobFields(
   return { projectId, projectName, costCodeId, costCode: costCode?.code ?? null, costCodeName: costCode?.name ?? null };
 }
 
-/** Applies the user's own punches at their device time. Returns a rejection code, or undefined if `item` is accepted. */
+/** Applies punches at their device time. Returns a rejection code, or undefined if `item` is accepted. */
 function applyItem(database: Database, userId: string, item: SyncItem): string | undefined {
   const { timeEntries } = database;
   const punchedAt = item.deviceCreatedAt;
@@ -29,6 +30,7 @@ function applyItem(database: Database, userId: string, item: SyncItem): string |
     return undefined;
   }
   if (!("entryId" in item) || "userId" in item) {
+    applyCrewPunch(database, item);
     return undefined;
   }
   if (openEntry?.id !== item.entryId) {

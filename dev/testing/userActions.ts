@@ -14,3 +14,15 @@ export async function pressSheetButton(name: string): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+/** Enters `time`, such as "4:30 PM", in the picker of a `TimeField`. */
+export async function fillTimeField(label: string, time: string): Promise<void> {
+  const [hours = "", minutes = "", period = ""] = time.split(/[: ]/);
+  await pressButton(new RegExp(`^${label}:`));
+  await pressButton("toggle keyboard");
+  const [hoursInput, minutesInput] = screen.getAllByPlaceholderText("00");
+  await userEvent.paste(hoursInput!, hours);
+  await userEvent.paste(minutesInput!, minutes);
+  await userEvent.press(screen.getByText(period));
+  await pressSheetButton("Done");
+}
