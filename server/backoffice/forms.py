@@ -12,6 +12,7 @@ from accounts.models import User
 from accounts.querysets import CompanyQuerySet
 from backoffice.errors import describe_error
 from common.errors import ServiceError
+from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
 from projects.models import Project
 
 
@@ -39,8 +40,11 @@ class OfficeForm(forms.Form):
             yield
         except ServiceError as error:
             for path, code in (error.fields or {"": error.code}).items():
-                name = self.service_field_names.get(path, camel_case_to_spaces(path).replace(" ", "_"))
-                self.add_error(name if name in self.fields else None, describe_error(code))
+                self.add_service_error(path, code)
+
+    def add_service_error(self, path: str, code: str) -> None:
+        name = self.service_field_names.get(path, camel_case_to_spaces(path).replace(" ", "_"))
+        self.add_error(name if name in self.fields else None, describe_error(code))
 
 
 class FilterForm(OfficeForm):
@@ -63,6 +67,17 @@ class DateInput(forms.DateInput):
 
     def __init__(self, attrs: dict[str, Any] | None = None) -> None:
         super().__init__(attrs, format="%Y-%m-%d")
+
+
+class CalendarDateField(forms.DateField):
+    """A date in a range where day and week arithmetic cannot overflow."""
+
+    widget = DateInput
+
+    def validate(self, value: Any) -> None:
+        super().validate(value)
+        if value and not EARLIEST_TIMESTAMP.date() <= value < LATEST_TIMESTAMP.date():
+            raise ValidationError(self.error_messages["invalid"], code="invalid")
 
 
 class TimeInput(forms.TimeInput):

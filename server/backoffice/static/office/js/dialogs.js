@@ -18,7 +18,10 @@ async function cancelDialog() {
   }
 }
 
-dialog.addEventListener("htmx:afterSwap", () => {
+dialog.addEventListener("htmx:afterSwap", ({ target }) => {
+  if (target !== dialog) {
+    return;
+  }
   if (!dialog.open) {
     hasUnsavedInput = false;
     dialog.showModal();
