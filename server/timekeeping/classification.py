@@ -44,7 +44,7 @@ class MinuteTotals:
     double_time_minutes: int = 0
     worked_minutes: int = 0
 
-    def add_minutes(self, minutes: ClassifiedMinutes) -> None:
+    def add_minutes(self, minutes: "ClassifiedMinutes | MinuteTotals") -> None:
         self.regular_minutes += minutes.regular_minutes
         self.overtime_minutes += minutes.overtime_minutes
         self.double_time_minutes += minutes.double_time_minutes
