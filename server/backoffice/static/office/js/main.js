@@ -1,4 +1,5 @@
 import "./dialogs.js";
+import "./formsets.js";
 import "./liveUpdates.js";
 import "./personPicker.js";
 import "./requests.js";

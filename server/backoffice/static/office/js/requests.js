@@ -1,7 +1,16 @@
 import { fetchCurrentPage, replaceFragment } from "./fragments.js";
 import { showError, showToast } from "./toasts.js";
 
+const STATUS_CONFLICT = 409;
+
 const { csrfToken, networkError, serverError } = document.body.dataset;
+
+async function refreshPage() {
+  const page = await fetchCurrentPage();
+  const focusedId = document.activeElement.id;
+  replaceFragment(document.getElementById("page"), page);
+  (document.getElementById(focusedId) ?? document.getElementById("page")).focus({ preventScroll: true });
+}
 
 document.addEventListener("htmx:configRequest", ({ detail }) => {
   detail.headers["X-CSRFToken"] = csrfToken;
@@ -11,16 +20,14 @@ document.addEventListener("htmx:sendError", () => showError(networkError));
 
 document.addEventListener("htmx:responseError", ({ detail: { xhr } }) => {
   showError(xhr.getResponseHeader("X-Error-Code") ? xhr.responseText : serverError);
+  if (xhr.status === STATUS_CONFLICT) {
+    refreshPage().catch(() => showError(networkError));
+  }
 });
 
-document.addEventListener("office:saved", async ({ detail }) => {
-  try {
-    const page = await fetchCurrentPage();
-    const focusedId = document.activeElement.id;
-    replaceFragment(document.getElementById("page"), page);
-    (document.getElementById(focusedId) ?? document.getElementById("page")).focus({ preventScroll: true });
-    showToast(detail.message);
-  } catch {
-    showError(`${detail.message} ${networkError}`);
-  }
+document.addEventListener("office:saved", ({ detail: { message } }) => {
+  refreshPage().then(
+    () => showToast(message),
+    () => showError(`${message} · ${networkError}`),
+  );
 });

@@ -1,0 +1,65 @@
+{% load time_entries %}
+<div class="card table-card">
+  <table class="timesheet-grid">
+    <thead>
+      <tr>
+        <th class="selection screen-only"><input id="select-all" type="checkbox" aria-label="{% translate 'Select everyone on this page' %}"></th>
+        <th>{% translate "Person" %}</th>
+        {% for day in timesheets.0.days %}<th class="numeric{% if day.date == today %} today{% endif %}">{{ day.date|date:"D j"|capfirst }}</th>{% endfor %}
+        <th class="numeric">{% translate "Regular" context "pay class" %}</th>
+        <th class="numeric">{% translate "Overtime" context "pay class" %}</th>
+        {% if has_double_time %}<th class="numeric">{% translate "Double" context "pay class" %}</th>{% endif %}
+        <th class="numeric">{% translate "Total" %}</th>
+        <th class="centered">{% translate "Sign-off" %}</th>
+        <th>{% translate "Status" %}</th>
+      </tr>
+    </thead>
+    <tbody>
+      {% for timesheet in timesheets %}
+        {% capture as time_card_url %}{% url "timesheets:time_card" timesheet.user.id %}?week={{ week_start.isoformat }}{% endcapture %}
+        <tr>
+          <td class="selection screen-only">
+            {% if timesheet.approvable_entry_ids %}
+              <input type="checkbox" name="entry_ids" value="{{ timesheet.approvable_entry_ids|join:' ' }}" autocomplete="off" aria-label="{% blocktranslate with name=timesheet.user.full_name %}Select {{ name }}{% endblocktranslate %}">
+            {% endif %}
+          </td>
+          <th scope="row">{% person timesheet.user url=time_card_url %}</th>
+          {% for day in timesheet.days %}
+            <td class="numeric muted">
+              {% if day.needs_review %}
+                <a class="day-hours chip tone-warning" href="{{ time_card_url }}">{% icon "flag" %}{{ day.worked_minutes|hours }}<span class="visually-hidden">{% translate "To review" %}</span></a>
+              {% elif day.has_open_entry %}
+                <a class="day-hours" href="{{ time_card_url }}" title="{% translate 'On the clock' %}">{% icon "circle" %}{% if day.worked_minutes %}{{ day.worked_minutes|hours }}{% else %}{% translate "In" context "on the clock" %}{% endif %}</a>
+              {% elif day.worked_minutes %}
+                <a class="day-hours" href="{{ time_card_url }}" tabindex="-1">{{ day.worked_minutes|hours }}</a>
+              {% else %}–{% endif %}
+            </td>
+          {% endfor %}
+          {% include "timesheets/parts/pay_cells.html" with totals=timesheet %}
+          <td class="centered muted">
+            {% if timesheet.signed_off_at %}
+              <span class="text-success" role="img" aria-label="{% translate 'Confirmed by the worker' %}" title="{% translate 'Confirmed by the worker' %}">{% icon "circle-check" %}</span>
+            {% else %}–{% endif %}
+          </td>
+          <td>
+            <div class="chips">
+              {% with status=timesheet.user.timesheet_status %}
+                {% if status == statuses.NEEDS_REVIEW %}
+                  {% include "timesheets/parts/flag_chips.html" with flags=timesheet.review_flags %}
+                {% elif status == statuses.READY %}
+                  {% translate "Ready" context "timesheet" as label %}{% chip label "primary" %}
+                {% elif status == statuses.OPEN %}
+                  {% chip _("On the clock") %}
+                {% elif status == statuses.APPROVED %}
+                  {% translate "Approved" context "timesheet" as label %}{% chip label "success" icon="check" %}
+                {% else %}
+                  {% chip _("No hours") %}
+                {% endif %}
+              {% endwith %}
+            </div>
+          </td>
+        </tr>
+      {% endfor %}
+    </tbody>
+  </table>
+</div>
