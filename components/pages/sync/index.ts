@@ -1,2 +1,3 @@
+export { getRejectionMessage } from "./rejectionMessage";
 export { SyncNowButton } from "./SyncNowButton";
 export { SyncQueueList } from "./SyncQueueList";
