@@ -1,10 +1,10 @@
-import { baseApi } from "@/services/api/baseApi";
 import { type ApiError, isAccessDenied, isConnectionError, toApiError } from "@/services/api/errors";
 import { uploadJpeg } from "@/services/api/fileTransfers";
 import type { AppThunk, RootState } from "@/services/redux/store";
 import { selectCurrentUser } from "@/services/session/sessionSlice";
-import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
-import { removeQueueRecords, updateQueueRecords } from "@/services/sync/queueStorage";
+import { updateQueueRecords } from "@/services/sync/queueStorage";
+import { getOverallSyncState } from "@/services/sync/recordStatus";
+import { releaseSyncedRecords } from "@/services/sync/releaseSyncedRecords";
 import { selectQueueRecords, syncActions } from "@/services/sync/syncSlice";
 import type { QueueRecord } from "@/services/sync/types";
 
@@ -28,9 +28,8 @@ function isSignedIn(state: RootState, userId: string): boolean {
   return selectCurrentUser(state)?.id === userId;
 }
 
-/** Uploads the remaining files of `record`, and removes it once the open screens have fetched its effect. */
-function uploadRecordFiles(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { crashReporter, encryptedStorage }) => {
+function uploadRemainingFiles(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { encryptedStorage }) => {
     let files = record.files ?? [];
     const uploads = files.flatMap(({ name, uploadUrl }) => (uploadUrl === undefined ? [] : [{ name, uploadUrl }]));
 
@@ -51,12 +50,7 @@ function uploadRecordFiles(userId: string, record: QueueRecord): AppThunk<Promis
 
       files = files.map((file) => (file.name === name ? { name } : file));
       await dispatch(updateQueueRecords(userId, [{ ...record, files }]));
-      await encryptedStorage.getCachedFiles(userId).writeFile(name, bytes).catch(crashReporter.recordError);
     }
-
-    dispatch(baseApi.util.invalidateTags(SYNC_ITEM_TYPES[record.item.type].topics));
-    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
-    await dispatch(removeQueueRecords(userId, [record]));
   };
 }
 
@@ -76,7 +70,7 @@ function markFileRefused(userId: string, itemId: string, fileErrorCode: string):
 function attemptRecordUpload(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
   return async (dispatch) => {
     try {
-      await dispatch(uploadRecordFiles(userId, record));
+      await dispatch(uploadRemainingFiles(userId, record));
     } catch (error) {
       const refusalCode = getRefusalCode(toApiError(error));
       if (refusalCode === undefined) {
@@ -87,6 +81,14 @@ function attemptRecordUpload(userId: string, record: QueueRecord): AppThunk<Prom
   };
 }
 
+/** Returns the accepted records with files, and nothing once `userId` has signed out. */
+function selectFileRecords(state: RootState, userId: string, fileState: "pending" | "synced"): QueueRecord[] {
+  const records = isSignedIn(state, userId) ? selectQueueRecords(state) : [];
+  return records.filter(
+    (record) => record.files && record.syncState === "synced" && getOverallSyncState(record) === fileState,
+  );
+}
+
 /** Uploads the files of accepted items in order, one at a time. Never throws, and one bad file blocks no other. */
 export function uploadQueuedFiles(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { crashReporter }) => {
@@ -94,26 +96,25 @@ export function uploadQueuedFiles(): AppThunk<Promise<void>> {
     if (userId === undefined) {
       return;
     }
-    const records = selectQueueRecords(getState()).filter(
-      ({ syncState, files, fileErrorCode }) => syncState === "synced" && files && fileErrorCode === undefined,
-    );
+    const errors: ApiError[] = [];
 
-    let lastError: ApiError | null = null;
-    for (const record of records) {
-      try {
-        await dispatch(attemptRecordUpload(userId, record));
-      } catch (error) {
-        lastError = toApiError(error);
-        if (lastError.code === "unexpected_error") {
-          crashReporter.recordError(error);
-        }
-        if (isConnectionError(error)) {
-          break;
-        }
+    function handleError(error: unknown) {
+      const apiError = toApiError(error);
+      errors.push(apiError);
+      if (apiError.code === "unexpected_error") {
+        crashReporter.recordError(error);
       }
     }
+
+    for (const record of selectFileRecords(getState(), userId, "pending")) {
+      await dispatch(attemptRecordUpload(userId, record)).catch(handleError);
+      if (errors.some(isConnectionError)) {
+        break;
+      }
+    }
+    await dispatch(releaseSyncedRecords(userId, selectFileRecords(getState(), userId, "synced"))).catch(handleError);
     if (isSignedIn(getState(), userId)) {
-      dispatch(syncActions.fileUploadsEnded(lastError));
+      dispatch(syncActions.fileUploadsEnded(errors[0] ?? null));
     }
   };
 }
