@@ -11,6 +11,7 @@ from dev.demo.alerts import seed_alerts
 from dev.demo.company import DemoCompany
 from dev.demo.faces import seed_faces
 from dev.demo.people import seed_people
+from dev.demo.photos import seed_photos
 from dev.demo.projects import seed_projects
 from dev.demo.shifts import seed_shifts
 from dev.demo.timesheets import seed_timesheets
@@ -26,6 +27,7 @@ STEPS = [
     seed_shifts,
     seed_timesheets,
     seed_alerts,
+    seed_photos,
 ]
 
 
