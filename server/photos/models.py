@@ -77,5 +77,5 @@ class Photo(BaseModel):
 
     @property
     def sync_state(self) -> "Photo.SyncState":
-        has_all_files = self.original and (self.annotated or self.annotation_id is None)
+        has_all_files = self.original and (self.annotated or not self.shapes)
         return self.SyncState.SYNCED if has_all_files else self.SyncState.PENDING

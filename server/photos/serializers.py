@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from common.serializer_fields import TimestampField
 from photos.images import MAX_EDGE_PX
 from photos.models import Photo
 
@@ -44,6 +45,21 @@ class ImageUploadSerializer(serializers.Serializer):
     file = serializers.FileField(allow_empty_file=True)
 
 
+class PhotoQuerySerializer(serializers.Serializer):
+    """Each source is a lookup of `Photo`."""
+
+    projectId = serializers.UUIDField(source="project_id", required=False)
+    category = serializers.ChoiceField(Photo.Category.values, required=False)
+
+    def get_fields(self) -> dict[str, serializers.Field]:
+        # `from` is a Python keyword, so it cannot be a class attribute.
+        return {
+            **super().get_fields(),
+            "from": TimestampField(source="taken_at__gte", required=False),
+            "to": TimestampField(source="taken_at__lt", required=False, help_text="Exclusive."),
+        }
+
+
 class PhotoSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     projectId = serializers.UUIDField(source="project_id")
@@ -60,7 +76,6 @@ class PhotoSerializer(serializers.Serializer):
     annotationId = serializers.UUIDField(source="annotation_id", allow_null=True)
     originalUri = serializers.SerializerMethodField("get_original_uri")
     annotatedUri = serializers.SerializerMethodField("get_annotated_uri")
-    imageVersion = serializers.IntegerField(source="image_version")
     syncState = serializers.ChoiceField(Photo.SyncState.values, source="sync_state")
 
     def get_original_uri(self, photo: Photo) -> str | None:

@@ -2,9 +2,8 @@ from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
-from django_filters import rest_framework as filters
 from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import mixins, status, viewsets
 from rest_framework.decorators import action
 from rest_framework.parsers import FileUploadParser, MultiPartParser
@@ -15,7 +14,7 @@ from accounts.authentication import get_actor
 from accounts.models import User
 from common.validation import validate_input
 from photos.models import Photo, PhotoQuerySet
-from photos.serializers import ImageUploadSerializer, PhotoSerializer
+from photos.serializers import ImageUploadSerializer, PhotoQuerySerializer, PhotoSerializer
 from photos.services.files import Variant, read_image, store_annotated_image, store_original
 
 JPEG_RESPONSE = {(200, "image/jpeg"): OpenApiTypes.BINARY}
@@ -38,20 +37,17 @@ class JpegBodyParser(FileUploadParser):
 UPLOAD_PARSERS = [MultiPartParser, JpegBodyParser]
 
 
-class PhotoFilter(filters.FilterSet):
-    projectId = filters.UUIDFilter("project_id")
-    category = filters.ChoiceFilter(choices=Photo.Category.choices)
-
-
+@extend_schema_view(list=extend_schema(parameters=[PhotoQuerySerializer]))
 class PhotoViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     queryset = Photo.objects.none()
     serializer_class = PhotoSerializer
-    filterset_class = PhotoFilter
     lookup_value_converter = "uuid"
     ordering = ["-taken_at", "-id"]
 
     def get_queryset(self) -> PhotoQuerySet:
-        return Photo.objects.filter_by_user_access(get_actor(self.request)).select_related("project", "user")
+        lookups = validate_input(PhotoQuerySerializer, self.request.query_params.dict())
+        photos = Photo.objects.filter_by_user_access(get_actor(self.request))
+        return photos.filter(**lookups).select_related("project", "user")
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         photo = Photo.objects.select_related("project", "user").get_for_user(get_actor(request), pk)

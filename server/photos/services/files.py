@@ -69,7 +69,7 @@ def store_annotated_image(*, actor: User, photo_id: UUID, annotation_id: UUID, f
 
     with transaction.atomic():
         photo = _lock_photo(actor, photo_id)
-        if photo.annotation_id != annotation_id:
+        if photo.annotation_id != annotation_id or not photo.shapes:
             return
         _require_uploader(actor, photo, photo.annotated_by_id)
         if not photo.annotated:

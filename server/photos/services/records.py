@@ -107,6 +107,6 @@ def get_project_photos(*, project: Project, photo_ids: Sequence[UUID], field: st
 
 def _set_annotation(photo: Photo, annotation: Annotation, author: User) -> None:
     photo.shapes = annotation["shapes"]
-    photo.annotation_id = annotation["id"] if photo.shapes else None
+    photo.annotation_id = annotation["id"]
     photo.annotated_by = author if photo.shapes else None
     clear_file(photo.annotated)
