@@ -55,6 +55,8 @@ export type Tone = "primary" | "success" | "warning" | "danger" | "neutral";
 
 export const theme = {
   colors,
+  /** Brighter than the palette, to stand out on any photo. */
+  annotationColors: { red: "#FF3B30", yellow: "#FFD60A", blue: "#30B0FF", white: "#FFFFFF" },
   fonts,
   typography,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },

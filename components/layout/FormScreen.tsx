@@ -16,7 +16,10 @@ import {
 import { ScreenContainer, type ScreenContainerProps } from "./ScreenContainer";
 
 type FormScreenProps<Values extends FieldValues, Output, Result> = FormSubmissionOptions<Values, Output, Result> &
-  Pick<ScreenContainerProps, "title" | "subtitle" | "headerAction" | "backIcon" | "children"> & {
+  Pick<
+    ScreenContainerProps,
+    "title" | "subtitle" | "headerAction" | "backIcon" | "background" | "isScrollable" | "children"
+  > & {
     submitLabel: string;
     /** Shown above the buttons, such as a running total. */
     footerHeader?: ReactNode;
@@ -34,6 +37,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   footerHeader,
   secondaryAction,
   confirmsDiscard = true,
+  background = "surface",
   children,
   ...screenProps
 }: FormScreenProps<Values, Output, Result>) {
@@ -69,13 +73,18 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       {footerHeader}
       <ButtonRow>
         {secondaryAction && <Button variant="secondary" disabled={isSubmitting} {...secondaryAction} />}
-        <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+        <Button
+          variant={background === "dark" ? "onDark" : "primary"}
+          label={submitLabel}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       </ButtonRow>
     </>
   );
 
   return (
-    <ScreenContainer {...screenProps} background="surface" footer={footer}>
+    <ScreenContainer {...screenProps} background={background} footer={footer}>
       {children}
       {blockedAction && (
         <ConfirmationSheet

@@ -3,6 +3,7 @@ export { ErrorBoundary } from "./ErrorBoundary";
 export { ErrorState } from "./ErrorState";
 export { FormScreen } from "./FormScreen";
 export { GroupedList } from "./GroupedList";
+export { createListCells, type ListCell } from "./listCells";
 export { PaginatedList } from "./PaginatedList";
 export { PermissionDeniedState } from "./PermissionDeniedState";
 export { ProjectFilterScreen } from "./ProjectFilterScreen";
