@@ -10,6 +10,7 @@ from common.redis_breaker import redis_breaker
 from dev.demo.alerts import seed_alerts
 from dev.demo.company import DemoCompany
 from dev.demo.faces import seed_faces
+from dev.demo.nail_reports import seed_nail_reports
 from dev.demo.people import seed_people
 from dev.demo.photos import seed_photos
 from dev.demo.projects import seed_projects
@@ -27,6 +28,7 @@ STEPS = [
     seed_shifts,
     seed_timesheets,
     seed_alerts,
+    seed_nail_reports,
     seed_photos,
 ]
 

@@ -18,6 +18,7 @@ export interface Database {
   /** Newest first. */
   alerts: Schemas["Alert"][];
   alertRules: Schemas["AlertRule"][];
+  nailReports: Schemas["NailReport"][];
   /** Each uploaded item once, in order of arrival. */
   syncItems: { userId: string; item: SyncItem; result: SyncResult }[];
 }
@@ -45,6 +46,7 @@ export function createDatabase(): Database {
     crewMemberOverrides: {},
     alerts: [],
     alertRules: [],
+    nailReports: [],
     syncItems: [],
   };
 }

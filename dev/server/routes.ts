@@ -3,6 +3,7 @@ import { companyRoutes } from "@/dev/server/company";
 import { crewRoutes } from "@/dev/server/crew";
 import { faceRoutes } from "@/dev/server/face";
 import { hoursRoutes } from "@/dev/server/hours";
+import { nailReportRoutes } from "@/dev/server/nailReports";
 import { offlineDataRoutes } from "@/dev/server/offlineData";
 import { peopleRoutes } from "@/dev/server/people";
 import { projectRoutes } from "@/dev/server/projects";
@@ -17,6 +18,7 @@ export const routes: Route[] = [
   ...hoursRoutes,
   ...crewRoutes,
   ...timesheetRoutes,
+  ...nailReportRoutes,
   ...offlineDataRoutes,
   ...sessionRoutes,
   ...syncRoutes,
