@@ -1130,21 +1130,27 @@ paths:
       - in: query
         name: category
         schema:
-          type: string
           enum:
-          - after
-          - before
-          - delivery
-          - issue
-          - other
           - progress
+          - issue
           - safety
+          - delivery
+          - before
+          - after
+          - other
+          type: string
+          minLength: 1
       - name: cursor
         required: false
         in: query
         description: The pagination cursor value.
         schema:
           type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
       - name: pageSize
         required: false
         in: query
@@ -1156,6 +1162,12 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
       tags:
       - photos
       security:
@@ -1682,55 +1694,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedLateArrivalList'
-          description: ''
-        default:
-          description: A refusal or a failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /projects/{id}/analytics/photos:
-    get:
-      operationId: projects_analytics_photos_list
-      parameters:
-      - name: cursor
-        required: false
-        in: query
-        description: The pagination cursor value.
-        schema:
-          type: string
-      - in: query
-        name: days
-        schema:
-          enum:
-          - 7
-          - 30
-          - 90
-          type: integer
-          default: 30
-        description: Ending today.
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      - name: pageSize
-        required: false
-        in: query
-        description: Number of results to return per page.
-        schema:
-          type: integer
-      tags:
-      - projects
-      security:
-      - tokenAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/PaginatedPhotoList'
           description: ''
         default:
           description: A refusal or a failure
