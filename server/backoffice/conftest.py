@@ -13,3 +13,8 @@ def create_office_client(db):
         return client
 
     return create_client
+
+
+@pytest.fixture
+def pm_browser(create_office_client, pm):
+    return create_office_client(pm, is_htmx=True)
