@@ -1,0 +1,3 @@
+{% extends "office/dialog.html" %}
+
+{% block title %}{% translate "Edit settings" %}{% endblock %}

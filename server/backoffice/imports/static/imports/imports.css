@@ -1,0 +1,18 @@
+.import-form input[type="file"] {
+  padding: 28px 20px;
+  border-style: dashed;
+  background: var(--surface-hover);
+  cursor: pointer;
+}
+
+.import-form:not(.htmx-request) .import-progress {
+  display: none;
+}
+
+.import-form .columns {
+  align-items: stretch;
+}
+
+.import-value {
+  overflow-wrap: anywhere;
+}

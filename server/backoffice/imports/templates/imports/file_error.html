@@ -1,0 +1,1 @@
+<p class="notice tone-danger" role="alert">{% icon "circle-exclamation" %}{{ message }}</p>

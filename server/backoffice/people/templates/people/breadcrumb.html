@@ -1,0 +1,1 @@
+<a href="{% url 'people:index' %}">{% icon "chevron-left" %}{% translate "People" %}</a>

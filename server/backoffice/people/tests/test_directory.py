@@ -1,0 +1,81 @@
+import pytest
+from django.utils import timezone
+
+from accounts.tests.factories import PayRateFactory, UserFactory
+from backoffice.tests.helpers import count_queries, get_text
+from faces.services import enroll_face
+from faces.tests.factories import FaceProfileFactory, create_template
+
+URL = "/office/people/"
+
+
+def list_first_names(client, **query):
+    return [person.first_name for person in client.get(URL, query).context["page"]]
+
+
+def test_list_has_only_active_people_of_the_company(admin_client, company, worker, other_company_admin):
+    UserFactory(company=company, deactivated_at=timezone.now())
+
+    assert list_first_names(admin_client) == ["Ana", "Jo"]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ({"search": "réyes"}, ["Ana"]),
+        ({"role": "foreman"}, ["Frank"]),
+        ({"status": "duplicate_face"}, ["Ana"]),
+        ({"status": "no_face"}, ["Frank", "Jo"]),
+        ({"status": "no_pay_rate"}, ["Ana", "Jo"]),
+        ({"status": "not_signed_in"}, ["Ana", "Frank"]),
+        ({"status": "deactivated"}, ["Sam"]),
+        ({"project": "invalid", "page": "x"}, ["Ana", "Frank", "Jo"]),
+    ],
+)
+def test_list_is_filtered(admin_client, company, worker, foreman, query, expected):
+    UserFactory(company=company, deactivated_at=timezone.now())
+    FaceProfileFactory(user=worker, duplicate_of=foreman)
+    PayRateFactory(user=foreman)
+
+    assert list_first_names(admin_client, **query) == expected
+
+
+def test_list_is_filtered_by_project(admin_client, project):
+    assert list_first_names(admin_client, project=project.id) == ["Ana", "Frank"]
+
+
+def test_admin_sees_pay_and_consent(admin_client, worker):
+    PayRateFactory(user=worker, hourly_rate_cents=3125)
+    versions = {"model_version": 1, "consent_version": 1, "consent_language": "es"}
+    enroll_face(actor=worker, user_id=worker.id, template_vector=create_template(), sample_count=3, **versions)
+
+    text = get_text(admin_client.get(f"{URL}{worker.id}/"))
+
+    assert "$31.25 per hour" in text
+    assert "Version 1, Español" in text
+
+
+@pytest.mark.parametrize("path", ["", "{id}/"])
+def test_pm_sees_neither_pay_nor_duplicate_faces(create_office_client, pm, worker, foreman, path):
+    PayRateFactory(user=worker, hourly_rate_cents=3125)
+    FaceProfileFactory(user=worker, duplicate_of=foreman)
+
+    text = get_text(create_office_client(pm).get(URL + path.format(id=worker.id)))
+
+    assert "Ana Reyes" in text
+    assert "31.25" not in text
+    assert "Duplicate face" not in text
+
+
+def test_person_of_another_company_is_not_found(admin_client, other_company_admin):
+    assert admin_client.get(f"{URL}{other_company_admin.id}/").status_code == 404
+
+
+def test_list_query_count_is_constant(admin_client, company, project, worker):
+    initial_count = count_queries(admin_client, URL)
+    for person in UserFactory.create_batch(60, company=company):
+        project.assigned_users.add(person)
+        PayRateFactory(user=person)
+        FaceProfileFactory(user=person, duplicate_of=worker)
+
+    assert count_queries(admin_client, URL) == initial_count

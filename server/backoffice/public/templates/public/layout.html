@@ -1,0 +1,3 @@
+{% extends "office/public.html" %}
+
+{% block head %}<link rel="stylesheet" href="{% static 'public/public.css' %}">{% endblock %}

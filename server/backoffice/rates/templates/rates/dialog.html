@@ -1,0 +1,4 @@
+{% extends "office/dialog.html" %}
+
+{% block dialog_class %}narrow{% endblock %}
+{% block title %}{{ title }}{% endblock %}
