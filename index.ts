@@ -8,6 +8,7 @@ import { openSettings } from "expo-linking";
 
 import { createApp } from "@/app/createApp";
 import { FaceCamera } from "@/components/native/FaceCamera";
+import { SignaturePad } from "@/components/native/SignaturePad";
 import { SiteMap } from "@/components/native/SiteMap";
 import type { Dependencies } from "@/services/dependencies";
 import { createWebSocketGateway } from "@/services/live/webSocketGateway";
@@ -45,6 +46,7 @@ function createNativeDependencies(): Dependencies {
     sharing: createSharing(),
     system: { getUptimeMs: getUptimeAsync, openSettings },
     FaceCamera,
+    SignaturePad,
     SiteMap,
   };
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text, Touchable } from "@/components/common";
 import { useNewAlertBanner } from "@/components/pages/alerts";
 import { useOfflineCrews } from "@/components/pages/crew";
+import { useTicketPrefetch } from "@/components/pages/tickets";
 import type { TabParamList } from "@/constants/routes";
 import { useLiveUpdates } from "@/services/live/useLiveUpdates";
 import { hasRole } from "@/services/roles";
@@ -26,6 +27,7 @@ export function TabNavigator() {
   // The tabs are mounted exactly while an active member of a company is signed in.
   useLiveUpdates();
   useNewAlertBanner();
+  useTicketPrefetch();
   useOfflineCrews();
 
   return (

@@ -8,11 +8,13 @@ import { hoursRoutes } from "./hours/routes";
 import { peopleRoutes } from "./people/routes";
 import { projectRoutes } from "./projects/routes";
 import { syncRoutes } from "./sync/routes";
+import { ticketRoutes } from "./tickets/routes";
 import { timesheetRoutes } from "./timesheets/routes";
 
 /** Tabs and More menu rows appear in this order. */
 export const features: FeatureRoutes[] = [
   clockRoutes,
+  ticketRoutes,
   alertRoutes,
   hoursRoutes,
   crewRoutes,

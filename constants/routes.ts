@@ -36,6 +36,11 @@ export type RootStackParamList = {
   NailIssue: { issueId: string };
   Alert: { alertId: string };
   AlertRule: { ruleId: string } | undefined;
+  /** `projectId` preselects the project of a new ticket. */
+  Ticket: { ticketId: string; isNew?: boolean; projectId?: string };
+  TicketSignature: { ticketId: string };
+  TicketApproval: { ticketId: string };
+  RateClasses: undefined;
   Profile: undefined;
   DeleteAccount: undefined;
   FaceEnrollment: { userId: string; userName: string } | undefined;

@@ -15,6 +15,7 @@ import type { FileStore, Sharing } from "@/services/files";
 import type { ImagePicker } from "@/services/imagePicker";
 import type { PushGateway } from "@/services/live/pushGateway";
 import type { LocationProvider, SiteMapProps } from "@/services/location";
+import type { SignaturePadProps } from "@/services/signature";
 
 /** All device I/O. An entry point supplies it to `createApp`. */
 export interface Dependencies {
@@ -35,6 +36,7 @@ export interface Dependencies {
   sharing: Sharing;
   system: DeviceSystem;
   FaceCamera: ComponentType<FaceCameraProps>;
+  SignaturePad: ComponentType<SignaturePadProps>;
   SiteMap: ComponentType<SiteMapProps>;
 }
 

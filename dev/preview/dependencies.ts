@@ -5,6 +5,7 @@ import demoLogins from "@/dev/demo/logins.json";
 import demoProjects from "@/dev/demo/projects.json";
 import { browserFaceAssets } from "@/dev/face/browserFaceAssets";
 import { createFakeFaceDevices } from "@/dev/face/fakeFaceDevices";
+import { FakeSignaturePad } from "@/dev/fakes/FakeSignaturePad";
 import { FakeSiteMap } from "@/dev/fakes/FakeSiteMap";
 import { createBrowserKeychain } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance } from "@/dev/fakes/location";
@@ -54,6 +55,7 @@ export function createPreviewDependencies() {
       openSettings: async () =>
         window.alert("A phone opens its settings here. Use the toolbar to change a permission."),
     },
+    SignaturePad: FakeSignaturePad,
     SiteMap: FakeSiteMap,
   } satisfies Dependencies;
 }

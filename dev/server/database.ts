@@ -19,6 +19,8 @@ export interface Database {
   alerts: Schemas["Alert"][];
   alertRules: Schemas["AlertRule"][];
   nailReports: Schemas["NailReport"][];
+  tickets: Schemas["Ticket"][];
+  clockedTimes: Schemas["ClockedTime"][];
   /** Each uploaded item once, in order of arrival. */
   syncItems: { userId: string; item: SyncItem; result: SyncResult }[];
 }
@@ -47,6 +49,8 @@ export function createDatabase(): Database {
     alerts: [],
     alertRules: [],
     nailReports: [],
+    tickets: [],
+    clockedTimes: [],
     syncItems: [],
   };
 }

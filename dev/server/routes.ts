@@ -10,6 +10,7 @@ import { projectRoutes } from "@/dev/server/projects";
 import type { Route } from "@/dev/server/route";
 import { sessionRoutes } from "@/dev/server/session";
 import { syncRoutes } from "@/dev/server/sync";
+import { ticketRoutes } from "@/dev/server/tickets";
 import { timesheetRoutes } from "@/dev/server/timesheets";
 
 export const routes: Route[] = [
@@ -25,4 +26,5 @@ export const routes: Route[] = [
   ...companyRoutes,
   ...peopleRoutes,
   ...projectRoutes,
+  ...ticketRoutes,
 ];

@@ -1,5 +1,6 @@
 import { createFakeFaceDevices } from "@/dev/face/fakeFaceDevices";
 import { nodeFaceAssets } from "@/dev/face/nodeFaceAssets";
+import { FakeSignaturePad } from "@/dev/fakes/FakeSignaturePad";
 import { FakeSiteMap } from "@/dev/fakes/FakeSiteMap";
 import { createMemoryStore } from "@/dev/fakes/keyValueStores";
 import { createFakeLocation, createFixAtDistance, type FakeFix } from "@/dev/fakes/location";
@@ -36,6 +37,7 @@ export function createTestPhone() {
     network,
     pushGateway: createFakePushGateway(),
     system: { getUptimeMs: jest.fn(async () => 0), openSettings: jest.fn(async () => undefined) },
+    SignaturePad: FakeSignaturePad,
     SiteMap: FakeSiteMap,
   } satisfies Dependencies;
   return { ...dependencies, server };

@@ -15,4 +15,5 @@ export { default as projects } from "./projects.json";
 export { default as reports } from "./reports.json";
 export { default as startup } from "./startup.json";
 export { default as sync } from "./sync.json";
+export { default as tickets } from "./tickets.json";
 export { default as timesheets } from "./timesheets.json";

@@ -22,6 +22,11 @@ const NAIL_REPORT: SyncItemType = {
   topics: ["nailReports"],
   getSubjectId: (item) => ("reportId" in item ? item.reportId : undefined),
 };
+const TICKET: SyncItemType = {
+  isListed: true,
+  topics: ["tickets"],
+  getSubjectId: (item) => ("ticketId" in item ? item.ticketId : undefined),
+};
 
 export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   clock_in: PUNCH,
@@ -38,6 +43,12 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   help_request: LOGGED_ATTEMPT,
   photo_create: PHOTO,
   photo_update: PHOTO,
+  ticket_create: TICKET,
+  ticket_update: TICKET,
+  ticket_line_save: TICKET,
+  ticket_line_delete: TICKET,
+  ticket_submit: TICKET,
+  ticket_sign: TICKET,
   nail_report_save: NAIL_REPORT,
   nail_report_submit: NAIL_REPORT,
   nail_report_delete: NAIL_REPORT,

@@ -40,6 +40,12 @@ export function CompanyMenu() {
           subtitle={t("company.costCodes.summary")}
           onPress={() => navigation.navigate("CostCodes")}
         />
+        <ListRow
+          icon="helmet-safety"
+          title={t("tickets.rateClasses.title")}
+          subtitle={t("tickets.rateClasses.summary")}
+          onPress={() => navigation.navigate("RateClasses")}
+        />
       </ListCard>
     </ScreenContainer>
   );

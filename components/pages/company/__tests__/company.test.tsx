@@ -9,7 +9,7 @@ async function openOvertimeEditor() {
   return app;
 }
 
-test("shows a PM only the cost codes", async () => {
+test("hides the settings and overtime rules from a PM", async () => {
   await renderApp({ role: "pm", url: "hourbeam://company" });
 
   expect(await screen.findByText("Cost codes")).toBeOnTheScreen();

@@ -1,0 +1,127 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  type Action,
+  Button,
+  ButtonRow,
+  ListCard,
+  ListRow,
+  ModalSheet,
+  ReasonSheet,
+  showToast,
+} from "@/components/common";
+import { useFileSharing } from "@/components/layout";
+import { getErrorMessage } from "@/services/i18n";
+import { useAppDispatch } from "@/services/redux/hooks";
+import { hasRole } from "@/services/roles";
+import { useCurrentUser } from "@/services/session";
+
+import { useRejectTicketMutation } from "../services/api";
+import type { Ticket } from "../ticket";
+import { copyToDraft } from "../ticketDrafts";
+import { EmailSheet } from "./EmailSheet";
+
+type TicketActionsProps = { ticket: Ticket; isMenuVisible: boolean; onCloseMenu: () => void };
+
+/** A locked ticket's main action, and the menu of all its actions. */
+export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const { shareFile, isSharing } = useFileSharing();
+  const [rejectTicket] = useRejectTicketMutation();
+  const [visibleSheet, setVisibleSheet] = useState<"email" | "rejection">();
+  // The server cannot print or decide on a signature that it has not received.
+  const { id, status, hasPendingChange = false } = ticket;
+
+  async function openCopy() {
+    try {
+      navigation.dispatch(
+        StackActions.replace("Ticket", { ticketId: await dispatch(copyToDraft(ticket, user.id)), isNew: true }),
+      );
+    } catch (error) {
+      showToast(getErrorMessage(error), "error");
+    }
+  }
+
+  const copyAction: Action = { icon: "copy", label: t("tickets.details.copy"), onPress: openCopy };
+  const emailAction: Action = {
+    icon: "envelope",
+    label: t("tickets.email.title"),
+    onPress: () => setVisibleSheet("email"),
+  };
+  const shareAction: Action = {
+    icon: "share-from-square",
+    label: t("tickets.details.share"),
+    onPress: () =>
+      shareFile({
+        url: `/tickets/${id}/pdf`,
+        fileName: `ticket-${ticket.number}-${ticket.date}.pdf`,
+        mimeType: "application/pdf",
+      }),
+  };
+  const menuActions = hasPendingChange ? [copyAction] : [shareAction, emailAction, copyAction];
+
+  function renderMainAction() {
+    if (status === "signed" && hasRole(user, "pm")) {
+      return (
+        <ButtonRow>
+          <Button
+            variant="dangerOutline"
+            label={t("tickets.approval.reject")}
+            disabled={hasPendingChange}
+            onPress={() => setVisibleSheet("rejection")}
+          />
+          <Button
+            label={t("tickets.approval.open")}
+            disabled={hasPendingChange}
+            onPress={() => navigation.navigate("TicketApproval", { ticketId: id })}
+          />
+        </ButtonRow>
+      );
+    }
+    if (status === "rejected") {
+      return <Button {...copyAction} />;
+    }
+    return <Button {...shareAction} isLoading={isSharing} disabled={hasPendingChange} />;
+  }
+
+  return (
+    <>
+      {renderMainAction()}
+      <ModalSheet
+        isVisible={isMenuVisible}
+        title={t("tickets.details.actions")}
+        message={hasPendingChange ? t("tickets.details.pdfAfterSync") : undefined}
+        onClose={onCloseMenu}
+      >
+        <ListCard>
+          {menuActions.map(({ icon, label, onPress }) => (
+            <ListRow
+              key={label}
+              icon={icon}
+              title={label}
+              onPress={() => {
+                onCloseMenu();
+                onPress();
+              }}
+            />
+          ))}
+        </ListCard>
+      </ModalSheet>
+      {visibleSheet === "email" && <EmailSheet ticket={ticket} onClose={() => setVisibleSheet(undefined)} />}
+      <ReasonSheet
+        isVisible={visibleSheet === "rejection"}
+        isDestructive
+        title={t("tickets.approval.rejectTitle")}
+        message={t("tickets.approval.rejectMessage")}
+        confirmLabel={t("tickets.approval.rejectConfirm")}
+        onConfirm={(reason) => rejectTicket({ id, reason }).unwrap()}
+        onClose={() => setVisibleSheet(undefined)}
+      />
+    </>
+  );
+}

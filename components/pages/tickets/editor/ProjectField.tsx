@@ -1,0 +1,35 @@
+import { useEffect } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { SelectField } from "@/components/common";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+
+import type { TicketDraft } from "../ticketDrafts";
+
+type ProjectFieldProps = { form: UseFormReturn<TicketDraft>; draft: TicketDraft };
+
+export function ProjectField({ form, draft: { projectId, photoIds } }: ProjectFieldProps) {
+  const { t } = useTranslation();
+  const { data = [] } = useGetProjectsQuery();
+  const projects = data.filter(({ id, status }) => status === "active" || id === projectId);
+  const onlyProjectId = projects.length === 1 ? projects[0]?.id : undefined;
+  const hasPhotos = photoIds.length > 0;
+
+  useEffect(() => {
+    if (projectId === "" && onlyProjectId !== undefined) {
+      form.setValue("projectId", onlyProjectId);
+    }
+  }, [form, onlyProjectId, projectId]);
+
+  return (
+    <SelectField
+      control={form.control}
+      name="projectId"
+      label={t("tickets.project")}
+      hint={hasPhotos ? t("tickets.editor.projectFixed") : undefined}
+      disabled={hasPhotos}
+      options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+    />
+  );
+}

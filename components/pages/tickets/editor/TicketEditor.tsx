@@ -1,0 +1,123 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  ButtonRow,
+  ConfirmationSheet,
+  DateField,
+  ListCard,
+  ListRow,
+  Notice,
+  TextField,
+} from "@/components/common";
+import { ScreenContainer } from "@/components/layout";
+import { PhotoField, PhotoStrip } from "@/components/pages/photos";
+import { hasRole } from "@/services/roles";
+import { useCurrentUser } from "@/services/session";
+import { useToday } from "@/services/useNow";
+
+import { WorkDescription } from "../details/WorkDescription";
+import { SyncNotice } from "../SyncNotice";
+import { getTotalCents, isLocked } from "../ticket";
+import { hasUnsavedChange } from "../ticketDrafts";
+import { getTicketTitle, useTicketSubtitle } from "../ticketLabels";
+import { TotalRow } from "../TotalRow";
+import { LinesField } from "./LinesField";
+import { ProjectField } from "./ProjectField";
+import { useEditorActions } from "./useEditorActions";
+import { type TicketFormOptions, useTicketForm } from "./useTicketForm";
+
+const MAX_PHOTO_COUNT = 20;
+
+export function TicketEditor(props: TicketFormOptions) {
+  const { ticket } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isForeman = hasRole(useCurrentUser(), "foreman");
+  const today = useToday();
+  const subtitle = useTicketSubtitle(ticket);
+  const ticketForm = useTicketForm(props);
+  const { form, draft, discardDraft } = ticketForm;
+  const { isSubmitting, errorMessage, saveTicket, submitTicket, openSignature } = useEditorActions(ticketForm);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+
+  const isSubmitted = ticket?.status === "submitted";
+  const wasSignedElsewhere = ticket !== undefined && isLocked(ticket);
+  const canAdvance = isForeman && !wasSignedElsewhere;
+  const nextAction = isSubmitted
+    ? { label: t("tickets.editor.getSignature"), onPress: openSignature }
+    : { label: t("tickets.editor.submit"), onPress: submitTicket };
+  const discardAction = { icon: "trash", label: t("tickets.editor.discard"), onPress: () => setIsDiscardVisible(true) };
+
+  const footer = (
+    <>
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <TotalRow label={t("tickets.total")} caption={t("tickets.laborPricedLater")} cents={getTotalCents(draft.lines)} />
+      <ButtonRow>
+        <Button
+          variant={canAdvance ? "secondary" : "primary"}
+          label={t(canAdvance && !isSubmitted ? "tickets.editor.saveDraft" : "common.save")}
+          disabled={isSubmitting}
+          onPress={saveTicket}
+        />
+        {canAdvance && <Button {...nextAction} disabled={isSubmitting} />}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <ScreenContainer
+      title={getTicketTitle(ticket?.number)}
+      subtitle={subtitle}
+      background="surface"
+      headerAction={hasUnsavedChange(draft) ? discardAction : undefined}
+      footer={footer}
+    >
+      {ticket && !isSubmitting && <SyncNotice ticket={ticket} />}
+      {wasSignedElsewhere && <Notice tone="warning" message={t("tickets.editor.signedElsewhere")} />}
+      {draft.base === null && <ProjectField form={form} draft={draft} />}
+      {isForeman ? (
+        <>
+          <TextField control={form.control} name="description" label={t("tickets.description")} multiline />
+          <DateField control={form.control} name="date" label={t("tickets.date")} maxDate={today} />
+        </>
+      ) : (
+        <WorkDescription description={draft.description} />
+      )}
+      <LinesField form={form} content={draft} />
+      {isForeman ? (
+        <PhotoField
+          control={form.control}
+          name="photoIds"
+          label={t("tickets.photos")}
+          projectId={draft.projectId}
+          maxCount={MAX_PHOTO_COUNT}
+        />
+      ) : (
+        <PhotoStrip photoIds={draft.photoIds} />
+      )}
+      {canAdvance && (
+        <ListCard>
+          <ListRow
+            icon="signature"
+            title={t("tickets.signature.title")}
+            subtitle={t("tickets.signature.notSigned")}
+            onPress={isSubmitting ? undefined : openSignature}
+          />
+        </ListCard>
+      )}
+      <ConfirmationSheet
+        isVisible={isDiscardVisible}
+        isDestructive
+        title={t("common.discard.title")}
+        message={t("tickets.editor.discardMessage")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("common.discard.cancel")}
+        onConfirm={() => discardDraft().then(navigation.goBack)}
+        onClose={() => setIsDiscardVisible(false)}
+      />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,14 @@
+export { ApprovalForm } from "./approval/ApprovalForm";
+export { RateClassList } from "./approval/RateClassList";
+export { TicketActions } from "./details/TicketActions";
+export { TicketDetails } from "./details/TicketDetails";
+export { TicketEditor } from "./editor/TicketEditor";
+export { NewTicketButton } from "./list/NewTicketButton";
+export { TicketList } from "./list/TicketList";
+export { useGetPricingPreviewQuery } from "./services/api";
+export { SignatureForm } from "./signature/SignatureForm";
+export { isLocked } from "./ticket";
+export { selectHasUnsavedChange } from "./ticketDrafts";
+export { useTicketSubtitle } from "./ticketLabels";
+export { useTicketPrefetch } from "./useTicketPrefetch";
+export { useTicketQuery } from "./useTicketQuery";
