@@ -1,4 +1,5 @@
 import { alertRoutes } from "./alerts/routes";
+import { analyticsRoutes } from "./analytics/routes";
 import { clockRoutes } from "./clock/routes";
 import { companyRoutes } from "./company/routes";
 import { crewRoutes } from "./crew/routes";
@@ -19,6 +20,7 @@ export const features: FeatureRoutes[] = [
   hoursRoutes,
   crewRoutes,
   timesheetRoutes,
+  analyticsRoutes,
   projectRoutes,
   peopleRoutes,
   companyRoutes,

@@ -8,6 +8,8 @@ export type TabParamList = {
   More: undefined;
 };
 
+type AnalyticsPeriod = { projectId: string; days: 7 | 30 | 90 };
+
 export type RootStackParamList = {
   SignIn: undefined;
   EmailCode: { email: string };
@@ -34,6 +36,16 @@ export type RootStackParamList = {
   NailReportEditor: { reportId: string; projectId?: string };
   NailIssues: { projectId?: string } | undefined;
   NailIssue: { issueId: string };
+  Analytics: undefined;
+  AnalyticsHours: AnalyticsPeriod & {
+    title: string;
+    week?: string;
+    costCodeId?: string;
+    subset?: "overtime" | "no_pay_rate" | "no_cost_code";
+  };
+  AnalyticsLateArrivals: AnalyticsPeriod;
+  AnalyticsPhotos: AnalyticsPeriod & { startDate: string };
+  AnalyticsTickets: AnalyticsPeriod;
   Alert: { alertId: string };
   AlertRule: { ruleId: string } | undefined;
   /** `projectId` preselects the project of a new ticket. */

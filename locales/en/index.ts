@@ -1,4 +1,5 @@
 export { default as alerts } from "./alerts.json";
+export { default as analytics } from "./analytics.json";
 export { default as auth } from "./auth.json";
 export { default as clock } from "./clock.json";
 export { default as common } from "./common.json";

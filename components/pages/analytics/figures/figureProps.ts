@@ -1,0 +1,6 @@
+import type { Period, ProjectSummary } from "../services/api";
+
+export type FigureProps = {
+  summary: ProjectSummary;
+  period: Period;
+};
