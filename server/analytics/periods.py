@@ -37,6 +37,10 @@ class ProjectPeriod:
         """The exclusive end."""
         return get_day_end(self.company.zone_info, self.end_date)
 
+    @property
+    def day_count(self) -> int:
+        return (self.end_date - self.start_date).days + 1
+
     def list_week_starts(self) -> list[date]:
         return list_days(self.company.get_week_start(self.start_date), self.end_date)[::DAYS_PER_WEEK]
 

@@ -7,5 +7,4 @@ urlpatterns = [
     path("projects/<uuid:pk>/analytics/hours", views.WorkerHoursView.as_view()),
     path("projects/<uuid:pk>/analytics/late-arrivals", views.LateArrivalsView.as_view()),
     path("projects/<uuid:pk>/analytics/billed-tickets", views.BilledTicketsView.as_view()),
-    path("projects/<uuid:pk>/analytics/photos", views.PeriodPhotosView.as_view()),
 ]

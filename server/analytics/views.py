@@ -14,8 +14,6 @@ from analytics.periods import ProjectPeriod, get_period
 from analytics.services import field_records, hours, punctuality
 from analytics.services.summary import summarize_project
 from common.validation import validate_input
-from photos.models import PhotoQuerySet
-from photos.serializers import PhotoSerializer
 from tickets.models import TicketQuerySet
 from timekeeping.models.entries import TimeEntryQuerySet
 
@@ -64,11 +62,3 @@ class BilledTicketsView(PeriodListView):
 
     def get_queryset(self) -> TicketQuerySet:
         return field_records.filter_billed_tickets(self.get_period()).select_related("pricing")
-
-
-class PeriodPhotosView(PeriodListView):
-    serializer_class = PhotoSerializer
-    ordering = ["-taken_at", "-id"]
-
-    def get_queryset(self) -> PhotoQuerySet:
-        return field_records.filter_photos(self.get_period()).select_related("project", "user")

@@ -26,9 +26,13 @@ class ProjectSummary:
     on_time_count: int
 
     @property
+    def premium_minutes(self) -> int:
+        return count_premium_minutes(self.totals)
+
+    @property
     def overtime_share(self) -> float | None:
         worked_minutes = self.totals.worked_minutes
-        return count_premium_minutes(self.totals) / worked_minutes if worked_minutes else None
+        return self.premium_minutes / worked_minutes if worked_minutes else None
 
     @property
     def on_time_rate(self) -> float | None:

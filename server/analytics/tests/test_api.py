@@ -12,7 +12,7 @@ from projects.tests.factories import ProjectFactory
 from tickets.tests.factories import RateClassFactory, build_labor, build_material, create_ticket
 from timekeeping.tests.helpers import MONDAY, TUESDAY, create_entry, get_error, parse_local_time
 
-PATHS = ["", "/hours", "/late-arrivals", "/billed-tickets", "/photos"]
+PATHS = ["", "/hours", "/late-arrivals", "/billed-tickets"]
 
 
 @pytest.fixture
@@ -79,10 +79,9 @@ def test_billing_sums_the_grand_totals_of_the_periods_approved_tickets(get_analy
 
 def test_photos_count_from_the_companys_midnight(get_analytics, project):
     PhotoFactory(project=project, taken_at=parse_local_time("23:59", "2026-10-01"))
-    photo = PhotoFactory(project=project, taken_at=parse_local_time("00:00", "2026-10-02"))
+    PhotoFactory(project=project, taken_at=parse_local_time("00:00", "2026-10-02"))
 
     assert get_analytics(days=7).json()["photoCount"] == 1
-    assert [row["id"] for row in get_analytics("/photos", days=7).json()["results"]] == [str(photo.id)]
 
 
 def test_an_issue_counts_until_it_is_resolved_whatever_its_age(get_analytics, foreman, project):

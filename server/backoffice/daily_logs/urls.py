@@ -1,5 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
+
+from backoffice.daily_logs import views
 
 app_name = "daily_logs"
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = [path("", views.show_daily_log, name="index")]

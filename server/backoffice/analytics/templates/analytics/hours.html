@@ -1,0 +1,43 @@
+{% extends "analytics/rows_base.html" %}
+
+{% block title %}
+  {% if cost_code %}{{ cost_code.code }} {{ cost_code.name }}
+  {% elif subset == "overtime" %}{% translate "People with overtime" %}
+  {% elif subset == "no_pay_rate" %}{% translate "Hours with no pay rate" %}
+  {% elif subset == "no_cost_code" %}{% translate "No cost code" %}
+  {% else %}{% translate "Hours by person" %}{% endif %}
+{% endblock %}
+
+{% block content %}
+  {% if page %}
+    <div class="card table-card">
+      <table>
+        <thead>
+          <tr><th scope="col">{% translate "Person" %}</th>{% include "analytics/parts/pay_class_headers.html" %}</tr>
+        </thead>
+        <tbody>
+          {% for row in page %}
+            {% if subset == "no_pay_rate" %}
+              {% url "people:detail" row.user.id as person_url %}
+            {% else %}
+              {% capture as person_url %}{% url "timesheets:time_card" row.user.id %}?week={{ dates.end_date.isoformat }}{% endcapture %}
+            {% endif %}
+            <tr>
+              <th scope="row">{% person row.user url=person_url %}</th>
+              {% include "analytics/parts/pay_class_cells.html" with minutes=row %}
+            </tr>
+          {% endfor %}
+        </tbody>
+        <tfoot>
+          <tr>
+            <th scope="row">{% translate "Everyone" %}</th>
+            {% include "analytics/parts/pay_class_cells.html" with minutes=totals %}
+          </tr>
+        </tfoot>
+      </table>
+    </div>
+    {% pagination page %}
+  {% else %}
+    <div class="card">{% empty_state "clock" _("No hours to show") _("Go back to choose another period or project.") %}</div>
+  {% endif %}
+{% endblock %}

@@ -1,0 +1,42 @@
+{% extends "office/base.html" %}
+
+{% block title %}{% translate "Daily logs" %}{% endblock %}
+{% block head %}<link rel="stylesheet" href="{% static 'photos/photos.css' %}">{% endblock %}
+
+{% block subtitle %}
+  <span class="screen-only">{% translate "A project's day, put together from its punches, photos, reports and tickets." %}</span>
+  <span class="print-only">{{ log.period.company.name }}</span>
+{% endblock %}
+
+{% block actions %}
+  {% if log %}<button class="button" data-print>{% icon "print" %}{% translate "Print" %}</button>{% endif %}
+{% endblock %}
+
+{% block content %}
+  {% if log %}
+    <form class="filters" {% filter_attributes %}>{{ filter_form }}</form>
+    <div id="results" class="stack" data-live="timeEntries photos nailReports tickets">
+      <div class="section-header">
+        <h2>{{ project.name }} · {{ day|date:"l"|capfirst }}, {{ day|full_date }}</h2>
+        <div class="cluster">
+          <a class="button small" rel="prev" href="{% querystring date=previous_day.isoformat %}">{% icon "chevron-left" %}{% translate "Previous day" %}</a>
+          {% if next_day %}<a class="button small" rel="next" href="{% querystring date=next_day.isoformat %}">{% translate "Next day" %}{% icon "chevron-right" %}</a>{% endif %}
+        </div>
+      </div>
+      {% if log.is_empty %}
+        <div class="card">{% empty_state "book" _("Nothing was recorded on this day") _("Choose another day or project.") %}</div>
+      {% else %}
+        <div class="stat-tiles">
+          {% stat_tile log.crew|length _("People on site") %}
+          {% stat_tile log.totals.worked_minutes|duration _("In finished shifts") %}
+          {% stat_tile log.photo_count _("Photos") %}
+        </div>
+        {% if log.crew %}{% include "daily_logs/parts/crew.html" %}{% endif %}
+        {% if log.cost_codes %}{% include "daily_logs/parts/cost_codes.html" %}{% endif %}
+        {% include "daily_logs/parts/field_records.html" %}
+      {% endif %}
+    </div>
+  {% else %}
+    {% include "analytics/parts/no_projects.html" %}
+  {% endif %}
+{% endblock %}

@@ -1,0 +1,27 @@
+<h3>{% translate "Crew" %}</h3>
+<div class="card table-card">
+  <table>
+    <thead>
+      <tr>
+        <th scope="col">{% translate "Person" %}</th>
+        <th scope="col">{% translate "Clock-in" %}</th>
+        <th scope="col">{% translate "Clock-out" %}</th>
+        {% include "analytics/parts/pay_class_headers.html" %}
+      </tr>
+    </thead>
+    <tbody>
+      {% for member in log.crew %}
+        {% capture as time_card_url %}{% url "timesheets:time_card" member.user.id %}?week={{ day.isoformat }}{% endcapture %}
+        <tr>
+          <th scope="row">{% person member.user url=time_card_url %}</th>
+          <td>{% include "daily_logs/parts/punch_time.html" with time=member.first_in_at %}</td>
+          <td>
+            {% if member.last_out_at %}{% include "daily_logs/parts/punch_time.html" with time=member.last_out_at %}
+            {% else %}{% chip _("On the clock") "success" %}{% endif %}
+          </td>
+          {% include "analytics/parts/pay_class_cells.html" with minutes=member %}
+        </tr>
+      {% endfor %}
+    </tbody>
+  </table>
+</div>

@@ -1,0 +1,43 @@
+{% load tickets %}
+<div class="card table-card">
+  <table>
+    <thead>
+      <tr>
+        <th scope="col">{% translate "Ticket" %}</th>
+        {% if has_project_column %}<th scope="col">{% translate "Project" %}</th>{% endif %}
+        <th scope="col">{% translate "Date" %}</th>
+        <th class="numeric" scope="col">{% translate "Labor" %}</th>
+        <th class="numeric" scope="col">{% translate "Amount" %}</th>
+        <th class="numeric" scope="col">{% translate "Status" %}</th>
+      </tr>
+    </thead>
+    <tbody>
+      {% for ticket in tickets %}
+        <tr>
+          <th scope="row">
+            <span class="row-text">
+              <a href="{% url 'tickets:detail' ticket.id %}">{% blocktranslate with number=ticket.number %}Ticket {{ number }}{% endblocktranslate %}</a>
+              <small>{{ ticket.description|truncatechars:80 }}</small>
+            </span>
+          </th>
+          {% if has_project_column %}<td>{{ ticket.project.name }}</td>{% endif %}
+          <td class="nowrap">
+            {{ ticket.date|full_date }}
+            {% if not ticket.decided_at and ticket.date|age_days > 0 %}
+              <br><small>{% blocktranslate count count=ticket.date|age_days %}{{ count }} day old{% plural %}{{ count }} days old{% endblocktranslate %}</small>
+            {% endif %}
+          </td>
+          <td class="numeric">{{ ticket.labor_hours|quantity }} h</td>
+          <td class="numeric">
+            {% if ticket.status == "approved" %}
+              <strong>{{ ticket.pricing.grand_total_cents|money }}</strong>
+            {% else %}
+              {{ ticket.total_cents|money }}{% if ticket.labor_lines %}<br><small>{% translate "plus labor" %}</small>{% endif %}
+            {% endif %}
+          </td>
+          <td class="numeric">{% include "tickets/parts/status_chip.html" %}</td>
+        </tr>
+      {% endfor %}
+    </tbody>
+  </table>
+</div>

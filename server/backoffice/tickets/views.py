@@ -1,0 +1,127 @@
+from typing import Any
+from uuid import UUID
+
+from django.http import Http404, HttpRequest, HttpResponse
+from django.shortcuts import render
+from django.utils.translation import gettext as _
+
+from accounts.authentication import get_actor
+from accounts.models import User
+from backoffice.decorators import office_view
+from backoffice.pagination import get_page
+from backoffice.responses import complete_action
+from backoffice.tickets.forms import EmailForm, PricingForm, RejectionForm, TicketFilterForm
+from common.pdf import create_pdf_response
+from photos.services.records import get_project_photos
+from tickets.models import Ticket
+from tickets.services import clocked_time, documents, pricing
+from tickets.strokes import render_signature_svg
+
+
+@office_view
+def list_tickets(request: HttpRequest) -> HttpResponse:
+    actor = get_actor(request)
+    filter_form = TicketFilterForm(request.GET, actor=actor)
+    page = get_page(request, filter_form.filter_tickets(actor).select_details())
+    return render(request, "tickets/index.html", {"filter_form": filter_form, "page": page})
+
+
+@office_view
+def show_ticket(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    actor, ticket = get_actor(request), _get_ticket(request, ticket_id)
+    priced_ticket = pricing.get_frozen_pricing(actor=actor, ticket=ticket)
+    priced_ticket = priced_ticket or pricing.preview_pricing(actor=actor, ticket_id=ticket_id)
+    context = {
+        "ticket": ticket,
+        "priced_ticket": priced_ticket,
+        "labor_rows": _list_labor_rows(actor, ticket, priced_ticket),
+        "photos": get_project_photos(project=ticket.project, photo_ids=ticket.photo_ids),
+        "sent_emails": ticket.emails.exclude(sent_at=None).order_by("-sent_at"),
+    }
+    return render(request, "tickets/detail.html", context)
+
+
+@office_view
+def approve_ticket(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    context = _build_pricing_context(request, ticket_id)
+    form = context["form"]
+    if form.is_valid():
+        with form.capture_service_errors():
+            pricing.approve_ticket(
+                actor=get_actor(request),
+                ticket_id=ticket_id,
+                expected_grand_total_cents=form.cleaned_data["expected_grand_total_cents"],
+                **form.get_pricing_options(),
+            )
+            return complete_action(request, _("Ticket approved"))
+    return render(request, "tickets/approval_dialog.html", {**context, "ticket": _get_ticket(request, ticket_id)})
+
+
+@office_view
+def preview_totals(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    return render(request, "tickets/parts/pricing_preview.html", _build_pricing_context(request, ticket_id))
+
+
+@office_view
+def reject_ticket(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    ticket = _get_ticket(request, ticket_id)
+    form = RejectionForm(request.POST or None)
+    if form.is_valid():
+        with form.capture_service_errors():
+            pricing.reject_ticket(actor=get_actor(request), ticket_id=ticket_id, **form.cleaned_data)
+            return complete_action(request, _("Ticket rejected"))
+    return render(request, "tickets/rejection_dialog.html", {"form": form, "ticket": ticket})
+
+
+@office_view
+def email_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    ticket = _get_ticket(request, ticket_id)
+    form = EmailForm(request.POST or None, initial={"email": ticket.project.customer_email})
+    if form.is_valid():
+        with form.capture_service_errors():
+            documents.email_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id, **form.cleaned_data)
+            return complete_action(request, _("PDF sent to %(email)s") % form.cleaned_data)
+    return render(request, "tickets/email_dialog.html", {"form": form, "ticket": ticket})
+
+
+@office_view
+def download_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    ticket_pdf = documents.export_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id)
+    return create_pdf_response(ticket_pdf.content, ticket_pdf.file_name)
+
+
+@office_view
+def download_signature(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
+    ticket = _get_ticket(request, ticket_id)
+    if not ticket.is_locked:
+        raise Http404(f"ticket_id={ticket_id} has status={ticket.status} and no signature")
+    return HttpResponse(render_signature_svg(ticket.signature.strokes), content_type="image/svg+xml")
+
+
+def _get_ticket(request: HttpRequest, ticket_id: UUID) -> Ticket:
+    return Ticket.objects.select_details().get_for_user(get_actor(request), ticket_id)
+
+
+def _list_labor_rows(actor: User, ticket: Ticket, priced_ticket: pricing.PricedTicket) -> list[dict[str, Any]]:
+    times = clocked_time.list_clocked_time(actor=actor, project_id=ticket.project_id, day=ticket.date)
+    times_by_user_id: dict[UUID | None, clocked_time.ClockedTime] = {time.user.id: time for time in times}
+    covered_line_ids = clocked_time.get_covered_line_ids(ticket)
+    return [
+        {
+            "labor": labor,
+            "clocked_time": times_by_user_id.get(labor.line.worker_id),
+            "is_covered": labor.line.id in covered_line_ids,
+        }
+        for labor in priced_ticket.labor
+    ]
+
+
+def _build_pricing_context(request: HttpRequest, ticket_id: UUID) -> dict[str, Any]:
+    """Return the pricing form and the amounts for its values, which are `None` while a value is invalid."""
+    actor = get_actor(request)
+    default_pricing = pricing.preview_pricing(actor=actor, ticket_id=ticket_id)
+    form = PricingForm(request.POST or None, actor=actor, default_pricing=default_pricing)
+    if not form.is_valid():
+        return {"form": form, "priced_ticket": None if form.is_bound else default_pricing}
+    priced_ticket = pricing.preview_pricing(actor=actor, ticket_id=ticket_id, **form.get_pricing_options())
+    return {"form": form, "priced_ticket": priced_ticket}
