@@ -638,6 +638,14 @@ paths:
         schema:
           type: integer
       - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - failed
+          - queued
+          - sent
+      - in: query
         name: target
         schema:
           type: string
