@@ -30,10 +30,10 @@ def create_period(period_start: date, period_end: date) -> Period:
     """Return the period, or raise `InvalidFieldError` if it cannot be exported."""
     for field, day in (("periodStart", period_start), ("periodEnd", period_end)):
         if not EARLIEST_TIMESTAMP.date() <= day < LATEST_TIMESTAMP.date():
-            raise InvalidFieldError(field, "out_of_range", f"{field}={day} is outside the years 1970 to 2199")
+            raise InvalidFieldError(field, "period_out_of_range", f"{field}={day} is outside the years 1970 to 2199")
     if period_end < period_start:
         detail = f"periodEnd={period_end} is before periodStart={period_start}"
-        raise InvalidFieldError("periodEnd", "end_before_start", detail)
+        raise InvalidFieldError("periodEnd", "period_ends_before_start", detail)
 
     period = Period(period_start, period_end)
     if period.day_count > MAX_PERIOD_DAYS:

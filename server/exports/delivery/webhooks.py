@@ -38,7 +38,11 @@ def validate_webhook_url(url: str) -> None:
         parsed_url = parse_url(url)
         if parsed_url.scheme != "https" or not parsed_url.host:
             raise InvalidFieldError("webhookUrl", "webhook_not_https", "webhookUrl is not an https URL")
-        filter_host(parsed_url.host.strip("[]"), parsed_url.port or 443, allow_loopback=False)
+        filter_host(
+            parsed_url.host.strip("[]"),
+            parsed_url.port or 443,
+            allow_loopback=SESSION_CONFIG.ip_filter_allow_loopback_ips,
+        )
     except InvalidIPAddress as error:
         raise InvalidFieldError("webhookUrl", "webhook_not_public", "webhookUrl has no public address") from error
     except requests.ConnectionError as error:

@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import partial
+from itertools import islice
 from typing import IO
 
 from anyascii import anyascii
@@ -58,16 +59,19 @@ def _write_xlsx(rows: Iterable[Cells], output: IO[bytes]) -> None:
     workbook = Workbook(write_only=True)
     sheet = workbook.create_sheet("Hours")
     sheet.freeze_panes = "A2"
-    for row_number, values in enumerate(rows, start=1):
-        if row_number > MAX_ROW:
-            raise ExportError(ErrorCode.TOO_MANY_ROWS)
-        cells = [_create_xlsx_cell(sheet, value) for value in values]
-        if row_number == 1:
-            for column_number, cell in enumerate(cells, start=1):
-                cell.font = Font(bold=True)
-                sheet.column_dimensions[get_column_letter(column_number)].width = XLSX_COLUMN_WIDTH
+    cell_rows = ([_create_xlsx_cell(sheet, value) for value in values] for values in rows)
+
+    header = next(cell_rows)
+    for column_number, cell in enumerate(header, start=1):
+        cell.font = Font(bold=True)
+        sheet.column_dimensions[get_column_letter(column_number)].width = XLSX_COLUMN_WIDTH
+    sheet.append(header)
+    for cells in islice(cell_rows, MAX_ROW - 1):
         sheet.append(cells)
     workbook.save(output)
+
+    if next(cell_rows, None) is not None:
+        raise ExportError(ErrorCode.TOO_MANY_ROWS)
 
 
 def _create_xlsx_cell(sheet: Worksheet, value: CellValue) -> Cell:

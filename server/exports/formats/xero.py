@@ -80,7 +80,7 @@ class XeroFormat(InvoiceFormat):
 
 
 def _remove_fractional_cents(line: InvoiceLine) -> InvoiceLine:
-    """The file has no amount column, so a line that Xero would have to round becomes one unit at the approved amount."""
+    """The file has no amount column, so a line that Xero would round becomes one unit at the approved amount."""
     if line.quantity * line.unit_price_cents == line.amount_cents:
         return line
     description = f"{line.description} ({format_quantity(line.quantity)} at {format_cents(line.unit_price_cents)})"

@@ -36,8 +36,10 @@ class ExportQuerySet(CompanyQuerySet["Export"]):
     def filter_due(self) -> Self:
         return self.filter(next_attempt_at__lte=timezone.now())
 
-    def annotate_adjustment_counts(self) -> Self:
-        return self.annotate(manual_adjustment_count=Count("manual_adjustments"))
+    def select_history(self) -> Self:
+        """Return the newest first, with what a list shows."""
+        exports = self.select_related("requested_by").order_by("-created_at", "-id")
+        return exports.annotate(manual_adjustment_count=Count("manual_adjustments"))
 
     def list_exported_periods(self, company: Company, target: str) -> list[Period]:
         """Return the disjoint periods, in date order, that the built files of `target` cover."""
@@ -107,7 +109,7 @@ class Export(BaseModel):
 
     @cached_property
     def manual_adjustment_count(self) -> int:
-        """`annotate_adjustment_counts` fills this in for a list."""
+        """`select_history` fills this in for a list."""
         return self.manual_adjustments.count()
 
     def read_file(self) -> bytes:

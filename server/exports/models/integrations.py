@@ -1,5 +1,6 @@
 from django.db import models
 from django.utils.translation import gettext_lazy as _
+from urllib3.util import parse_url
 
 from accounts.models import Company
 from common.encrypted_fields import EncryptedJSONField
@@ -45,3 +46,8 @@ class Integration(BaseModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(name="unique_integration_per_target", fields=["company", "target"])]
+
+    @property
+    def destination_label(self) -> str:
+        """The email address or the webhook's host. The rest of a webhook's URL can be a secret."""
+        return self.email or parse_url(self.webhook_url).host or self.get_destination_display()

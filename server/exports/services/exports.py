@@ -15,7 +15,7 @@ from exports.models import Export
 from exports.models.exports import MINIMUM_ROLES
 from exports.periods import create_period
 from exports.services.integrations import load_integration
-from exports.services.processing import update_export
+from exports.services.processing import mark_sent, update_export
 from exports.tasks import process_export
 
 
@@ -47,18 +47,23 @@ def retry_export(*, actor: User, export_id: UUID) -> Export:
 
 
 @transaction.atomic
-def stop_retries(*, actor: User, export_id: UUID) -> Export:
-    """Cancel the automatic retries, so that a file that was imported from a download does not also arrive later."""
+def confirm_manual_delivery(*, actor: User, export_id: UUID) -> Export:
+    """Record that a downloaded copy was imported. This ends the retries, so the file does not also arrive later."""
     export = _lock_failed_export(actor, export_id)
-    update_export(export, next_attempt_at=None)
+    _require_file(export)
+    mark_sent(export)
     return export
 
 
 def get_built_export(*, actor: User, export_id: UUID) -> Export:
     export = Export.objects.get_for_user(actor, export_id)
-    if export.built_at is None:
-        raise ConflictError("export_not_built", f"export_id={export_id} has status={export.status} and no file")
+    _require_file(export)
     return export
+
+
+def _require_file(export: Export) -> None:
+    if export.built_at is None:
+        raise ConflictError("export_not_built", f"export_id={export.id} has status={export.status} and no file")
 
 
 def _lock_failed_export(actor: User, export_id: UUID) -> Export:

@@ -12,7 +12,7 @@ from exports.models import ManualAdjustment
 def filter_manual_adjustments(*, actor: User) -> QuerySet[ManualAdjustment]:
     require_role(actor, Role.ADMIN)
     adjustments = ManualAdjustment.objects.filter(export__company_id=actor.get_company_id())
-    return adjustments.select_related("user", "project", "export").order_by("id")
+    return adjustments.select_related("user", "project", "export")
 
 
 def set_adjustment_entered(*, actor: User, adjustment_id: int, is_entered: bool) -> None:

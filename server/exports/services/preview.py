@@ -1,18 +1,19 @@
 """What the next export would contain. Nothing here writes."""
 
 from collections import defaultdict
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date, timedelta
 
 from django.db.models import Count, Sum
 
-from accounts.models import Company, User
+from accounts.models import User
 from accounts.permissions import require_role
 from exports.errors import ExportError
 from exports.formats.base import PayrollFormat
 from exports.formats.registry import PAYROLL_FORMATS
 from exports.invoices import filter_unbilled_tickets
 from exports.labels import Worker, load_workers
+from exports.messages import format_error_message
 from exports.models import Export, Target
 from exports.models.exports import MINIMUM_ROLES
 from exports.pay_minutes import PayMinutes, sum_minutes
@@ -21,32 +22,30 @@ from exports.payroll.rows import PayrollRow, group_lines
 from exports.periods import ONE_DAY, Period, get_following_period, list_gaps
 from exports.services.integrations import load_integration
 
-
-@dataclass
-class WorkerPreview:
-    # Includes the adjustments.
-    minutes: PayMinutes = field(default_factory=PayMinutes)
-    adjustments_by_week_start: dict[date, PayMinutes] = field(default_factory=dict)
-
-    def add_row(self, row: PayrollRow) -> None:
-        self.minutes = sum_minutes([self.minutes, row.minutes])
-        if row.is_adjustment:
-            self.adjustments_by_week_start[row.week_start] = row.minutes
+# A worker's adjustments by week start, and under None the other minutes of the period.
+WorkerMinutes = dict[date | None, PayMinutes]
 
 
 @dataclass(frozen=True)
 class PayrollPreview:
-    workers: list[tuple[Worker, WorkerPreview]]
+    workers: list[tuple[Worker, WorkerMinutes]]
     held_weeks: list[tuple[Worker, HeldWeek]]
     manual_adjustment_count: int
     # Days between earlier exports and the period that no export covers.
     gaps: list[Period]
-    # The error with which the build would fail.
-    error: ExportError | None
+    # Whether earlier exports cover every day of the period.
+    is_repeated_period: bool
+    # Why the build would fail, in the active language.
+    error_message: str | None
 
     @property
     def minutes(self) -> PayMinutes:
-        return sum_minutes(preview.minutes for _, preview in self.workers)
+        return sum_minutes(minutes for _, worker_minutes in self.workers for minutes in worker_minutes.values())
+
+    @property
+    def is_exportable(self) -> bool:
+        """An empty file is allowed for a new period, because it closes what would otherwise be a gap."""
+        return self.error_message is None and (bool(self.workers) or not self.is_repeated_period)
 
 
 def preview_payroll(*, actor: User, period: Period) -> PayrollPreview:
@@ -56,7 +55,7 @@ def preview_payroll(*, actor: User, period: Period) -> PayrollPreview:
     exported_periods = Export.objects.list_exported_periods(company, Target.PAYROLL)
     workers = load_workers(company)
 
-    previews: dict[Worker, WorkerPreview] = defaultdict(WorkerPreview)
+    minutes_by_worker: dict[Worker, WorkerMinutes] = defaultdict(dict)
     held_weeks = []
     manual_adjustment_count = 0
     for scope in list_week_scopes(company, period, exported_periods):
@@ -66,14 +65,15 @@ def preview_payroll(*, actor: User, period: Period) -> PayrollPreview:
             omitted_adjustments = payroll_format.list_omitted_adjustments(row)
             manual_adjustment_count += len(omitted_adjustments)
             if any(row.minutes) or omitted_adjustments:
-                previews[row.worker].add_row(row)
+                _add_row(minutes_by_worker[row.worker], row)
 
     return PayrollPreview(
-        workers=sorted(previews.items()),
+        workers=sorted(minutes_by_worker.items()),
         held_weeks=sorted(held_weeks),
         manual_adjustment_count=manual_adjustment_count,
         gaps=[gap for gap in list_gaps([*exported_periods, period]) if gap.end < period.start],
-        error=_find_worker_error(payroll_format, list(previews)),
+        is_repeated_period=any(period.start in earlier and period.end in earlier for earlier in exported_periods),
+        error_message=_describe_worker_error(payroll_format, list(minutes_by_worker)),
     )
 
 
@@ -84,8 +84,10 @@ def preview_invoices(*, actor: User, period: Period) -> dict[str, int]:
     return tickets.aggregate(ticket_count=Count("id"), total_cents=Sum("pricing__grand_total_cents", default=0))
 
 
-def suggest_period(company: Company, target: str) -> Period:
+def suggest_period(*, actor: User, target: str) -> Period:
     """Return the period that follows the latest exported one, or else the last complete week."""
+    require_role(actor, MINIMUM_ROLES[target])
+    company = actor.get_company()
     exports = Export.objects.filter(company=company, target=target).filter_built()
     latest_export = exports.order_by("period_end", "built_at").last()
     if latest_export is None:
@@ -96,9 +98,14 @@ def suggest_period(company: Company, target: str) -> Period:
     return get_following_period(latest_export.period)
 
 
-def _find_worker_error(payroll_format: PayrollFormat, workers: list[Worker]) -> ExportError | None:
+def _add_row(worker_minutes: WorkerMinutes, row: PayrollRow) -> None:
+    key = row.week_start if row.is_adjustment else None
+    worker_minutes[key] = sum_minutes([worker_minutes.get(key, PayMinutes()), row.minutes])
+
+
+def _describe_worker_error(payroll_format: PayrollFormat, workers: list[Worker]) -> str | None:
     try:
         payroll_format.validate_workers(workers)
     except ExportError as error:
-        return error
+        return format_error_message(error.code, error.parameters)
     return None

@@ -38,6 +38,10 @@ def update_export(export: Export, **changes: object) -> None:
     publish_change(Topic.EXPORTS, company_id=export.company_id)
 
 
+def mark_sent(export: Export) -> None:
+    update_export(export, status=Export.Status.SENT, sent_at=timezone.now(), next_attempt_at=None, error_code="")
+
+
 @transaction.atomic
 def _run_step(exports: ExportQuerySet, step: Callable[[Export], None]) -> None:
     export = exports.select_for_update(skip_locked=True, no_key=True).first()
@@ -57,7 +61,7 @@ def _run_step(exports: ExportQuerySet, step: Callable[[Export], None]) -> None:
 
 def _deliver_and_mark_sent(export: Export) -> None:
     deliver_export(export)
-    update_export(export, status=Export.Status.SENT, sent_at=timezone.now(), next_attempt_at=None, error_code="")
+    mark_sent(export)
 
 
 def _record_failure(export: Export, error: ExportError) -> None:
