@@ -20,7 +20,7 @@ class DecisionFilterForm(PersonFilterForm):
 
 
 class DecisionForm(OfficeForm):
-    reason = ReasonField()
+    reason = ReasonField(_("Reason"))
 
 
 class AnswerForm(OfficeForm):

@@ -3,8 +3,12 @@
 import json
 
 from django.utils.translation import gettext_lazy as _
+from rest_framework import serializers
 
 from sync.models import SyncItem
+from sync.payloads import read_field
+
+CONTENT_FIELD_NAMES = ["name", "item", "hours", "qty", "unit", "location", "description", "note", "reason"]
 
 ITEM_TYPE_LABELS = {
     "clock_in": _("Clock-in"),
@@ -76,9 +80,7 @@ def describe_rejection_reason(item: SyncItem) -> str:
 
 def describe_item_content(item: SyncItem) -> str:
     """Return the text that the author typed, or a ticket line's name and quantity."""
-    if not item.can_apply:
-        return ""
     payload = json.loads(item.payload)
-    source = payload["line"] if item.type == "ticket_line_save" else payload
-    keys = ("name", "item", "hours", "qty", "unit", "location", "description", "note", "reason", "signerName")
-    return " · ".join(f"{source[key]} h" if key == "hours" else str(source[key]) for key in keys if source.get(key))
+    source = read_field(payload, "line", serializers.DictField()) or payload
+    values = {name: read_field(source, name, serializers.CharField()) for name in CONTENT_FIELD_NAMES}
+    return " · ".join(f"{value} h" if name == "hours" else value for name, value in values.items() if value)

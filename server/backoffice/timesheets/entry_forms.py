@@ -8,9 +8,9 @@ from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from accounts.models import User
-from backoffice.forms import OfficeForm, PersonField, ProjectField, TimeInput
+from backoffice.forms import CalendarDateField, OfficeForm, PersonField, ProjectField, TimeInput
 from backoffice.timesheets.labels import BREAK_TYPE_LABELS
-from backoffice.timesheets.wall_time import CalendarDateField, FoldField, WallTimeForm
+from backoffice.timesheets.wall_time import FoldField, WallTimeForm
 from projects.models import CostCode
 from timekeeping.models import TimeEntry
 from timekeeping.serializers.entries import MAX_BREAK_COUNT
@@ -19,7 +19,7 @@ from timekeeping.worked_time import Break, BreakType
 
 
 class ReasonField(forms.CharField):
-    def __init__(self, label: StrOrPromise = _("Reason")) -> None:
+    def __init__(self, label: StrOrPromise) -> None:
         super().__init__(
             label=label,
             help_text=_("The worker can read this."),
@@ -69,7 +69,7 @@ class EntryForm(WallTimeForm):
     out_time = forms.TimeField(label=_("Clock-out"), widget=TimeInput)
     out_time_fold = FoldField(_("Which clock-out?"))
     out_date = CalendarDateField(label=_("End date, if overnight"), required=False)
-    edit_reason = ReasonField()
+    edit_reason = ReasonField(_("Reason"))
 
     service_field_names = {"inAt": "in_time", "outAt": "out_time"}
 
@@ -157,4 +157,4 @@ class EditEntryForm(VersionedForm, EntryForm):
 
 
 class VoidEntryForm(VersionedForm):
-    edit_reason = ReasonField()
+    edit_reason = ReasonField(_("Reason"))

@@ -5,8 +5,7 @@ from django import forms
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Company
-from backoffice.forms import FilterForm, OfficeForm, ProjectField
-from backoffice.timesheets.wall_time import CalendarDateField
+from backoffice.forms import CalendarDateField, FilterForm, OfficeForm, ProjectField
 from timekeeping.services.timesheets import TimesheetStatus
 
 STATUS_FILTERS = {

@@ -3,13 +3,11 @@
 from datetime import UTC, date, datetime
 
 from django import forms
-from django.core.validators import MaxValueValidator, MinValueValidator
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from django_stubs_ext import StrOrPromise
 
-from backoffice.forms import DateInput, OfficeForm
-from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
+from backoffice.forms import OfficeForm
 
 
 def is_repeated_time(local_time: datetime) -> bool:
@@ -18,13 +16,6 @@ def is_repeated_time(local_time: datetime) -> bool:
 
 def is_skipped_time(local_time: datetime) -> bool:
     return local_time.replace(fold=0).timestamp() > local_time.replace(fold=1).timestamp()
-
-
-class CalendarDateField(forms.DateField):
-    """A date in a range where week arithmetic cannot overflow."""
-
-    widget = DateInput
-    default_validators = [MinValueValidator(EARLIEST_TIMESTAMP.date()), MaxValueValidator(LATEST_TIMESTAMP.date())]
 
 
 class FoldField(forms.IntegerField):

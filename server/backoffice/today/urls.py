@@ -4,4 +4,8 @@ from backoffice.today import views
 
 app_name = "today"
 
-urlpatterns = [path("", views.show_today, name="index")]
+urlpatterns = [
+    path("", views.show_today, name="index"),
+    path("week-chart/", views.show_week_chart, name="week_chart"),
+    path("on-site/<uuid:project_id>/", views.show_crew, name="crew"),
+]

@@ -1,9 +1,62 @@
+from uuid import UUID
+
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
+from django.urls import reverse
 
+from accounts.authentication import get_actor
+from analytics.services import company_overview
+from backoffice.analytics.charts import build_week_chart
 from backoffice.decorators import office_view
+from backoffice.pagination import get_page
+from backoffice.today.action_items import list_action_items
+from backoffice.today.setup_steps import list_setup_steps
+from photos.models import Photo
+from tickets.services.pricing import preview_pricing
+from timekeeping.models import TimeEntry
+from timekeeping.services.crew_status import get_crew_status
+
+PHOTO_COUNT = 8
+CLOCK_IN_COUNT = 4
+CHART_WEEK_COUNT = 5
 
 
 @office_view
 def show_today(request: HttpRequest) -> HttpResponse:
-    return render(request, "today/index.html")
+    actor = get_actor(request)
+    setup_steps = list_setup_steps(actor.get_company())
+    action_items, overflow_links = list_action_items(actor)
+    signed_tickets = [
+        preview_pricing(actor=actor, ticket_id=t.id) for t in actor.get_company().tickets.filter(status="signed")
+    ]
+    open_entries = TimeEntry.objects.filter_by_user_access(actor).filter_open().select_labels()
+    context = {
+        "setup_steps": setup_steps,
+        "done_step_count": sum(step.is_done for step in setup_steps),
+        "attendance": company_overview.get_company_attendance(actor=actor),
+        "week": company_overview.list_week_hours(actor=actor, week_count=1)[0],
+        "overtime_count": company_overview.count_overtime_alerts(actor=actor),
+        "signed_cents": sum(ticket.pricing.grand_total_cents for ticket in signed_tickets),
+        "has_unpriced_labor": any(ticket.has_unpriced_labor for ticket in signed_tickets),
+        "action_items": action_items,
+        "overflow_links": overflow_links,
+        "project_attendance": company_overview.list_project_attendance(actor=actor),
+        "latest_entries": open_entries.order_by("-in_at", "id")[:CLOCK_IN_COUNT],
+        "photos": Photo.objects.filter_by_user_access(actor).order_by("-taken_at", "-id")[:PHOTO_COUNT],
+    }
+    return render(request, "today/index.html", context)
+
+
+@office_view
+def show_week_chart(request: HttpRequest) -> HttpResponse:
+    """This reads several weeks of entries, so it loads after the page and is not part of a live refresh."""
+    weeks = company_overview.list_week_hours(actor=get_actor(request), week_count=CHART_WEEK_COUNT)
+    chart = build_week_chart(weeks, lambda week: reverse("timesheets:index", query={"week": week.start_date}))
+    context = {"chart": chart, "has_hours": any(week.worked_minutes for week in weeks)}
+    return render(request, "today/parts/week_chart.html", context)
+
+
+@office_view
+def show_crew(request: HttpRequest, project_id: UUID) -> HttpResponse:
+    status = get_crew_status(actor=get_actor(request), project_id=project_id)
+    return render(request, "today/crew.html", {"status": status, "page": get_page(request, status.members)})

@@ -1,0 +1,1 @@
+from alerts.tests.conftest import late_rule  # noqa: F401

@@ -1,0 +1,132 @@
+import pytest
+
+from accounts.tests.factories import UserFactory
+from alerts.models import AlertType
+from alerts.services import create_default_rules
+from alerts.tests.factories import AlertFactory
+from backoffice.tests.helpers import count_queries, get_text
+from nail_reports.tests.factories import create_open_issue
+from projects.tests.factories import ProjectFactory
+from tickets.tests.factories import RateClassFactory, build_labor, create_ticket
+from timekeeping.tests.helpers import MONDAY, create_entry
+
+
+@pytest.fixture
+def read_today(pm_browser):
+    return lambda: get_text(pm_browser.get("/office/"))
+
+
+def create_field_records(project, author):
+    user = UserFactory(company=project.company)
+    project.assigned_users.add(user)
+    create_entry(user, project, "07:00", "09:00", flags=["short_meal"])
+    create_entry(user, project, "09:00", None)
+    create_ticket(project, "signed")
+    create_open_issue(project, author)
+
+
+def test_new_company_sees_the_checklist(create_office_client, admin):
+    assert "Set up Hourbeam 1 of 5" in get_text(create_office_client(admin).get("/office/"))
+
+
+def test_checklist_disappears_after_the_first_entry(read_today, worker, project):
+    assert "Set up Hourbeam 4 of 5" in read_today()
+
+    create_entry(worker, project)
+
+    assert "Set up Hourbeam" not in read_today()
+
+
+def test_attendance_counts_the_crew_on_the_clock(read_today, worker, foreman, project):
+    create_entry(worker, project, end=None)
+    create_entry(foreman, project)
+
+    text = read_today()
+
+    assert "1 of 2 On the clock" in text
+    assert f"{project.name} 1 of 2" in text
+
+
+def test_attendance_includes_a_pm_while_clocked_in(read_today, pm, project):
+    create_entry(pm, project, end=None)
+
+    text = read_today()
+
+    assert "1 of 3 On the clock" in text
+    assert f"{project.name} 1 of 3" in text
+
+
+def test_week_hours_count_closed_entries_of_this_week(read_today, worker, foreman, project):
+    create_entry(worker, project)
+    create_entry(worker, project, day="2026-10-02")
+    create_entry(foreman, project, end=None)
+
+    assert "8 h Hours this week" in read_today()
+
+
+def test_overtime_tile_counts_the_alerts_of_this_week(read_today, company, worker):
+    create_default_rules(company=company)
+    for week_start in (MONDAY, "2026-09-28"):
+        AlertFactory(user=worker, type=AlertType.APPROACHING_OVERTIME, deduplication_key=week_start)
+
+    assert "1 Near overtime" in read_today()
+
+
+def test_signed_total_includes_priced_labor_and_no_approved_ticket(read_today, company, worker, project):
+    RateClassFactory(company=company, name="Carpenter", hourly_rate_cents=6800)
+    create_ticket(project, "signed", lines=[build_labor(worker, "3.5", "Carpenter")])
+    create_ticket(project, "approved")
+
+    assert "$238 Signed T&M, not billed" in read_today()
+
+
+def test_signed_total_names_unpriced_labor(read_today, worker, project):
+    create_ticket(project, "signed", lines=[build_labor(worker, "3.5", "Carpenter")])
+
+    assert "Plus labor that has no rate" in read_today()
+
+
+def test_long_queues_link_to_their_lists(read_today, project, foreman):
+    for _ in range(3):
+        create_field_records(project, foreman)
+
+    assert "See all: Flagged entries (3) Signed tickets (3) Open issues (3)" in read_today()
+
+
+def test_chart_sums_each_week(pm_browser, worker, project):
+    create_entry(worker, project)
+    create_entry(worker, project, "07:00", "09:00", day="2026-10-02")
+
+    chart = pm_browser.get("/office/week-chart/").context["chart"]
+
+    assert [column.week.worked_minutes for column in chart.columns] == [0, 0, 0, 120, 480]
+
+
+def test_crew_page_shows_who_is_in(pm_browser, worker, project):
+    create_entry(worker, project, end=None)
+
+    text = get_text(pm_browser.get(f"/office/on-site/{project.id}/"))
+
+    assert "Frank Doyle Not in" in text
+    assert "Ana Reyes On the clock 7:00 AM" in text
+
+
+def test_another_company_sees_nothing(create_office_client, other_company_admin, project, foreman):
+    client = create_office_client(other_company_admin)
+    expected_text = get_text(client.get("/office/"))
+
+    create_field_records(project, foreman)
+
+    assert get_text(client.get("/office/")) == expected_text
+    assert client.get(f"/office/on-site/{project.id}/").status_code == 404
+
+
+def test_query_counts_are_constant(pm_browser, pm, project):
+    urls = ["/office/", "/office/week-chart/", f"/office/on-site/{project.id}/"]
+    create_field_records(project, pm)
+    expected_counts = [count_queries(pm_browser, url) for url in urls]
+
+    for other_project in [project, *ProjectFactory.create_batch(3, company=pm.company)]:
+        create_field_records(other_project, pm)
+
+    assert [count_queries(pm_browser, url) for url in urls] == expected_counts
