@@ -60,9 +60,9 @@ def test_a_shift_that_ended_off_site_is_not_verified(clock, get_minutes):
 
 def test_an_edited_shift_is_not_verified(clock, get_minutes, create_api_client, pm):
     clock.upload_items(*clock.build_shift())
-    edit = {"outAt": format_local_time("16:30"), "editReason": "Stayed late", "version": clock.get_entry().version}
+    client, url = create_api_client(pm), f"/time-entries/{clock.entry_id}"
 
-    create_api_client(pm).put(f"/time-entries/{clock.entry_id}", edit)
+    client.put(url, client.get(url).json() | {"outAt": format_local_time("16:30"), "editReason": "Stayed late"})
 
     assert get_minutes() == (540, 0)
 

@@ -6,7 +6,13 @@ from django.conf import settings
 
 from common.errors import ServiceError
 from tickets.models import Ticket, TicketPricing
-from tickets.services.pricing import approve_ticket, get_frozen_pricing, preview_pricing, reject_ticket
+from tickets.services.pricing import (
+    approve_ticket,
+    get_frozen_pricing,
+    preview_pricing,
+    preview_signed_tickets,
+    reject_ticket,
+)
 from tickets.services.rate_classes import update_rate_class
 from tickets.tests.factories import RateClassFactory, build_equipment, build_labor, build_material, create_ticket
 
@@ -59,6 +65,16 @@ def test_markups_default_to_the_projects_and_can_be_overridden(ticket, project, 
 def test_a_preview_stores_nothing(ticket, pm):
     assert preview_pricing(actor=pm, ticket_id=ticket.id).pricing.grand_total_cents == 69663
     assert not TicketPricing.objects.exists()
+
+
+def test_all_signed_tickets_are_previewed_in_three_queries(ticket, project, pm, django_assert_num_queries):
+    create_ticket(project, "signed")
+    create_ticket(project, "approved")
+
+    with django_assert_num_queries(3):
+        previews = preview_signed_tickets(actor=pm)
+
+    assert sorted(preview.pricing.grand_total_cents for preview in previews) == [11750, 69663]
 
 
 def test_a_rate_change_leaves_an_approved_ticket_unchanged(ticket, pm, carpenter_class):

@@ -25,7 +25,12 @@ export function TicketCard({ ticket, isToday, projectName }: TicketCardProps) {
   ];
 
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate("Ticket", { ticketId: ticket.id })}>
+    <Card
+      style={styles.card}
+      onPress={() =>
+        navigation.navigate("Ticket", { ticketId: ticket.id, isNew: ticket.number === undefined || undefined })
+      }
+    >
       <View style={styles.row}>
         <Text variant="bodyMedium" style={styles.title}>
           {getTicketTitle(ticket.number)}
