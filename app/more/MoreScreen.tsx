@@ -5,7 +5,7 @@ import { features } from "@/app/features";
 import { ListCard } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
 import { SyncBanner } from "@/components/layout/SyncBanner";
-import { ProfileRow, SignOutRow } from "@/components/pages/more";
+import { PrivacyPolicyRow, ProfileRow, SignOutRow } from "@/components/pages/more";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 
@@ -30,6 +30,7 @@ export function MoreScreen() {
       <ListCard>{renderRows("company")}</ListCard>
       <ListCard>
         {renderRows("account")}
+        <PrivacyPolicyRow />
         <SignOutRow />
       </ListCard>
     </ScreenContainer>

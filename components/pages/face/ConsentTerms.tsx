@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow } from "@/components/common";
+import { PrivacyPolicyRow } from "@/components/pages/more";
 import { useCompany } from "@/services/session";
 
 /** Stored with each consent. Increment it whenever the meaning of the `face.consent` texts changes. */
@@ -28,6 +29,7 @@ export function ConsentTerms() {
           subtitle={t(`face.consent.${key}.text`, { companyName })}
         />
       ))}
+      <PrivacyPolicyRow />
     </ListCard>
   );
 }
