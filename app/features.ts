@@ -7,6 +7,7 @@ import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
 import { hoursRoutes } from "./hours/routes";
 import { peopleRoutes } from "./people/routes";
+import { photoRoutes } from "./photos/routes";
 import { projectRoutes } from "./projects/routes";
 import { syncRoutes } from "./sync/routes";
 import { ticketRoutes } from "./tickets/routes";
@@ -15,6 +16,7 @@ import { timesheetRoutes } from "./timesheets/routes";
 /** Tabs and More menu rows appear in this order. */
 export const features: FeatureRoutes[] = [
   clockRoutes,
+  photoRoutes,
   ticketRoutes,
   alertRoutes,
   hoursRoutes,

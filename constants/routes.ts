@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Clock: undefined;
+  Photos: undefined;
   Reports: { section?: "nailReports" | "tickets"; projectId?: string } | undefined;
   Alerts: undefined;
   More: undefined;
@@ -46,6 +47,10 @@ export type RootStackParamList = {
   AnalyticsLateArrivals: AnalyticsPeriod;
   AnalyticsPhotos: AnalyticsPeriod & { startDate: string };
   AnalyticsTickets: AnalyticsPeriod;
+  NewPhoto: { photoId: string; projectId?: string };
+  AnnotateNewPhoto: { photoId: string; projectId: string; category: string; note: string };
+  AnnotatePhoto: { photoId: string };
+  PhotoViewer: { photoId: string; photoIds?: string[] };
   Alert: { alertId: string };
   AlertRule: { ruleId: string } | undefined;
   /** `projectId` preselects the project of a new ticket. */

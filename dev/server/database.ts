@@ -21,6 +21,7 @@ export interface Database {
   nailReports: Schemas["NailReport"][];
   tickets: Schemas["Ticket"][];
   clockedTimes: Schemas["ClockedTime"][];
+  photos: Schemas["Photo"][];
   /** Each uploaded item once, in order of arrival. */
   syncItems: { userId: string; item: SyncItem; result: SyncResult }[];
 }
@@ -51,6 +52,7 @@ export function createDatabase(): Database {
     nailReports: [],
     tickets: [],
     clockedTimes: [],
+    photos: [],
     syncItems: [],
   };
 }

@@ -22,6 +22,10 @@ function matchPath(path: ApiPath, url: string): RegExpMatchArray | null {
   return url.match(`^${path.replace(/\{(\w+)\}/g, "(?<$1>[^/]+)")}$`);
 }
 
+function serializeBody(body: unknown): Uint8Array | string {
+  return Buffer.isBuffer(body) ? body : (JSON.stringify(body) ?? "");
+}
+
 function authenticateRequest(database: Database, config: InternalAxiosRequestConfig): CurrentUser {
   const userId = database.userIdsByToken.get(String(config.headers.Authorization).replace("Token ", ""));
   const user = database.users.find(({ id }) => id === userId);
@@ -98,7 +102,7 @@ export class MemoryServer {
         return authenticateRequest(database, config);
       },
     };
-    const handleRequest = async () => JSON.stringify(await route.handleRequest(request)) ?? "";
+    const handleRequest = async () => serializeBody(await route.handleRequest(request));
     return this.interceptors.get(`${method} ${route.path}`)?.(handleRequest) ?? handleRequest();
   }
 }

@@ -6,6 +6,7 @@ import { hoursRoutes } from "@/dev/server/hours";
 import { nailReportRoutes } from "@/dev/server/nailReports";
 import { offlineDataRoutes } from "@/dev/server/offlineData";
 import { peopleRoutes } from "@/dev/server/people";
+import { photoRoutes } from "@/dev/server/photos";
 import { projectRoutes } from "@/dev/server/projects";
 import type { Route } from "@/dev/server/route";
 import { sessionRoutes } from "@/dev/server/session";
@@ -25,6 +26,7 @@ export const routes: Route[] = [
   ...syncRoutes,
   ...companyRoutes,
   ...peopleRoutes,
+  ...photoRoutes,
   ...projectRoutes,
   ...ticketRoutes,
 ];

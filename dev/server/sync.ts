@@ -2,6 +2,7 @@ import { applyCrewPunch } from "@/dev/server/crew";
 import type { Database } from "@/dev/server/database";
 import { createTimeEntry } from "@/dev/server/factories";
 import { applyNailReportItem } from "@/dev/server/nailReports";
+import { applyPhotoItem } from "@/dev/server/photos";
 import { defineRoute } from "@/dev/server/route";
 import type { SyncItem, SyncResult } from "@/services/sync/types";
 
@@ -59,6 +60,7 @@ function processItem(database: Database, userId: string, item: SyncItem): SyncRe
     return storedItem.result;
   }
   applyNailReportItem(database, userId, item);
+  applyPhotoItem(database, userId, item);
   const code = applyItem(database, userId, item);
   const result: SyncResult = { id: item.id, syncState: code === undefined ? "synced" : "rejected", code };
   database.syncItems.push({ userId, item, result });

@@ -12,6 +12,7 @@ export { default as hours } from "./hours.json";
 export { default as more } from "./more.json";
 export { default as nailReports } from "./nailReports.json";
 export { default as people } from "./people.json";
+export { default as photos } from "./photos.json";
 export { default as projects } from "./projects.json";
 export { default as reports } from "./reports.json";
 export { default as startup } from "./startup.json";

@@ -1,0 +1,10 @@
+export { AnnotationEditor } from "./annotation/AnnotationEditor";
+export { PhotoAnnotation } from "./annotation/PhotoAnnotation";
+export { NewPhotoForm } from "./capture/NewPhotoForm";
+export { submitPhotoDraft } from "./capture/photoDrafts";
+export { PhotoField } from "./field/PhotoField";
+export { PhotoStrip } from "./field/PhotoStrip";
+export { PhotoGrid } from "./grid/PhotoGrid";
+export { PhotoGallery } from "./PhotoGallery";
+export { PhotoImage } from "./PhotoImage";
+export { PhotoViewer } from "./viewer/PhotoViewer";

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { Notice } from "@/components/common";
+import { theme } from "@/constants/theme";
+import { getErrorMessage } from "@/services/i18n";
+
+import { JpegImage } from "../images/JpegImage";
+import { getDisplayFile, getOriginalFile, getThumbnailFile } from "../images/photoFiles";
+import { useImageQuery } from "../images/useImageQuery";
+import type { LocalPhoto } from "../localPhotos";
+
+type FullImageProps = { photo: LocalPhoto; prefersOriginal: boolean };
+
+/** Shows the thumbnail until the full image has loaded, and offline when only the thumbnail is cached. */
+export function FullImage({ photo, prefersOriginal }: FullImageProps) {
+  const { t } = useTranslation();
+  const hasAnnotation = photo.annotatedUri !== null;
+  const { currentData, error, isFetching, refetch } = useImageQuery(
+    prefersOriginal ? getOriginalFile(photo) : getDisplayFile(photo),
+  );
+  const thumbnailQuery = useImageQuery(hasAnnotation && prefersOriginal ? null : getThumbnailFile(photo));
+  const label = t(hasAnnotation && !prefersOriginal ? "photos.viewer.annotated" : "photos.viewer.original");
+
+  return (
+    <View style={styles.container}>
+      {thumbnailQuery.currentData !== undefined && (
+        <JpegImage base64={thumbnailQuery.currentData} contentFit="contain" />
+      )}
+      {currentData !== undefined && <JpegImage base64={currentData} contentFit="contain" label={label} />}
+      {isFetching && (
+        <ActivityIndicator
+          aria-label={t("common.loading")}
+          size="large"
+          color={theme.colors.surface}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {error !== undefined && (
+        <Notice
+          tone="neutral"
+          actionIcon="rotate-right"
+          title={t("photos.viewer.loadFailed")}
+          message={getErrorMessage(error)}
+          onPress={refetch}
+        />
+      )}
+      {photo.originalUri === null && (
+        <Notice
+          tone="warning"
+          icon="cloud-arrow-up"
+          message={t("photos.viewer.notUploaded", { name: photo.userName })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, padding: theme.spacing.lg },
+});

@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Icon, type IconName, Text } from "@/components/common";
+import { theme } from "@/constants/theme";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { useDateFormatter } from "@/services/useDateFormatter";
+import { formatDistance } from "@/utils/format";
+import { calculateSiteDistanceM } from "@/utils/geofence";
+
+import type { LocalPhoto } from "../localPhotos";
+import { PhotoStatusChip } from "../PhotoStatusChip";
+
+const COORDINATE_FRACTION_DIGITS = 5;
+
+type PhotoCaptionProps = { photo: LocalPhoto };
+
+export function PhotoCaption({ photo }: PhotoCaptionProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useDateFormatter();
+  const project = useGetProjectsQuery().data?.find(({ id }) => id === photo.projectId);
+  const time = `${formatDate(photo.takenAt)}, ${formatTime(photo.takenAt)}`;
+
+  function describePosition({ lat, lng }: LocalPhoto): string {
+    if (lat === null || lng === null) {
+      return t("photos.noLocation");
+    }
+    const coordinates = `${lat.toFixed(COORDINATE_FRACTION_DIGITS)},\u00a0${lng.toFixed(COORDINATE_FRACTION_DIGITS)}`;
+    const distance = project && formatDistance(calculateSiteDistanceM({ lat, lng }, project));
+    return distance ? `${t("photos.viewer.siteDistance", { distance })} · ${coordinates}` : coordinates;
+  }
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.row}>
+        <Text variant="bodyBold" color="surface" style={styles.name}>
+          {photo.userName}
+        </Text>
+        <PhotoStatusChip photo={photo} />
+      </View>
+      {photo.note !== "" && <Text color="surface">{photo.note}</Text>}
+      <CaptionRow icon="clock" text={photo.isImported ? t("photos.viewer.importedAt", { time }) : time} />
+      <CaptionRow icon="location-dot" text={describePosition(photo)} />
+    </ScrollView>
+  );
+}
+
+type CaptionRowProps = { icon: IconName; text: string };
+
+function CaptionRow({ icon, text }: CaptionRowProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={14} color="onPrimarySecondary" />
+      </View>
+      <Text selectable variant="caption" color="onPrimarySecondary">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: theme.spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
+  name: { flex: 1 },
+  icon: { width: theme.spacing.lg, alignItems: "center" },
+});
