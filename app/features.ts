@@ -6,6 +6,7 @@ import { crewRoutes } from "./crew/routes";
 import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
 import { hoursRoutes } from "./hours/routes";
+import { integrationRoutes } from "./integrations/routes";
 import { peopleRoutes } from "./people/routes";
 import { photoRoutes } from "./photos/routes";
 import { projectRoutes } from "./projects/routes";
@@ -25,6 +26,7 @@ export const features: FeatureRoutes[] = [
   analyticsRoutes,
   projectRoutes,
   peopleRoutes,
+  integrationRoutes,
   companyRoutes,
   faceRoutes,
   syncRoutes,

@@ -68,6 +68,7 @@ export type RootStackParamList = {
   People: undefined;
   Person: { userId: string };
   PersonEditor: { userId: string } | undefined;
+  Integrations: undefined;
   Company: undefined;
   CompanySettings: undefined;
   OvertimeRules: undefined;

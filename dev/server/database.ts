@@ -22,6 +22,7 @@ export interface Database {
   tickets: Schemas["Ticket"][];
   clockedTimes: Schemas["ClockedTime"][];
   photos: Schemas["Photo"][];
+  exports: Schemas["IntegrationExport"][];
   /** Each uploaded item once, in order of arrival. */
   syncItems: { userId: string; item: SyncItem; result: SyncResult }[];
 }
@@ -53,6 +54,7 @@ export function createDatabase(): Database {
     tickets: [],
     clockedTimes: [],
     photos: [],
+    exports: [],
     syncItems: [],
   };
 }

@@ -1,6 +1,7 @@
 import { alertRoutes } from "@/dev/server/alerts";
 import { companyRoutes } from "@/dev/server/company";
 import { crewRoutes } from "@/dev/server/crew";
+import { exportRoutes } from "@/dev/server/exports";
 import { faceRoutes } from "@/dev/server/face";
 import { hoursRoutes } from "@/dev/server/hours";
 import { nailReportRoutes } from "@/dev/server/nailReports";
@@ -16,6 +17,7 @@ import { timesheetRoutes } from "@/dev/server/timesheets";
 
 export const routes: Route[] = [
   ...alertRoutes,
+  ...exportRoutes,
   ...faceRoutes,
   ...hoursRoutes,
   ...crewRoutes,

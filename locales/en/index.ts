@@ -9,6 +9,7 @@ export { default as errors } from "./errors.json";
 export { default as face } from "./face.json";
 export { default as forms } from "./forms.json";
 export { default as hours } from "./hours.json";
+export { default as integrations } from "./integrations.json";
 export { default as more } from "./more.json";
 export { default as nailReports } from "./nailReports.json";
 export { default as people } from "./people.json";

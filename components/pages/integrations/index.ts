@@ -1,0 +1,2 @@
+export { ExportList } from "./ExportList";
+export { IntegrationsMenuRow } from "./IntegrationsMenuRow";
