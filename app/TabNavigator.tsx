@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text, Touchable } from "@/components/common";
 import { useNewAlertBanner } from "@/components/pages/alerts";
 import { useOfflineCrews } from "@/components/pages/crew";
+import { useNailReportPrefetch } from "@/components/pages/nailReports";
 import { useTicketPrefetch } from "@/components/pages/tickets";
 import type { TabParamList } from "@/constants/routes";
 import { useLiveUpdates } from "@/services/live/useLiveUpdates";
@@ -29,6 +30,7 @@ export function TabNavigator() {
   useNewAlertBanner();
   useTicketPrefetch();
   useOfflineCrews();
+  useNailReportPrefetch();
 
   return (
     <Tab.Navigator

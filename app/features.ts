@@ -7,9 +7,11 @@ import { faceRoutes } from "./face/routes";
 import type { FeatureRoutes } from "./featureRoutes";
 import { hoursRoutes } from "./hours/routes";
 import { integrationRoutes } from "./integrations/routes";
+import { nailReportRoutes } from "./nailReports/routes";
 import { peopleRoutes } from "./people/routes";
 import { photoRoutes } from "./photos/routes";
 import { projectRoutes } from "./projects/routes";
+import { reportRoutes } from "./reports/routes";
 import { syncRoutes } from "./sync/routes";
 import { ticketRoutes } from "./tickets/routes";
 import { timesheetRoutes } from "./timesheets/routes";
@@ -19,6 +21,8 @@ export const features: FeatureRoutes[] = [
   clockRoutes,
   photoRoutes,
   ticketRoutes,
+  reportRoutes,
+  nailReportRoutes,
   alertRoutes,
   hoursRoutes,
   crewRoutes,

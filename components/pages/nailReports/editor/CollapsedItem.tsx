@@ -1,0 +1,39 @@
+import { type Control, useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FieldFrame, ListCard } from "@/components/common";
+
+import { ItemRow } from "../ItemRow";
+import { formatItemTitle, formatSpacing, joinLabels } from "../labels";
+import { parseSpacing } from "../spacing";
+import { getItemResult, type ReportValues } from "./reportValues";
+
+const DIMENSIONS_PATTERN = / \(.*\)$/;
+
+type CollapsedItemProps = {
+  control: Control<ReportValues>;
+  index: number;
+  onPress: () => void;
+};
+
+export function CollapsedItem({ control, index, onPress }: CollapsedItemProps) {
+  const { t } = useTranslation();
+  const item = useWatch({ control, name: `items.${index}` });
+  const errors = useFormState({ control }).errors.items?.[index];
+  const error = errors?.fastener ?? errors?.specSpacingIn ?? errors?.observedSpacingIn ?? errors?.photoIds;
+  const spacing = formatSpacing(parseSpacing(item.observedSpacingIn));
+  const measurement = spacing ? t("nailReports.editor.spacingApart", { spacing }) : t("nailReports.notMeasured");
+
+  return (
+    <FieldFrame error={error?.message}>
+      <ListCard>
+        <ItemRow
+          title={formatItemTitle(item, index)}
+          subtitle={joinLabels(item.fastener.replace(DIMENSIONS_PATTERN, ""), measurement)}
+          result={getItemResult(item)}
+          onPress={onPress}
+        />
+      </ListCard>
+    </FieldFrame>
+  );
+}

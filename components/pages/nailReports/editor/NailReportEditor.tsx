@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "react-redux";
+
+import { EmptyState } from "@/components/common";
+import { QueryContent, ScreenContainer } from "@/components/layout";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import type { RootState } from "@/services/redux/store";
+
+import { selectReport } from "../services/selectors";
+import { ReportForm } from "./ReportForm";
+import { toReportValues } from "./reportValues";
+import { usePresets } from "./usePresets";
+
+type NailReportEditorProps = {
+  /** The id of a draft in the list, or a new id. */
+  reportId: string;
+  projectId?: string;
+};
+
+export function NailReportEditor({ reportId, projectId }: NailReportEditorProps) {
+  const { t } = useTranslation();
+  const store = useStore<RootState>();
+  // Read once, because each keystroke changes the selected report.
+  const [report] = useState(() => selectReport(store.getState(), reportId));
+  const projectsQuery = useGetProjectsQuery();
+  const projects =
+    projectsQuery.data?.filter(({ id, status }) => status === "active" || id === report?.projectId) ?? [];
+  const defaultProjectId = projects.find(({ id }) => id === projectId || projects.length === 1)?.id ?? "";
+  const { createItem } = usePresets(defaultProjectId);
+
+  if (report === undefined && projects.length === 0) {
+    return (
+      <ScreenContainer title={t("nailReports.title")}>
+        <QueryContent query={projectsQuery}>
+          {() => <EmptyState icon="building" {...t("nailReports.editor.noProject", { returnObjects: true })} />}
+        </QueryContent>
+      </ScreenContainer>
+    );
+  }
+
+  const defaultValues = report
+    ? toReportValues(report)
+    : { projectId: defaultProjectId, location: "", items: [createItem()], notes: "" };
+  return (
+    <ReportForm
+      reportId={reportId}
+      defaultValues={defaultValues}
+      projects={projects}
+      rejectionCode={report?.rejectionCode}
+    />
+  );
+}

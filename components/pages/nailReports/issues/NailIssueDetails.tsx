@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { QueryContent, ScreenContainer } from "@/components/layout";
+
+import { useNailIssue } from "../services/queries";
+import { IssueSummary } from "./IssueSummary";
+import { ResolutionForm } from "./ResolutionForm";
+
+type NailIssueDetailsProps = {
+  issueId: string;
+};
+
+export function NailIssueDetails({ issueId }: NailIssueDetailsProps) {
+  const { t } = useTranslation();
+  const query = useNailIssue(issueId);
+
+  if (query.currentData?.item.resolution === null) {
+    return <ResolutionForm key={issueId} issue={query.currentData} />;
+  }
+  return (
+    <ScreenContainer title={t("nailReports.issues.detailsTitle")} subtitle={query.currentData?.projectName}>
+      <QueryContent query={query}>{(issue) => <IssueSummary issue={issue} />}</QueryContent>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import { t } from "i18next";
+
+import type { IconName, Tone } from "@/components/common";
+
+import type { NailItem, NailResult } from "./services/api";
+import { formatInches } from "./spacing";
+
+export const RESULT_STYLES: Record<NailResult, { icon: IconName; tone: Tone }> = {
+  pass: { icon: "check", tone: "success" },
+  fail: { icon: "xmark", tone: "danger" },
+};
+
+export function joinLabels(...labels: string[]): string {
+  return labels.filter(Boolean).join(" · ");
+}
+
+export function formatReportTitle(number: number | null = null): string {
+  return number === null ? t("nailReports.title") : t("nailReports.numberedTitle", { number });
+}
+
+/** "2. Shear wall · edge" */
+export function formatItemTitle(
+  { assembly, spacingType }: Pick<NailItem, "assembly" | "spacingType">,
+  index?: number,
+): string {
+  const title = joinLabels(
+    t(`nailReports.assemblies.${assembly}`),
+    t(`nailReports.spacingTypes.${spacingType}`).toLowerCase(),
+  );
+  return index === undefined ? title : `${index + 1}. ${title}`;
+}
+
+export function formatSpacing(inches: number | null): string {
+  return inches === null ? "" : `${formatInches(inches)}\u00a0${t("nailReports.inchUnit")}`;
+}

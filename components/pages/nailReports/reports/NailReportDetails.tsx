@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/common";
+import { GroupedList, QueryContent, ScreenContainer, useFileSharing } from "@/components/layout";
+
+import { ItemCard } from "../ItemCard";
+import { formatReportTitle } from "../labels";
+import type { NailItem } from "../services/api";
+import { useNailReport } from "../services/queries";
+import { ReportSummary } from "./ReportSummary";
+
+type NailReportDetailsProps = {
+  reportId: string;
+};
+
+export function NailReportDetails({ reportId }: NailReportDetailsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shareFile, isSharing } = useFileSharing();
+  const query = useNailReport(reportId);
+  const { number, projectName, status } = query.currentData ?? {};
+  const title = formatReportTitle(number);
+
+  const shareButton = status === "submitted" && (
+    <Button
+      icon="file-pdf"
+      label={t("nailReports.details.sharePdf")}
+      isLoading={isSharing}
+      disabled={number === null}
+      onPress={() =>
+        shareFile({ url: `/nail-reports/${reportId}/pdf`, fileName: `${title}.pdf`, mimeType: "application/pdf" })
+      }
+    />
+  );
+
+  function renderItem([index, item]: [number, NailItem]) {
+    const hasOpenIssue = status === "submitted" && item.result === "fail" && item.resolution === null;
+    return (
+      <ItemCard item={item} index={index}>
+        {hasOpenIssue && (
+          <Button
+            variant="tonal"
+            icon="hammer"
+            label={t("nailReports.issues.resolve")}
+            onPress={() => navigation.navigate("NailIssue", { issueId: item.id })}
+          />
+        )}
+      </ItemCard>
+    );
+  }
+
+  return (
+    <ScreenContainer title={title} subtitle={projectName} footer={shareButton} isScrollable={false}>
+      <QueryContent query={query}>
+        {(report) => (
+          <GroupedList
+            items={[...report.items.entries()]}
+            variant="cards"
+            header={<ReportSummary report={report} />}
+            getKey={([, item]) => item.id}
+            renderItem={renderItem}
+            emptyState={null}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+    </ScreenContainer>
+  );
+}
