@@ -7,6 +7,7 @@ from io import BytesIO
 from pathlib import Path
 
 import pytest
+from django.utils import timezone
 from openpyxl import load_workbook
 
 from accounts.tests.factories import UserFactory
@@ -18,7 +19,7 @@ FILE_DIRECTORY = Path(__file__).parent / "files"
 
 
 @pytest.fixture(autouse=True)
-def create_week_of_work(company):
+def create_week_of_work(company, time_machine):
     company.overtime_rules.update(daily_ot_hours=8, daily_double_time_hours=12)
     jose = UserFactory(company=company, first_name="José", last_name="Muñoz", employee_number="000123")
     ana = UserFactory(company=company, first_name="Ana", last_name="Reyes", employee_number="456")
@@ -30,6 +31,8 @@ def create_week_of_work(company):
     create_shift(ana, project, minutes=240)
     create_shift(ana, project, minutes=210, start="12:00")
 
+    # Ticket lines are ordered by their creation time, so the clock has to advance.
+    time_machine.move_to(timezone.now(), tick=True)
     labor_lines = []
     for name, hours, rate_cents in [("Carpenter", "8", 6800), ("Overtime", "1.25", 8250), ("Double time", "1", 13600)]:
         RateClassFactory(company=company, name=name, hourly_rate_cents=rate_cents)

@@ -1,0 +1,24 @@
+{% extends "office/dialog.html" %}
+
+{% block title %}{% include "integrations/parts/export_label.html" %}{% endblock %}
+{% block subtitle %}{{ integration.get_format_display }} · {{ integration.destination_label }}{% endblock %}
+
+{% block content %}
+  {% include "office/forms/errors.html" %}
+  <div class="field-row" hx-get="{{ request.path }}" hx-trigger="input delay:250ms" hx-include="closest form" hx-target="#export-summary" hx-select="#export-summary > *" hx-sync="this:replace">
+    {{ form.period_start.as_field_group }}{{ form.period_end.as_field_group }}
+  </div>
+  <div id="export-summary" aria-live="polite">
+    {% if invoices %}
+      <p class="notice tone-primary">
+        {% icon "circle-info" %}
+        {% blocktranslate count count=invoices.ticket_count with total=invoices.total_cents|money %}{{ count }} approved ticket to bill, for {{ total }}.{% plural %}{{ count }} approved tickets to bill, for {{ total }}.{% endblocktranslate %}
+        {% translate "A ticket is billed only once." %}
+      </p>
+    {% elif integration.target == "pm" %}
+      <p class="notice tone-primary">{% icon "circle-info" %}{% translate "The file has all approved hours of these days, including any you exported before." %}</p>
+    {% endif %}
+  </div>
+{% endblock %}
+
+{% block submit_label %}{% translate "Export" context "verb" %}{% endblock %}

@@ -1,0 +1,125 @@
+import pytest
+
+from backoffice.tests.helpers import get_text, get_toast
+from exports.formats.registry import FORMATS_BY_TARGET
+from exports.models import Export, Integration
+from exports.tests.fake_resolver import install_fake_resolver
+from exports.tests.helpers import export_week
+from tickets.tests.factories import create_ticket
+
+EDIT_URL = "/office/integrations/payroll/edit/"
+EMAIL_FIELDS = {"format": "csv", "destination": "email", "email": "payroll@example.com"}
+WEBHOOK_FIELDS = {"format": "csv", "destination": "webhook", "webhook_url": "https://hooks.example.com/token-123"}
+FIRST_WEEK = {"period_start": "2026-10-05", "period_end": "2026-10-11"}
+
+
+@pytest.fixture(autouse=True)
+def addresses_by_host(monkeypatch):
+    return install_fake_resolver(monkeypatch)
+
+
+@pytest.fixture
+def client(admin, create_office_client):
+    return create_office_client(admin, is_htmx=True)
+
+
+@pytest.mark.parametrize("target", FORMATS_BY_TARGET)
+def test_every_format_setting_has_a_field(client, target):
+    for format, file_format in FORMATS_BY_TARGET[target].items():
+        form = client.get(f"/office/integrations/{target}/edit/", {"format": format}).context["form"]
+
+        assert [field.name for field in form.setting_fields] == [setting.name for setting in file_format.settings]
+
+
+def test_format_is_saved_with_its_settings(client):
+    settings = {"adp_company_code": "XYZ", "adp_double_time_code": "DT"}
+
+    client.post(EDIT_URL, {"format": "adp", "destination": "none", **settings})
+
+    assert Integration.objects.values_list("format", "format_settings").get() == ("adp", settings)
+
+
+def test_missing_setting_is_shown_beside_its_field(client):
+    response = client.post(EDIT_URL, {"format": "adp", "destination": "none", "adp_double_time_code": "D"})
+
+    assert response.context["form"].errors == {"adp_company_code": ["This is required."]}
+
+
+def test_hidden_field_of_another_destination_does_not_block_saving(client):
+    assert get_toast(client.post(EDIT_URL, {**WEBHOOK_FIELDS, "email": "payroll@"})) == "Integration saved"
+
+
+def test_private_webhook_address_is_explained(client, addresses_by_host):
+    addresses_by_host["hooks.example.com"] = "10.1.2.3"
+
+    assert "on a private network" in get_text(client.post(EDIT_URL, WEBHOOK_FIELDS))
+
+
+def test_page_shows_a_webhooks_host_but_no_secret(client):
+    client.post(EDIT_URL, WEBHOOK_FIELDS)
+
+    html = client.get("/office/integrations/").text
+
+    assert ["hooks.example.com" in html, "token-123" in html, "whsec_" in html] == [True, False, False]
+
+
+@pytest.mark.parametrize(("fields", "is_replaced"), [({}, False), ({"replace": "true"}, True)])
+def test_secret_is_replaced_only_by_its_button(client, fields, is_replaced):
+    client.post(EDIT_URL, WEBHOOK_FIELDS)
+    old_secret = Integration.objects.get().webhook_secret
+
+    response = client.post("/office/integrations/payroll/secret/", fields)
+
+    assert Integration.objects.get().webhook_secret in response.text
+    assert (old_secret not in response.text) == is_replaced
+
+
+@pytest.mark.usefixtures("start_smtp_server")
+def test_failed_test_delivery_shows_the_error(client):
+    client.post(EDIT_URL, EMAIL_FIELDS)
+
+    assert "The mail server could not be reached." in get_text(client.post("/office/integrations/payroll/test/"))
+
+
+@pytest.mark.usefixtures("start_smtp_server")
+@pytest.mark.parametrize(("action", "expected_status"), [("retry", "queued"), ("confirm", "sent")])
+def test_failed_delivery_can_be_resolved(client, admin, action, expected_status):
+    client.post(EDIT_URL, EMAIL_FIELDS)
+    export = export_week(admin)
+    assert "could not be reached. The file is safe." in get_text(client.get("/office/integrations/"))
+
+    client.post(f"/office/integrations/exports/{export.id}/{action}/")
+
+    assert Export.objects.get().status == expected_status
+
+
+def test_invoice_dialog_totals_the_unbilled_tickets(client, project):
+    create_ticket(project, "approved")
+
+    text = get_text(client.get("/office/integrations/accounting/export/", FIRST_WEEK))
+
+    assert "1 approved ticket to bill, for $117.50." in text
+    assert not Export.objects.exists()
+
+
+def test_pm_can_export_job_cost_but_not_payroll(pm, create_office_client):
+    client = create_office_client(pm, is_htmx=True)
+
+    responses = [client.post(f"/office/integrations/{target}/export/", FIRST_WEEK) for target in ("pm", "payroll")]
+
+    assert [response.status_code for response in responses] == [204, 403]
+
+
+@pytest.mark.parametrize("action", ["edit", "secret", "test"])
+def test_pm_cannot_open_the_settings(pm, create_office_client, action):
+    assert create_office_client(pm).post(f"/office/integrations/pm/{action}/").status_code == 403
+
+
+def test_pm_cannot_download_a_payroll_file(admin, pm, create_office_client):
+    url = f"/office/integrations/exports/{export_week(admin).id}/file/"
+
+    assert create_office_client(pm).get(url).status_code == 403
+
+
+def test_unknown_target_is_not_found(client):
+    assert client.get("/office/integrations/bank/edit/").status_code == 404

@@ -1,0 +1,3 @@
+{% extends "payroll/layout.html" %}
+
+{% block content %}{% include "integrations/parts/history.html" %}{% endblock %}

@@ -1,0 +1,43 @@
+<div class="section-header"><h2>{% translate "Hours to export" %}</h2></div>
+{% if page %}
+  <div class="card table-card">
+    <table>
+      <thead>
+        <tr>
+          <th scope="col">{% translate "Person" %}</th>
+          <th scope="col">{% translate "Employee number" %}</th>
+          <th scope="col">{% translate "Type" %}</th>
+          {% include "payroll/parts/hour_headers.html" %}
+        </tr>
+      </thead>
+      <tbody>
+        {% for worker, worker_minutes in page %}
+          {% for week_start, minutes in worker_minutes.items %}
+            <tr>
+              {% if forloop.first %}
+                {% capture as time_card_url %}{% url "timesheets:time_card" worker.id %}?week={{ week_start|default:period.start|date:"Y-m-d" }}{% endcapture %}
+                <th scope="row" rowspan="{{ worker_minutes|length }}">{% person worker url=time_card_url detail="" %}</th>
+                <td rowspan="{{ worker_minutes|length }}">{{ worker.employee_number|default:"–" }}</td>
+              {% endif %}
+              <td>
+                {% if week_start %}
+                  {% blocktranslate with day=week_start|month_day asvar adjustment_label %}Adjustment, week of {{ day }}{% endblocktranslate %}
+                  {% chip adjustment_label "primary" %}
+                {% else %}
+                  {% translate "This period" %}
+                {% endif %}
+              </td>
+              {% include "payroll/parts/hour_cells.html" %}
+            </tr>
+          {% endfor %}
+        {% endfor %}
+      </tbody>
+    </table>
+  </div>
+{% elif preview.is_repeated_period %}
+  {% url "payroll:files" as files_url %}
+  <div class="card">{% empty_state "circle-check" _("Already exported") _("Every approved hour of this period is in a file.") url=files_url action=_("Show files") %}</div>
+{% else %}
+  {% capture as timesheets_url %}{% url "timesheets:index" %}?week={{ period.start.isoformat }}{% endcapture %}
+  <div class="card">{% empty_state "calendar-week" _("No approved hours in this period") _("A person's week is ready once all its entries are approved.") url=timesheets_url action=_("Open Timesheets") %}</div>
+{% endif %}

@@ -1,0 +1,108 @@
+import pytest
+
+from accounts.tests.factories import UserFactory
+from backoffice.tests.helpers import count_queries, get_text
+from exports.models import Export, ManualAdjustment
+from exports.tests.helpers import correct_shift, create_shift, export_week, get_day, select_format
+from timekeeping.tests.helpers import parse_local_time
+
+FIRST_WEEK = {"period_start": "2026-10-05", "period_end": "2026-10-11"}
+
+
+@pytest.fixture(autouse=True)
+def freeze_time_in_second_week(time_machine):
+    time_machine.move_to(parse_local_time("09:00", "2026-10-14"), tick=False)
+
+
+@pytest.fixture
+def client(admin, create_office_client):
+    return create_office_client(admin)
+
+
+@pytest.fixture
+def manual_adjustment(admin, worker, project):
+    select_format(admin, "gusto")
+    entry = create_shift(worker, project)
+    export_week(admin)
+    correct_shift(admin, entry, minutes=390)
+    return export_week(admin, 1).manual_adjustments.get()
+
+
+def test_preview_shows_last_weeks_hours_and_who_is_held_back(client, worker, foreman, project):
+    create_shift(worker, project, minutes=487)
+    create_shift(foreman, project, status="closed")
+
+    text = get_text(client.get("/office/payroll/"))
+
+    assert "8.12 Regular hours" in text
+    assert "Frank Doyle Week of Oct 5 1 entry not approved" in text
+
+
+def test_preview_labels_an_adjustment_with_its_week(client, admin, worker, project):
+    entry = create_shift(worker, project)
+    export_week(admin)
+    correct_shift(admin, entry, minutes=390)
+
+    assert "Adjustment, week of Oct 5 -1.50" in get_text(client.get("/office/payroll/"))
+
+
+def test_exported_period_says_so(client, admin):
+    export_week(admin)
+
+    assert "Already exported" in get_text(client.get("/office/payroll/", FIRST_WEEK))
+
+
+def test_everyone_held_back_can_be_listed(client, company, project):
+    for user in UserFactory.create_batch(7, company=company):
+        create_shift(user, project, status="open")
+
+    texts = [get_text(client.get("/office/payroll/", query)) for query in ({}, {"list": "held"})]
+
+    assert [text.count("Still clocked in") for text in texts] == [5, 7]
+
+
+@pytest.mark.parametrize(
+    ("period_end", "expected_text"),
+    [("2026-10-01", "cannot be before the first"), ("0026-10-11", "Check the year"), ("soon", "Enter a valid date")],
+)
+def test_invalid_period_is_explained(client, period_end, expected_text):
+    assert expected_text in get_text(client.get("/office/payroll/", {**FIRST_WEEK, "period_end": period_end}))
+
+
+def test_export_is_queued_and_leads_to_the_files(client):
+    response = client.post("/office/payroll/export/", FIRST_WEEK, follow=True)
+
+    assert Export.objects.get().period_end == get_day(6)
+    assert "Jo Marsh Queued" in get_text(response)
+
+
+def test_manual_adjustment_is_counted_until_it_is_marked_as_entered(client, manual_adjustment):
+    assert "Enter by hand (1)" in get_text(client.get("/office/payroll/"))
+
+    client.post(f"/office/payroll/adjustments/{manual_adjustment.id}/entered/")
+
+    text = get_text(client.get("/office/payroll/adjustments/"))
+    assert "-1.50" in text
+    assert "Enter by hand (1)" not in text
+
+
+def test_another_company_cannot_mark_an_adjustment(other_company_admin, create_office_client, manual_adjustment):
+    url = f"/office/payroll/adjustments/{manual_adjustment.id}/entered/"
+
+    assert create_office_client(other_company_admin).post(url).status_code == 404
+    assert ManualAdjustment.objects.get().entered_at is None
+
+
+@pytest.mark.parametrize("path", ["", "files/", "adjustments/"])
+def test_pm_is_denied(pm, create_office_client, path):
+    assert create_office_client(pm).get(f"/office/payroll/{path}").status_code == 403
+
+
+def test_query_count_does_not_grow_with_the_workers(client, company, worker, project):
+    create_shift(worker, project)
+    query_count = count_queries(client, "/office/payroll/")
+
+    for user in UserFactory.create_batch(5, company=company):
+        create_shift(user, project)
+
+    assert count_queries(client, "/office/payroll/") == query_count
