@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from functools import cache
 
 from django import forms
@@ -55,7 +56,10 @@ def show_server_error(request: HttpRequest) -> HttpResponse:
 
 def serve_static_file(request: HttpRequest) -> HttpResponseBase:
     """Run WhiteNoise as a view. As middleware it is synchronous, which costs every API request a thread switch."""
-    return _create_static_file_handler()(request)
+    response = _create_static_file_handler()(request)
+    # Under ASGI, Django logs a warning for a response that streams from a synchronous file.
+    with getattr(response, "file_to_stream", None) or nullcontext():
+        return HttpResponse(response.getvalue(), status=response.status_code, headers=response.headers)
 
 
 @cache

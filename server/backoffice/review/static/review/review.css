@@ -33,10 +33,6 @@
   padding-bottom: 0;
 }
 
-.review-card .quotation {
-  margin: 0;
-}
-
 .evidence {
   padding: 12px 16px;
   border: 1px solid var(--divider);

@@ -109,10 +109,7 @@ a:hover,
   text-decoration: underline;
 }
 
-button,
-input,
-select,
-textarea {
+:where(button, input, select, textarea) {
   color: inherit;
   font: inherit;
 }

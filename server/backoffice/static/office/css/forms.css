@@ -153,6 +153,7 @@ legend {
 }
 
 .filter-control select {
+  field-sizing: content;
   font-weight: 500;
 }
 
@@ -169,12 +170,12 @@ legend {
 }
 
 .filter-search {
-  flex: 0 1 220px;
+  flex: 1 1 170px;
+  max-width: 300px;
   margin-left: auto;
 }
 
 .filter-search:first-child {
-  flex-basis: 300px;
   margin-left: 0;
 }
 

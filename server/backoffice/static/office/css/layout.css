@@ -114,7 +114,7 @@
   flex-direction: column;
   gap: 16px;
   min-height: 100vh;
-  margin-left: var(--sidebar-width);
+  border-left: var(--sidebar-width) solid var(--primary);
   padding: 28px max(32px, (100vw - var(--sidebar-width) - 1440px) / 2) 48px;
 }
 

@@ -27,7 +27,7 @@ body {
 
 .page {
   min-height: 0;
-  margin: 0;
+  border: 0;
   padding: 0;
 }
 

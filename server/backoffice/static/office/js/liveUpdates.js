@@ -21,7 +21,7 @@ function markStale(topic) {
 /** A replacement would discard the keyboard focus, a click, a selection, a request or the opener of a dialog. */
 function isInUse(id) {
   return Boolean(
-    document.querySelector("dialog[open]") ||
+    document.querySelector("dialog[open], form.htmx-request") ||
     document.getElementById(id)?.querySelector(":focus-visible, :active, input:checked, .htmx-request"),
   );
 }

@@ -21,6 +21,10 @@
   padding-inline: 6px;
 }
 
+.timesheet-grid thead .numeric {
+  width: 5.6%;
+}
+
 .timesheet-grid .selection {
   width: 34px;
 }

@@ -27,10 +27,10 @@
   <div class="filters">{% include "timesheets/parts/week_switcher.html" %}</div>
 
   <div class="stat-tiles">
-    {% stat_tile timesheet.worked_minutes|hours _("Total hours") %}
-    {% stat_tile timesheet.regular_minutes|hours _("Regular hours") %}
-    {% stat_tile timesheet.overtime_minutes|hours _("Overtime hours") tone=timesheet.overtime_minutes|yesno:"warning," %}
-    {% stat_tile timesheet.double_time_minutes|hours _("Double-time hours") tone=timesheet.double_time_minutes|yesno:"danger," %}
+    {% stat_tile timesheet.worked_minutes|duration _("Total hours") %}
+    {% stat_tile timesheet.regular_minutes|duration _("Regular hours") %}
+    {% stat_tile timesheet.overtime_minutes|duration _("Overtime hours") tone=timesheet.overtime_minutes|yesno:"warning," %}
+    {% stat_tile timesheet.double_time_minutes|duration _("Double-time hours") tone=timesheet.double_time_minutes|yesno:"danger," %}
   </div>
 
   <section class="card table-card" tabindex="0" aria-label="{% translate 'Time card' %}">
@@ -87,7 +87,7 @@
   {% if timesheet.signed_off_at %}
     <p class="notice tone-success">{% icon "circle-check" %}{% blocktranslate with name=timesheet.user.full_name date=timesheet.signed_off_at|date_time %}{{ name }} confirmed these hours on {{ date }}.{% endblocktranslate %}</p>
   {% endif %}
-  <small>{% translate "A day runs from midnight to midnight. A shift counts once it is clocked out." %}</small>
+  <small>{% translate "A day runs from midnight to midnight. A shift counts once it is clocked out." %} {% translate "Totals add up the minutes first, and round once." %}</small>
 
   <div class="signature-lines print-only">
     <p>{% translate "Worker’s signature and date" %}</p>

@@ -10,7 +10,7 @@
         <th class="numeric">{% translate "Overtime" context "pay class" %}</th>
         {% if has_double_time %}<th class="numeric">{% translate "Double" context "pay class" %}</th>{% endif %}
         <th class="numeric">{% translate "Total" %}</th>
-        <th class="centered">{% translate "Sign-off" %}</th>
+        <th class="centered nowrap">{% translate "Sign-off" %}</th>
         <th>{% translate "Status" %}</th>
       </tr>
     </thead>

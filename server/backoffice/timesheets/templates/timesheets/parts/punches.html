@@ -31,7 +31,7 @@
         <td class="numeric"><strong>{{ punch.punched_at|exact_time }}</strong></td>
         <td class="numeric">{{ punch.device_created_at|time:"g:i:s A" }}<small>{{ punch.device_created_at|month_day }}</small></td>
         <td class="numeric">{{ punch.received_at|time:"g:i:s A" }}<small>{{ punch.received_at|month_day }}</small></td>
-        <td class="numeric">
+        <td class="numeric{% if punch.type == 'clock_out' and 'outside_fence_clock_out' in entry.flags %} text-danger{% endif %}">
           {% if punch.distance_m is None %}–{% else %}
             {{ punch.distance_m|floatformat:"0g" }} m ± {{ punch.accuracy_m|floatformat:"0g" }}
             <small>{% blocktranslate with radius=punch.radius_m %}limit {{ radius }} m{% endblocktranslate %}</small>
