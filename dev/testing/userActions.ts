@@ -19,10 +19,8 @@ export async function fillField(label: string, text: string): Promise<void> {
 export async function fillTimeField(label: string, time: string): Promise<void> {
   const [hours = "", minutes = "", period = ""] = time.split(/[: ]/);
   await pressButton(new RegExp(`^${label}:`));
-  await pressButton("toggle keyboard");
-  const [hoursInput, minutesInput] = screen.getAllByPlaceholderText("00");
-  await userEvent.paste(hoursInput!, hours);
-  await userEvent.paste(minutesInput!, minutes);
-  await userEvent.press(screen.getByText(period));
+  await fillField("Hour", hours);
+  await fillField("Minute", minutes);
+  await userEvent.press(screen.getByRole("radio", { name: period }));
   await pressSheetButton("Done");
 }

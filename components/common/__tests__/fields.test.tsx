@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { DateField, MultiSelectField, SelectField, SwitchField, TimeField } from "@/components/common";
 import { renderScreen } from "@/dev/testing/renderScreen";
-import { pressButton } from "@/dev/testing/userActions";
+import { fillTimeField, pressButton } from "@/dev/testing/userActions";
 
 const NAMES = ["Ana", "Ben", "Cam", "Dana", "Eli", "Fay", "Gus", "Hal", "José"];
 const options = NAMES.map((name) => ({ value: name, label: name }));
@@ -61,4 +61,21 @@ test("pressing a switch's label toggles it", async () => {
   await userEvent.press(screen.getByText("Paid"));
 
   expect(screen.getByRole("switch", { name: "Paid" })).toBeChecked();
+});
+
+test.each(["12:00 PM", "12:15 AM", "4:05 PM"])("a time field that held a morning time accepts %s", async (time) => {
+  await fillTimeField("Start", "7:00 AM");
+
+  await fillTimeField("Start", time);
+
+  expect(await screen.findByRole("button", { name: `Start: ${time}` })).toBeOnTheScreen();
+});
+
+test.each([
+  ["13:00 PM", "Enter a whole number from 1 to 12."],
+  ["7:60 AM", "Enter a whole number from 0 to 59."],
+])("a time field refuses %s", async (time, expectedMessage) => {
+  await fillTimeField("Start", time);
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
 });
