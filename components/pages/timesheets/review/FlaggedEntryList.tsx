@@ -21,10 +21,11 @@ export function FlaggedEntryList({ emptyState }: FlaggedEntryListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
+  const query = useGetFlaggedEntriesInfiniteQuery();
 
   return (
     <PaginatedList
-      query={useGetFlaggedEntriesInfiniteQuery()}
+      query={query}
       variant="cards"
       getKey={({ id }) => id}
       emptyState={emptyState}

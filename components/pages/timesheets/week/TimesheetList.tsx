@@ -12,10 +12,11 @@ type TimesheetListProps = {
 
 export function TimesheetList({ filter }: TimesheetListProps) {
   const { t } = useTranslation();
+  const query = useGetTimesheetsInfiniteQuery(filter);
 
   return (
     <PaginatedList
-      query={useGetTimesheetsInfiniteQuery(filter)}
+      query={query}
       getKey={({ userId }) => userId}
       renderItem={(timesheet) => <TimesheetRow timesheet={timesheet} />}
       emptyState={
