@@ -10,12 +10,14 @@ type ProjectFilterScreenProps = Omit<ScreenContainerProps, "subtitle" | "headerA
   /** Undefined selects every project. */
   projectId: string | undefined;
   onProjectChange: (projectId: string | undefined) => void;
+  hasAllProjectsOption?: boolean;
 };
 
 /** A screen whose header shows and changes the project that its content is filtered by. */
 export function ProjectFilterScreen({
   projectId,
   onProjectChange,
+  hasAllProjectsOption = true,
   children,
   ...screenProps
 }: ProjectFilterScreenProps) {
@@ -25,6 +27,7 @@ export function ProjectFilterScreen({
   const projectOptions = projects
     .filter(({ status }) => status === "active")
     .map(({ id, name }) => ({ value: id, label: name }));
+  const allProjectsOption = { value: null, label: t("common.allProjects") };
 
   return (
     <ScreenContainer
@@ -36,7 +39,7 @@ export function ProjectFilterScreen({
       <OptionSheet<string | null>
         isVisible={isChoosing}
         title={t("common.filterByProject")}
-        options={[{ value: null, label: t("common.allProjects") }, ...projectOptions]}
+        options={hasAllProjectsOption ? [allProjectsOption, ...projectOptions] : projectOptions}
         selectedValues={[projectId ?? null]}
         onSelect={(value) => onProjectChange(value ?? undefined)}
         onClose={() => setIsChoosing(false)}

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, OptionSheet } from "@/components/common";
+import { EmptyState } from "@/components/common";
 import { QueryContent, ScreenContainer } from "@/components/layout";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { useUserRecord } from "@/services/storage/userRecords";
@@ -14,7 +13,6 @@ export function Analytics() {
   const navigation = useNavigation();
   const projectsQuery = useGetProjectsQuery();
   const [selectedProjectId, saveSelectedProjectId] = useUserRecord<string>("analyticsProjectId.v1");
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const projects = projectsQuery.data?.filter(({ status }) => status === "active") ?? [];
   const project = projects.find(({ id }) => id === selectedProjectId) ?? projects[0];
 
@@ -34,17 +32,5 @@ export function Analytics() {
       </ScreenContainer>
     );
   }
-  return (
-    <>
-      <ProjectAnalytics project={project} onChangeProject={() => setIsPickerVisible(true)} />
-      <OptionSheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        title={t("analytics.chooseProject")}
-        options={projects.map(({ id, name, code }) => ({ value: id, label: name, description: code }))}
-        selectedValues={[project.id]}
-        onSelect={saveSelectedProjectId}
-      />
-    </>
-  );
+  return <ProjectAnalytics projectId={project.id} onProjectChange={saveSelectedProjectId} />;
 }

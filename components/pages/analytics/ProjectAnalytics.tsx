@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl, Text } from "@/components/common";
-import { QueryContent, ScreenContainer } from "@/components/layout";
-import type { Project } from "@/services/api/types";
+import { QueryContent } from "@/components/layout";
+import { ProjectFilterScreen } from "@/components/layout/ProjectFilterScreen";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { CostCard } from "./figures/CostCard";
@@ -17,16 +17,16 @@ const DAY_COUNTS: DayCount[] = [7, 30, 90];
 const DEFAULT_DAY_COUNT = 30;
 
 type ProjectAnalyticsProps = {
-  project: Project;
-  onChangeProject: () => void;
+  projectId: string;
+  onProjectChange: (projectId: string | undefined) => unknown;
 };
 
-export function ProjectAnalytics({ project, onChangeProject }: ProjectAnalyticsProps) {
+export function ProjectAnalytics({ projectId, onProjectChange }: ProjectAnalyticsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateRange } = useDateFormatter();
   const [days, setDays] = useState<DayCount>(DEFAULT_DAY_COUNT);
-  const period = { projectId: project.id, days };
+  const period = { projectId, days };
   const query = useGetProjectSummaryQuery(period, { refetchOnMountOrArgChange: true });
   const { refetch } = query;
 
@@ -34,10 +34,11 @@ export function ProjectAnalytics({ project, onChangeProject }: ProjectAnalyticsP
   useEffect(() => navigation.addListener("focus", () => void refetch()), [navigation, refetch]);
 
   return (
-    <ScreenContainer
+    <ProjectFilterScreen
       title={t("analytics.title")}
-      subtitle={project.name}
-      headerAction={{ icon: "chevron-down", label: t("analytics.chooseProject"), onPress: onChangeProject }}
+      projectId={projectId}
+      onProjectChange={onProjectChange}
+      hasAllProjectsOption={false}
       onRefresh={refetch}
     >
       <SegmentedControl
@@ -58,6 +59,6 @@ export function ProjectAnalytics({ project, onChangeProject }: ProjectAnalyticsP
           </>
         )}
       </QueryContent>
-    </ScreenContainer>
+    </ProjectFilterScreen>
   );
 }

@@ -4,7 +4,7 @@ import type { Option } from "@/components/common";
 import { useGetCostCodesQuery } from "@/services/api/offlineQueries";
 import type { CostCode } from "@/services/api/types";
 
-function formatCostCode({ code, name }: CostCode): string {
+export function formatCostCode({ code, name }: CostCode): string {
   return `${code} ${name}`;
 }
 

@@ -1,5 +1,5 @@
 export { ReportProblemForm } from "./corrections/ReportProblemForm";
-export { useCostCodeLabel, useCostCodeOptions } from "./costCodes";
+export { formatCostCode, useCostCodeLabel, useCostCodeOptions } from "./costCodes";
 export { FLAG_APPEARANCES, FlagList } from "./detail/FlagList";
 export { EntryDetail } from "./EntryDetail";
 export { BREAK_ICONS, formatTimeRange } from "./entryLabels";

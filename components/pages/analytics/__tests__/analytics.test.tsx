@@ -86,7 +86,7 @@ test("selecting a period requests it", async () => {
 test("the selected project survives a restart", async () => {
   const project = createProject({ name: "Mesa Clinic" });
   const { server, restartApp } = await renderAnalytics(SUMMARY, ({ database }) => database.projects.push(project));
-  await pressButton("Choose a project");
+  await pressButton("Filter by project");
   await userEvent.press(await screen.findByRole("radio", { name: /Mesa Clinic/ }));
   await expectRequest(server, `/projects/${project.id}/analytics`);
 

@@ -19,7 +19,7 @@ export function SummaryTiles({ summary, period }: FigureProps) {
         <StatTile
           value={summary.photoCount}
           label={t("analytics.photos.title")}
-          onPress={() => navigation.navigate("AnalyticsPhotos", period)}
+          onPress={() => navigation.navigate("AnalyticsPhotos", { ...period, startDate: summary.startDate })}
         />
         <StatTile
           value={summary.openIssueCount}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
+import { type ComponentRef, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -25,7 +25,7 @@ export function WeeklyHoursCard({ summary: { totals, weeks }, period }: FigurePr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateRange, formatShortDate } = useDateFormatter();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const total = formatDuration(totals.workedMinutes);
 
   const legendItems = PAY_CLASSES.filter(({ field }) => totals[field] > 0).map(({ field, color }) => ({

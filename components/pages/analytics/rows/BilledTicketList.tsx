@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, ListRow, Text } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
+import type { Schemas } from "@/services/api/types";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { formatMoney } from "@/utils/format";
 
@@ -17,7 +18,7 @@ export function BilledTicketList(period: Period) {
 
   return (
     <PeriodScreen title={t("analytics.billed.title")} period={period}>
-      <PaginatedList
+      <PaginatedList<Schemas["BilledTicket"]>
         query={query}
         getKey={({ id }) => id}
         renderItem={({ id, number, date, description, grandTotalCents }) => (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, ListRow, StatusChip } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
+import type { Schemas } from "@/services/api/types";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { type Period, useGetLateArrivalsInfiniteQuery } from "../services/api";
@@ -16,7 +17,7 @@ export function LateArrivalList(period: Period) {
 
   return (
     <PeriodScreen title={t("analytics.late.title")} period={period}>
-      <PaginatedList
+      <PaginatedList<Schemas["LateArrival"]>
         query={query}
         getKey={({ entryId }) => entryId}
         getSectionTitle={({ inAt }) => formatLongDate(inAt)}
