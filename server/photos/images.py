@@ -1,10 +1,11 @@
 """Validates uploaded images and converts them to upright sRGB JPEGs."""
 
 import logging
+import struct
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from common.errors import InvalidFieldError
 
@@ -15,7 +16,16 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PX = 2048
 THUMBNAIL_EDGE_PX = 480
 JPEG_QUALITY = 80
-UPRIGHT_ORIENTATION = 1
+# `ImageOps.exif_transpose` also rewrites the EXIF data, which fails if any tag is malformed.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class Jpeg(NamedTuple):
@@ -27,7 +37,7 @@ class Jpeg(NamedTuple):
 def normalize_image(content: bytes) -> Jpeg:
     """Return `content` as a stored JPEG. A JPEG that needs no change is kept, since encoding it again loses detail."""
     image = _decode_image(content)
-    is_upright = image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION) == UPRIGHT_ORIENTATION
+    is_upright = _read_transposition(image) is None
     if image.format == "JPEG" and image.mode == "RGB" and is_upright and max(image.size) <= MAX_EDGE_PX:
         return Jpeg(content, *image.size)
     return _encode_jpeg(image, MAX_EDGE_PX)
@@ -52,9 +62,20 @@ def _decode_image(content: bytes) -> Image.Image:
     return image
 
 
+def _read_transposition(image: Image.Image) -> Image.Transpose | None:
+    try:
+        return TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except (SyntaxError, ValueError, struct.error) as error:
+        logger.info("Ignoring unreadable EXIF data: %s", error)
+        return None
+
+
 def _encode_jpeg(image: Image.Image, max_edge_px: int) -> Jpeg:
-    image = _convert_to_srgb(ImageOps.exif_transpose(image))
+    transposition = _read_transposition(image)
+    image = _convert_to_srgb(image)
     image.thumbnail((max_edge_px, max_edge_px), Image.Resampling.LANCZOS)
+    if transposition is not None:
+        image = image.transpose(transposition)
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)
     return Jpeg(output.getvalue(), *image.size)

@@ -5,6 +5,8 @@ from accounts.tests.factories import UserFactory
 from photos.models import Photo
 from projects.tests.factories import ProjectFactory
 
+ARROW = {"type": "arrow", "color": "red", "points": [{"x": 0, "y": 0}, {"x": 32, "y": 24}]}
+
 
 class PhotoFactory(factory.django.DjangoModelFactory):
     class Meta:
