@@ -26,8 +26,11 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
       >
         <ListRow title={label} subtitle={hint} />
       </Pressable>
+      {/* Unlike View, the native switch does not translate aria-* props. */}
       <Switch
-        aria-label={label}
+        accessible
+        accessibilityLabel={label}
+        accessibilityState={{ checked: value }}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -79,7 +79,7 @@ test("shows a changed role after saving", async () => {
 });
 
 test("shares a sign-in code in the person's language", async () => {
-  const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction", activityType: undefined });
   await openPerson({ language: "es" });
   await pressButton("Get a sign-in code");
   await pressButton("Create code");
