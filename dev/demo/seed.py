@@ -9,6 +9,7 @@ from accounts.services.overtime_rules import OvertimeLimits
 from common.redis_breaker import redis_breaker
 from dev.demo.alerts import seed_alerts
 from dev.demo.company import DemoCompany
+from dev.demo.exports import seed_exports
 from dev.demo.faces import seed_faces
 from dev.demo.nail_reports import seed_nail_reports
 from dev.demo.people import seed_people
@@ -30,6 +31,7 @@ STEPS = [
     seed_alerts,
     seed_nail_reports,
     seed_photos,
+    seed_exports,
 ]
 
 

@@ -1,0 +1,50 @@
+import { expectAccessiblePage } from "../support";
+import { expect, test } from "../support/screenshots";
+
+test("payroll", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("admin", "/office/payroll/");
+  await saveScreenshot(page, "payroll");
+
+  await page.locator("#export-payroll").click();
+  await saveScreenshot(page, "payroll-confirmation");
+  await page.locator("#confirmation [value=confirm]").click();
+  await page.waitForURL("**/files/");
+  await saveScreenshot(page, "payroll-files");
+
+  await page.goto("/office/payroll/?period_end=2020-01-01");
+  await saveScreenshot(page, "payroll-invalid-period");
+  await page.goto("/office/payroll/adjustments/");
+  await saveScreenshot(page, "payroll-manual-adjustments");
+  await expectAccessiblePage(page);
+});
+
+test("integrations", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("admin", "/office/integrations/");
+  await saveScreenshot(page, "integrations");
+
+  for (const [selector, name] of [
+    ["#export-accounting", "invoices"],
+    ['[hx-post$="/test/"]', "test-delivery"],
+  ] as const) {
+    await page.locator(selector).click();
+    await expect(page.locator("#dialog")).toBeVisible();
+    await saveScreenshot(page, name);
+    await page.keyboard.press("Escape");
+  }
+
+  await page.locator("#edit-payroll").click();
+  await page.locator("[name=format]").selectOption("iif");
+  await page.locator("[name=iif_service_item]").waitFor();
+  await page.locator("[value=webhook]").check();
+  await page.locator("[name=webhook_url]").press("Enter");
+  await page.locator(".field-error").waitFor();
+  await saveScreenshot(page, "settings-error");
+});
+
+test("empty pages", async ({ company, openOffice, saveScreenshot }) => {
+  const page = await openOffice(company.admin);
+  for (const path of ["payroll", "payroll/files", "payroll/adjustments", "integrations"]) {
+    await page.goto(`/office/${path}/`);
+    await saveScreenshot(page, `${path.replace("/", "-")}-empty`);
+  }
+});
