@@ -12,6 +12,7 @@ import {
   useTicketSubtitle,
 } from "@/components/pages/tickets";
 import type { RootScreenProps } from "@/constants/routes";
+import { isAccessDenied } from "@/services/api/errors";
 import { useAppSelector } from "@/services/redux/hooks";
 
 export function TicketScreen({ route }: RootScreenProps<"Ticket">) {
@@ -25,7 +26,15 @@ export function TicketScreen({ route }: RootScreenProps<"Ticket">) {
 
   // Unsaved input stays reachable even after another phone has signed the ticket.
   if (hasUnsavedChange || (ticket ? !isLocked(ticket) : isNew)) {
-    return <TicketEditor key={ticketId} ticketId={ticketId} ticket={ticket} projectId={projectId} />;
+    return (
+      <TicketEditor
+        key={ticketId}
+        ticketId={ticketId}
+        ticket={ticket}
+        projectId={projectId}
+        isAccessDenied={isAccessDenied(query.error)}
+      />
+    );
   }
   return (
     <ScreenContainer

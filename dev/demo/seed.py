@@ -16,6 +16,7 @@ from dev.demo.people import seed_people
 from dev.demo.photos import seed_photos
 from dev.demo.projects import seed_projects
 from dev.demo.shifts import seed_shifts
+from dev.demo.tickets import seed_tickets
 from dev.demo.timesheets import seed_timesheets
 from onboarding.services.companies import create_company
 
@@ -31,6 +32,7 @@ STEPS = [
     seed_alerts,
     seed_nail_reports,
     seed_photos,
+    seed_tickets,
     seed_exports,
 ]
 

@@ -31,7 +31,9 @@ import { type TicketFormOptions, useTicketForm } from "./useTicketForm";
 
 const MAX_PHOTO_COUNT = 20;
 
-export function TicketEditor(props: TicketFormOptions) {
+type TicketEditorProps = TicketFormOptions & { isAccessDenied: boolean };
+
+export function TicketEditor(props: TicketEditorProps) {
   const { ticket } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -44,8 +46,9 @@ export function TicketEditor(props: TicketFormOptions) {
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
 
   const isSubmitted = ticket?.status === "submitted";
-  const wasSignedElsewhere = ticket !== undefined && isLocked(ticket);
-  const canAdvance = isForeman && !wasSignedElsewhere;
+  // A worker loses access to a ticket once it is submitted.
+  const isClosed = ticket === undefined ? draft.base !== null && props.isAccessDenied : isLocked(ticket);
+  const canAdvance = isForeman && !isClosed;
   const nextAction = isSubmitted
     ? { label: t("tickets.editor.getSignature"), onPress: openSignature }
     : { label: t("tickets.editor.submit"), onPress: submitTicket };
@@ -69,14 +72,14 @@ export function TicketEditor(props: TicketFormOptions) {
 
   return (
     <ScreenContainer
-      title={getTicketTitle(ticket?.number)}
+      title={isClosed ? t("tickets.title") : getTicketTitle(ticket?.number)}
       subtitle={subtitle}
       background="surface"
       headerAction={hasUnsavedChange(draft) ? discardAction : undefined}
       footer={footer}
     >
       {ticket && !isSubmitting && <SyncNotice ticket={ticket} />}
-      {wasSignedElsewhere && <Notice tone="warning" message={t("tickets.editor.signedElsewhere")} />}
+      {isClosed && <Notice tone="warning" message={t("tickets.editor.closed")} />}
       {draft.base === null && <ProjectField form={form} draft={draft} />}
       {isForeman ? (
         <>
