@@ -29,7 +29,7 @@ for file in server/openapi.yaml services/api/schema.ts; do
 done
 
 shopt -s nullglob
-for catalog in server/*/locale/es/LC_MESSAGES/django.po; do
+for catalog in server/{*,backoffice/*}/locale/es/LC_MESSAGES/django.po; do
   compiled_catalog=${catalog%.po}.mo
   # Headers, order and line wrapping vary between gettext versions, so only the messages are compared.
   msgcmp "$root_directory/$catalog" "$catalog" && msgcmp "$catalog" "$root_directory/$catalog" ||

@@ -21,6 +21,10 @@ class OfficeFormRenderer(TemplatesSetting):
     field_template_name = "office/forms/field.html"
 
 
+class FilterFormRenderer(OfficeFormRenderer):
+    field_template_name = "office/forms/filter_field.html"
+
+
 class OfficeForm(forms.Form):
     """Limits every model choice field to the rows that `actor` may read, or to none without an actor."""
 
@@ -50,11 +54,12 @@ class OfficeForm(forms.Form):
 class FilterForm(OfficeForm):
     """A form bound to the query string. Every field is optional."""
 
+    default_renderer = FilterFormRenderer
+
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **{"auto_id": "filter_%s", **kwargs})
         for field in self.fields.values():
             field.required = False
-            field.template_name = "office/forms/filter_field.html"
 
     def get_values(self) -> dict[str, Any]:
         """Return each field's value, or `None` for one that is invalid."""

@@ -8,7 +8,7 @@ from live.dispatcher import ChangeDispatcher
 
 def create_websocket_application(*extra_routes: tuple[str, type[ChangeConsumer]]) -> URLRouter:
     """Serve the app's socket and `extra_routes` from one dispatcher."""
-    routes = [("live", TokenChangeConsumer), *extra_routes]
+    routes: list[tuple[str, type[ChangeConsumer]]] = [("live", TokenChangeConsumer), *extra_routes]
     dispatcher = ChangeDispatcher()
     return URLRouter(
         [

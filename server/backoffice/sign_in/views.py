@@ -4,7 +4,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
 from django.urls import reverse
 from django.utils.http import url_has_allowed_host_and_scheme
-from django.utils.translation import get_language
+from django.utils.translation import get_language_from_request
 from django.views.decorators.http import require_POST
 from django_htmx.http import HttpResponseClientRefresh
 
@@ -28,7 +28,7 @@ def request_email_code(request: HttpRequest) -> HttpResponse:
     form = EmailForm(request.POST or None, initial={"email": request.session.get(EMAIL_SESSION_KEY)})
     if form.is_valid():
         with form.capture_service_errors():
-            send_email_code(email=form.cleaned_data["email"], language=get_language())
+            send_email_code(email=form.cleaned_data["email"], language=get_language_from_request(request))
             request.session[EMAIL_SESSION_KEY] = form.cleaned_data["email"]
             return redirect(reverse("sign_in:email_code", query=request.GET))
     return render(request, "sign_in/email.html", {"form": form})
@@ -43,7 +43,7 @@ def verify_email_code(request: HttpRequest) -> HttpResponse:
     form = EmailCodeForm(request.POST or None)
     if form.is_valid():
         with form.capture_service_errors():
-            user = verify_code(code=form.cleaned_data["code"], email=email, language=get_language())
+            user = verify_code(code=form.cleaned_data["code"], email=email, language=get_language_from_request(request))
             return _start_session(request, user)
     return render(request, "sign_in/email_code.html", {"form": form, "email": email})
 
@@ -54,7 +54,9 @@ def verify_office_code(request: HttpRequest) -> HttpResponse:
     if form.is_valid():
         # The rollback keeps the single-use code of a refused worker valid for the app.
         with form.capture_service_errors(), transaction.atomic():
-            return _start_session(request, verify_code(code=form.cleaned_data["code"], language=get_language()))
+            return _start_session(
+                request, verify_code(code=form.cleaned_data["code"], language=get_language_from_request(request))
+            )
     return render(request, "sign_in/office_code.html", {"form": form})
 
 

@@ -32,7 +32,7 @@ class WallTimeForm(OfficeForm):
         if instant is None:
             return
         local_time = timezone.localtime(instant)
-        self.initial |= {name: local_time.time(), f"{name}_fold": local_time.fold}
+        self.initial.update({name: local_time.time(), f"{name}_fold": local_time.fold})
         if is_repeated_time(local_time):
             self._show_fold_choices(name, local_time)
 

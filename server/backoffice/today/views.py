@@ -12,7 +12,7 @@ from backoffice.pagination import get_page
 from backoffice.today.action_items import list_action_items
 from backoffice.today.setup_steps import list_setup_steps
 from photos.models import Photo
-from tickets.services.pricing import preview_pricing
+from tickets.services.pricing import preview_signed_tickets
 from timekeeping.models import TimeEntry
 from timekeeping.services.crew_status import get_crew_status
 
@@ -26,9 +26,7 @@ def show_today(request: HttpRequest) -> HttpResponse:
     actor = get_actor(request)
     setup_steps = list_setup_steps(actor.get_company())
     action_items, overflow_links = list_action_items(actor)
-    signed_tickets = [
-        preview_pricing(actor=actor, ticket_id=t.id) for t in actor.get_company().tickets.filter(status="signed")
-    ]
+    signed_tickets = preview_signed_tickets(actor=actor)
     open_entries = TimeEntry.objects.filter_by_user_access(actor).filter_open().select_labels()
     context = {
         "setup_steps": setup_steps,

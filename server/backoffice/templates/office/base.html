@@ -1,7 +1,7 @@
 {% extends "office/document.html" %}
 
 {% block scripts %}
-  <meta name="htmx-config" content='{"allowEval": false, "allowScriptTags": false, "disableInheritance": true, "historyCacheSize": 0, "includeIndicatorStyles": false, "refreshOnHistoryMiss": true, "defaultSettleDelay": 0}'>
+  <meta name="htmx-config" content='{"allowEval": false, "allowScriptTags": false, "attributesToSettle": [], "disableInheritance": true, "historyCacheSize": 0, "includeIndicatorStyles": false, "refreshOnHistoryMiss": true, "defaultSettleDelay": 0}'>
   <script src="{% static 'django_htmx/htmx-2.min.js' %}" defer></script>
   <script src="{% static 'office/js/main.js' %}" type="module"></script>
 {% endblock %}

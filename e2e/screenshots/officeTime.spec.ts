@@ -1,0 +1,82 @@
+import type { Page } from "@playwright/test";
+
+import { getLastWeekStart } from "../support/clock";
+import { expect, test } from "../support/screenshots";
+
+const PATHS = {
+  today: "/office/",
+  review: "/office/review/",
+  rejections: "/office/review/rejections/",
+  requests: "/office/review/requests/",
+  timesheets: "/office/timesheets/",
+  alerts: "/office/alerts/",
+  rules: "/office/alerts/rules/",
+};
+
+async function submitInvalidDialog(page: Page) {
+  await page.locator("#dialog .dialog-footer .button").last().click();
+  await expect(page.locator(".field-error").first()).toBeVisible();
+}
+
+test("pages with data", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("admin");
+  await page.locator(".attendance-list a").first().click();
+  await saveScreenshot(page, "on-site");
+  for (const [name, path] of Object.entries(PATHS)) {
+    await page.goto(path, { waitUntil: "networkidle" });
+    await saveScreenshot(page, name);
+  }
+
+  await page.locator('[hx-get$="/override/"]').first().click();
+  await submitInvalidDialog(page);
+  await page.locator("#id_recipients").click();
+  await saveScreenshot(page, "rule-errors");
+});
+
+test("pages of a new company", async ({ company, openOffice, saveScreenshot }) => {
+  const page = await openOffice(company.admin);
+  for (const [name, path] of Object.entries({ ...PATHS, "not-found": "/office/missing/" })) {
+    await page.goto(path);
+    await saveScreenshot(page, `${name}-empty`);
+  }
+});
+
+test("time card and entry", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("pm", `${PATHS.timesheets}?week=${getLastWeekStart()}`);
+  await page.locator("#select-all").check();
+  await saveScreenshot(page, "timesheets-selected");
+
+  await page.locator("tbody a").first().click();
+  await saveScreenshot(page, "time-card");
+  await page.emulateMedia({ media: "print" });
+  await saveScreenshot(page, "time-card-print");
+  await page.emulateMedia({ media: "screen" });
+
+  await page.locator("tbody a").first().click();
+  await page.locator('[hx-get$="/edit/"]').click();
+  await page.locator("#id_edit_reason").fill("Stayed to unload the truss delivery");
+  await page.locator("#id_out_time").fill("04:30");
+  await submitInvalidDialog(page);
+  await saveScreenshot(page, "editor-errors");
+
+  await page.locator("#id_out_time").fill("16:30");
+  await page.keyboard.press("Enter");
+  await expect(page.locator(".toast")).toBeVisible();
+  await saveScreenshot(page, "entry");
+
+  await page.context().setOffline(true);
+  await page.locator('[hx-get$="/void/"]').click();
+  await saveScreenshot(page, "entry-offline");
+});
+
+test("sign-in", async ({ openOffice, saveScreenshot }) => {
+  const page = await openOffice(null);
+  await page.locator("[name=email]").fill("jo@ridgeline.example");
+  await saveScreenshot(page, "sign-in");
+
+  await page.keyboard.press("Enter");
+  await page.locator("[name=code]").fill("12345");
+  await page.keyboard.press("Enter");
+  await expect(page.locator(".field-error")).toBeVisible();
+  await saveScreenshot(page, "sign-in-error");
+});
