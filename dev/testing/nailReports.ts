@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createNailReport } from "@/dev/server/nailReports";
 import { renderApp, type RenderedApp } from "@/dev/testing/renderApp";
+import { waitUntilIdle } from "@/dev/testing/startApp";
 import { fillField, pressButton } from "@/dev/testing/userActions";
 import type { Schemas } from "@/services/api/types";
 import { selectQueueRecords, type SyncItem } from "@/services/sync";
@@ -17,6 +18,7 @@ export async function renderReportList(...reports: Partial<Schemas["NailReport"]
     },
   });
   await screen.findAllByText(reports.length === 0 ? "No nail reports yet" : /^Report( \d+)?$/);
+  await act(() => waitUntilIdle(app.store));
   return app;
 }
 
@@ -45,6 +47,7 @@ export async function submitReport(): Promise<void> {
 
 /** Waits for the queue to drain, and returns the last item that the server received. */
 export async function waitForLastSyncItem({ server, store }: RenderedApp): Promise<SyncItem | undefined> {
+  await waitFor(() => expect(server.database.syncItems).not.toEqual([]));
   await waitFor(() => expect(selectQueueRecords(store.getState())).toEqual([]));
   return server.database.syncItems.at(-1)?.item;
 }

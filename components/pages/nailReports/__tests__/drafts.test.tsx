@@ -65,6 +65,15 @@ test("Save draft keeps a spacing that cannot be parsed", async () => {
   expect(await screen.findByLabelText("Observed spacing")).toHaveDisplayValue("about 6");
 });
 
+test("a reopened draft still suggests Fail for a wider spacing", async () => {
+  await renderReportList({ status: "draft" });
+  await pressButton(/grid C4/);
+
+  await fillField("Observed spacing", "5");
+
+  expect(screen.getByRole("radio", { name: "Fail" })).toBeChecked();
+});
+
 test("deleting an edited draft removes it from the phone and the server", async () => {
   const app = await renderReportList({ status: "draft" });
   await pressButton(/grid C4/);

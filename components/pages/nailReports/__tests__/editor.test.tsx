@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { createProject } from "@/dev/server/factories";
 import {
   addPhoto,
   pressRadio,
@@ -8,6 +9,7 @@ import {
   submitReport,
   waitForLastSyncItem,
 } from "@/dev/testing/nailReports";
+import { renderApp } from "@/dev/testing/renderApp";
 import { fillField, pressButton } from "@/dev/testing/userActions";
 
 test.each([
@@ -140,4 +142,28 @@ test("the next report starts with the last fastener and spacing", async () => {
 
   expect(screen.getByLabelText("Fastener")).toHaveDisplayValue("#8 screw");
   expect(screen.getByLabelText("Specified spacing")).toHaveDisplayValue("4-1/2");
+});
+
+describe("with several projects", () => {
+  beforeEach(async () => {
+    await renderApp({
+      role: "pm",
+      url: "hourbeam://reports",
+      prepare: ({ server }) => server.database.projects.push(createProject({ name: "Clinic" })),
+    });
+    await pressButton("New report");
+  });
+
+  test("Save draft asks for the project", async () => {
+    await pressButton("Save draft");
+
+    expect(await screen.findByText("Choose a project.")).toBeOnTheScreen();
+  });
+
+  test("choosing the project adds the first item", async () => {
+    await pressButton(/^Project/);
+    await pressRadio("Clinic");
+
+    expect(await screen.findByLabelText("Specified spacing")).toHaveDisplayValue("6");
+  });
 });

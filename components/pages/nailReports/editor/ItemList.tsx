@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from "react";
+import { useContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useFieldArray, type UseFormReturn, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewInstance } from "react-native";
@@ -23,7 +23,7 @@ export function ItemList({ form }: ItemListProps) {
   const { fields, append, remove } = useFieldArray({ control, name: "items" });
   const { errors, submitCount } = useFormState({ control });
   const { createItem } = usePresets(useWatch({ control, name: "projectId" }));
-  const [expandedIndex, setExpandedIndex] = useState(fields.length - 1);
+  const [expandedIndex, setExpandedIndex] = useState(Math.max(fields.length - 1, 0));
   const [handledSubmitCount, setHandledSubmitCount] = useState(submitCount);
   const [isRemoving, setIsRemoving] = useState(false);
   const scrollToView = useContext(ScrollToViewContext);
@@ -57,6 +57,14 @@ export function ItemList({ form }: ItemListProps) {
     remove(expandedIndex);
     expandItem(Math.max(expandedIndex - 1, 0));
   }
+
+  // A report that starts with no project has no item, because the presets belong to the project.
+  const addFirstItem = useEffectEvent(() => {
+    if (form.getValues("items").length === 0) {
+      append(createItem(), { shouldFocus: false });
+    }
+  });
+  useEffect(() => addFirstItem(), []);
 
   const removeAction = { label: t("nailReports.editor.removal.action"), onPress: () => setIsRemoving(true) };
 

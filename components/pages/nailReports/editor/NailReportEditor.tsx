@@ -41,7 +41,7 @@ export function NailReportEditor({ reportId, projectId }: NailReportEditorProps)
 
   const defaultValues = report
     ? toReportValues(report)
-    : { projectId: defaultProjectId, location: "", items: [createItem()], notes: "" };
+    : { projectId: defaultProjectId, location: "", items: defaultProjectId ? [createItem()] : [], notes: "" };
   return (
     <ReportForm
       reportId={reportId}

@@ -105,7 +105,7 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
         <Notice tone="danger" title={t("nailReports.statuses.rejected")} message={getRejectionMessage(rejectionCode)} />
       )}
       <ReportHeaderFields control={form.control} projects={projects} />
-      <ItemList form={form} />
+      {projectId !== "" && <ItemList form={form} />}
       <TextField
         control={form.control}
         name="notes"

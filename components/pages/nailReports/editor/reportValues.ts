@@ -53,17 +53,23 @@ export function toReportContent({ projectId, location, items, notes }: ReportVal
   };
 }
 
-export function toReportValues({ projectId, location, items, notes }: ReportContent): ReportValues {
-  return {
-    projectId,
-    location,
-    notes,
-    items: items.map(({ id, specSpacingIn, observedSpacingIn, result, ...item }) => ({
-      ...item,
-      itemId: id,
-      specSpacingIn: specSpacingIn === null ? "" : formatInches(specSpacingIn),
-      observedSpacingIn: observedSpacingIn === null ? "" : formatInches(observedSpacingIn),
-      chosenResult: result,
-    })),
+function toItemValues({
+  id,
+  specSpacingIn,
+  observedSpacingIn,
+  result,
+  ...item
+}: ReportContent["items"][number]): ItemValues {
+  const values: ItemValues = {
+    ...item,
+    itemId: id,
+    specSpacingIn: specSpacingIn === null ? "" : formatInches(specSpacingIn),
+    observedSpacingIn: observedSpacingIn === null ? "" : formatInches(observedSpacingIn),
+    chosenResult: null,
   };
+  return result === getSuggestedResult(values) ? values : { ...values, chosenResult: result };
+}
+
+export function toReportValues({ projectId, location, items, notes }: ReportContent): ReportValues {
+  return { projectId, location, notes, items: items.map(toItemValues) };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, FilterChips, Notice } from "@/components/common";
+import { EmptyState, FilterChips, ListCard, ListRow } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
 import { useNailIssues, useNailReports } from "../services/queries";
@@ -22,14 +22,17 @@ export function NailReportList({ projectId }: NailReportListProps) {
   const query = useNailReports({ projectId, status: statusFilter === "all" ? undefined : statusFilter });
   const { rowCount: openIssueCount, hasNextPage: hasMoreIssues } = useNailIssues({ projectId });
 
-  const openIssuesNotice = openIssueCount > 0 && (
-    <Notice
-      tone="warning"
-      message={t(hasMoreIssues ? "nailReports.issues.moreThanCount" : "nailReports.issues.openCount", {
-        count: openIssueCount,
-      })}
-      onPress={() => navigation.navigate("NailIssues", { projectId })}
-    />
+  const openIssuesRow = openIssueCount > 0 && (
+    <ListCard>
+      <ListRow
+        icon="triangle-exclamation"
+        tone="danger"
+        title={t(hasMoreIssues ? "nailReports.issues.moreThanCount" : "nailReports.issues.openCount", {
+          count: openIssueCount,
+        })}
+        onPress={() => navigation.navigate("NailIssues", { projectId })}
+      />
+    </ListCard>
   );
 
   return (
@@ -42,7 +45,7 @@ export function NailReportList({ projectId }: NailReportListProps) {
       <PaginatedList
         query={query}
         variant="cards"
-        header={openIssuesNotice}
+        header={openIssuesRow}
         getKey={(report) => report.id}
         renderItem={(report) => <ReportCard report={report} showsProject={projectId === undefined} />}
         emptyState={

@@ -22,11 +22,13 @@ const DEFAULT_ISSUE_FILTER: IssueFilter = { status: "open" };
 interface ListQuery<Row> {
   currentData?: { pages: Page<Row>[] };
   error?: unknown;
+  fulfilledTimeStamp?: number;
 }
 
 /** A filter that is first chosen offline has no cached result, so it is applied to the rows of `defaultQuery`. */
-function listServerRows<Row>(query: ListQuery<Row>, defaultQuery: ListQuery<Row>): Row[] {
-  return (query.currentData ?? defaultQuery.currentData)?.pages.flatMap((page) => page.results) ?? [];
+function getFetchedList<Row>(query: ListQuery<Row>, defaultQuery: ListQuery<Row>) {
+  const { currentData, fulfilledTimeStamp } = query.currentData ? query : defaultQuery;
+  return { rows: currentData?.pages.flatMap((page) => page.results) ?? [], fulfilledTimeStamp };
 }
 
 /** A failed query with no `rows` keeps its error state, so that it does not look like an empty list. */
@@ -49,19 +51,21 @@ function replaceRecord<
 export function useNailReports({ projectId, status }: ReportFilter) {
   const query = useGetNailReportsInfiniteQuery({ projectId, status });
   const defaultQuery = useGetNailReportsInfiniteQuery(DEFAULT_REPORT_FILTER);
-  const reports = applyReportChanges(listServerRows(query, defaultQuery), useAppSelector(selectLocalChanges))
+  const { rows, fulfilledTimeStamp } = getFetchedList(query, defaultQuery);
+  const reports = applyReportChanges(rows, useAppSelector(selectLocalChanges))
     .filter((report) => projectId === undefined || report.projectId === projectId)
     .filter((report) => status === undefined || report.status === status);
-  return replaceRows(query, reports);
+  return replaceRows({ ...query, fulfilledTimeStamp }, reports);
 }
 
 export function useNailIssues({ projectId, status = "open" }: IssueFilter) {
   const query = useGetNailIssuesInfiniteQuery({ projectId, status });
   const defaultQuery = useGetNailIssuesInfiniteQuery(DEFAULT_ISSUE_FILTER);
-  const issues = applyIssueChanges(listServerRows(query, defaultQuery), useAppSelector(selectLocalChanges))
+  const { rows, fulfilledTimeStamp } = getFetchedList(query, defaultQuery);
+  const issues = applyIssueChanges(rows, useAppSelector(selectLocalChanges))
     .filter((issue) => projectId === undefined || issue.projectId === projectId)
     .filter(({ item }) => (item.resolution === null) === (status === "open"));
-  return replaceRows(query, issues);
+  return replaceRows({ ...query, fulfilledTimeStamp }, issues);
 }
 
 export function useNailReport(reportId: string) {

@@ -1,0 +1,105 @@
+import type { Page } from "@playwright/test";
+
+import { API_URL } from "../support";
+import { expect, test } from "../support/screenshots";
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).first().click();
+}
+
+test("report list", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, device } = await openDemoApp("foreman", "/reports");
+  await expect(page.getByText("Level 2, grid C4")).toBeVisible();
+  await saveScreenshot(page, "list");
+
+  await clickButton(page, /grid C4/);
+  await saveScreenshot(page, "report");
+  await page
+    .getByRole("button", { name: t("nailReports.issues.resolve") })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "report-items");
+  await clickButton(page, t("common.back"));
+
+  await device.setConnected(false);
+  await clickButton(page, t("common.filterByProject"));
+  await saveScreenshot(page, "list-projects");
+  await page.getByRole("radio", { name: "Oak Street" }).click();
+  await saveScreenshot(page, "list-offline");
+});
+
+test("report list without data", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/reports");
+  const listUrl = `${API_URL}/nail-*`;
+  const { promise: release, resolve: releaseRequest } = Promise.withResolvers<void>();
+  await page.route(listUrl, (route) => release.then(() => route.abort()));
+  await clickButton(page, t("common.filterByProject"));
+  await page.getByRole("radio", { name: "Cherry Creek" }).click();
+  await page.getByRole("radio", { name: t("nailReports.list.filters.draft") }).click();
+  await saveScreenshot(page, "list-loading");
+
+  releaseRequest();
+  await saveScreenshot(page, "list-error");
+
+  await page.route(listUrl, (route) => route.fulfill({ json: { results: [], nextCursor: null } }));
+  await clickButton(page, t("common.retry"));
+  await saveScreenshot(page, "list-empty");
+});
+
+test("draft", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, device } = await openDemoApp("foreman", "/reports");
+  await clickButton(page, /west wall/);
+  await saveScreenshot(page, "editor");
+  await clickButton(page, t("nailReports.editor.chooseFastener"));
+  await saveScreenshot(page, "editor-fasteners");
+  await page.getByRole("radio", { name: "10d common" }).click();
+
+  await device.setConnected(false);
+  await page.getByLabel(t("nailReports.fields.observedSpacingIn")).fill("14 1/2");
+  await page.getByRole("radio", { name: t("nailReports.results.pass"), exact: true }).click();
+  await saveScreenshot(page, "editor-warning");
+  await page.getByRole("radio", { name: t("nailReports.results.fail") }).click();
+  await clickButton(page, t("nailReports.editor.submit"));
+  await saveScreenshot(page, "editor-photo-required");
+
+  await clickButton(page, t("photos.field.add"));
+  await clickButton(page, t("photos.takePhoto"));
+  await expect(page.getByText(t("nailReports.errors.photo"))).toHaveCount(0);
+  await saveScreenshot(page, "editor-photo");
+  await clickButton(page, t("nailReports.editor.submit"));
+  await saveScreenshot(page, "editor-submission");
+  await clickButton(page, t("nailReports.editor.submission.confirm"));
+  await saveScreenshot(page, "report-pending");
+  await clickButton(page, t("common.back"));
+  await saveScreenshot(page, "list-pending");
+});
+
+test("new report", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/reports");
+  await clickButton(page, /west wall/);
+  await saveScreenshot(page, "report-draft");
+  await clickButton(page, t("common.back"));
+
+  await clickButton(page, t("nailReports.list.newReport"));
+  await saveScreenshot(page, "editor-new");
+  await clickButton(page, t("nailReports.editor.submit"));
+  await saveScreenshot(page, "editor-invalid");
+  await clickButton(page, t("nailReports.editor.deletion.action"));
+  await saveScreenshot(page, "editor-deletion");
+});
+
+test("issues", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("foreman", "/nail-issues");
+  await expect(page.getByText("north slope")).toBeVisible();
+  await saveScreenshot(page, "issues");
+
+  await clickButton(page, /north slope/);
+  await saveScreenshot(page, "issue");
+  await clickButton(page, t("nailReports.issues.markResolved"));
+  await saveScreenshot(page, "issue-invalid");
+  await clickButton(page, t("common.back"));
+
+  await page.getByRole("radio", { name: t("nailReports.issues.filters.resolved") }).click();
+  await clickButton(page, /garage wall/);
+  await saveScreenshot(page, "issue-resolved");
+});
