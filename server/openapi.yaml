@@ -6948,6 +6948,7 @@ components:
       - $ref: '#/components/schemas/TicketLineSaveItemRequest'
       - $ref: '#/components/schemas/TicketLineDeleteItemRequest'
       - $ref: '#/components/schemas/TicketSubmitItemRequest'
+      - $ref: '#/components/schemas/TicketDeleteItemRequest'
       - $ref: '#/components/schemas/TicketSignItemRequest'
       - $ref: '#/components/schemas/NailReportSaveItemRequest'
       - $ref: '#/components/schemas/NailReportSubmitItemRequest'
@@ -6975,6 +6976,7 @@ components:
           ticket_line_save: '#/components/schemas/TicketLineSaveItemRequest'
           ticket_line_delete: '#/components/schemas/TicketLineDeleteItemRequest'
           ticket_submit: '#/components/schemas/TicketSubmitItemRequest'
+          ticket_delete: '#/components/schemas/TicketDeleteItemRequest'
           ticket_sign: '#/components/schemas/TicketSignItemRequest'
           nail_report_save: '#/components/schemas/NailReportSaveItemRequest'
           nail_report_submit: '#/components/schemas/NailReportSubmitItemRequest'
@@ -7201,6 +7203,36 @@ components:
       - projectId
       - ticketId
       - type
+    TicketDeleteItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_delete
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - ticketId
+      - type
     TicketEmailRequest:
       type: object
       properties:
@@ -7405,12 +7437,8 @@ components:
           minLength: 1
           maxLength: 120
         signerEmail:
-          oneOf:
-          - type: string
-            format: email
-            maxLength: 254
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 254
         strokes:
           type: array
           items:
