@@ -111,7 +111,7 @@ TICKETS = [
         "OAK",
         "draft",
         "Patch slab at stair 2 after plumbing change",
-        {"Ana": "3.5"},
+        {"Ana": "3.5", "Marcus": "2"},
         materials=[("Concrete mix", "3", "bags", 1250)],
         equipment=[("Mixer", "2", 4000)],
     ),

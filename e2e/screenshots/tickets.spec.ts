@@ -39,7 +39,13 @@ test("editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(page, t("tickets.editor.fillLabor"));
   await saveScreenshot(page, "editor-clocked-time");
   await pressButton(page, t("common.done"));
+  await pressButton(page, t("tickets.details.actions"));
+  await saveScreenshot(page, "editor-menu");
+  await pressButton(page, t("tickets.editor.delete"));
+  await saveScreenshot(page, "editor-deletion");
+  await pressButton(page, t("common.cancel"));
   await pressButton(page, t("common.back"));
+  await saveScreenshot(page, "list-unsaved");
 
   await pressButton(page, t("tickets.new"));
   await saveScreenshot(page, "editor-new");

@@ -10,6 +10,7 @@ from projects.geofence import LocationFix, calculate_distance_m
 from projects.models import Project
 from sync.handlers.timekeeping_serializers import RequiredFixSerializer, create_face_score_field
 from sync.models import SyncItem
+from tickets.models import Ticket
 from timekeeping.models import TimeEntry
 
 
@@ -23,13 +24,14 @@ def read_field(payload: Any, name: str, field: serializers.Field) -> Any:
 
 def describe_rejection(item: SyncItem, payload: Any) -> None:
     """Set the fields of `item` that the review list displays."""
-    worker_id, entry_id, project_id = (
-        read_field(payload, name, serializers.UUIDField()) for name in ("userId", "entryId", "projectId")
+    worker_id, entry_id, project_id, ticket_id = (
+        read_field(payload, name, serializers.UUIDField()) for name in ("userId", "entryId", "projectId", "ticketId")
     )
     item.worker = User.objects.filter(company_id=item.company_id, id=worker_id).first() or item.user
     item.entry = TimeEntry.objects.filter(user=item.user, id=entry_id).first()
     project = Project.objects.filter(company_id=item.company_id, id=project_id).first()
-    item.project = project or (item.entry.project if item.entry else None)
+    record = item.entry or Ticket.objects.filter(company_id=item.company_id, id=ticket_id).first()
+    item.project = project or (record.project if record else None)
 
     item.device_created_at = read_field(payload, "deviceCreatedAt", TimestampField())
     is_offline = read_field(payload, "isOffline", serializers.BooleanField())

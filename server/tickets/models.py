@@ -53,7 +53,7 @@ class RateClass(BaseModel):
 
 class TicketQuerySet(CompanyQuerySet["Ticket"]):
     def filter_by_user_access(self, user: User) -> Self:
-        tickets = super().filter_by_user_access(user)
+        tickets = super().filter_by_user_access(user).filter(deleted_at=None)
         if not user.has_role(Role.PM):
             tickets = tickets.filter(project__assigned_users=user)
         return tickets if user.has_role(Role.FOREMAN) else tickets.filter(status=Ticket.Status.DRAFT)
@@ -87,6 +87,8 @@ class Ticket(BaseModel):
 
     status = models.CharField(max_length=10, choices=Status, default=Status.DRAFT)
     updated_at = models.DateTimeField(auto_now=True)
+    # Hides a draft. Its rows stay, because a line or a signature can still arrive from an offline phone.
+    deleted_at = models.DateTimeField(null=True, blank=True)
     decided_at = models.DateTimeField(null=True, blank=True)
     decided_by = models.ForeignKey(
         User, null=True, blank=True, on_delete=models.PROTECT, related_name="+", db_index=False

@@ -67,7 +67,7 @@ def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) ->
 
     def create_row(line: TicketLine, rate_class_name: str, *amounts_cents: int | None) -> list[pdf.Cell]:
         return [
-            [pdf.create_text(line.name), pdf.create_caption(line.trade)],
+            [pdf.create_text(line.name), pdf.create_caption("" if line.trade == rate_class_name else line.trade)],
             _create_coverage_label(is_covered=line.id in covered_line_ids),
             rate_class_name,
             format_quantity(line.quantity),
@@ -75,7 +75,7 @@ def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) ->
         ]
 
     if priced_ticket is None:
-        rows = [create_row(line, line.rate_class_name) for line in ticket.labor_lines]
+        rows = [create_row(line, line.rate_class_name or line.trade) for line in ticket.labor_lines]
     else:
         columns += _create_price_columns()
         rows = [

@@ -14,6 +14,9 @@ function applyItem(ticket: Ticket | undefined, item: TicketItem, userId: string)
   if (ticket === undefined || isLocked(ticket)) {
     return ticket;
   }
+  if (item.type === "ticket_delete") {
+    return undefined;
+  }
   if (item.type === "ticket_submit") {
     return { ...ticket, status: "submitted" };
   }
@@ -40,7 +43,9 @@ export function applyQueue(serverTickets: ServerTicket[], records: QueueRecord[]
     }
     const previousTicket = ticketsById.get(item.ticketId);
     const ticket = syncState === "rejected" ? previousTicket : applyItem(previousTicket, item, userId);
-    if (ticket !== undefined) {
+    if (ticket === undefined) {
+      ticketsById.delete(item.ticketId);
+    } else {
       ticket.hasPendingChange ||= syncState === "pending";
       ticket.hasRejectedChange ||= syncState === "rejected" && dismissalReason === undefined;
       ticketsById.set(ticket.id, ticket);

@@ -11,7 +11,7 @@ from sync.models import SyncItem
 from tickets import tasks
 from tickets.models import TicketLine
 from tickets.serializers.lines import SERIALIZERS_BY_KIND
-from tickets.services.drafts import create_ticket, submit_ticket, update_ticket
+from tickets.services.drafts import create_ticket, delete_ticket, submit_ticket, update_ticket
 from tickets.services.lines import delete_line, save_line
 from tickets.services.signing import sign_ticket
 
@@ -34,6 +34,10 @@ def handle_line_delete(item: SyncItem, data: ItemData) -> None:
 
 def handle_submit(item: SyncItem, data: ItemData) -> None:
     submit_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
+
+
+def handle_delete(item: SyncItem, data: ItemData) -> None:
+    delete_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
 def handle_sign(item: SyncItem, data: ItemData) -> None:
@@ -79,5 +83,6 @@ HANDLERS: ItemHandlers = {
     serializers.TicketLineSaveItemSerializer: handle_line_save,
     serializers.TicketLineDeleteItemSerializer: handle_line_delete,
     serializers.TicketSubmitItemSerializer: handle_submit,
+    serializers.TicketDeleteItemSerializer: handle_delete,
     serializers.TicketSignItemSerializer: handle_sign,
 }

@@ -52,6 +52,10 @@ class TicketSubmitItemSerializer(TicketItemSerializer):
     item_type = "ticket_submit"
 
 
+class TicketDeleteItemSerializer(TicketItemSerializer):
+    item_type = "ticket_delete"
+
+
 class TicketSnapshotSerializer(serializers.Serializer):
     """The ticket as the phone displayed it to the signer."""
 
@@ -70,5 +74,5 @@ class TicketSignItemSerializer(TicketItemSerializer):
     item_type = "ticket_sign"
     snapshot = TicketSnapshotSerializer(source="ticket.content")
     signerName = serializers.CharField(source="ticket.signer_name", max_length=120)
-    signerEmail = serializers.EmailField(source="ticket.signer_email", max_length=254, allow_blank=True, required=False)
+    signerEmail = serializers.CharField(source="ticket.signer_email", max_length=254, allow_blank=True, required=False)
     strokes = create_strokes_field(source="ticket.strokes")

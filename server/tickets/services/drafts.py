@@ -90,6 +90,14 @@ def submit_ticket(*, actor: User, ticket_id: UUID, reviewer: User | None = None)
 
 
 @transaction.atomic
+def delete_ticket(*, actor: User, ticket_id: UUID, reviewer: User | None = None) -> None:
+    """Hide an unsigned ticket. Its number is not reused, and a later change from another phone restores it."""
+    ticket = lock_unsigned_ticket(reviewer or actor, ticket_id)
+    save_changes(ticket, {"deleted_at": timezone.now(), "status": Ticket.Status.DRAFT})
+    publish_ticket_change(ticket)
+
+
+@transaction.atomic
 def copy_ticket(*, actor: User, ticket_id: UUID) -> Ticket:
     """Create a draft with the same date, description, lines and photos, under a new number."""
     source = Ticket.objects.get_for_user(actor, ticket_id)
@@ -149,7 +157,8 @@ def set_photos(ticket: Ticket, photo_ids: Sequence[UUID]) -> None:
 
 
 def save_ticket(ticket: Ticket) -> None:
-    """Save a row-locked `ticket` with the total of its stored lines."""
+    """Save a row-locked `ticket` with the total of its stored lines, and restore it if it was deleted."""
+    ticket.deleted_at = None
     ticket.total_cents = sum(line.amount_cents for line in ticket.lines.all())
     ticket.save()
     publish_ticket_change(ticket)

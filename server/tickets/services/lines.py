@@ -107,5 +107,5 @@ def _require_line_access(actor: User, ticket: Ticket, line_id: UUID) -> None:
 
 
 def _get_or_create_follow_up(reviewer: User, ticket: Ticket) -> Ticket:
-    drafts = ticket.derived_tickets.filter(status=Ticket.Status.DRAFT).select_for_update(no_key=True)
+    drafts = ticket.derived_tickets.filter(status=Ticket.Status.DRAFT, deleted_at=None).select_for_update(no_key=True)
     return drafts.order_by("number").last() or derive_ticket(reviewer, ticket)

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+from django.core.exceptions import ValidationError
+from django.core.validators import validate_email
 from django.db import transaction
 from django.utils import timezone
 
@@ -70,7 +72,8 @@ def sign_ticket(
     signature.snapshot = build_snapshot(signature)
     signature.snapshot_sha256 = calculate_snapshot_sha256(signature.snapshot)
     signature.save()
-    if signer_email:
+    # A mistyped address must not cost the signature, because the signer has left by the time it syncs.
+    if _is_valid_email(signer_email):
         ticket.emails.create(sender=actor, email=signer_email)
     return unsigned_lines
 
@@ -106,6 +109,14 @@ def _build_line_snapshot(line: TicketLine) -> dict[str, Any]:
         "unit": line.unit,
         "unitCostCents": line.unit_cost_cents,
     }
+
+
+def _is_valid_email(email: str) -> bool:
+    try:
+        validate_email(email)
+    except ValidationError:
+        return False
+    return True
 
 
 def _replace_lines(ticket: Ticket, signed_lines: Sequence[LineInput], actor: User) -> list[TicketLine]:

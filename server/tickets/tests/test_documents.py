@@ -107,7 +107,9 @@ def test_emails_are_rate_limited_per_sender(create_api_client, project, foreman,
     assert [client.post(url, {"email": "gc@example.com"}).status_code for _ in range(2)] == [204, 429]
 
 
-@pytest.mark.parametrize(("signer_email", "recipients"), [("gc@example.com", [["gc@example.com"]]), ("", [])])
+@pytest.mark.parametrize(
+    ("signer_email", "recipients"), [("gc@example.com", [["gc@example.com"]]), ("", []), ("gc@example-.com", [])]
+)
 def test_the_signers_copy_is_sent_once_after_an_outage(project, mailoutbox, signer_email, recipients):
     sign_as_stored(create_ticket(project), signer_email=signer_email)
 

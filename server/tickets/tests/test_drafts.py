@@ -93,6 +93,21 @@ def test_a_submitted_ticket_is_open_to_the_foreman_only(phone, worker_phone):
     assert worker_phone.send_item("ticket_line_save", line=build_material_json()) == "ticket_not_draft"
 
 
+def test_a_deleted_draft_is_hidden_and_its_number_is_not_reused(phone, project):
+    phone.send_item("ticket_delete")
+
+    assert phone.client.get("/tickets").json()["results"] == []
+    assert create_ticket(project).number == 2
+
+
+def test_an_offline_signature_restores_a_deleted_draft(phone, create_phone, pm, foreman_line):
+    create_phone(pm, phone.ticket_id).send_item("ticket_delete")
+
+    phone.upload_items(phone.build_signature([foreman_line], 3750))
+
+    assert phone.get_ticket()["status"] == "signed"
+
+
 def test_a_worker_changes_only_their_own_lines(worker_phone, foreman, foreman_line):
     outcomes = worker_phone.upload_items(
         worker_phone.build_item("ticket_line_save", line=foreman_line | {"qty": 9}),
@@ -100,11 +115,12 @@ def test_a_worker_changes_only_their_own_lines(worker_phone, foreman, foreman_li
         worker_phone.build_item("ticket_line_save", line=build_labor_json(foreman)),
         worker_phone.build_item("ticket_update", description="Other work"),
         worker_phone.build_item("ticket_submit"),
+        worker_phone.build_item("ticket_delete"),
         worker_phone.build_signature([foreman_line], 3750),
         *worker_phone.build_draft(),
     )
 
-    assert outcomes == ["access_denied"] * 7
+    assert outcomes == ["access_denied"] * 8
 
 
 def test_a_foreman_of_another_project_cannot_add_a_line(phone, create_phone, company):

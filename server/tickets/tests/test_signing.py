@@ -75,6 +75,19 @@ def test_a_line_that_the_signer_did_not_see_goes_to_review(phone, worker_phone, 
     assert phone.get_ticket()["labor"] == []
 
 
+def test_a_line_that_arrives_after_the_signature_goes_to_review(phone, worker_phone, project):
+    phone.upload_items(*phone.build_signed_ticket())
+
+    worker_phone.send_item("ticket_line_save", line=build_material_json())
+
+    rejection = SyncItem.objects.filter_unresolved().get()
+    assert (rejection.code, rejection.project) == ("ticket_locked", project)
+
+
+def test_a_mistyped_email_does_not_refuse_the_signature(phone):
+    assert phone.upload_items(*phone.build_signed_ticket(signerEmail="gc@example-.com"))[-1] == "synced"
+
+
 def test_the_signed_version_of_a_line_replaces_a_later_edit(phone, create_phone, pm):
     line = build_material_json()
     phone.upload_items(*phone.build_draft(line))
@@ -112,11 +125,12 @@ def test_a_locked_ticket_refuses_every_sync_item(project, create_phone, admin, s
         phone.build_item("ticket_line_save", line=build_material_json()),
         phone.build_item("ticket_line_delete", lineId=line["id"]),
         phone.build_item("ticket_submit"),
+        phone.build_item("ticket_delete"),
         phone.build_signature([line], 3750),
         *phone.build_draft(),
     )
 
-    assert outcomes == ["ticket_locked"] * 6 + ["ticket_exists"]
+    assert outcomes == ["ticket_locked"] * 7 + ["ticket_exists"]
     assert phone.get_ticket() == ticket
 
 

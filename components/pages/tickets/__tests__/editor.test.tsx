@@ -109,11 +109,24 @@ test("does not restore discarded changes", async () => {
   const { restartApp, url } = await renderTicket("foreman");
   await fillField("Work done", "Other work");
 
+  await pressButton("Ticket options");
   await pressButton("Discard changes");
   await pressButton("Discard");
   await restartApp(url);
 
   expect(await screen.findByLabelText("Work done")).toHaveDisplayValue("Patch slab at stair 2");
+});
+
+test("removes a deleted ticket from the list before the deletion syncs", async () => {
+  const { restartApp, server } = await renderTicket("foreman");
+  server.failRequests("post", "/sync", "network_error");
+
+  await pressButton("Ticket options");
+  await pressButton("Delete ticket");
+  await pressButton("Delete");
+  await restartApp(LIST_URL);
+
+  expect(await screen.findByText("No tickets yet")).toBeOnTheScreen();
 });
 
 test("counts all of a ticket's offline changes as one waiting item", async () => {

@@ -2,17 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  type Action,
-  Button,
-  ButtonRow,
-  ListCard,
-  ListRow,
-  ModalSheet,
-  ReasonSheet,
-  showToast,
-} from "@/components/common";
-import { useFileSharing } from "@/components/layout";
+import { type Action, Button, ButtonRow, ReasonSheet, showToast } from "@/components/common";
 import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { hasRole } from "@/services/roles";
@@ -21,6 +11,8 @@ import { useCurrentUser } from "@/services/session";
 import { useRejectTicketMutation } from "../services/api";
 import type { Ticket } from "../ticket";
 import { copyToDraft } from "../ticketDrafts";
+import { TicketMenu } from "../TicketMenu";
+import { usePdfSharing } from "../usePdfSharing";
 import { EmailSheet } from "./EmailSheet";
 
 type TicketActionsProps = { ticket: Ticket; isMenuVisible: boolean; onCloseMenu: () => void };
@@ -31,7 +23,7 @@ export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActi
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const { shareFile, isSharing } = useFileSharing();
+  const { createShareAction, isSharing } = usePdfSharing();
   const [rejectTicket] = useRejectTicketMutation();
   const [visibleSheet, setVisibleSheet] = useState<"email" | "rejection">();
   // The server cannot print or decide on a signature that it has not received.
@@ -53,16 +45,7 @@ export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActi
     label: t("tickets.email.title"),
     onPress: () => setVisibleSheet("email"),
   };
-  const shareAction: Action = {
-    icon: "share-from-square",
-    label: t("tickets.details.share"),
-    onPress: () =>
-      shareFile({
-        url: `/tickets/${id}/pdf`,
-        fileName: `ticket-${ticket.number}-${ticket.date}.pdf`,
-        mimeType: "application/pdf",
-      }),
-  };
+  const shareAction = createShareAction(ticket);
   const menuActions = hasPendingChange ? [copyAction] : [shareAction, emailAction, copyAction];
 
   function renderMainAction() {
@@ -92,26 +75,12 @@ export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActi
   return (
     <>
       {renderMainAction()}
-      <ModalSheet
+      <TicketMenu
         isVisible={isMenuVisible}
-        title={t("tickets.details.actions")}
+        actions={menuActions}
         message={hasPendingChange ? t("tickets.details.pdfAfterSync") : undefined}
         onClose={onCloseMenu}
-      >
-        <ListCard>
-          {menuActions.map(({ icon, label, onPress }) => (
-            <ListRow
-              key={label}
-              icon={icon}
-              title={label}
-              onPress={() => {
-                onCloseMenu();
-                onPress();
-              }}
-            />
-          ))}
-        </ListCard>
-      </ModalSheet>
+      />
       {visibleSheet === "email" && <EmailSheet ticket={ticket} onClose={() => setVisibleSheet(undefined)} />}
       <ReasonSheet
         isVisible={visibleSheet === "rejection"}

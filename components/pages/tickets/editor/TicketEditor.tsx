@@ -1,17 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  ButtonRow,
-  ConfirmationSheet,
-  DateField,
-  ListCard,
-  ListRow,
-  Notice,
-  TextField,
-} from "@/components/common";
+import { Button, ButtonRow, DateField, ListCard, ListRow, Notice, TextField } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
 import { PhotoField, PhotoStrip } from "@/components/pages/photos";
 import { hasRole } from "@/services/roles";
@@ -24,6 +14,7 @@ import { getTotalCents, isLocked } from "../ticket";
 import { hasUnsavedChange } from "../ticketDrafts";
 import { getTicketTitle, useTicketSubtitle } from "../ticketLabels";
 import { TotalRow } from "../TotalRow";
+import { EditorMenu } from "./EditorMenu";
 import { LinesField } from "./LinesField";
 import { ProjectField } from "./ProjectField";
 import { useEditorActions } from "./useEditorActions";
@@ -36,23 +27,24 @@ type TicketEditorProps = TicketFormOptions & { isAccessDenied: boolean };
 export function TicketEditor(props: TicketEditorProps) {
   const { ticket } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isForeman = hasRole(useCurrentUser(), "foreman");
   const today = useToday();
   const subtitle = useTicketSubtitle(ticket);
   const ticketForm = useTicketForm(props);
   const { form, draft, discardDraft } = ticketForm;
   const { isSubmitting, errorMessage, saveTicket, submitTicket, openSignature } = useEditorActions(ticketForm);
-  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const isSubmitted = ticket?.status === "submitted";
   // A worker loses access to a ticket once it is submitted.
   const isClosed = ticket === undefined ? draft.base !== null && props.isAccessDenied : isLocked(ticket);
-  const canAdvance = isForeman && !isClosed;
+  const canManage = isForeman && !isClosed;
   const nextAction = isSubmitted
     ? { label: t("tickets.editor.getSignature"), onPress: openSignature }
     : { label: t("tickets.editor.submit"), onPress: submitTicket };
-  const discardAction = { icon: "trash", label: t("tickets.editor.discard"), onPress: () => setIsDiscardVisible(true) };
+  const managedTicket = canManage ? ticket : undefined;
+  const isUnsaved = hasUnsavedChange(draft);
+  const menuAction = { icon: "ellipsis", label: t("tickets.details.actions"), onPress: () => setIsMenuVisible(true) };
 
   const footer = (
     <>
@@ -60,12 +52,12 @@ export function TicketEditor(props: TicketEditorProps) {
       <TotalRow label={t("tickets.total")} caption={t("tickets.laborPricedLater")} cents={getTotalCents(draft.lines)} />
       <ButtonRow>
         <Button
-          variant={canAdvance ? "secondary" : "primary"}
-          label={t(canAdvance && !isSubmitted ? "tickets.editor.saveDraft" : "common.save")}
+          variant={canManage ? "secondary" : "primary"}
+          label={t(canManage && !isSubmitted ? "tickets.editor.saveDraft" : "common.save")}
           disabled={isSubmitting}
           onPress={saveTicket}
         />
-        {canAdvance && <Button {...nextAction} disabled={isSubmitting} />}
+        {canManage && <Button {...nextAction} disabled={isSubmitting} />}
       </ButtonRow>
     </>
   );
@@ -75,7 +67,7 @@ export function TicketEditor(props: TicketEditorProps) {
       title={isClosed ? t("tickets.title") : getTicketTitle(ticket?.number)}
       subtitle={subtitle}
       background="surface"
-      headerAction={hasUnsavedChange(draft) ? discardAction : undefined}
+      headerAction={isUnsaved || managedTicket ? menuAction : undefined}
       footer={footer}
     >
       {ticket && !isSubmitting && <SyncNotice ticket={ticket} />}
@@ -101,7 +93,7 @@ export function TicketEditor(props: TicketEditorProps) {
       ) : (
         <PhotoStrip photoIds={draft.photoIds} />
       )}
-      {canAdvance && (
+      {canManage && (
         <ListCard>
           <ListRow
             icon="signature"
@@ -111,15 +103,12 @@ export function TicketEditor(props: TicketEditorProps) {
           />
         </ListCard>
       )}
-      <ConfirmationSheet
-        isVisible={isDiscardVisible}
-        isDestructive
-        title={t("common.discard.title")}
-        message={t("tickets.editor.discardMessage")}
-        confirmLabel={t("common.discard.confirm")}
-        cancelLabel={t("common.discard.cancel")}
-        onConfirm={() => discardDraft().then(navigation.goBack)}
-        onClose={() => setIsDiscardVisible(false)}
+      <EditorMenu
+        isVisible={isMenuVisible}
+        ticket={managedTicket}
+        hasUnsavedChange={isUnsaved}
+        discardDraft={discardDraft}
+        onClose={() => setIsMenuVisible(false)}
       />
     </ScreenContainer>
   );
