@@ -1,7 +1,11 @@
+import { StyleSheet, View } from "react-native";
+
 import { Skeleton } from "@/components/common";
+import { theme } from "@/constants/theme";
 
 import { GroupedList, type GroupedListProps } from "./GroupedList";
 import { QueryContent, type QueryState } from "./QueryContent";
+import { ScreenScrollView } from "./ScreenScrollView";
 
 type PaginatedListProps<Item> = Omit<GroupedListProps<Item>, "items" | "footer" | "onRefresh" | "onEndReached"> & {
   /** The result of an RTK Query infinite query hook. */
@@ -19,7 +23,7 @@ export function PaginatedList<Item>({ query, ...listProps }: PaginatedListProps<
     }
   }
 
-  return (
+  const content = (
     <QueryContent query={query}>
       {({ pages }) => (
         <GroupedList
@@ -32,4 +36,17 @@ export function PaginatedList<Item>({ query, ...listProps }: PaginatedListProps<
       )}
     </QueryContent>
   );
+  if (query.currentData !== undefined) {
+    return content;
+  }
+  // On a small screen, Retry has to scroll clear of a floating button.
+  return (
+    <View style={styles.fullWidth}>
+      <ScreenScrollView>{content}</ScreenScrollView>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { flex: 1, marginHorizontal: -theme.spacing.lg },
+});
