@@ -1,4 +1,4 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readdir, readFile, rm } from "node:fs/promises";
 import path from "node:path";
 
 import { expect } from "@playwright/test";
@@ -40,4 +40,10 @@ export async function readMail(address: string, textPattern: RegExp): Promise<Em
 export async function readSignInCode(address: string): Promise<string> {
   const { text } = await readMail(address, SIGN_IN_CODE_PATTERN);
   return SIGN_IN_CODE_PATTERN.exec(text!)![0];
+}
+
+/** Deletes every message. Only for runs with one worker process. */
+export async function clearInbox(): Promise<void> {
+  const fileNames = await readdir(INBOX_DIRECTORY);
+  await Promise.all(fileNames.map((fileName) => rm(path.join(INBOX_DIRECTORY, fileName))));
 }

@@ -13,6 +13,7 @@ import type { Language } from "@/services/i18n";
 import { type ApiClient, createApiClient, getData } from "./api";
 import { DATABASE_DUMP_PATH, DATABASE_URL, ROOT_DIRECTORY } from "./environment";
 import { test as baseTest } from "./fixtures";
+import { clearInbox } from "./mail";
 import { MIN_OFFICE_WIDTH, OFFICE_VIEWPORT } from "./office";
 import type { App } from "./preview";
 
@@ -38,6 +39,8 @@ export const test = baseTest.extend<Fixtures>({
   demoDatabase: [
     async ({}, provideFixture) => {
       execFileSync("pg_restore", ["--clean", "--single-transaction", "--dbname", DATABASE_URL, DATABASE_DUMP_PATH]);
+      // A new worker process would take an earlier test's sign-in code for the same demo login as unread.
+      await clearInbox();
       await provideFixture();
     },
     { auto: true },
