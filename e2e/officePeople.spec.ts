@@ -16,8 +16,8 @@ test("an admin invites a person with the keyboard alone", async ({ company, open
 
   await page.getByRole("button", { name: "Invite person" }).press("Enter");
   await expect(page.getByLabel("First name")).toBeFocused();
-  // In tab order: names, email, role, trade, employee number, phone, language, and the project's checkbox.
-  for (const text of ["Luz", "Peña", email, "F", "Carpenter", "007", "", "", " "]) {
+  // In tab order: names, email, role, language, trade, employee number, phone, and the project's checkbox.
+  for (const text of ["Luz", "Peña", email, "F", "", "Carpenter", "007", "", " "]) {
     await page.keyboard.type(text);
     await page.keyboard.press("Tab");
   }
@@ -74,4 +74,13 @@ test("a file is corrected and imported, and a printed code signs its person in",
 
   const { token } = await getData(createApiClient().POST("/auth/verify", { body: { code } }));
   expect(await getData(createApiClient(token).GET("/me"))).toMatchObject({ name: "José Núñez", role: "foreman" });
+});
+
+test("a file over 5 MB is refused without an upload", async ({ company, openOffice }) => {
+  const page = await openOffice(company.admin, "/office/people/import/");
+  await page.context().setOffline(true);
+
+  await chooseCsvFile(page, "x".repeat(5 * 1024 * 1024 + 1));
+
+  await expect(page.getByRole("alert")).toContainText("The file is larger than 5 MB");
 });

@@ -18,3 +18,8 @@ def create_office_client(db):
 @pytest.fixture
 def pm_browser(create_office_client, pm):
     return create_office_client(pm, is_htmx=True)
+
+
+@pytest.fixture
+def admin_browser(create_office_client, admin):
+    return create_office_client(admin, is_htmx=True)

@@ -7,7 +7,6 @@ from django.core.files import File
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils.http import content_disposition_header
-from django.utils.translation import get_language
 
 from backoffice.errors import describe_error
 from backoffice.imports.error_messages import FILE_ERROR_MESSAGES, ROW_ERROR_MESSAGES
@@ -28,7 +27,12 @@ def handle_import_request(
 ) -> HttpResponse:
     """Render the page, or pass the request and the form's values to `handle_upload` and render any file errors."""
     if request.method != "POST":
-        context = {"form": ImportForm(), "max_megabytes": MAX_FILE_MEGABYTES, "max_row_count": MAX_ROW_COUNT}
+        context = {
+            "form": ImportForm(),
+            "max_megabytes": MAX_FILE_MEGABYTES,
+            "max_row_count": MAX_ROW_COUNT,
+            "size_error": FILE_ERROR_MESSAGES["file_too_large"] % {"limit": MAX_FILE_MEGABYTES},
+        }
         return render(request, template_name, context)
 
     form = ImportForm(request.POST, request.FILES)
@@ -48,9 +52,9 @@ def get_preview_context(plan: ImportPlan[Any]) -> dict[str, Any]:
     return {"plan": plan, "rows": rows[:MAX_DISPLAYED_ROW_COUNT], "total_count": len(rows)}
 
 
-def create_template_response(schema: TableSchema, file_name: str) -> HttpResponse:
+def create_template_response(schema: TableSchema, language: str, file_name: str) -> HttpResponse:
     create_template = create_xlsx_template if file_name.endswith(".xlsx") else create_csv_template
-    content = create_template(schema.template_headers_by_language[get_language()])
+    content = create_template(schema.template_headers_by_language[language])
     headers = {"Content-Disposition": content_disposition_header(as_attachment=True, filename=file_name)}
     return HttpResponse(content, content_type="application/octet-stream", headers=headers)
 

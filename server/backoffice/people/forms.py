@@ -26,15 +26,15 @@ class PersonForm(OfficeForm):
     first_name = forms.CharField(label=FIELD_LABELS["first_name"], max_length=60)
     last_name = forms.CharField(label=FIELD_LABELS["last_name"], max_length=60)
     email = forms.EmailField(
-        label=FIELD_LABELS["email"],
-        help_text=_("Optional. A new address gets an invitation. Without one, print a sign-in code."),
+        label=_("Email (optional)"),
+        help_text=_("A new address gets an invitation. Without one, print a sign-in code."),
         max_length=254,
         required=False,
     )
     role = forms.ChoiceField(label=FIELD_LABELS["role"], choices=ROLE_LABELS)
-    trade = forms.CharField(label=FIELD_LABELS["trade"], max_length=60, required=False)
-    employee_number = forms.CharField(label=FIELD_LABELS["employee_number"], max_length=30, required=False)
-    phone = forms.CharField(label=FIELD_LABELS["phone"], max_length=30, required=False, widget=forms.TelInput)
+    trade = forms.CharField(label=_("Trade (optional)"), max_length=60, required=False)
+    employee_number = forms.CharField(label=_("Employee number (optional)"), max_length=30, required=False)
+    phone = forms.CharField(label=_("Phone (optional)"), max_length=30, required=False, widget=forms.TelInput)
     language = forms.ChoiceField(label=FIELD_LABELS["language"], choices=Language.choices)
 
 

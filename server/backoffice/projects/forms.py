@@ -55,8 +55,8 @@ class ScheduleForm(OfficeForm):
 class BillingForm(OfficeForm):
     title = _("Edit billing")
 
-    customer_name = forms.CharField(label=_("Customer"), max_length=120, required=False)
-    customer_email = forms.EmailField(label=_("Customer email"), max_length=254, required=False)
+    customer_name = forms.CharField(label=_("Customer (optional)"), max_length=120, required=False)
+    customer_email = forms.EmailField(label=_("Customer email (optional)"), max_length=254, required=False)
     labor_markup_percent = TypedDecimalField(label=_("Labor markup (percent)"), max_value=100)
     material_markup_percent = TypedDecimalField(label=_("Material markup (percent)"), max_value=100)
     equipment_markup_percent = TypedDecimalField(label=_("Equipment markup (percent)"), max_value=100)

@@ -42,7 +42,7 @@ def request_account_deletion(request: HttpRequest) -> HttpResponse:
     form.fields["email"].widget.attrs["autofocus"] = form.is_bound
     if form.is_valid():
         with form.capture_service_errors():
-            send_email_code(email=form.cleaned_data["email"], language=translation.get_language())
+            send_email_code(email=form.cleaned_data["email"], language=translation.get_language() or Language.ENGLISH)
             request.session[EMAIL_SESSION_KEY] = form.cleaned_data["email"]
             return redirect(reverse("public:confirm_account_deletion", query=request.GET))
     return render(request, "public/deletion_request.html", {"form": form})

@@ -7,7 +7,9 @@ from tickets.models import MAX_UNIT_COST_CENTS
 
 
 class RateClassForm(OfficeForm):
-    name = forms.CharField(label=_("Name"), help_text=_("For example, Carpenter or Carpenter overtime."), max_length=60)
+    name = forms.CharField(
+        label=_("Name"), help_text=_("If it has the name of a trade, it applies to those workers."), max_length=60
+    )
     hourly_rate_cents = MoneyField(
         label=_("Dollars per hour"),
         help_text=_("A ticket cannot be approved while its rate class has no rate."),

@@ -13,10 +13,10 @@ def list_first_names(client, **query):
     return [person.first_name for person in client.get(URL, query).context["page"]]
 
 
-def test_list_has_only_active_people_of_the_company(admin_client, company, worker, other_company_admin):
+def test_list_has_only_active_people_of_the_company(admin_browser, company, worker, other_company_admin):
     UserFactory(company=company, deactivated_at=timezone.now())
 
-    assert list_first_names(admin_client) == ["Ana", "Jo"]
+    assert list_first_names(admin_browser) == ["Ana", "Jo"]
 
 
 @pytest.mark.parametrize(
@@ -32,24 +32,24 @@ def test_list_has_only_active_people_of_the_company(admin_client, company, worke
         ({"project": "invalid", "page": "x"}, ["Ana", "Frank", "Jo"]),
     ],
 )
-def test_list_is_filtered(admin_client, company, worker, foreman, query, expected):
+def test_list_is_filtered(admin_browser, company, worker, foreman, query, expected):
     UserFactory(company=company, deactivated_at=timezone.now())
     FaceProfileFactory(user=worker, duplicate_of=foreman)
     PayRateFactory(user=foreman)
 
-    assert list_first_names(admin_client, **query) == expected
+    assert list_first_names(admin_browser, **query) == expected
 
 
-def test_list_is_filtered_by_project(admin_client, project):
-    assert list_first_names(admin_client, project=project.id) == ["Ana", "Frank"]
+def test_list_is_filtered_by_project(admin_browser, project):
+    assert list_first_names(admin_browser, project=project.id) == ["Ana", "Frank"]
 
 
-def test_admin_sees_pay_and_consent(admin_client, worker):
+def test_admin_sees_pay_and_consent(admin_browser, worker):
     PayRateFactory(user=worker, hourly_rate_cents=3125)
     versions = {"model_version": 1, "consent_version": 1, "consent_language": "es"}
     enroll_face(actor=worker, user_id=worker.id, template_vector=create_template(), sample_count=3, **versions)
 
-    text = get_text(admin_client.get(f"{URL}{worker.id}/"))
+    text = get_text(admin_browser.get(f"{URL}{worker.id}/"))
 
     assert "$31.25 per hour" in text
     assert "Version 1, Español" in text
@@ -67,15 +67,15 @@ def test_pm_sees_neither_pay_nor_duplicate_faces(create_office_client, pm, worke
     assert "Duplicate face" not in text
 
 
-def test_person_of_another_company_is_not_found(admin_client, other_company_admin):
-    assert admin_client.get(f"{URL}{other_company_admin.id}/").status_code == 404
+def test_person_of_another_company_is_not_found(admin_browser, other_company_admin):
+    assert admin_browser.get(f"{URL}{other_company_admin.id}/").status_code == 404
 
 
-def test_list_query_count_is_constant(admin_client, company, project, worker):
-    initial_count = count_queries(admin_client, URL)
+def test_list_query_count_is_constant(admin_browser, company, project, worker):
+    initial_count = count_queries(admin_browser, URL)
     for person in UserFactory.create_batch(60, company=company):
         project.assigned_users.add(person)
         PayRateFactory(user=person)
         FaceProfileFactory(user=person, duplicate_of=worker)
 
-    assert count_queries(admin_client, URL) == initial_count
+    assert count_queries(admin_browser, URL) == initial_count

@@ -10,43 +10,43 @@ URL = "/office/people/"
 FIELDS = {"first_name": "Luz", "last_name": "Peña", "role": "foreman", "language": "es", "employee_number": "007"}
 
 
-def test_invitation_adds_the_person_to_their_projects(admin_client, project):
-    response = admin_client.post(f"{URL}invite/", {**FIELDS, "email": "Luz@example.com", "projects": [project.id]})
+def test_invitation_adds_the_person_to_their_projects(admin_browser, project):
+    response = admin_browser.post(f"{URL}invite/", {**FIELDS, "email": "Luz@example.com", "projects": [project.id]})
 
     person = project.assigned_users.get(email="luz@example.com")
     assert response["HX-Redirect"] == f"{URL}{person.id}/"
 
 
-def test_used_employee_number_is_a_field_error(admin_client, worker):
-    admin_client.post(f"{URL}invite/", FIELDS)
+def test_used_employee_number_is_a_field_error(admin_browser, worker):
+    admin_browser.post(f"{URL}invite/", FIELDS)
 
-    response = admin_client.post(f"{URL}{worker.id}/edit/", FIELDS)
+    response = admin_browser.post(f"{URL}{worker.id}/edit/", FIELDS)
 
     assert response.context["form"].errors == {"employee_number": ["Someone else already has this employee number."]}
 
 
-def test_edit_saves_the_role_and_employee_number(admin_client, worker):
-    admin_client.post(f"{URL}{worker.id}/edit/", FIELDS)
+def test_edit_saves_the_role_and_employee_number(admin_browser, worker):
+    admin_browser.post(f"{URL}{worker.id}/edit/", FIELDS)
 
     worker.refresh_from_db()
     assert (worker.role, worker.employee_number) == ("foreman", "007")
 
 
-def test_last_admin_cannot_be_demoted(admin_client, admin):
-    assert "The company needs an admin" in get_text(admin_client.post(f"{URL}{admin.id}/edit/", FIELDS))
+def test_last_admin_cannot_be_demoted(admin_browser, admin):
+    assert "The company needs an admin" in get_text(admin_browser.post(f"{URL}{admin.id}/edit/", FIELDS))
 
 
-def test_pay_rate_accepts_a_decimal_comma(admin_client, worker):
-    admin_client.post(f"{URL}{worker.id}/pay-rate/", {"hourly_rate_cents": "$32,5", "effective_from": "2020-03-02"})
+def test_pay_rate_accepts_a_decimal_comma(admin_browser, worker):
+    admin_browser.post(f"{URL}{worker.id}/pay-rate/", {"hourly_rate_cents": "$32,5", "effective_from": "2020-03-02"})
 
     assert worker.pay_rates.get(effective_from="2020-03-02").hourly_rate_cents == 3250
 
 
-def test_second_pay_rate_cannot_start_in_an_earlier_week(admin_client, company, worker):
+def test_second_pay_rate_cannot_start_in_an_earlier_week(admin_browser, company, worker):
     PayRateFactory(user=worker)
     fields = {"hourly_rate_cents": "35", "effective_from": company.get_today() - timedelta(days=7)}
 
-    response = admin_client.post(f"{URL}{worker.id}/pay-rate/", fields)
+    response = admin_browser.post(f"{URL}{worker.id}/pay-rate/", fields)
 
     assert "Earlier weeks cannot change" in response.context["form"].errors["effective_from"][0]
 
@@ -57,11 +57,11 @@ def test_pm_can_clear_every_project(create_office_client, pm, worker, project):
     assert not worker.assigned_projects.exists()
 
 
-def test_project_choices_have_a_closed_project_only_if_assigned(admin_client, company, worker):
+def test_project_choices_have_a_closed_project_only_if_assigned(admin_browser, company, worker):
     assigned_project = ProjectFactory(company=company, closed_at=timezone.now(), assigned_users=[worker])
     ProjectFactory(company=company, closed_at=timezone.now())
     ProjectFactory()
 
-    form = admin_client.get(f"{URL}{worker.id}/projects/").context["form"]
+    form = admin_browser.get(f"{URL}{worker.id}/projects/").context["form"]
 
     assert list(form.fields["projects"].queryset) == [assigned_project]

@@ -21,7 +21,7 @@ def import_file(request: HttpRequest) -> HttpResponse:
 
 @admin_view
 def download_template(request: HttpRequest, extension: str) -> HttpResponse:
-    return create_template_response(PEOPLE_SCHEMA, f"{_('People')}.{extension}")
+    return create_template_response(PEOPLE_SCHEMA, get_actor(request).language, f"{_('People')}.{extension}")
 
 
 def _handle_upload(request: HttpRequest, file: File, is_confirmed: bool) -> HttpResponse:

@@ -15,14 +15,9 @@ BILLING_FIELDS = {"labor_markup_percent": "12,5", "material_markup_percent": "0"
 
 
 @pytest.fixture
-def client(create_office_client, pm):
-    return create_office_client(pm, is_htmx=True)
-
-
-@pytest.fixture
-def submit_form(client, project):
+def submit_form(pm_browser, project):
     def submit(path, fields=None):
-        response = client.post(f"{URL}{project.id}/{path}/", fields)
+        response = pm_browser.post(f"{URL}{project.id}/{path}/", fields)
         project.refresh_from_db()
         return response
 
@@ -33,17 +28,17 @@ def submit_form(client, project):
     ("query", "expected"),
     [({}, ["Clínica", "School"]), ({"search": "clinica"}, ["Clínica"]), ({"status": "closed"}, ["Depot"])],
 )
-def test_list_is_filtered_within_the_company(client, company, query, expected):
+def test_list_is_filtered_within_the_company(pm_browser, company, query, expected):
     ProjectFactory(company=company, name="Clínica")
     ProjectFactory(company=company, name="School")
     ProjectFactory(company=company, name="Depot", closed_at=timezone.now())
     ProjectFactory()
 
-    assert [project.name for project in client.get(URL, query).context["page"]] == expected
+    assert [project.name for project in pm_browser.get(URL, query).context["page"]] == expected
 
 
-def test_empty_list_says_where_to_create_a_project(client):
-    assert "In the Hourbeam app" in get_text(client.get(URL))
+def test_empty_list_says_where_to_create_a_project(pm_browser):
+    assert "In the Hourbeam app" in get_text(pm_browser.get(URL))
 
 
 @pytest.mark.parametrize(
@@ -119,16 +114,16 @@ def test_project_is_closed_and_reopened(submit_form, project, paths, expected_st
 
 
 @pytest.mark.parametrize("path", ["", "site/", "crew/", "no-work-dates/", "close/", "reopen/"])
-def test_project_of_another_company_is_not_found(client, path):
-    assert client.post(f"{URL}{ProjectFactory().id}/{path}").status_code == 404
+def test_project_of_another_company_is_not_found(pm_browser, path):
+    assert pm_browser.post(f"{URL}{ProjectFactory().id}/{path}").status_code == 404
 
 
 @pytest.mark.parametrize("path", ["", "{id}/"])
-def test_query_count_is_constant(client, company, project, path):
+def test_query_count_is_constant(pm_browser, company, project, path):
     url = URL + path.format(id=project.id)
-    initial_count = count_queries(client, url)
+    initial_count = count_queries(pm_browser, url)
     people = UserFactory.create_batch(30, company=company)
     project.assigned_users.add(*people)
     ProjectFactory.create_batch(10, company=company, assigned_users=people)
 
-    assert count_queries(client, url) == initial_count
+    assert count_queries(pm_browser, url) == initial_count

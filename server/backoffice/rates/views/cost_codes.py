@@ -51,7 +51,7 @@ def import_file(request: HttpRequest) -> HttpResponse:
 
 @office_view
 def download_template(request: HttpRequest, extension: str) -> HttpResponse:
-    return create_template_response(COST_CODE_SCHEMA, f"{_('Cost codes')}.{extension}")
+    return create_template_response(COST_CODE_SCHEMA, get_actor(request).language, f"{_('Cost codes')}.{extension}")
 
 
 def _handle_upload(request: HttpRequest, file: File, is_confirmed: bool) -> HttpResponse:

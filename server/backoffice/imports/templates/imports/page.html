@@ -25,5 +25,6 @@
     </div>
     <p class="notice tone-primary import-progress" role="status">{% icon "hourglass-half" %}{% translate "Working on the file…" %}</p>
     <div id="import-result" class="stack"></div>
+    <template id="size-error" data-max-megabytes="{{ max_megabytes }}">{% include "imports/file_error.html" with message=size_error %}</template>
   </form>
 {% endblock %}
