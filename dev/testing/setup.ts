@@ -1,5 +1,6 @@
 import "@shopify/flash-list/jestSetup";
 import "@shopify/react-native-skia/jestSetup";
+import "@/dev/testing/immediateCleanup";
 
 import { configure } from "@testing-library/react-native";
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from "react-native-reanimated";
