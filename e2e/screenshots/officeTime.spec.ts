@@ -23,7 +23,8 @@ test("pages with data", async ({ openDemoOffice, saveScreenshot }) => {
   await page.locator(".attendance-list a").first().click();
   await saveScreenshot(page, "on-site");
   for (const [name, path] of Object.entries(PATHS)) {
-    await page.goto(path, { waitUntil: "networkidle" });
+    await page.goto(path);
+    await expect(page.locator(".htmx-request")).toHaveCount(0);
     await saveScreenshot(page, name);
   }
 
@@ -67,6 +68,24 @@ test("time card and entry", async ({ openDemoOffice, saveScreenshot }) => {
   await page.context().setOffline(true);
   await page.locator('[hx-get$="/void/"]').click();
   await saveScreenshot(page, "entry-offline");
+});
+
+test("concurrent edit and repeated time", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("pm", PATHS.review);
+  const otherPage = await openDemoOffice("admin", PATHS.review);
+  await page.locator('[hx-get$="/edit/"]').last().click();
+  await page.locator("#id_edit_reason").fill("Left to pick up fasteners");
+  await otherPage.locator('[hx-post*="/approve/"]').last().click();
+  await expect(otherPage.locator(".toast")).toBeVisible();
+
+  await page.locator("#id_in_time").press("Enter");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await saveScreenshot(page, "editor-conflict");
+
+  await page.locator("#id_in_date").fill("2023-11-05");
+  await page.locator("#id_in_time").fill("01:30");
+  await submitInvalidDialog(page);
+  await saveScreenshot(page, "editor-repeated-time");
 });
 
 test("sign-in", async ({ openOffice, saveScreenshot }) => {

@@ -42,7 +42,7 @@ def test_edits_a_rule(pm_browser, late_rule, admin):
         f"{RULES_URL}{late_rule.id}/edit/", {"enabled": "on", "threshold_min": 15, "recipients": [admin.id]}
     )
 
-    assert "All projects 15 min after the grace period Jo Marsh On" in get_text(pm_browser.get(RULES_URL))
+    assert "All projects 15 min after the grace period · Jo Marsh Edit On" in get_text(pm_browser.get(RULES_URL))
 
 
 def test_turns_off_a_rule_that_has_no_threshold(pm_browser, pm):

@@ -23,19 +23,8 @@
   padding-block: 4px;
 }
 
-.rule-card table {
-  table-layout: fixed;
-}
-
-.rule-card th:first-child {
-  padding-left: 52px;
-}
-
-.rule-card .rule-state {
-  width: 120px;
-}
-
-.rule-card .row-actions {
-  width: 150px;
-  padding-right: 0;
+.rule-row {
+  gap: 16px;
+  margin-left: 52px;
+  border-top: 1px solid var(--divider);
 }

@@ -11,26 +11,23 @@
         <div class="row-text"><h2>{{ label.name }}</h2><small>{{ label.description }}</small></div>
         <button class="button small" {% dialog_attributes add_url %}>{% icon "plus" %}{% translate "Project rule" %}</button>
       </div>
-      <table>
+      <ul class="rows">
         {% for row in rows %}
           {% url "alerts:edit_rule" row.rule.id as edit_url %}
-          <tr>
-            <th class="row-title" scope="row">{{ row.rule.project.name|default:_("All projects") }}</th>
-            <td>{{ row.trigger }}</td>
-            <td>{{ row.recipients|join:", "|default:_("Every project manager and admin") }}</td>
-            <td class="rule-state">
-              {% if row.rule.enabled %}{% translate "On" context "alert rule" as state %}{% chip state "success" %}
-              {% else %}{% translate "Off" context "alert rule" as state %}{% chip state %}{% endif %}
-            </td>
-            <td class="row-actions">
-              {% if row.rule.project %}
-                <button class="link-button text-danger" hx-post="{% url 'alerts:delete_rule' row.rule.id %}" hx-confirm="{% translate 'Delete this rule?' %} {% translate 'This project goes back to the rule for all projects.' %}">{% translate "Delete" %}</button>
-              {% endif %}
-              <button id="edit-{{ row.rule.id }}" class="link-button" {% dialog_attributes edit_url %}>{% translate "Edit" %}</button>
-            </td>
-          </tr>
+          <li class="row rule-row">
+            <span class="row-text">
+              <span class="row-title">{{ row.rule.project.name|default:_("All projects") }}</span>
+              <small>{{ row.trigger }} · {{ row.recipients|join:", "|default:_("Every project manager and admin") }}</small>
+            </span>
+            {% if row.rule.project %}
+              <button class="link-button text-danger" hx-post="{% url 'alerts:delete_rule' row.rule.id %}" hx-confirm="{% translate 'Delete this rule?' %} {% translate 'This project goes back to the rule for all projects.' %}">{% translate "Delete" %}</button>
+            {% endif %}
+            <button id="edit-{{ row.rule.id }}" class="link-button" {% dialog_attributes edit_url %}>{% translate "Edit" %}</button>
+            {% if row.rule.enabled %}{% translate "On" context "alert rule" as state %}{% chip state "success" %}
+            {% else %}{% translate "Off" context "alert rule" as state %}{% chip state %}{% endif %}
+          </li>
         {% endfor %}
-      </table>
+      </ul>
     </section>
   {% endfor %}
 {% endblock %}

@@ -250,5 +250,5 @@
 }
 
 .skip-link:not(:focus) {
-  translate: 0 -100px;
+  clip-path: inset(50%);
 }

@@ -80,6 +80,28 @@
   }
 }
 
+.narrow-screen-only {
+  display: none;
+}
+
+@media screen and (width < 900px) {
+  .wide-screen-only,
+  .timesheet-grid .person small {
+    display: none;
+  }
+
+  .narrow-screen-only {
+    display: block;
+    margin-top: 2px;
+  }
+
+  .timesheet-grid .chip {
+    gap: 4px;
+    padding: 2px 6px;
+    font-size: 0.8125rem;
+  }
+}
+
 /* The time card */
 
 .time-card :is(th, td) {

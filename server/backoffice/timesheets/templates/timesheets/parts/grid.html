@@ -1,4 +1,3 @@
-{% load time_entries %}
 <div class="card table-card">
   <table class="timesheet-grid">
     <thead>
@@ -11,19 +10,20 @@
         {% if has_double_time %}<th class="numeric">{% translate "Double" context "pay class" %}</th>{% endif %}
         <th class="numeric">{% translate "Total" %}</th>
         <th class="centered nowrap">{% translate "Sign-off" %}</th>
-        <th>{% translate "Status" %}</th>
+        <th class="wide-screen-only">{% translate "Status" %}</th>
       </tr>
     </thead>
     <tbody>
       {% for timesheet in timesheets %}
         {% capture as time_card_url %}{% url "timesheets:time_card" timesheet.user.id %}?week={{ week_start.isoformat }}{% endcapture %}
+        {% capture as status_chips %}{% include "timesheets/parts/timesheet_status.html" %}{% endcapture %}
         <tr>
           <td class="selection screen-only">
             {% if timesheet.approvable_entry_ids %}
               <input type="checkbox" name="entry_ids" value="{{ timesheet.approvable_entry_ids|join:' ' }}" autocomplete="off" aria-label="{% blocktranslate with name=timesheet.user.full_name %}Select {{ name }}{% endblocktranslate %}">
             {% endif %}
           </td>
-          <th scope="row">{% person timesheet.user url=time_card_url %}</th>
+          <th scope="row">{% person timesheet.user url=time_card_url %}<div class="narrow-screen-only">{{ status_chips }}</div></th>
           {% for day in timesheet.days %}
             <td class="numeric muted">
               {% if day.needs_review %}
@@ -41,23 +41,7 @@
               <span class="text-success" role="img" aria-label="{% translate 'Confirmed by the worker' %}" title="{% translate 'Confirmed by the worker' %}">{% icon "circle-check" %}</span>
             {% else %}–{% endif %}
           </td>
-          <td>
-            <div class="chips">
-              {% with status=timesheet.user.timesheet_status %}
-                {% if status == statuses.NEEDS_REVIEW %}
-                  {% include "timesheets/parts/flag_chips.html" with flags=timesheet.review_flags %}
-                {% elif status == statuses.READY %}
-                  {% translate "Ready" context "timesheet" as label %}{% chip label "primary" %}
-                {% elif status == statuses.OPEN %}
-                  {% chip _("On the clock") %}
-                {% elif status == statuses.APPROVED %}
-                  {% translate "Approved" context "timesheet" as label %}{% chip label "success" icon="check" %}
-                {% else %}
-                  {% chip _("No hours") %}
-                {% endif %}
-              {% endwith %}
-            </div>
-          </td>
+          <td class="wide-screen-only">{{ status_chips }}</td>
         </tr>
       {% endfor %}
     </tbody>
