@@ -3,7 +3,7 @@ import { expect, test } from "../support/screenshots";
 
 test("status list", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page, device } = await openDemoApp("admin", "/more");
-  const menuRow = page.getByRole("button", { name: t("integrations.failedCount", { number: 1 }) });
+  const menuRow = page.getByRole("button", { name: t("integrations.failedCount", { count: 1 }) });
   await menuRow.scrollIntoViewIfNeeded();
   await saveScreenshot(page, "menu");
 

@@ -1,8 +1,15 @@
 import { expectAccessiblePage } from "../support";
+import { getLastWeekStart } from "../support/clock";
 import { expect, test } from "../support/screenshots";
 
 test("payroll", async ({ openDemoOffice, saveScreenshot }) => {
-  const page = await openDemoOffice("admin", "/office/payroll/");
+  const page = await openDemoOffice("admin", `/office/timesheets/?week=${getLastWeekStart()}`);
+  for (const checkbox of (await page.locator("[name=entry_ids]").all()).slice(2)) {
+    await checkbox.check();
+  }
+  await page.locator("#approve-selected").click();
+  await page.locator(".toast").waitFor();
+  await page.goto("/office/payroll/");
   await saveScreenshot(page, "payroll");
 
   await page.locator("#export-payroll").click();

@@ -42,14 +42,16 @@ class Invoice:
         return f"{self.ticket.project.code}-TM-{self.ticket.number:04}"
 
 
-def filter_unbilled_tickets(company: Company, period: Period) -> TicketQuerySet:
+def filter_unbilled_tickets(company: Company) -> TicketQuerySet:
+    return Ticket.objects.filter(company=company, status=Ticket.Status.APPROVED, billing=None)
+
+
+def filter_tickets_to_bill(company: Company, period: Period) -> TicketQuerySet:
     """Return the tickets of `period`, and those that were approved after an earlier period was exported."""
     date_condition = Q()
     for covered in (period, *Export.objects.list_exported_periods(company, Target.ACCOUNTING)):
         date_condition |= Q(date__range=(covered.start, covered.end))
-    return Ticket.objects.filter(
-        date_condition, company=company, date__lte=period.end, status=Ticket.Status.APPROVED, billing=None
-    )
+    return filter_unbilled_tickets(company).filter(date_condition, date__lte=period.end)
 
 
 def build_invoice(ticket: Ticket, issue_date: date) -> Invoice:

@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from django.http import HttpResponse
-from django.utils.http import content_disposition_header
+from django.http import StreamingHttpResponse
 from django_filters import rest_framework as filters
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -11,21 +10,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.authentication import get_actor
-from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from common.validation import validate_input
-from exports.formats.registry import get_content_type
+from exports.downloads import create_file_response
 from exports.models import Export, Target
 from exports.models.exports import ExportQuerySet
 from exports.serializers import ExportInputSerializer, IntegrationExportSerializer
 from exports.services import exports
-
-
-def create_file_response(*, actor: User, export_id: UUID) -> HttpResponse:
-    export = exports.get_built_export(actor=actor, export_id=export_id)
-    headers = {"Content-Disposition": content_disposition_header(as_attachment=True, filename=export.file_name)}
-    return HttpResponse(export.read_file(), content_type=get_content_type(export), headers=headers)
 
 
 class ExportFilterSet(filters.FilterSet):
@@ -60,5 +52,5 @@ class ExportViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
 
     @extend_schema(responses={(200, "application/octet-stream"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="file")
-    def download_file(self, request: Request, pk: UUID) -> HttpResponse:
+    def download_file(self, request: Request, pk: UUID) -> StreamingHttpResponse:
         return create_file_response(actor=get_actor(request), export_id=pk)

@@ -15,7 +15,7 @@ export function IntegrationsMenuRow() {
       icon="plug"
       title={t("integrations.title")}
       trailing={
-        failedCount > 0 && <StatusChip tone="danger" label={t("integrations.failedCount", { number: failedCount })} />
+        failedCount > 0 && <StatusChip tone="danger" label={t("integrations.failedCount", { count: failedCount })} />
       }
       onPress={() => navigation.navigate("Integrations")}
     />

@@ -14,7 +14,7 @@ SETTING_LABELS = {
     "iif_overtime_item": _("Payroll item for overtime"),
     "iif_double_time_item": _("Payroll item for double time"),
     "iif_service_item": _("Service item"),
-    "iif_company_name": _("Company name in QuickBooks (optional)"),
+    "iif_company_name": _("Company name (optional)"),
     "iif_company_create_time": _("Company create time (optional)"),
     "quickbooks_labor_item": _("Product or service for labor"),
     "quickbooks_material_item": _("Product or service for materials"),

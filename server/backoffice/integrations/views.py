@@ -1,22 +1,23 @@
 from uuid import UUID
 
-from django.http import Http404, HttpRequest, HttpResponse
+from django.http import Http404, HttpRequest, HttpResponse, StreamingHttpResponse
 from django.shortcuts import render
 from django.utils.translation import gettext as _
 from django.views.decorators.http import require_POST
 
 from accounts.authentication import get_actor
+from accounts.permissions import require_role
 from backoffice.decorators import admin_view, office_view
 from backoffice.integrations.forms import IntegrationForm, PeriodForm, serialize_period
 from backoffice.pagination import get_page
 from backoffice.responses import complete_action
+from exports.downloads import create_file_response
 from exports.errors import ExportError
 from exports.messages import format_error_message
 from exports.models import Export, Integration, Target
-from exports.models.exports import list_permitted_targets
+from exports.models.exports import MINIMUM_ROLES, list_permitted_targets
 from exports.services import delivery, exports, integrations
 from exports.services.preview import preview_invoices, suggest_period
-from exports.views import create_file_response
 
 
 @office_view
@@ -96,11 +97,13 @@ def confirm_manual_delivery(request: HttpRequest, export_id: UUID) -> HttpRespon
 
 
 @office_view
-def download_file(request: HttpRequest, export_id: UUID) -> HttpResponse:
+def download_file(request: HttpRequest, export_id: UUID) -> StreamingHttpResponse:
     return create_file_response(actor=get_actor(request), export_id=export_id)
 
 
 def _load_integration(request: HttpRequest, target: str) -> Integration:
     if target not in Target.values:
         raise Http404(f"target={target} does not exist")
-    return integrations.load_integration(get_actor(request).get_company(), target)
+    actor = get_actor(request)
+    require_role(actor, MINIMUM_ROLES[target])
+    return integrations.load_integration(actor.get_company(), target)

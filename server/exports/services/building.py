@@ -13,7 +13,7 @@ from common.database import save_changes
 from common.notifications import Topic, publish_change
 from exports.formats.base import FileFormat, FormatContext, RowT
 from exports.formats.registry import FORMATS_BY_TARGET, INVOICE_FORMATS, JOB_COST_FORMATS, PAYROLL_FORMATS
-from exports.invoices import build_invoice, filter_unbilled_tickets
+from exports.invoices import build_invoice, filter_tickets_to_bill
 from exports.job_cost import iterate_job_cost_rows
 from exports.labels import load_labels
 from exports.models import BilledTicket, Export, Target
@@ -69,7 +69,7 @@ def _build_payroll_file(company: Company, export: Export, context: FormatContext
 
 def _build_invoice_file(company: Company, export: Export, context: FormatContext) -> None:
     invoice_format = INVOICE_FORMATS[export.format]
-    tickets = filter_unbilled_tickets(company, export.period).order_by("project__code", "number")
+    tickets = filter_tickets_to_bill(company, export.period).order_by("project__code", "number")
     tickets = tickets.select_related("project", "pricing").prefetch_related("lines")
     today = company.get_today()
     candidates = [build_invoice(ticket, today) for ticket in tickets[: invoice_format.max_invoice_count + 1]]

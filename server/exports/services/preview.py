@@ -4,14 +4,14 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from django.db.models import Count, Sum
+from django.db.models import Count, Min, Sum
 
 from accounts.models import User
 from accounts.permissions import require_role
 from exports.errors import ExportError
 from exports.formats.base import PayrollFormat
 from exports.formats.registry import PAYROLL_FORMATS
-from exports.invoices import filter_unbilled_tickets
+from exports.invoices import filter_tickets_to_bill, filter_unbilled_tickets
 from exports.labels import Worker, load_workers
 from exports.messages import format_error_message
 from exports.models import Export, Target
@@ -33,6 +33,7 @@ class PayrollPreview:
     manual_adjustment_count: int
     # Days between earlier exports and the period that no export covers.
     gaps: list[Period]
+    is_first_export: bool
     # Whether earlier exports cover every day of the period.
     is_repeated_period: bool
     # Why the build would fail, in the active language.
@@ -44,8 +45,16 @@ class PayrollPreview:
 
     @property
     def is_exportable(self) -> bool:
-        """An empty file is allowed for a new period, because it closes what would otherwise be a gap."""
-        return self.error_message is None and (bool(self.workers) or not self.is_repeated_period)
+        prevents_gap = not (self.is_first_export or self.is_repeated_period)
+        return self.error_message is None and (bool(self.workers) or prevents_gap)
+
+
+@dataclass(frozen=True)
+class InvoicePreview:
+    ticket_count: int
+    total_cents: int
+    # The date of the oldest approved ticket before the period that would stay unbilled.
+    earliest_skipped_date: date | None
 
 
 def preview_payroll(*, actor: User, period: Period) -> PayrollPreview:
@@ -72,20 +81,25 @@ def preview_payroll(*, actor: User, period: Period) -> PayrollPreview:
         held_weeks=sorted(held_weeks),
         manual_adjustment_count=manual_adjustment_count,
         gaps=[gap for gap in list_gaps([*exported_periods, period]) if gap.end < period.start],
+        is_first_export=not exported_periods,
         is_repeated_period=any(period.start in earlier and period.end in earlier for earlier in exported_periods),
         error_message=_describe_worker_error(payroll_format, list(minutes_by_worker)),
     )
 
 
-def preview_invoices(*, actor: User, period: Period) -> dict[str, int]:
-    """Return the `ticket_count` and `total_cents` that an accounting export of `period` would bill."""
+def preview_invoices(*, actor: User, period: Period) -> InvoicePreview:
     require_role(actor, MINIMUM_ROLES[Target.ACCOUNTING])
-    tickets = filter_unbilled_tickets(actor.get_company(), period)
-    return tickets.aggregate(ticket_count=Count("id"), total_cents=Sum("pricing__grand_total_cents", default=0))
+    company = actor.get_company()
+    tickets = filter_tickets_to_bill(company, period)
+    skipped_tickets = filter_unbilled_tickets(company).filter(date__lt=period.start).exclude(id__in=tickets)
+    return InvoicePreview(
+        **tickets.aggregate(ticket_count=Count("id"), total_cents=Sum("pricing__grand_total_cents", default=0)),
+        **skipped_tickets.aggregate(earliest_skipped_date=Min("date")),
+    )
 
 
 def suggest_period(*, actor: User, target: str) -> Period:
-    """Return the period that follows the latest exported one, or else the last complete week."""
+    """Return the latest exported period until the next reaches its last day. With no export, return last week."""
     require_role(actor, MINIMUM_ROLES[target])
     company = actor.get_company()
     exports = Export.objects.filter(company=company, target=target).filter_built()
@@ -93,9 +107,8 @@ def suggest_period(*, actor: User, target: str) -> Period:
     if latest_export is None:
         week_start = company.get_current_week_start()
         return Period(week_start - timedelta(weeks=1), week_start - ONE_DAY)
-    if latest_export.period_end >= company.get_today():
-        return latest_export.period
-    return get_following_period(latest_export.period)
+    following_period = get_following_period(latest_export.period)
+    return following_period if following_period.end <= company.get_today() else latest_export.period
 
 
 def _add_row(worker_minutes: WorkerMinutes, row: PayrollRow) -> None:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 import pytest
+from asgiref.sync import async_to_sync
 
 from common.database import save_changes
 from exports.services.processing import advance_export
@@ -15,6 +16,11 @@ def failed_export(admin, worker, project):
     select_format(admin, "adp", adp_company_code="XYZ")
     create_shift(worker, project)
     return export_week(admin)
+
+
+@async_to_sync
+async def read_stream(response):
+    return b"".join([chunk async for chunk in response])
 
 
 def test_export_without_a_destination_is_sent_once_it_is_built(admin, create_api_client):
@@ -33,7 +39,7 @@ def test_file_is_downloaded_under_its_name(admin, create_api_client):
 
     response = create_api_client(admin).get(f"/exports/{export.id}/file")
 
-    assert response.content == export.read_file()
+    assert read_stream(response) == export.read_file()
     assert response["Content-Disposition"] == 'attachment; filename="payroll_2026-10-05_2026-10-11.csv"'
 
 

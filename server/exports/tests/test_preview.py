@@ -67,6 +67,12 @@ def test_suggested_period_follows_the_latest_export(admin):
     assert suggest_period(actor=admin, target="payroll") == get_week(2)
 
 
+def test_exported_period_stays_suggested_while_the_next_is_in_progress(admin):
+    export_week(admin, 3)
+
+    assert suggest_period(actor=admin, target="payroll") == get_week(3)
+
+
 @pytest.mark.parametrize(
     ("dates", "expected_dates"),
     [

@@ -102,6 +102,14 @@ def test_invoice_dialog_totals_the_unbilled_tickets(client, project):
     assert not Export.objects.exists()
 
 
+def test_invoice_dialog_points_to_older_unbilled_tickets(client, project):
+    create_ticket(project, "approved")
+
+    response = client.get("/office/integrations/accounting/export/", {**FIRST_WEEK, "period_start": "2026-10-06"})
+
+    assert "To include them, start on Oct 5, 2026." in get_text(response)
+
+
 def test_pm_can_export_job_cost_but_not_payroll(pm, create_office_client):
     client = create_office_client(pm, is_htmx=True)
 

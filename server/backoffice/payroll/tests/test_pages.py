@@ -53,12 +53,12 @@ def test_exported_period_says_so(client, admin):
 
 
 def test_everyone_held_back_can_be_listed(client, company, project):
-    for user in UserFactory.create_batch(7, company=company):
+    for user in UserFactory.create_batch(12, company=company):
         create_shift(user, project, status="open")
 
     texts = [get_text(client.get("/office/payroll/", query)) for query in ({}, {"list": "held"})]
 
-    assert [text.count("Still clocked in") for text in texts] == [5, 7]
+    assert [text.count("Still clocked in") for text in texts] == [10, 12]
 
 
 @pytest.mark.parametrize(

@@ -8,13 +8,19 @@
   <div class="field-row" hx-get="{{ request.path }}" hx-trigger="input delay:250ms" hx-include="closest form" hx-target="#export-summary" hx-select="#export-summary > *" hx-sync="this:replace">
     {{ form.period_start.as_field_group }}{{ form.period_end.as_field_group }}
   </div>
-  <div id="export-summary" aria-live="polite">
+  <div id="export-summary" class="stack" aria-live="polite">
     {% if invoices %}
       <p class="notice tone-primary">
         {% icon "circle-info" %}
         {% blocktranslate count count=invoices.ticket_count with total=invoices.total_cents|money %}{{ count }} approved ticket to bill, for {{ total }}.{% plural %}{{ count }} approved tickets to bill, for {{ total }}.{% endblocktranslate %}
         {% translate "A ticket is billed only once." %}
       </p>
+      {% if invoices.earliest_skipped_date %}
+        <p class="notice tone-warning">
+          {% icon "triangle-exclamation" %}
+          {% blocktranslate with day=invoices.earliest_skipped_date|full_date %}Some older approved tickets were never billed. To include them, start on {{ day }}.{% endblocktranslate %}
+        </p>
+      {% endif %}
     {% elif integration.target == "pm" %}
       <p class="notice tone-primary">{% icon "circle-info" %}{% translate "The file has all approved hours of these days, including any you exported before." %}</p>
     {% endif %}

@@ -22,6 +22,9 @@
     {% blocktranslate count count=preview.manual_adjustment_count with format=integration.get_format_display %}The {{ format }} file cannot carry {{ count }} negative adjustment. After the export, it is listed under “Enter by hand”.{% plural %}The {{ format }} file cannot carry {{ count }} negative adjustments. After the export, they are listed under “Enter by hand”.{% endblocktranslate %}
   </p>
 {% endif %}
+{% if integration.format == "gusto" and preview.is_repeated_period and preview.workers %}
+  <p class="notice tone-warning">{% icon "triangle-exclamation" %}{% translate "Gusto replaces a person's hours on each import. To add adjustments to their pay, leave them for the next period's file." %}</p>
+{% endif %}
 {% if period.end >= today %}
   <p class="notice tone-primary">{% icon "circle-info" %}{% translate "This period has not ended. Hours approved after you export go into the next file." %}</p>
 {% endif %}

@@ -8,7 +8,7 @@
 {% endwith %}
 
 <form class="card cluster" hx-post="{% url 'payroll:export' %}" hx-sync="this:drop"
-      hx-confirm="{% if preview.held_weeks %}{% translate 'Some hours are held back, and will go into a later file once approved. Export the rest now?' %}{% else %}{% translate 'Export these hours? Later corrections will go into the next file as adjustments.' %}{% endif %}{% if not request.user.company.calendar_locked_at %} {% translate 'After this first export, the time zone and week start cannot change.' %}{% endif %}">
+      hx-confirm="{% if preview.held_weeks %}{% translate 'Some hours are held back, and will go into a later file once approved. Export the rest now?' %}{% else %}{% translate 'Export these hours? Later corrections will go into the next file as adjustments.' %}{% endif %}{% if preview.is_first_export %} {% translate 'After this first export, the time zone and week start cannot change.' %}{% endif %}">
   {% icon_tile "money-check-dollar" %}
   <span class="row-text">
     <span class="row-title">{{ period.start|month_day }} – {{ period.end|full_date }}</span>
