@@ -29,7 +29,6 @@ def render_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None = None)
     content = [
         _create_summary(ticket),
         *_create_text_section(_("Work done"), ticket.description),
-        *_create_text_section(_("Reason for rejection"), ticket.rejection_reason),
         *_create_labor_section(ticket, priced_ticket),
         *_create_item_section(_("Materials"), ticket.material_lines),
         *_create_item_section(_("Equipment"), ticket.equipment_lines),

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from accounts.models import User
@@ -65,14 +64,10 @@ def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
     zone = project.company.zone_info
     day_start, day_end = get_day_start(zone, day), get_day_end(zone, day)
     first_minute, now = get_epoch_minute(day_start), timezone.now()
-    manual_revisions = TimeEntryRevision.objects.filter(entry=OuterRef("id"), action__in=MANUAL_ACTIONS)
-    face_checks = Punch.objects.filter(entry=OuterRef("id"), type=Punch.Type.CLOCK_IN, face_score__isnull=False)
-    entries = (
-        TimeEntry.objects.filter(project=project)
-        .filter_counted()
-        .filter_overlapping(day_start, day_end)
-        .annotate(is_manual=Exists(manual_revisions), has_face_check=Exists(face_checks))
-    )
+    entries = TimeEntry.objects.filter(project=project).filter_counted().filter_overlapping(day_start, day_end)
+    manual_entry_ids = set(entries.filter(revisions__action__in=MANUAL_ACTIONS).values_list("id", flat=True))
+    face_checked_entries = entries.filter(punches__type=Punch.Type.CLOCK_IN, punches__face_score__isnull=False)
+    face_checked_entry_ids = set(face_checked_entries.values_list("id", flat=True))
 
     times_by_user_id: dict[UUID, ClockedTime] = {}
     verified_until: dict[UUID, datetime] = {}
@@ -85,8 +80,8 @@ def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
         clocked_time.clocked_minutes += minutes
         clocked_time.is_clocked_in |= entry.out_at is None
         # A change of cost code opens an entry with no face check, which continues the previous one.
-        has_verified_start = entry.has_face_check or verified_until.get(entry.user_id) == entry.in_at
-        if has_verified_start and not entry.is_manual and UNVERIFIED_FLAGS.isdisjoint(entry.flags):
+        has_verified_start = entry.id in face_checked_entry_ids or verified_until.get(entry.user_id) == entry.in_at
+        if has_verified_start and entry.id not in manual_entry_ids and UNVERIFIED_FLAGS.isdisjoint(entry.flags):
             clocked_time.verified_minutes += minutes
             verified_until[entry.user_id] = out_at
     return list(times_by_user_id.values())

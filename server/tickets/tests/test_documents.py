@@ -72,6 +72,12 @@ def test_only_a_pms_pdf_has_labor_rates(project, worker, foreman, pm):
     assert "$238.00" not in read_text(foreman, ticket)
 
 
+def test_the_pdf_omits_the_internal_reason_for_a_rejection(project, pm):
+    ticket = create_ticket(project, "rejected")
+
+    assert ticket.rejection_reason not in read_text(pm, ticket)
+
+
 def test_the_pdf_is_in_the_readers_language(project, foreman):
     foreman.language = "es"
 

@@ -1,3 +1,5 @@
+import "@/services/i18n";
+
 import { hoursSchema, priceSchema, quantitySchema } from "../numberSchemas";
 
 const SCHEMAS = { hours: hoursSchema, price: priceSchema, quantity: quantitySchema };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { DetailRow, ListCard, ListRow, SectionHeading, Text } from "@/components/common";
+import { ListCard, ListRow, SectionHeading, Text } from "@/components/common";
 import { formatMoney } from "@/utils/format";
 
 import type { TicketPricing } from "../services/api";
@@ -36,7 +36,7 @@ export function PricingBreakdown({ pricing }: PricingBreakdownProps) {
         {amounts
           .filter(({ cents }) => cents > 0)
           .map(({ label, cents }) => (
-            <DetailRow key={label} label={label} value={formatMoney(cents)} />
+            <ListRow key={label} title={label} trailing={<Text variant="bodyMedium">{formatMoney(cents)}</Text>} />
           ))}
       </ListCard>
     </>

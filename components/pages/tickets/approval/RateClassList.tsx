@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Button, EmptyState, ListRow, StatusChip } from "@/components/common";
 import { GroupedList, QueryContent, ScreenContainer } from "@/components/layout";
 
-import { type RateClass, useGetRateClassesQuery } from "../services/api";
 import { formatRate } from "./formatRate";
 import { RateClassSheet } from "./RateClassSheet";
+import { type RateClass, useGetRateClassesQuery } from "../services/api";
 
 export function RateClassList() {
   const { t } = useTranslation(undefined, { keyPrefix: "tickets.rateClasses" });

@@ -53,13 +53,14 @@ export function LineRow({ line, isCovered, onPress }: LineRowProps) {
 
 function CoverageLabel({ isCovered }: { isCovered: boolean }) {
   const { t } = useTranslation();
+  const label = t(isCovered ? "tickets.lines.covered" : "tickets.lines.notCovered");
   const color = isCovered ? "success" : "warning";
 
   return (
     <Text variant="caption" color={color}>
       <Icon name={isCovered ? "circle-check" : "circle-question"} size={13} color={color} />
-      {"\u00a0"}
-      {t(isCovered ? "tickets.lines.covered" : "tickets.lines.notCovered")}
+      {/* No-break spaces move the icon and the label to the next line together. */}
+      {` ${label}`.replaceAll(" ", "\u00a0")}
     </Text>
   );
 }

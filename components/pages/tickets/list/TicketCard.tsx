@@ -19,26 +19,18 @@ export function TicketCard({ ticket, isToday, projectName }: TicketCardProps) {
   const navigation = useNavigation();
   const { formatShortDate } = useDateFormatter();
   const laborHours = getLaborHours(ticket.lines);
+  const routeParams = ticket.number === undefined ? { ticketId: ticket.id, isNew: true } : { ticketId: ticket.id };
   const facts = [
     isToday ? t("tickets.list.today") : formatShortDate(ticket.date),
     laborHours > 0 && t("tickets.laborHours", { count: laborHours }),
   ];
 
   return (
-    <Card
-      style={styles.card}
-      onPress={() =>
-        navigation.navigate("Ticket", { ticketId: ticket.id, isNew: ticket.number === undefined || undefined })
-      }
-    >
+    <Card style={styles.card} onPress={() => navigation.navigate("Ticket", routeParams)}>
       <View style={styles.row}>
         <Text variant="bodyMedium" style={styles.title}>
           {getTicketTitle(ticket.number)}
         </Text>
-        {ticket.isUnsaved && <StatusChip label={t("tickets.list.unsaved")} tone="warning" icon="pen" />}
-        {ticket.hasPendingChange && (
-          <StatusChip label={t("sync.statuses.pending")} tone="warning" icon="cloud-arrow-up" />
-        )}
         <TicketStatusChip status={ticket.status} />
       </View>
       {ticket.description !== "" && <Text numberOfLines={2}>{ticket.description}</Text>}
@@ -55,6 +47,14 @@ export function TicketCard({ ticket, isToday, projectName }: TicketCardProps) {
         </View>
         <Text variant="bodyBold">{formatMoney(getTotalCents(ticket.lines))}</Text>
       </View>
+      {(ticket.isUnsaved || ticket.hasPendingChange) && (
+        <View style={styles.row}>
+          {ticket.isUnsaved && <StatusChip label={t("tickets.list.unsaved")} tone="warning" icon="pen" />}
+          {ticket.hasPendingChange && (
+            <StatusChip label={t("sync.statuses.pending")} tone="warning" icon="cloud-arrow-up" />
+          )}
+        </View>
+      )}
     </Card>
   );
 }
