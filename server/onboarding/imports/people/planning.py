@@ -1,5 +1,6 @@
 import re
 from collections import defaultdict
+from collections.abc import Callable
 from uuid import UUID
 
 from django.core.files import File
@@ -8,6 +9,7 @@ from accounts.models import PayRate, User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from onboarding.imports import plans
+from onboarding.imports.columns import normalize_text
 from onboarding.imports.files.tables import Row, Table
 from onboarding.imports.people.matching import match_rows
 from onboarding.imports.people.schema import read_people_table
@@ -60,12 +62,7 @@ class PeoplePlanner:
             self._table.add_error(row, "email", "email_in_use")
         if existing_user:
             self._check_admin_access_kept(row, existing_user)
-            stored_number = existing_user.employee_number
-            # Payroll knows the stored spelling, so a file that lost its leading zeros must not replace it.
-            if plans.normalize_identifier(values.get("employee_number", "")) == plans.normalize_identifier(
-                stored_number
-            ):
-                values["employee_number"] = stored_number
+            values |= _get_stored_spellings(existing_user, values)
 
         # Someone who signed in before being invited joins with the account that they have.
         user = existing_user or external_user or User()
@@ -103,3 +100,17 @@ class PeoplePlanner:
         """Return the project whose code is `reference`, or else the only one with that name."""
         named_projects = self._projects_by_name.get(reference.casefold(), [])
         return self._project_index.find_record(reference) or (named_projects[0] if len(named_projects) == 1 else None)
+
+
+def _get_stored_spellings(user: User, values: dict[str, str]) -> dict[str, str]:
+    """Return the stored values that the file repeats without their case, accents or leading zeros."""
+    normalizers_by_field: dict[str, Callable[[str], str]] = {
+        "first_name": normalize_text,
+        "last_name": normalize_text,
+        "employee_number": plans.normalize_identifier,
+    }
+    return {
+        name: getattr(user, name)
+        for name, normalize_value in normalizers_by_field.items()
+        if name in values and normalize_value(values[name]) == normalize_value(getattr(user, name))
+    }

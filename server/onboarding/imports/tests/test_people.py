@@ -72,6 +72,10 @@ def test_matching_row_updates_the_user_and_keeps_their_identifiers(admin, employ
     assert not employee.is_invitation_pending
 
 
+def test_name_in_capitals_without_accents_changes_nothing(admin, employee):
+    assert import_rows(admin, "JOSE,NUNEZ,0042").changed_rows == []
+
+
 def test_same_name_with_another_employee_number_is_a_new_user(admin, employee):
     import_rows(admin, "José,Núñez,43")
 
