@@ -2,10 +2,11 @@ import { baseApi } from "@/services/api/baseApi";
 import { fetchAllPages } from "@/services/api/pagination";
 import type { FaceTemplate, Schemas } from "@/services/api/types";
 import { FACE_MODEL_VERSION } from "@/services/face/embedding";
-import type { RootState } from "@/services/redux/store";
+import type { AppThunk, RootState } from "@/services/redux/store";
 
 /** At full precision, 500 templates exceed `MAX_QUERY_JSON_LENGTH`. Rounding moves a score by less than 0.001. */
 const TEMPLATE_FRACTION_DIGITS = 4;
+const TEMPLATES_CACHE_KEY = "getCrewTemplates";
 
 export type CrewStatus = Schemas["CrewStatus"];
 type TemplateVectorsByUserId = Record<string, number[]>;
@@ -33,6 +34,7 @@ export const crewApi = baseApi.injectEndpoints({
         const result = await fetchAllPages<FaceTemplate>(baseQuery, { url: "/face-profiles" });
         return "error" in result ? result : { data: compactTemplates(result.data) };
       },
+      serializeQueryArgs: () => TEMPLATES_CACHE_KEY,
       providesTags: ["faceProfiles", "projects"],
     }),
   }),
@@ -45,4 +47,11 @@ export function selectCrewMemberName(state: RootState, userId: string | null | u
     .selectCachedArgsForQuery(state, "getCrewStatus")
     .flatMap((projectId) => crewApi.endpoints.getCrewStatus.select(projectId)(state).data?.members ?? [])
     .find((member) => member.userId === userId)?.name;
+}
+
+/** The read cache would otherwise keep the templates until sign-out. */
+export function removeCachedCrewTemplates(): AppThunk {
+  return (_dispatch, _getState, { crashReporter, readCache }) => {
+    readCache.removeQuery(TEMPLATES_CACHE_KEY).catch(crashReporter.recordError);
+  };
 }

@@ -51,7 +51,7 @@ export function RefusalSheet({ refusal, fallbackAction, onRetry, onClose }: Refu
           />
         </ButtonRow>
       )}
-      <Button variant="secondary" {...fallbackAction} />
+      <Button variant={remedy === "fallback" ? "primary" : "secondary"} {...fallbackAction} />
     </ModalSheet>
   );
 }

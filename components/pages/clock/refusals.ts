@@ -15,8 +15,8 @@ export type HelpCause = Extract<SyncItem, { type: "help_request" }>["cause"];
 interface RefusalType {
   icon: IconName;
   helpCause: HelpCause;
-  /** What the worker must do before a retry can succeed. */
-  remedy?: "settings" | "enrollment";
+  /** The sheet's main action, where a plain retry is unlikely to succeed. */
+  remedy?: "settings" | "enrollment" | "fallback";
 }
 
 export const REFUSAL_TYPES: Record<Refusal["reason"], RefusalType> = {
@@ -27,7 +27,7 @@ export const REFUSAL_TYPES: Record<Refusal["reason"], RefusalType> = {
   low_accuracy: { icon: "satellite-dish", helpCause: "no_fix" },
   outside_fence: { icon: "location-dot", helpCause: "outside_fence" },
   not_enrolled: { icon: "face-smile", helpCause: "not_enrolled", remedy: "enrollment" },
-  worker_not_enrolled: { icon: "face-smile", helpCause: "not_enrolled" },
+  worker_not_enrolled: { icon: "face-smile", helpCause: "not_enrolled", remedy: "fallback" },
   template_unavailable: { icon: "cloud-arrow-down", helpCause: "other" },
 };
 

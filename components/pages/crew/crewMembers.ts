@@ -26,6 +26,11 @@ export function getNextPunchType(member: CrewMember): PunchType {
   return isOnClock(member) ? "clock_out" : "clock_in";
 }
 
+/** The status does not disclose whether an entry on another project is still open. */
+export function isExpectedPunch(member: CrewMember, punchType: PunchType): boolean {
+  return member.state !== "other_project" && getNextPunchType(member) === punchType;
+}
+
 export function listAttentionFlags({ flags }: CrewMember): (typeof ATTENTION_FLAGS)[number][] {
   return ATTENTION_FLAGS.filter((flag) => flags.includes(flag));
 }

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useAssignedProjects } from "@/components/pages/clock";
-import { crewApi, useGetCrewTemplatesQuery } from "@/services/api/crewQueries";
+import { crewApi, removeCachedCrewTemplates, useGetCrewTemplatesQuery } from "@/services/api/crewQueries";
 import { useDependencies } from "@/services/dependencies";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { hasRole } from "@/services/roles";
@@ -23,8 +23,15 @@ export function useOfflineCrews(): void {
     .filter((id) => (hasRole(user, "pm") ? id === lastProjectId : hasRole(user, "foreman")));
   // A primitive, so that the effect runs only when the projects change.
   const projectIdsJson = JSON.stringify(projectIds);
+  const needsTemplates = hasRole(user, "pm") ? lastProjectId !== undefined : hasRole(user, "foreman");
 
-  useGetCrewTemplatesQuery(undefined, { skip: user.role !== "foreman" && lastProjectId === undefined });
+  useGetCrewTemplatesQuery(undefined, { skip: !needsTemplates });
+  useEffect(() => {
+    if (!needsTemplates) {
+      dispatch(removeCachedCrewTemplates());
+    }
+  }, [dispatch, needsTemplates]);
+
   useEffect(() => {
     const subscriptions = (JSON.parse(projectIdsJson) as string[]).map((projectId) =>
       dispatch(crewApi.endpoints.getCrewStatus.initiate(projectId)),

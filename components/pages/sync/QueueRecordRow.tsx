@@ -67,6 +67,7 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
   const workerName = useAppSelector((state) =>
     "userId" in item ? selectCrewMemberName(state, item.userId) : undefined,
   );
+  const occurredAt = ("punchedAt" in item && item.punchedAt) || item.deviceCreatedAt;
   const status = getRecordStatus(record);
 
   function removeRecord() {
@@ -79,7 +80,7 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
         icon={ITEM_ICONS[item.type]}
         tone={STATUS_TONES[status]}
         title={t(`sync.itemTypes.${item.type}`)}
-        subtitle={[workerName, formatDateTime(item.deviceCreatedAt), projectName].filter(Boolean).join("\n")}
+        subtitle={[workerName, formatDateTime(occurredAt), projectName].filter(Boolean).join("\n")}
         trailing={<StatusChip label={t(`sync.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
       {uploadProgress !== undefined && (

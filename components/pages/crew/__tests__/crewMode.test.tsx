@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import templates from "@/dev/face/templates.json";
 import type { Database } from "@/dev/server/database";
@@ -73,6 +73,16 @@ test("a worker whose clock-in has not arrived can clock out after a warning", as
   await pressButton("Punch anyway");
 
   expect(await screen.findByText("Ana Reyes is out")).toBeOnTheScreen();
+});
+
+test("a worker who may still be on another project gets a warning before the face check", async () => {
+  await openCrewMode({
+    prepare: ({ server, worker }) => (server.database.crewMemberOverrides[worker.id] = { state: "other_project" }),
+  });
+
+  await pressButton(/Ana Reyes/);
+
+  expect(await screen.findByText("Ana Reyes last punched on another project")).toBeOnTheScreen();
 });
 
 test("an attempt outside the geofence is logged for the worker", async () => {
@@ -159,4 +169,16 @@ test("after a restart, the sync list names the worker of a queued punch", async 
   await pressButton("1 item waiting to sync");
 
   expect(await screen.findByText(/^Ana Reyes Oct 8/)).toBeOnTheScreen();
+});
+
+test("a foreman who becomes a worker no longer stores the crew's templates", async () => {
+  const { pushGateway, server, store, user } = await renderSupervisorApp();
+  const getCachedTemplates = () =>
+    store.dispatch((_dispatch, _getState, { readCache }) => readCache.getQuery("getCrewTemplates"));
+  expect(getCachedTemplates()).toBeDefined();
+  server.database.users = [{ ...user, role: "worker" }];
+
+  await act(() => pushGateway.emitMessage({ type: "change", topic: "users" }));
+
+  await waitFor(() => expect(getCachedTemplates()).toBeUndefined());
 });

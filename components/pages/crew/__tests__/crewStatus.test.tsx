@@ -4,6 +4,7 @@ import { createProject, createTimeEntry } from "@/dev/server/factories";
 import { renderApp } from "@/dev/testing/renderApp";
 import { renderSupervisorApp } from "@/dev/testing/renderSupervisorApp";
 import { createInstant } from "@/dev/testing/systemTime";
+import { getUserByRole } from "@/dev/testing/testPhone";
 import { pressButton } from "@/dev/testing/userActions";
 
 const url = "hourbeam://crew";
@@ -14,6 +15,24 @@ test("Crew status opens with one tap from the Clock screen", async () => {
   await pressButton("Crew status");
 
   expect(await screen.findByRole("button", { name: /Ana Reyes.*In at 6:58.AM · Framer.*Working/ })).toBeOnTheScreen();
+});
+
+test("from More, Crew status opens on the project that the foreman is clocked in to", async () => {
+  await renderSupervisorApp({
+    prepare(phone) {
+      const userId = getUserByRole(phone, "foreman").id;
+      const project = createProject({ name: "Mesa Clinic", assignedUserIds: [userId] });
+      phone.server.database.projects.push(project);
+      phone.server.database.timeEntries.push(
+        createTimeEntry({ userId, projectId: project.id, inAt: createInstant(8, "06:45") }),
+      );
+    },
+  });
+  await userEvent.press(screen.getByRole("tab", { name: "More" }));
+
+  await pressButton("Crew status");
+
+  expect(await screen.findByText("Mesa Clinic")).toBeOnTheScreen();
 });
 
 test("a late worker is listed before everyone else", async () => {

@@ -20,7 +20,7 @@ import type { RootStackParamList } from "@/constants/routes";
 import { useCurrentUser } from "@/services/session";
 import { useLocationTracker } from "@/services/useLocationTracker";
 
-import { type CrewMember, getNextPunchType, PUNCH_TYPES } from "../crewMembers";
+import { type CrewMember, isExpectedPunch, PUNCH_TYPES } from "../crewMembers";
 import { MemberList } from "../MemberList";
 import { useSaveCrewProject } from "../offlineCrews";
 import { useCrew } from "../useCrew";
@@ -50,7 +50,7 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
     );
   }
 
-  const isExpected = (member: CrewMember) => getNextPunchType(member) === punchType;
+  const isExpected = (member: CrewMember) => isExpectedPunch(member, punchType);
   const workers = members
     .filter(({ userId }) => userId !== user.id)
     .sort(
@@ -96,6 +96,7 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
       <QueryContent query={query}>
         {() => (
           <MemberList
+            key={punchType}
             members={workers}
             getSectionTitle={(member) => t(isExpected(member) ? "crew.mode.prompt" : `crew.mode.others.${punchType}`)}
             renderMember={(member) => (
@@ -121,7 +122,9 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
       {unexpectedWorker && (
         <ConfirmationSheet
           isVisible
-          title={t(`crew.mode.unexpected.${punchType}`, { name: unexpectedWorker.name })}
+          title={t(`crew.mode.unexpected.${unexpectedWorker.state === "other_project" ? "other_project" : punchType}`, {
+            name: unexpectedWorker.name,
+          })}
           message={t("crew.mode.unexpected.message")}
           confirmLabel={t("crew.mode.unexpected.confirm")}
           onConfirm={() => startPunch(unexpectedWorker)}

@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native";
 import { Avatar, ListRow, StatusChip } from "@/components/common";
 import { theme } from "@/constants/theme";
 
-import { type CrewMember, getNextPunchType, type PunchType } from "../crewMembers";
+import { type CrewMember, isExpectedPunch, type PunchType } from "../crewMembers";
 import { MemberChips } from "../MemberChips";
 
 const ACTION_APPEARANCES = {
@@ -21,12 +21,11 @@ type WorkerRowProps = {
 
 export function WorkerRow({ member, punchType, isLocating, onPress }: WorkerRowProps) {
   const { t } = useTranslation();
-  const chips =
-    getNextPunchType(member) === punchType ? (
-      <StatusChip label={t(`crew.mode.actions.${punchType}`)} {...ACTION_APPEARANCES[punchType]} />
-    ) : (
-      <MemberChips member={member} />
-    );
+  const chips = isExpectedPunch(member, punchType) ? (
+    <StatusChip label={t(`crew.mode.actions.${punchType}`)} {...ACTION_APPEARANCES[punchType]} />
+  ) : (
+    <MemberChips member={member} />
+  );
 
   return (
     <ListRow

@@ -27,7 +27,7 @@ import { useNow, useToday } from "@/services/useNow";
 import { addCalendarDays } from "@/utils/calendar";
 import { toWallClockTime } from "@/utils/wallClock";
 
-import { type CrewMember, getNextPunchType, PUNCH_TYPES } from "../crewMembers";
+import { type CrewMember, getNextPunchType, isExpectedPunch, PUNCH_TYPES } from "../crewMembers";
 import { describeRefusal } from "../memberLabels";
 import { createRecordSchema, type RecordedPunch } from "./recordSchema";
 
@@ -66,7 +66,6 @@ export function RecordTimeForm({ projectId, userId, refusedPunch, member, isStat
   });
   const { control } = form;
   const [punchType, date, reason] = useWatch({ control, name: ["punchType", "date", "reason"] });
-  const mayConflict = punchType !== getNextPunchType(member) || member.state === "other_project";
 
   function createItem({ punchType, costCodeId, ...fields }: RecordedPunch): SyncItemInput {
     return punchType === "clock_in"
@@ -92,7 +91,7 @@ export function RecordTimeForm({ projectId, userId, refusedPunch, member, isStat
         name="punchType"
         options={PUNCH_TYPES.map((value) => ({ value, label: t(`hours.fields.${value}`) }))}
       />
-      {mayConflict && (
+      {!isExpectedPunch(member, punchType) && (
         <Notice tone="warning" message={t("crew.record.mayConflict", { state: t(`crew.states.${member.state}`) })} />
       )}
       <ZonedTimeField

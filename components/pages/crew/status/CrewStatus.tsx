@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { EmptyState, OptionSheet } from "@/components/common";
 import { QueryContent, ScreenContainer } from "@/components/layout";
 import { useAssignedProjects } from "@/components/pages/clock";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { useLocalEntries } from "@/components/pages/hours";
+import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
 
 import { ProjectCrew } from "./ProjectCrew";
 
 type CrewStatusProps = {
-  /** Defaults to the user's first project. */
+  /** Defaults to the project of the user's latest entry. */
   projectId?: string;
 };
 
@@ -17,10 +18,12 @@ export function CrewStatus({ projectId }: CrewStatusProps) {
   const { t } = useTranslation();
   const projectsQuery = useGetProjectsQuery();
   const [firstAssignedProject] = useAssignedProjects();
+  const lastEntry = useLocalEntries(useGetRecentTimeEntriesQuery().data).at(-1);
   const [selectedId, setSelectedId] = useState(projectId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const projects = projectsQuery.data?.filter(({ status }) => status === "active") ?? [];
-  const project = projects.find(({ id }) => id === selectedId) ?? firstAssignedProject ?? projects[0];
+  const project =
+    projects.find(({ id }) => id === (selectedId ?? lastEntry?.projectId)) ?? firstAssignedProject ?? projects[0];
 
   if (project === undefined) {
     return (

@@ -25,6 +25,6 @@ export function ReviewCard({ workerName, subtitle, onPress, actions, children }:
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: theme.spacing.xs },
+  card: { gap: theme.spacing.md, paddingTop: theme.spacing.xs },
   content: { gap: theme.spacing.xs },
 });
