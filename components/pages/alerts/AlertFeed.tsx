@@ -5,7 +5,7 @@ import { PaginatedList } from "@/components/layout";
 import { useDayHeadingFormatter } from "@/services/useDayHeadingFormatter";
 
 import { AlertRow } from "./AlertRow";
-import { useGetAlertsInfiniteQuery } from "./services/api";
+import { type Alert, useGetAlertsInfiniteQuery } from "./services/api";
 import { useOpenAlert } from "./useOpenAlert";
 
 export function AlertFeed() {
@@ -15,7 +15,7 @@ export function AlertFeed() {
   const openAlert = useOpenAlert();
 
   return (
-    <PaginatedList
+    <PaginatedList<Alert>
       query={query}
       getKey={(alert) => alert.id}
       getSectionTitle={(alert) => formatDayHeading(alert.createdAt)}

@@ -49,9 +49,11 @@ export function CategoryField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   choices: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.sm },
   choice: {
+    flexGrow: 1,
     minHeight: theme.heights.touchTarget,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: theme.spacing.sm,
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radii.card,

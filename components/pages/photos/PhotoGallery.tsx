@@ -13,15 +13,16 @@ import { usePhotoCapture } from "./capture/usePhotoCapture";
 import { CATEGORIES } from "./categories";
 import { PhotoGrid } from "./grid/PhotoGrid";
 import type { PhotoCategory } from "./services/api";
-import { useProjectOptions } from "./useProjectOptions";
+import { useActiveProjects } from "./useActiveProjects";
 
 export function PhotoGallery() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [projectId, setProjectId] = useState<string>();
   const [category, setCategory] = useState<PhotoCategory | null>(null);
-  const capture = usePhotoCapture((photoId) => navigation.navigate("NewPhoto", { photoId, projectId }));
-  const hasProjects = useProjectOptions().length > 0;
+  const openDraft = (photoId: string) => navigation.navigate("NewPhoto", { photoId, projectId });
+  const capture = usePhotoCapture(openDraft);
+  const hasProjects = useActiveProjects().length > 0;
 
   return (
     <ProjectFilterScreen
@@ -34,7 +35,7 @@ export function PhotoGallery() {
         hasProjects && <CaptureButtons isCapturing={capture.isCapturing} onCapture={capture.startCapture} />
       }
     >
-      <UnsavedPhotosNotice isHidden={capture.isCapturing} />
+      <UnsavedPhotosNotice isHidden={capture.isCapturing} onOpen={openDraft} />
       <FilterChips<PhotoCategory | null>
         options={[
           { value: null, label: t("photos.allCategories") },

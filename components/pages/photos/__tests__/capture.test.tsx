@@ -34,6 +34,17 @@ test("a photo is saved to the project that the user is clocked into", async () =
   expect(listReceivedItems(server)).toMatchObject([{ projectId: project.id, category: "issue" }]);
 });
 
+test("a user who is not clocked in gets the project at the photo's position", async () => {
+  const { server } = await renderPhotos({
+    prepare: ({ server: { database } }) => database.projects.unshift(createProject({ siteLat: 0, siteLng: 0 })),
+  });
+
+  await pressButton("Take photo");
+  await saveAsIssue();
+
+  expect(listReceivedItems(server)).toMatchObject([{ projectId: server.database.projects[1]!.id }]);
+});
+
 test("a category is required", async () => {
   await renderPhotos();
   await pressButton("Take photo");

@@ -7,12 +7,12 @@ import { getPhotoFile } from "../images/photoFiles";
 import { useImageQuery } from "../images/useImageQuery";
 import type { Annotation } from "../photoChanges";
 import { PhotoLoadingScreen } from "../PhotoLoadingScreen";
-import type { Shape } from "../services/api";
 import { flattenScene } from "./AnnotationScene";
 import { AnnotationToolbar } from "./AnnotationToolbar";
 import { AnnotationWorkspace } from "./AnnotationWorkspace";
 import { useScene } from "./useScene";
 import { useShapeEditor } from "./useShapeEditor";
+import type { Shape } from "../services/api";
 
 type AnnotationEditorProps = {
   photoId: string;

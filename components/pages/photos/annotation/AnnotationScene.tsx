@@ -14,9 +14,9 @@ import type { DerivedValue } from "react-native-reanimated";
 import { theme } from "@/constants/theme";
 import { JPEG_QUALITY_PERCENT } from "@/services/imagePicker";
 
-import type { Shape } from "../services/api";
 import { createPathData, getStrokeWidth, type Size } from "./geometry";
 import { getLabelRect, LABEL_METRICS } from "./shapeLayout";
+import type { Shape } from "../services/api";
 
 export interface Scene {
   image: SkImage;

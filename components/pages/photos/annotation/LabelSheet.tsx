@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -6,6 +7,8 @@ import { z } from "zod";
 import { ModalSheet, SheetForm, TextField } from "@/components/common";
 
 const MAX_TEXT_LENGTH = 60;
+/** A sheet dismisses the keyboard as it opens, so `autoFocus` would be too early. */
+const FOCUS_DELAY_MS = 500;
 
 const labelSchema = z.object({ text: z.string().trim().min(1).max(MAX_TEXT_LENGTH) });
 
@@ -14,6 +17,11 @@ type LabelSheetProps = { initialText?: string; onSubmit: (text: string) => void;
 export function LabelSheet({ initialText = "", onSubmit, onClose }: LabelSheetProps) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(labelSchema), defaultValues: { text: initialText } });
+
+  useEffect(() => {
+    const timer = setTimeout(() => form.setFocus("text"), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [form]);
 
   return (
     <ModalSheet

@@ -2,7 +2,6 @@ import type { SkFont } from "@shopify/react-native-skia";
 
 import { sumBy } from "@/utils/sum";
 
-import type { Shape } from "../services/api";
 import {
   clampValue,
   containsPoint,
@@ -12,6 +11,7 @@ import {
   type Rect,
   type Size,
 } from "./geometry";
+import type { Shape } from "../services/api";
 
 /** A label is laid out at this font size, and then scaled to the image. */
 export const LABEL_METRICS = { fontSize: 100, padding: 50, height: 160, baseline: 114, cornerRadius: 28 };

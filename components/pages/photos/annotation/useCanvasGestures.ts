@@ -3,8 +3,8 @@ import { useCompetingGestures, usePanGesture, useTapGesture } from "react-native
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 
-import type { Shape } from "../services/api";
 import { containsPoint, type Point, type Rect, type Size, toImagePoint } from "./geometry";
+import type { Shape } from "../services/api";
 
 const MIN_DRAG_DISTANCE = 6;
 const ZERO_OFFSET = { x: 0, y: 0 };

@@ -6,9 +6,9 @@ import { theme } from "@/constants/theme";
 import { useAppSelector } from "@/services/redux/hooks";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
+import { selectDraftOrigin } from "./photoDrafts";
 import { getPhotoFile } from "../images/photoFiles";
 import { Thumbnail } from "../images/Thumbnail";
-import { selectDraftOrigin } from "./photoDrafts";
 
 /** Leaves room for the categories without scrolling. */
 const WINDOW_HEIGHT_FRACTION = 0.28;

@@ -1,19 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmationSheet, SelectField, showToast, TextField } from "@/components/common";
 import { FormScreen, useDraftForm } from "@/components/layout";
-import { useLocalEntries } from "@/components/pages/hours";
-import { useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
 import { useAppDispatch } from "@/services/redux/hooks";
 
 import { CategoryField } from "../CategoryField";
 import { newPhotoSchema } from "../photoSchemas";
-import { useProjectOptions } from "../useProjectOptions";
+import { useActiveProjects } from "../useActiveProjects";
 import { DraftPreview } from "./DraftPreview";
 import { DETAILS_DRAFT_KIND, discardPhotoDraft, submitPhotoDraft } from "./photoDrafts";
+import { useDefaultProjectId } from "./useDefaultProjectId";
 
 type NewPhotoFormProps = {
   photoId: string;
@@ -25,15 +24,9 @@ export function NewPhotoForm({ photoId, projectId }: NewPhotoFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const projectOptions = useProjectOptions();
-  const entries = useLocalEntries(useGetRecentTimeEntriesQuery().data);
+  const projectOptions = useActiveProjects().map(({ id, name }) => ({ value: id, label: name }));
+  const defaultProjectId = useDefaultProjectId(photoId, projectId);
   const [isDiscarding, setIsDiscarding] = useState(false);
-
-  const defaultProjectId = [
-    entries.findLast(({ outAt }) => outAt === null)?.projectId,
-    projectId,
-    projectOptions.length === 1 ? projectOptions[0]?.value : undefined,
-  ].find((candidateId) => projectOptions.some(({ value }) => value === candidateId));
 
   const { form } = useDraftForm(
     { kind: DETAILS_DRAFT_KIND, id: photoId },
@@ -42,6 +35,14 @@ export function NewPhotoForm({ photoId, projectId }: NewPhotoFormProps) {
       defaultValues: { category: "", projectId: defaultProjectId ?? "", note: "" },
     },
   );
+
+  // The fix that identifies the site can arrive after the form has opened.
+  useEffect(() => {
+    if (defaultProjectId !== undefined && form.getValues("projectId") === "") {
+      form.setValue("projectId", defaultProjectId, { shouldValidate: true });
+    }
+  }, [defaultProjectId, form]);
+
   const openAnnotationEditor = form.handleSubmit((details) =>
     navigation.navigate("AnnotateNewPhoto", { photoId, ...details }),
   );

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,11 +8,10 @@ import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
 
 import { recoverPhotoDrafts, selectPhotoDrafts } from "./photoDrafts";
 
-type UnsavedPhotosNoticeProps = { isHidden: boolean };
+type UnsavedPhotosNoticeProps = { isHidden: boolean; onOpen: (photoId: string) => void };
 
-export function UnsavedPhotosNotice({ isHidden }: UnsavedPhotosNoticeProps) {
+export function UnsavedPhotosNotice({ isHidden, onOpen }: UnsavedPhotosNoticeProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { crashReporter } = useDependencies();
   const isFocused = useIsFocused();
@@ -30,7 +29,7 @@ export function UnsavedPhotosNotice({ isHidden }: UnsavedPhotosNoticeProps) {
     <Notice
       icon="camera"
       message={t("photos.unsavedCount", { count: drafts.length })}
-      onPress={() => navigation.navigate("NewPhoto", { photoId })}
+      onPress={() => onOpen(photoId)}
     />
   );
 }

@@ -6,12 +6,12 @@ import { Button, FieldFrame, type FieldProps, ModalSheet } from "@/components/co
 import type { ImageSource } from "@/services/imagePicker";
 import { useAppDispatch } from "@/services/redux/hooks";
 
+import { PhotoPickerModal } from "./PhotoPickerModal";
+import { PhotoStrip } from "./PhotoStrip";
 import { CameraDeniedSheet } from "../capture/CameraDeniedSheet";
 import { submitPhotoDraft } from "../capture/photoDrafts";
 import { usePhotoCapture } from "../capture/usePhotoCapture";
 import { cacheListedPhoto, type PhotoCategory } from "../services/api";
-import { PhotoPickerModal } from "./PhotoPickerModal";
-import { PhotoStrip } from "./PhotoStrip";
 
 type PhotoFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   /** Empty until the form has a project. */

@@ -8,6 +8,7 @@ import { EmptyState, type EmptyStateProps, Notice, SectionHeading } from "@/comp
 import {
   BottomPaddingContext,
   createListCells,
+  ErrorState,
   type ListCell,
   QueryContent,
   usePullToRefresh,
@@ -72,11 +73,26 @@ export function PhotoGrid({ filter, emptyState, selection }: PhotoGridProps) {
     );
   }
 
+  function renderEmptyState() {
+    if (hasFailed) {
+      return (
+        <View style={styles.errorState}>
+          <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />
+        </View>
+      );
+    }
+    return isLoading ? null : (
+      <View style={styles.emptyState}>
+        <EmptyState icon="images" title={t("photos.noMatches")} {...emptyState} />
+      </View>
+    );
+  }
+
   return (
-    <QueryContent query={{ ...query, currentData: hasFailed && photos.length === 0 ? undefined : cells }}>
+    <QueryContent query={{ ...query, currentData: cells }}>
       {() => (
         <>
-          {hasFailed && (
+          {hasFailed && photos.length > 0 && (
             <Notice tone="neutral" actionIcon="rotate-right" message={t("photos.onlyLocal")} onPress={query.refetch} />
           )}
           <View style={styles.list}>
@@ -91,13 +107,7 @@ export function PhotoGrid({ filter, emptyState, selection }: PhotoGridProps) {
                 layout.span = cell.type === "heading" ? columnCount : 1;
               }}
               renderItem={({ item }) => renderCell(item)}
-              ListEmptyComponent={
-                isLoading ? null : (
-                  <View style={styles.emptyState}>
-                    <EmptyState icon="images" title={t("photos.noMatches")} {...emptyState} />
-                  </View>
-                )
-              }
+              ListEmptyComponent={renderEmptyState()}
               ListFooterComponent={
                 isLoading || query.isFetchingNextPage ? (
                   <PhotoGridSkeleton rowCount={isLoading ? 4 : 1} columnCount={columnCount} />
@@ -119,5 +129,7 @@ const styles = StyleSheet.create({
   // Cancels the screen margin so that the scroll indicator is at the screen's edge.
   list: { flex: 1, marginHorizontal: -theme.spacing.lg },
   heading: { padding: theme.spacing.xs, paddingBottom: 0 },
-  emptyState: { aspectRatio: 0.9 },
+  emptyState: { paddingTop: "10%" },
+  // Keeps Retry above the floating buttons on a small phone.
+  errorState: { marginTop: -theme.spacing.xl },
 });

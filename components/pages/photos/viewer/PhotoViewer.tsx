@@ -91,5 +91,5 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
 const styles = StyleSheet.create({
   stage: { flex: 1 },
   variants: { position: "absolute", bottom: 0, width: "85%", alignSelf: "center" },
-  caption: { height: 128 },
+  caption: { height: 144 },
 });

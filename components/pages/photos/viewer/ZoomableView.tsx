@@ -10,8 +10,8 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { Size } from "../annotation/geometry";
 import { INITIAL_ZOOM, scaleZoom, translateZoom } from "./zoom";
+import type { Size } from "../annotation/geometry";
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 20;
@@ -67,7 +67,7 @@ export function ZoomableView({ size, isZoomed, onZoomChange, children }: Zoomabl
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? "none" : "pan-x"}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.viewport, size]}>
         <Animated.View style={[size, zoomStyle]}>{children}</Animated.View>
       </View>
