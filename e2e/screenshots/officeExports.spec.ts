@@ -39,6 +39,14 @@ test("integrations", async ({ openDemoOffice, saveScreenshot }) => {
     await page.keyboard.press("Escape");
   }
 
+  // The button for this dialog needs a saved webhook, whose host would have to resolve.
+  await page.evaluate('htmx.ajax("GET", "/office/integrations/pm/secret/", "#dialog")');
+  await page.locator("#dialog .danger").click();
+  await page.locator("#confirmation [value=confirm]").click();
+  await page.locator("#dialog [role=alert]").waitFor();
+  await saveScreenshot(page, "secret");
+  await page.keyboard.press("Escape");
+
   await page.locator("#edit-payroll").click();
   await page.locator("[name=format]").selectOption("iif");
   await page.locator("[name=iif_service_item]").waitFor();

@@ -97,6 +97,7 @@ def reconcile_week(company: Company, period: Period, scope: WeekScope) -> WeekBa
         "user_id", "day", "project_id", "cost_code_id", "regular_minutes", "overtime_minutes", "double_time_minutes"
     )
     user_ids_exported_in_period = set()
+    cost_code_id: UUID | None
     for user_id, day, project_id, cost_code_id, regular, overtime, double_time in exported_lines:
         amounts[user_id, day, project_id, cost_code_id].append(PayMinutes(-regular, -overtime, -double_time))
         if day in period:

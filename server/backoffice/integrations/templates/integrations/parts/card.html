@@ -50,7 +50,7 @@
     {% endif %}
     {% if request.user.role == "admin" %}
       {% url "integrations:edit" integration.target as edit_url %}
-      <button id="edit-{{ integration.target }}" class="button small" {% dialog_attributes edit_url %}>{% translate "Set up" %}</button>
+      <button id="edit-{{ integration.target }}" class="button small" {% dialog_attributes edit_url %}>{% translate "Set up" context "verb" %}</button>
     {% endif %}
   </div>
 </section>

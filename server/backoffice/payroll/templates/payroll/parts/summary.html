@@ -17,6 +17,6 @@
   <input type="hidden" name="period_start" value="{{ period.start.isoformat }}">
   <input type="hidden" name="period_end" value="{{ period.end.isoformat }}">
   {% url "integrations:edit" "payroll" as edit_url %}
-  <button id="edit-payroll" class="button" {% dialog_attributes edit_url %}>{% translate "Set up" %}</button>
+  <button id="edit-payroll" class="button" {% dialog_attributes edit_url %}>{% translate "Set up" context "verb" %}</button>
   <button id="export-payroll" class="button primary" {% if not preview.is_exportable %}disabled{% endif %}>{% icon "file-export" %}{% translate "Export payroll" %}</button>
 </form>

@@ -34,10 +34,10 @@
       </tbody>
     </table>
   </div>
-{% elif preview.is_repeated_period %}
+{% elif preview.is_repeated_period and not preview.held_weeks %}
   {% url "payroll:files" as files_url %}
   <div class="card">{% empty_state "circle-check" _("Already exported") _("Every approved hour of this period is in a file.") url=files_url action=_("Show files") %}</div>
 {% else %}
   {% capture as timesheets_url %}{% url "timesheets:index" %}?week={{ period.start.isoformat }}{% endcapture %}
-  <div class="card">{% empty_state "calendar-week" _("No approved hours in this period") _("A person's week is ready once all its entries are approved.") url=timesheets_url action=_("Open Timesheets") %}</div>
+  <div class="card">{% empty_state "calendar-week" _("No hours are ready to export") _("A person's week is ready once all its entries are approved.") url=timesheets_url action=_("Open Timesheets") %}</div>
 {% endif %}
