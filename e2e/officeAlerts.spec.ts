@@ -15,6 +15,18 @@ test("a new alert appears in the open feed and can be marked as read", async ({ 
   await expect(page.getByText("0 unread alerts")).toBeVisible();
 });
 
+test("the person filter narrows the feed until it is removed", async ({ company, openOffice }) => {
+  const { worker, project } = await createAssignedWorker(company);
+  await sendOffSiteAttempt(worker.api, project.id);
+  const page = await openOffice(company.admin, "/office/alerts/");
+
+  await pickPerson(page.getByRole("combobox", { name: "Person" }), "Jo Marsh");
+  await expect(page.getByText("No alerts match")).toBeVisible();
+
+  await page.getByRole("button", { name: "Remove Jo Marsh" }).click();
+  await expect(page.getByText("Ana Reyes tried to clock in")).toBeVisible();
+});
+
 test("a manager adds and deletes a project's rule", async ({ company, openOffice }) => {
   await company.createProject();
   const page = await openOffice(company.admin, "/office/alerts/rules/");

@@ -76,6 +76,17 @@ test("a manager finds a person and approves the selection", async ({ company, op
   await expect(page.getByRole("searchbox")).toHaveValue("reyes");
 });
 
+test("the status filter carries over to another week", async ({ company, openOffice }) => {
+  await createShift(company);
+  const page = await openOffice(company.admin, "/office/timesheets/");
+  await page.getByRole("radio", { name: "Ready" }).check();
+  await expect(page.getByText("No timesheets match")).toBeVisible();
+
+  await page.getByRole("link", { name: "Previous week" }).click();
+
+  await expect(page.getByRole("rowheader")).toHaveText([/Ana Reyes/]);
+});
+
 test("removing a break from an entry pays its minutes", async ({ company, openOffice }) => {
   const entry = await createShift(company);
   const page = await openOffice(company.admin, `/office/timesheets/entries/${entry.id}/`);

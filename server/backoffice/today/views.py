@@ -27,6 +27,7 @@ def show_today(request: HttpRequest) -> HttpResponse:
     setup_steps = list_setup_steps(actor.get_company())
     action_items, overflow_links = list_action_items(actor)
     signed_tickets = preview_signed_tickets(actor=actor)
+    has_unpriced_labor = any(ticket.has_unpriced_labor for ticket in signed_tickets)
     open_entries = TimeEntry.objects.filter_by_user_access(actor).filter_open().select_labels()
     context = {
         "setup_steps": setup_steps,
@@ -35,7 +36,7 @@ def show_today(request: HttpRequest) -> HttpResponse:
         "week": company_overview.list_week_hours(actor=actor, week_count=1)[0],
         "overtime_count": company_overview.count_overtime_alerts(actor=actor),
         "signed_cents": sum(ticket.pricing.grand_total_cents for ticket in signed_tickets),
-        "has_unpriced_labor": any(ticket.has_unpriced_labor for ticket in signed_tickets),
+        "has_unpriced_labor": has_unpriced_labor,
         "action_items": action_items,
         "overflow_links": overflow_links,
         "project_attendance": company_overview.list_project_attendance(actor=actor),
@@ -50,8 +51,8 @@ def show_week_chart(request: HttpRequest) -> HttpResponse:
     """This reads several weeks of entries, so it loads after the page and is not part of a live refresh."""
     weeks = company_overview.list_week_hours(actor=get_actor(request), week_count=CHART_WEEK_COUNT)
     chart = build_week_chart(weeks, lambda week: reverse("timesheets:index", query={"week": week.start_date}))
-    context = {"chart": chart, "has_hours": any(week.worked_minutes for week in weeks)}
-    return render(request, "today/parts/week_chart.html", context)
+    has_hours = any(week.worked_minutes for week in weeks)
+    return render(request, "today/parts/week_chart.html", {"chart": chart, "has_hours": has_hours})
 
 
 @office_view

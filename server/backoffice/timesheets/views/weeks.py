@@ -35,6 +35,7 @@ def show_timesheets(request: HttpRequest) -> HttpResponse:
 
     page = get_page(request, users.order_by("timesheet_status", "first_name", "last_name", "id"))
     rows = timesheets.build_timesheets(actor=actor, users=list(page), week_start=week_start)
+    has_double_time = any(row.double_time_minutes for row in rows)
     context = {
         **_get_week_context(actor.get_company(), week_start),
         "form": form,
@@ -42,7 +43,7 @@ def show_timesheets(request: HttpRequest) -> HttpResponse:
         "timesheets": rows,
         "statuses": timesheets.TimesheetStatus.__members__,
         "status_counts": {name: status_counts[status] for name, status in STATUS_FILTERS.items()},
-        "has_double_time": any(row.double_time_minutes for row in rows),
+        "has_double_time": has_double_time,
     }
     return render(request, "timesheets/index.html", context)
 
