@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { type Action, Button, ButtonRow, IconCircle, ModalSheet } from "@/components/common";
 import { useDependencies } from "@/services/dependencies";
 
-import { GeofenceDiagram } from "./location/GeofenceDiagram";
+import { SiteDistanceDiagram } from "./location/SiteDistanceDiagram";
 import { describeRefusal, type Refusal, REFUSAL_TYPES } from "./refusals";
 
 type RefusalSheetProps = {
@@ -29,7 +29,7 @@ export function RefusalSheet({ refusal, fallbackAction, onRetry, onClose }: Refu
 
   const illustration =
     refusal.reason === "outside_fence" ? (
-      <GeofenceDiagram distanceM={refusal.distanceM} />
+      <SiteDistanceDiagram distanceM={refusal.distanceM} />
     ) : (
       <IconCircle icon={icon} tone={remedy === "enrollment" ? "primary" : "warning"} />
     );

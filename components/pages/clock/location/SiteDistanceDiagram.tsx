@@ -12,12 +12,12 @@ const FENCE_RADIUS = 60;
 const SITE_X = 84;
 const WORKER_X = 264;
 
-type GeofenceDiagramProps = {
+type SiteDistanceDiagramProps = {
   distanceM: number;
 };
 
 /** Not to scale. Hidden from screen readers, because the text beneath it states the same facts. */
-export function GeofenceDiagram({ distanceM }: GeofenceDiagramProps) {
+export function SiteDistanceDiagram({ distanceM }: SiteDistanceDiagramProps) {
   const { t } = useTranslation();
   const { colors, typography } = theme;
 
