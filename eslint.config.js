@@ -4,7 +4,7 @@ const path = require("node:path");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
-const TEST_FILES = ["**/__tests__/**", "e2e/**", "test/**", "playwright*.config.ts", "jest.*"];
+const TEST_FILES = ["**/__tests__/**", "e2e/**", "playwright*.config.ts", "jest.*"];
 
 /** Highest first. A directory imports only from later layers, never from its own layer's siblings. */
 const LAYERS = [
@@ -46,7 +46,8 @@ module.exports = defineConfig([
     "android/",
     "dev/public/",
     "ios/",
-    "server/",
+    "server/.venv/",
+    "server/staticfiles/",
     "services/api/schema.ts",
     "test-results/",
   ]),
@@ -73,6 +74,11 @@ module.exports = defineConfig([
   {
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    // Playwright requires a destructured first parameter, even for a fixture with no dependencies.
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ["**/*.{ts,tsx}"],
