@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useContext } from "react";
+import { type ReactNode, useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Divider, SectionHeading, useFillStyle } from "@/components/common";
@@ -8,6 +8,8 @@ import { theme } from "@/constants/theme";
 import { createListCells, type ListCell } from "./listCells";
 import { BottomPaddingContext } from "./ScreenScrollView";
 import { usePullToRefresh } from "./usePullToRefresh";
+
+const MAX_EMPTY_STATE_HEIGHT = 480;
 
 export type GroupedListProps<Item> = {
   items: readonly Item[];
@@ -38,6 +40,8 @@ export function GroupedList<Item>({
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = usePullToRefresh(onRefresh);
   const fillStyle = useFillStyle();
+  const [listHeight, setListHeight] = useState(Infinity);
+  const emptyStateStyle = { minHeight: Math.min(listHeight - paddingBottom, MAX_EMPTY_STATE_HEIGHT) };
 
   function renderCell(cell: ListCell<Item>) {
     if (cell.type === "heading") {
@@ -66,7 +70,7 @@ export function GroupedList<Item>({
   }
 
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
       <FlashList
         data={createListCells(items, getKey, getSectionTitle)}
         keyExtractor={(cell) => cell.key}
@@ -74,7 +78,7 @@ export function GroupedList<Item>({
         renderItem={({ item }) => renderCell(item)}
         ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
         ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
-        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+        ListEmptyComponent={<View style={emptyStateStyle}>{emptyState}</View>}
         contentContainerStyle={{ paddingBottom, paddingHorizontal: theme.spacing.lg }}
         // Otherwise a record added at the top is inserted above the viewport, unseen.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -91,7 +95,6 @@ const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -theme.spacing.lg },
   block: { gap: theme.spacing.md, paddingBottom: theme.spacing.md },
   heading: { paddingBottom: theme.spacing.sm },
-  emptyState: { minHeight: 480 },
   row: { paddingHorizontal: theme.spacing.lg },
   firstRow: { borderTopLeftRadius: theme.radii.card, borderTopRightRadius: theme.radii.card },
   lastRow: {
