@@ -72,6 +72,18 @@ test("draft", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "report-pending");
   await clickButton(page, t("common.back"));
   await saveScreenshot(page, "list-pending");
+
+  await page.route(`${API_URL}/sync`, (route) => {
+    const items: { id: string }[] = route.request().postDataJSON().items;
+    return route.fulfill({
+      json: { results: items.map(({ id }) => ({ id, syncState: "rejected", code: "access_denied" })) },
+    });
+  });
+  await device.setConnected(true);
+  await expect(page.getByText(t("nailReports.statuses.rejected"), { exact: true })).toBeVisible();
+  await saveScreenshot(page, "list-rejected");
+  await clickButton(page, /west wall/);
+  await saveScreenshot(page, "editor-rejected");
 });
 
 test("new report", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -84,6 +96,10 @@ test("new report", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "editor-new");
   await clickButton(page, t("nailReports.editor.submit"));
   await saveScreenshot(page, "editor-invalid");
+  await page.getByText(t("common.choose"), { exact: true }).click();
+  await page.getByRole("radio", { name: "Oak Street" }).click();
+  await clickButton(page, t("nailReports.editor.addItem"));
+  await saveScreenshot(page, "editor-second-item");
   await clickButton(page, t("nailReports.editor.deletion.action"));
   await saveScreenshot(page, "editor-deletion");
 });

@@ -27,17 +27,18 @@ export function ItemCard({ item, index, children }: ItemCardProps) {
   return (
     <Card style={styles.card}>
       <View>
-        <ItemRow title={formatItemTitle(item, index)} subtitle={item.fastener} result={item.result} />
-        <View style={styles.spacings}>
-          {SPACING_NAMES.map((name) => (
-            <View key={name} accessible style={styles.spacing}>
-              <Text variant="caption" color="textSecondary">
-                {t(`nailReports.fields.${name}`)}
-              </Text>
-              <Text variant="heading">{formatSpacing(item[name]) || t("nailReports.notMeasured")}</Text>
-            </View>
-          ))}
-        </View>
+        <ItemRow title={formatItemTitle(item, index)} result={item.result} />
+        <Text>{item.fastener}</Text>
+      </View>
+      <View style={styles.spacings}>
+        {SPACING_NAMES.map((name) => (
+          <View key={name} accessible style={styles.spacing}>
+            <Text variant="caption" color="textSecondary">
+              {t(`nailReports.fields.${name}`)}
+            </Text>
+            <Text variant="heading">{formatSpacing(item[name]) || t("nailReports.notMeasured")}</Text>
+          </View>
+        ))}
       </View>
       {item.note !== "" && <Text>{item.note}</Text>}
       <PhotoStrip photoIds={item.photoIds} />
@@ -60,7 +61,7 @@ export function ItemCard({ item, index, children }: ItemCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: theme.spacing.md, paddingTop: theme.spacing.xs },
+  card: { gap: theme.spacing.md, paddingTop: theme.spacing.sm },
   spacings: { flexDirection: "row", gap: theme.spacing.sm },
   spacing: { flex: 1 },
   resolution: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.sm },

@@ -9,7 +9,7 @@ const UNMEASURED_STYLE = { icon: "ruler", tone: "neutral" } as const;
 
 type ItemRowProps = {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   result: NailResult | null;
   onPress?: () => void;
 };

@@ -16,10 +16,12 @@ export function RecordCard({ title, chip, description, caption, onPress, childre
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <Text variant="bodyMedium">{title}</Text>
+        <Text variant="bodyMedium" style={styles.title}>
+          {title}
+        </Text>
         {chip}
       </View>
-      <Text numberOfLines={2}>{description}</Text>
+      <Text numberOfLines={3}>{description}</Text>
       <View style={styles.row}>
         <Text variant="caption" color="textSecondary">
           {caption}
@@ -32,6 +34,7 @@ export function RecordCard({ title, chip, description, caption, onPress, childre
 
 const styles = StyleSheet.create({
   card: { gap: theme.spacing.xs },
+  title: { flexGrow: 1, flexBasis: "35%" },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -3,9 +3,12 @@ import { screen } from "@testing-library/react-native";
 import { renderReportList, startReport, waitForLastSyncItem } from "@/dev/testing/nailReports";
 import { fillField, pressButton } from "@/dev/testing/userActions";
 
-test("typed input survives the app being killed", async () => {
-  const { restartApp } = await renderReportList();
+test("typed input survives the app being killed while the camera is open", async () => {
+  const { imagePicker, restartApp } = await renderReportList();
+  imagePicker.pickImage.mockReturnValue(new Promise(() => undefined));
   await startReport("5 1/");
+  await pressButton("Add photo");
+  await pressButton("Take photo");
 
   await restartApp("hourbeam://reports");
   await pressButton(/Level 3/);

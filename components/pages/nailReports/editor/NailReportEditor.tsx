@@ -7,10 +7,10 @@ import { QueryContent, ScreenContainer } from "@/components/layout";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import type { RootState } from "@/services/redux/store";
 
-import { selectReport } from "../services/selectors";
 import { ReportForm } from "./ReportForm";
 import { toReportValues } from "./reportValues";
 import { usePresets } from "./usePresets";
+import { selectReport } from "../services/selectors";
 
 type NailReportEditorProps = {
   /** The id of a draft in the list, or a new id. */

@@ -60,7 +60,10 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
 
   function closeEditor(message: string) {
     showToast(message);
-    navigation.goBack();
+    // After a double press, the second call would leave the list too.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   async function saveDraft() {
@@ -105,7 +108,11 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
         <Notice tone="danger" title={t("nailReports.statuses.rejected")} message={getRejectionMessage(rejectionCode)} />
       )}
       <ReportHeaderFields control={form.control} projects={projects} />
-      {projectId !== "" && <ItemList form={form} />}
+      {projectId === "" ? (
+        <Notice icon="ruler" message={t("nailReports.editor.projectFirst")} />
+      ) : (
+        <ItemList form={form} />
+      )}
       <TextField
         control={form.control}
         name="notes"

@@ -5,7 +5,7 @@ import { MAX_SPACING_IN, MIN_SPACING_IN } from "../limits";
 import { formatInches, parseInches, parseSpacing } from "../spacing";
 import { getItemResult } from "./reportValues";
 
-export const ASSEMBLIES = ["wall", "shear_wall", "roof", "floor"] as const;
+export const ASSEMBLIES = ["wall", "roof", "floor", "shear_wall"] as const;
 export const SPACING_TYPES = ["edge", "field"] as const;
 
 const spacingSchema = z

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { QueryContent, ScreenContainer } from "@/components/layout";
 
-import { useNailIssue } from "../services/queries";
 import { IssueSummary } from "./IssueSummary";
 import { ResolutionForm } from "./ResolutionForm";
+import { useNailIssue } from "../services/queries";
 
 type NailIssueDetailsProps = {
   issueId: string;

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { EmptyState, SegmentedControl } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
+import { IssueCard } from "./IssueCard";
 import type { NailIssue } from "../services/api";
 import { useNailIssues } from "../services/queries";
-import { IssueCard } from "./IssueCard";
 
 const STATUSES = ["open", "resolved"] as const;
 

@@ -11,8 +11,8 @@ import { useAppDispatch } from "@/services/redux/hooks";
 import { enqueueSyncItem } from "@/services/sync";
 
 import { MAX_PHOTO_COUNT, MAX_RESOLUTION_NOTE_LENGTH } from "../limits";
-import type { LocalIssue } from "../services/localChanges";
 import { IssueSummary } from "./IssueSummary";
+import type { LocalIssue } from "../services/localChanges";
 
 const resolutionSchema = z.object({
   note: z

@@ -6,9 +6,9 @@ import { GroupedList, QueryContent, ScreenContainer, useFileSharing } from "@/co
 
 import { ItemCard } from "../ItemCard";
 import { formatReportTitle } from "../labels";
+import { ReportSummary } from "./ReportSummary";
 import type { NailItem } from "../services/api";
 import { useNailReport } from "../services/queries";
-import { ReportSummary } from "./ReportSummary";
 
 type NailReportDetailsProps = {
   reportId: string;

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { EmptyState, FilterChips, ListCard, ListRow } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
-import { useNailIssues, useNailReports } from "../services/queries";
 import { ReportCard } from "./ReportCard";
+import { useNailIssues, useNailReports } from "../services/queries";
 
 const STATUS_FILTERS = ["all", "draft", "submitted"] as const;
 

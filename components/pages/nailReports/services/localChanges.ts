@@ -4,8 +4,8 @@ import type { CurrentUser, Project } from "@/services/api/types";
 import type { Draft } from "@/services/storage/drafts";
 import type { QueueRecord } from "@/services/sync";
 
-import { type ReportValues, toReportContent } from "../editor/reportValues";
 import type { NailIssue, NailItem, NailReport, ReportContent } from "./api";
+import { type ReportValues, toReportContent } from "../editor/reportValues";
 
 /** What this phone knows and the server's last response can lack. */
 export interface LocalChanges {

@@ -6,7 +6,6 @@ import { selectCurrentUser } from "@/services/session";
 import { selectDrafts } from "@/services/storage/drafts";
 import { selectQueueRecords } from "@/services/sync";
 
-import { REPORT_DRAFT_KIND, type ReportValues } from "../editor/reportValues";
 import { selectCachedIssues, selectCachedReports } from "./cachedRecords";
 import {
   applyIssueChanges,
@@ -16,6 +15,7 @@ import {
   type LocalIssue,
   type LocalReport,
 } from "./localChanges";
+import { REPORT_DRAFT_KIND, type ReportValues } from "../editor/reportValues";
 
 /** A screen renders once more during sign-out, when there are no records or drafts. */
 const SIGNED_OUT_USER = { id: "", name: "" };
