@@ -41,7 +41,7 @@ class AnnotationSerializer(serializers.Serializer):
 
 
 class ImageUploadSerializer(serializers.Serializer):
-    # An empty file gets the same refusal as any other that is not an image.
+    # An empty file is refused later, with code=invalid_image.
     file = serializers.FileField(allow_empty_file=True)
 
 

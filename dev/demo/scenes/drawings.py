@@ -61,8 +61,8 @@ def draw_nailing() -> Canvas:
                 canvas.draw_dot((x + offset - 0.03, 0, z + 0.01), "#C3CAD2", 0.09)
     canvas.draw_box((0.3, 0, -3.4), (0.9, 0, 13), "#FFD83A")
     for index in range(52):
-        z = -3.25 + index / 4
-        canvas.draw_line([(0.65 if z % 1 == 0 else 0.95, 0, z), (1.2, 0, z)], "#242424", 0.04)
+        tick_z = -3.25 + index / 4
+        canvas.draw_line([(0.65 if tick_z % 1 == 0 else 0.95, 0, tick_z), (1.2, 0, tick_z)], "#242424", 0.04)
     canvas.draw_box((0, 0, -4.6), (1.5, 0.9, 1.7), "#D2372C")
     return canvas
 

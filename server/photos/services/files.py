@@ -29,7 +29,7 @@ class Variant(StrEnum):
 
 def read_image(photo: Photo, variant: Variant) -> bytes:
     """Return a JPEG of a `photo` that the caller has authorized."""
-    files = {
+    files: dict[Variant, FieldFile] = {
         Variant.ORIGINAL: photo.original,
         Variant.ANNOTATED: photo.annotated,
         Variant.DISPLAY: photo.annotated or photo.original,

@@ -7,6 +7,7 @@ from photos.models import Photo
 from photos.tests.factories import ARROW, PhotoFactory
 from projects.models import Project
 from projects.tests.factories import ProjectFactory
+from sync.models import SyncItem
 from sync.tests.phone import list_outcomes
 from timekeeping.tests.helpers import MONDAY, format_local_time
 
@@ -52,6 +53,14 @@ def test_a_closed_project_accepts_a_queued_photo(phone):
 
 def test_an_unassigned_project_rejects_a_photo(phone, company):
     assert send_photo(phone, projectId=ProjectFactory(company=company).id) == "access_denied"
+
+
+def test_a_pm_applies_a_rejected_photo_in_its_authors_name(create_api_client, phone, company, worker, pm):
+    send_photo(phone, projectId=ProjectFactory(company=company).id)
+
+    create_api_client(pm).post(f"/rejected-items/{SyncItem.objects.get().id}/apply", {"reason": "Was on that crew"})
+
+    assert Photo.objects.get().user == worker
 
 
 def test_an_existing_photo_id_is_rejected(phone):

@@ -6,7 +6,7 @@ import { theme } from "@/constants/theme";
 
 import type { ShapeEditor } from "./useShapeEditor";
 
-const COLORS = ["red", "yellow", "blue", "white"] as const;
+const SHAPE_COLORS = ["red", "yellow", "blue", "white"] as const;
 const TOOLS = [
   { type: "pen", icon: "pen" },
   { type: "arrow", icon: "arrow-right-long" },
@@ -22,7 +22,7 @@ export function AnnotationToolbar({ editor }: AnnotationToolbarProps) {
   return (
     <View style={styles.toolbar}>
       <View role="radiogroup" style={styles.row}>
-        {COLORS.map((color) => (
+        {SHAPE_COLORS.map((color) => (
           <Touchable
             key={color}
             role="radio"

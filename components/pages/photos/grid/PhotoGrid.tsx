@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   heading: { padding: theme.spacing.xs, paddingBottom: 0 },
   emptyState: { paddingTop: "10%" },
   // Keeps Retry above the floating buttons on a small phone.
-  errorState: { marginTop: -theme.spacing.xl },
+  errorState: { marginTop: -theme.spacing.xl, paddingHorizontal: theme.spacing.xs },
 });
