@@ -3,11 +3,11 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Card, ListCard } from "@/components/common";
 import { QueryContent } from "@/components/layout";
 
-import { CorrectionList } from "../corrections/CorrectionList";
 import { DayRow } from "./DayRow";
 import type { Week } from "./useWeek";
 import { WeekNavigator } from "./WeekNavigator";
 import { WeekTotals } from "./WeekTotals";
+import { CorrectionList } from "../corrections/CorrectionList";
 
 type WeekHoursProps = PropsWithChildren<{
   week: Week;

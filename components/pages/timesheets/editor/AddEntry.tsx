@@ -11,9 +11,9 @@ import { useToday } from "@/services/useNow";
 import type { CalendarDate } from "@/utils/calendar";
 
 import { canDecideTime } from "../permissions";
-import { useAddEntryMutation } from "../services/api";
 import { EntryForm } from "./EntryForm";
 import { createEmptyValues, createEntrySchema, type EntryInput } from "./entrySchema";
+import { useAddEntryMutation } from "../services/api";
 
 type AddEntryProps = {
   userId?: string;

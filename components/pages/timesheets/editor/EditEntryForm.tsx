@@ -10,10 +10,10 @@ import type { TimeEntry } from "@/services/api/types";
 import { useCompany } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
-import { useEditEntryMutation } from "../services/api";
 import { EntryForm } from "./EntryForm";
 import { createEntrySchema, type EntryInput, toFormValues } from "./entrySchema";
 import { mergeConcurrentEdit } from "./mergeConcurrentEdit";
+import { useEditEntryMutation } from "../services/api";
 
 type EditEntryFormProps = {
   initialEntry: TimeEntry;

@@ -10,8 +10,8 @@ import { theme } from "@/constants/theme";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { formatDuration } from "@/utils/format";
 
-import { useGetFlaggedEntriesInfiniteQuery } from "../services/api";
 import { ReviewCard } from "./ReviewCard";
+import { useGetFlaggedEntriesInfiniteQuery } from "../services/api";
 
 type FlaggedEntryListProps = {
   emptyState: ReactNode;

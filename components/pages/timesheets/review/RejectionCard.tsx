@@ -8,8 +8,8 @@ import { useDateFormatter } from "@/services/useDateFormatter";
 import { toCalendarDate } from "@/utils/calendar";
 import { formatDistance } from "@/utils/format";
 
-import type { RejectedItem, RejectionDecision } from "../services/api";
 import { ReviewCard } from "./ReviewCard";
+import type { RejectedItem, RejectionDecision } from "../services/api";
 
 type RejectionCardProps = {
   item: RejectedItem;

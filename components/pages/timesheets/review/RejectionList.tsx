@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ReasonSheet, showToast } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
+import { RejectionCard } from "./RejectionCard";
 import {
   type RejectedItem,
   type RejectionDecision,
   useGetUnresolvedRejectionsInfiniteQuery,
   useResolveRejectionMutation,
 } from "../services/api";
-import { RejectionCard } from "./RejectionCard";
 
 type RejectionListProps = {
   emptyState: ReactNode;
@@ -24,7 +24,7 @@ export function RejectionList({ emptyState }: RejectionListProps) {
 
   return (
     <>
-      <PaginatedList
+      <PaginatedList<RejectedItem>
         query={query}
         variant="cards"
         getKey={({ id }) => id}

@@ -5,8 +5,8 @@ import { ReasonSheet, showToast } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 import type { CorrectionRequest } from "@/components/pages/hours";
 
-import { useGetUnresolvedRequestsInfiniteQuery, useResolveRequestMutation } from "../services/api";
 import { RequestCard } from "./RequestCard";
+import { useGetUnresolvedRequestsInfiniteQuery, useResolveRequestMutation } from "../services/api";
 
 type RequestListProps = {
   emptyState: ReactNode;

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, FilterChips } from "@/components/common";
 
-import type { ReviewCount } from "../services/api";
 import { FlaggedEntryList } from "./FlaggedEntryList";
 import { RejectionList } from "./RejectionList";
 import { RequestList } from "./RequestList";
+import type { ReviewCount } from "../services/api";
 
 const CATEGORIES = [
   { name: "flagged", countName: "flaggedEntryCount", List: FlaggedEntryList },

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Button, showToast } from "@/components/common";
 import { getErrorMessage } from "@/services/i18n";
 
-import { type TimesheetFilter, useFetchAllTimesheetsMutation } from "../services/api";
 import { ApprovalSheet } from "./ApprovalSheet";
+import { type TimesheetFilter, useFetchAllTimesheetsMutation } from "../services/api";
 
 type ApproveWeekButtonProps = {
   filter: TimesheetFilter;

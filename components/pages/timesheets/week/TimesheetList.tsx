@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
-import { type TimesheetFilter, useGetTimesheetsInfiniteQuery } from "../services/api";
 import { TimesheetRow } from "./TimesheetRow";
+import { type TimesheetFilter, useGetTimesheetsInfiniteQuery } from "../services/api";
 
 type TimesheetListProps = {
   filter: TimesheetFilter;
