@@ -21,7 +21,7 @@ test("figures and rows", async ({ openDemoApp, saveScreenshot, t }) => {
     await page.getByRole("button", { name }).click();
     await expect(page.getByLabel(t("common.loading")).filter({ visible: true })).toHaveCount(0);
     await saveScreenshot(page, screenshotName);
-    await page.getByRole("button", { name: t("common.back") }).click();
+    await page.getByRole("button", { name: t("common.back"), exact: true }).click();
   }
 
   await page.getByRole("radio", { name: t("analytics.period", { days: 90 }) }).click();

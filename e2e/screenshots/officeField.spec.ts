@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { expect, test } from "../support/screenshots";
 
 async function selectOakStreet(page: Page): Promise<void> {
-  await page.locator("[name=project]").selectOption("Oak Street Apartments");
+  await page.locator("[name=project]").selectOption("Oak Street Townhomes");
   await page.waitForURL(/project=/);
 }
 

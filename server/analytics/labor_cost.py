@@ -18,7 +18,7 @@ class LaborCostEstimate:
 
     def __init__(self, period: ProjectPeriod) -> None:
         self.unrated_minutes = 0
-        self._pay_rates_by_user_id = group_by_user(PayRate.objects.filter(user_id__in=period.filter_worker_ids()))
+        self._pay_rates_by_user_id = group_by_user(PayRate.objects.filter(user_id__in=period.worker_ids))
         self._rated_user_ids: set[UUID] = set()
         # Hourly cents times minutes. It is divided and rounded once, so the total has no accumulated error.
         self._cent_minutes = Decimal(0)

@@ -1,10 +1,9 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
+from functools import cached_property
 from typing import Self
 from uuid import UUID
-
-from django.db.models import QuerySet
 
 from accounts.models import Company, User
 from accounts.permissions import require_role
@@ -53,13 +52,15 @@ class ProjectPeriod:
     def filter_entries(self) -> TimeEntryQuerySet:
         return TimeEntry.objects.filter(project=self.project).filter_counted().filter_overlapping(self.start, self.end)
 
-    def filter_worker_ids(self) -> "QuerySet[TimeEntry, UUID]":
-        return self.filter_entries().values_list("user_id", flat=True)
+    @cached_property
+    def worker_ids(self) -> list[UUID]:
+        """A list, because with a subquery PostgreSQL plans the cursor as a scan of every user's entries."""
+        return list(self.filter_entries().values_list("user_id", flat=True).distinct())
 
     def iterate_minutes(self) -> Iterator[ClassifiedMinutes]:
         """Stream the project's closed minutes. Its workers' time on other projects decides which are overtime."""
         all_minutes = iterate_classified_minutes(
-            company=self.company, start_date=self.start_date, end_date=self.end_date, user_ids=self.filter_worker_ids()
+            company=self.company, start_date=self.start_date, end_date=self.end_date, user_ids=self.worker_ids
         )
         return (minutes for minutes in all_minutes if minutes.project_id == self.project.id)
 

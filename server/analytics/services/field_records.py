@@ -27,7 +27,8 @@ def filter_resolved_issues(period: ProjectPeriod) -> NailIssueQuerySet:
 
 def filter_tickets(period: ProjectPeriod) -> TicketQuerySet:
     """Select by the date of the work, which is also the date of its labor cost."""
-    return Ticket.objects.filter(project=period.project, date__range=(period.start_date, period.end_date))
+    tickets = Ticket.objects.filter(project=period.project, deleted_at=None)
+    return tickets.filter(date__range=(period.start_date, period.end_date))
 
 
 def filter_billed_tickets(period: ProjectPeriod) -> TicketQuerySet:

@@ -97,7 +97,7 @@ def _create_week(period: ProjectPeriod, week_start: date) -> WeekHours:
 
 
 def _list_cost_code_hours(totals_by_cost_code_id: Mapping[UUID | None, MinuteTotals]) -> list[CostCodeHours]:
-    cost_codes = CostCode.objects.filter(id__in=list(totals_by_cost_code_id)).order_by("code")
+    cost_codes = CostCode.objects.filter(id__in=list(filter(None, totals_by_cost_code_id))).order_by("code")
     rows = [CostCodeHours(cost_code=code, **vars(totals_by_cost_code_id[code.id])) for code in cost_codes]
     if None in totals_by_cost_code_id:
         rows.append(CostCodeHours(cost_code=None, **vars(totals_by_cost_code_id[None])))

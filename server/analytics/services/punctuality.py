@@ -2,6 +2,7 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import Exists, OuterRef, Q
 from django.db.models.functions import TruncDate
+from django.db.models.lookups import Exact
 
 from analytics.periods import ProjectPeriod
 from timekeeping.models import Punch, TimeEntry
@@ -20,8 +21,7 @@ def filter_arrivals(period: ProjectPeriod) -> TimeEntryQuerySet:
     earlier_entries = (
         TimeEntry.objects.filter_counted()
         .filter(company=period.company, in_at__gte=period.start - MAX_ENTRY_DURATION)
-        .alias(shift_day=shift_day)
-        .filter(user=OuterRef("user"), shift_day=OuterRef("shift_day"), in_at__lt=OuterRef("in_at"))
+        .filter(Exact(shift_day, OuterRef("shift_day")), user=OuterRef("user"), in_at__lt=OuterRef("in_at"))
     )
     clock_ins = Punch.objects.filter(entry=OuterRef("id"), type=Punch.Type.CLOCK_IN)
     entries = period.filter_entries().filter(in_at__gte=period.start).alias(shift_day=shift_day)

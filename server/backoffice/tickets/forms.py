@@ -3,7 +3,8 @@ from typing import Any
 from uuid import UUID
 
 from django import forms
-from django.db.models import Q
+from django.db.models import F
+from django.db.models.lookups import Exact
 from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 
@@ -36,7 +37,8 @@ class TicketFilterForm(FilterForm):
         tickets = tickets.filter(**{name: values[name] for name in ["project", "status"] if values[name]})
         if values["min_age_days"]:
             tickets = tickets.filter(date__lte=actor.get_company().get_today() - timedelta(values["min_age_days"]))
-        return tickets.alias(is_signed=Q(status=Ticket.Status.SIGNED)).order_by("-is_signed", "-date", "-number", "id")
+        is_signed = Exact(F("status"), Ticket.Status.SIGNED)
+        return tickets.order_by(is_signed.desc(), "-date", "-number", "id")
 
 
 class PricingForm(OfficeForm):

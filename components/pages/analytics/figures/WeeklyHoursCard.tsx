@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ComponentRef, useRef } from "react";
+import { type ComponentRef, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -26,6 +26,8 @@ export function WeeklyHoursCard({ summary: { totals, weeks }, period }: FigurePr
   const navigation = useNavigation();
   const { formatDateRange, formatShortDate } = useDateFormatter();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const chartWidth = weeks.length * MIN_COLUMN_WIDTH;
   const total = formatDuration(totals.workedMinutes);
 
   const legendItems = PAY_CLASSES.filter(({ field }) => totals[field] > 0).map(({ field, color }) => ({
@@ -67,14 +69,20 @@ export function WeeklyHoursCard({ summary: { totals, weeks }, period }: FigurePr
           <ScrollView
             ref={scrollViewRef}
             horizontal
+            onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
             onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
             style={styles.scrollView}
             contentContainerStyle={styles.scrollContent}
           >
-            <View style={[styles.chart, { width: bars.length * MIN_COLUMN_WIDTH }]}>
+            <View style={[styles.chart, { width: chartWidth }]}>
               <StackedBarChart bars={bars} height={CHART_HEIGHT} />
             </View>
           </ScrollView>
+          {chartWidth > viewportWidth && (
+            <Text variant="caption" color="textSecondary">
+              {t("analytics.scrollHint")}
+            </Text>
+          )}
         </>
       )}
     </Card>

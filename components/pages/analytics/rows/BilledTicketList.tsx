@@ -7,8 +7,8 @@ import type { Schemas } from "@/services/api/types";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { formatMoney } from "@/utils/format";
 
-import { type Period, useGetBilledTicketsInfiniteQuery } from "../services/api";
 import { PeriodScreen } from "./PeriodScreen";
+import { type Period, useGetBilledTicketsInfiniteQuery } from "../services/api";
 
 export function BilledTicketList(period: Period) {
   const { t } = useTranslation();

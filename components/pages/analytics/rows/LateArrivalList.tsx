@@ -6,8 +6,8 @@ import { PaginatedList } from "@/components/layout";
 import type { Schemas } from "@/services/api/types";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
-import { type Period, useGetLateArrivalsInfiniteQuery } from "../services/api";
 import { PeriodScreen } from "./PeriodScreen";
+import { type Period, useGetLateArrivalsInfiniteQuery } from "../services/api";
 
 export function LateArrivalList(period: Period) {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { PhotoGrid } from "@/components/pages/photos";
 import { useCompany } from "@/services/session";
 import { addCalendarDays, type CalendarDate, getDayStartMs } from "@/utils/calendar";
 
-import type { Period } from "../services/api";
 import { PeriodScreen } from "./PeriodScreen";
+import type { Period } from "../services/api";
 
 type PeriodPhotoListProps = Period & { startDate: CalendarDate };
 

@@ -7,8 +7,8 @@ import type { Schemas } from "@/services/api/types";
 import { useToday } from "@/services/useNow";
 import { formatDuration } from "@/utils/format";
 
-import { useGetWorkerHoursInfiniteQuery, type WorkerHoursQuery } from "../services/api";
 import { PeriodScreen } from "./PeriodScreen";
+import { useGetWorkerHoursInfiniteQuery, type WorkerHoursQuery } from "../services/api";
 
 type WorkerHoursListProps = WorkerHoursQuery & { title: string };
 

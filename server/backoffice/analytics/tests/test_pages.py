@@ -21,16 +21,11 @@ def freeze_time_on_thursday_evening(time_machine):
     time_machine.move_to(parse_local_time("18:00", "2026-10-08"), tick=False)
 
 
-@pytest.fixture
-def client(create_office_client, pm):
-    return create_office_client(pm)
-
-
-def test_the_page_shows_every_figure(client, pm, project):
+def test_the_page_shows_every_figure(pm_browser, pm, project):
     for _ in range(2):
         create_project_activity(project, pm)
 
-    text = get_text(client.get(URL))
+    text = get_text(pm_browser.get(URL))
 
     assert "0% Overtime share 0 min 0% On-time rate Arrivals on time: 0 of 2 6 Photos" in text
     assert "2 Open issues" in text
@@ -39,55 +34,57 @@ def test_the_page_shows_every_figure(client, pm, project):
     assert "Wall framing 8 h" in text
 
 
-def test_every_figure_links_to_a_page_that_loads(client, pm, worker, project):
+def test_every_figure_links_to_a_page_that_loads(pm_browser, pm, worker, project):
     create_project_activity(project, pm)
     create_entry(worker, project)
 
-    urls = {unescape(url) for url in findall(rf'href="([^"]*{project.id}[^"]*)"', client.get(URL, {"days": 7}).text)}
+    urls = {
+        unescape(url) for url in findall(rf'href="([^"]*{project.id}[^"]*)"', pm_browser.get(URL, {"days": 7}).text)
+    }
 
     assert len(urls) == 11
-    assert {client.get(url).status_code for url in urls} == {200}
+    assert {pm_browser.get(url).status_code for url in urls} == {200}
 
 
-def test_the_filter_selects_the_project_and_the_period(client, company, worker, project):
+def test_the_filter_selects_the_project_and_the_period(pm_browser, company, worker, project):
     other_project = ProjectFactory(company=company, name="Quarry Road")
     create_entry(worker, other_project, "07:00", "09:03", "2026-08-03")
 
-    assert "Hours by week 2 h 3 min" in get_text(client.get(URL, {"project": other_project.id, "days": 90}))
-    assert "No hours in this period" in get_text(client.get(URL, {"project": other_project.id, "days": 30}))
+    assert "Hours by week 2 h 3 min" in get_text(pm_browser.get(URL, {"project": other_project.id, "days": 90}))
+    assert "No hours in this period" in get_text(pm_browser.get(URL, {"project": other_project.id, "days": 30}))
 
 
-def test_hours_without_a_rate_are_not_shown_as_free(client, worker, project):
+def test_hours_without_a_rate_are_not_shown_as_free(pm_browser, worker, project):
     create_entry(worker, project)
 
-    text = get_text(client.get(URL))
+    text = get_text(pm_browser.get(URL))
 
     assert "Labor cost No pay rates" in text
     assert "8 h with no pay rate" in text
 
 
-def test_a_pm_does_not_see_one_workers_pay(client, worker, project):
+def test_a_pm_does_not_see_one_workers_pay(pm_browser, worker, project):
     PayRateFactory(user=worker)
     create_entry(worker, project)
 
-    assert "Labor cost Admins only" in get_text(client.get(URL))
+    assert "Labor cost Admins only" in get_text(pm_browser.get(URL))
 
 
-def test_a_weeks_rows_add_up_to_its_bar(client, worker, foreman, project):
+def test_a_weeks_rows_add_up_to_its_bar(pm_browser, worker, foreman, project):
     create_entry(worker, project, "07:00", "15:03")
     create_entry(foreman, project)
     create_entry(foreman, project, day="2026-10-02")
 
-    text = get_text(client.get(f"{URL}{project.id}/hours/", {"week": "2026-10-05"}))
+    text = get_text(pm_browser.get(f"{URL}{project.id}/hours/", {"week": "2026-10-05"}))
 
-    assert "Oct 8: 16 h 3 min" in get_text(client.get(URL))
+    assert "Oct 8: 16 h 3 min" in get_text(pm_browser.get(URL))
     assert "Everyone 16 h 3 min" in text
 
 
-def test_a_cost_code_name_stays_text(client, company, worker, project):
+def test_a_cost_code_name_stays_text(pm_browser, company, worker, project):
     create_entry(worker, project, cost_code=CostCodeFactory(company=company, name="<b>Doors & trim</b>"))
 
-    assert "<b>Doors & trim</b>" in get_text(client.get(URL))
+    assert "<b>Doors & trim</b>" in get_text(pm_browser.get(URL))
 
 
 def test_bar_segments_are_stacked_in_proportion_to_their_minutes():
@@ -115,12 +112,12 @@ def test_a_foreman_is_sent_to_sign_in(create_office_client, foreman, project):
     assert create_office_client(foreman).get(URL).url.startswith("/office/sign-in/")
 
 
-def test_the_query_counts_are_constant(client, pm, project):
+def test_the_query_counts_are_constant(pm_browser, pm, project):
     urls = [URL, *(f"{URL}{project.id}/{path}" for path in ROW_PATHS)]
     create_project_activity(project, pm)
-    query_counts = [count_queries(client, url) for url in urls]
+    query_counts = [count_queries(pm_browser, url) for url in urls]
 
     for _ in range(3):
         create_project_activity(project, pm)
 
-    assert [count_queries(client, url) for url in urls] == query_counts
+    assert [count_queries(pm_browser, url) for url in urls] == query_counts

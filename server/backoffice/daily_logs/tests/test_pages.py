@@ -10,54 +10,53 @@ from timekeeping.tests.helpers import TUESDAY, parse_local_time
 URL = "/office/daily-logs/"
 
 
-@pytest.fixture
-def client(create_office_client, pm, time_machine):
+@pytest.fixture(autouse=True)
+def freeze_time_on_thursday_night(time_machine):
     time_machine.move_to(parse_local_time("22:00", "2026-10-08"), tick=False)
-    return create_office_client(pm)
 
 
-def test_todays_log_lists_the_crew_and_the_field_records(client, pm, project):
+def test_todays_log_lists_the_crew_and_the_field_records(pm_browser, pm, project):
     create_project_activity(project, pm)
 
-    text = get_text(client.get(URL))
+    text = get_text(pm_browser.get(URL))
 
     assert "Oak Street Apartments · Thursday, Oct 8, 2026" in text
     for expected_text in ["7:00 AM 3:00 PM 8 h", "Wall framing 8 h", "3 Photos", "Report 2", "Added nails", "Ticket 1"]:
         assert expected_text in text
 
 
-def test_a_punch_from_another_day_shows_its_date(client, worker, project):
+def test_a_punch_from_another_day_shows_its_date(pm_browser, worker, project):
     in_at, out_at = parse_local_time("22:00"), parse_local_time("06:00", TUESDAY)
     TimeEntryFactory(user=worker, project=project, in_at=in_at, out_at=out_at)
 
-    assert "10:00 PM Oct 5 6:00 AM 6 h" in get_text(client.get(URL, {"date": TUESDAY}))
+    assert "10:00 PM Oct 5 6:00 AM 6 h" in get_text(pm_browser.get(URL, {"date": TUESDAY}))
 
 
-def test_a_day_without_records_says_so(client, project):
-    assert "Nothing was recorded on this day" in get_text(client.get(URL))
+def test_a_day_without_records_says_so(pm_browser, project):
+    assert "Nothing was recorded on this day" in get_text(pm_browser.get(URL))
 
 
-def test_omitted_photos_are_counted(client, project, monkeypatch):
+def test_omitted_photos_are_counted(pm_browser, project, monkeypatch):
     monkeypatch.setattr(daily_logs, "MAX_PHOTO_COUNT", 2)
     PhotoFactory.create_batch(3, project=project)
 
-    assert "Showing 2 of 3" in get_text(client.get(URL))
+    assert "Showing 2 of 3" in get_text(pm_browser.get(URL))
 
 
 @pytest.mark.parametrize("date_text", ["0001-01-01", "9999-12-31", "yesterday"])
-def test_an_invalid_date_gets_a_message(client, project, date_text):
-    assert "Enter a valid date." in get_text(client.get(URL, {"date": date_text}))
+def test_an_invalid_date_gets_a_message(pm_browser, project, date_text):
+    assert "Enter a valid date." in get_text(pm_browser.get(URL, {"date": date_text}))
 
 
 def test_another_company_cannot_select_the_project(create_office_client, other_company_admin, project):
     assert "No projects yet" in get_text(create_office_client(other_company_admin).get(URL, {"project": project.id}))
 
 
-def test_the_query_count_is_constant(client, pm, project):
+def test_the_query_count_is_constant(pm_browser, pm, project):
     create_project_activity(project, pm)
-    query_count = count_queries(client, URL)
+    query_count = count_queries(pm_browser, URL)
 
     for _ in range(3):
         create_project_activity(project, pm)
 
-    assert count_queries(client, URL) == query_count
+    assert count_queries(pm_browser, URL) == query_count

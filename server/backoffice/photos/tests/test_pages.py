@@ -9,68 +9,63 @@ from timekeeping.tests.helpers import MONDAY, TUESDAY, parse_local_time
 URL = "/office/photos/"
 
 
-@pytest.fixture
-def client(create_office_client, pm):
-    return create_office_client(pm)
-
-
 def list_photos(client, **query):
     return list(client.get(URL, query).context["page"])
 
 
-def test_photos_are_filtered_by_project_category_and_author(client, company, worker, project):
+def test_photos_are_filtered_by_project_category_and_author(pm_browser, company, worker, project):
     photo = PhotoFactory(project=project, user=worker, category="safety")
     PhotoFactory(project=project, user=worker)
     PhotoFactory(project=project, category="safety")
     PhotoFactory(project__company=company, user=worker, category="safety")
 
-    assert list_photos(client, project=project.id, category="safety", user=worker.id) == [photo]
+    assert list_photos(pm_browser, project=project.id, category="safety", user=worker.id) == [photo]
 
 
-def test_the_date_filter_covers_whole_days_in_the_companys_zone(client, project):
+def test_the_date_filter_covers_whole_days_in_the_companys_zone(pm_browser, project):
     first_photo = PhotoFactory(project=project, taken_at=parse_local_time("00:00"))
     last_photo = PhotoFactory(project=project, taken_at=parse_local_time("23:59"))
     PhotoFactory(project=project, taken_at=parse_local_time("23:59", "2026-10-04"))
     PhotoFactory(project=project, taken_at=parse_local_time("00:00", TUESDAY))
 
-    assert list_photos(client, start_date=MONDAY, end_date=MONDAY) == [last_photo, first_photo]
+    assert list_photos(pm_browser, start_date=MONDAY, end_date=MONDAY) == [last_photo, first_photo]
 
 
-def test_reversed_dates_get_a_message(client):
-    response = client.get(URL, {"start_date": TUESDAY, "end_date": MONDAY})
+def test_reversed_dates_get_a_message(pm_browser):
+    response = pm_browser.get(URL, {"start_date": TUESDAY, "end_date": MONDAY})
 
     assert "The end date is before the start date." in get_text(response)
 
 
-def test_an_empty_filter_result_differs_from_having_no_photos(client):
-    assert "No photos yet" in get_text(client.get(URL))
-    assert "No photos match these filters" in get_text(client.get(URL, {"category": "safety"}))
+def test_an_empty_filter_result_differs_from_having_no_photos(pm_browser):
+    assert "No photos yet" in get_text(pm_browser.get(URL))
+    assert "No photos match these filters" in get_text(pm_browser.get(URL, {"category": "safety"}))
 
 
-def test_a_photo_without_its_file_is_shown_as_uploading(client, project):
+def test_a_photo_without_its_file_is_shown_as_uploading(pm_browser, project):
     photo = PhotoFactory(project=project)
 
-    assert "Still uploading" in get_text(client.get(URL))
-    assert "Still uploading" in get_text(client.get(f"{URL}{photo.id}/"))
+    assert "Still uploading" in get_text(pm_browser.get(URL))
+    assert "Still uploading" in get_text(pm_browser.get(f"{URL}{photo.id}/"))
 
 
-def test_an_annotated_photo_is_shown_beside_its_original(client, project):
+def test_an_annotated_photo_is_shown_beside_its_original(pm_browser, project):
     photo = PhotoFactory(project=project, has_original=True, annotated=ContentFile(b"annotated", "annotated.jpg"))
 
-    response = client.get(f"{URL}{photo.id}/")
+    response = pm_browser.get(f"{URL}{photo.id}/")
 
     assert f'<img src="{URL}{photo.id}/original/' in response.text
     assert f'<img src="{URL}{photo.id}/annotated/' in response.text
-    assert client.get(f"{URL}{photo.id}/annotated/").content == b"annotated"
+    assert pm_browser.get(f"{URL}{photo.id}/annotated/").content == b"annotated"
 
 
-def test_neighbors_follow_the_filtered_list_when_times_are_equal(client, project):
+def test_neighbors_follow_the_filtered_list_when_times_are_equal(pm_browser, project):
     taken_at = timezone.now()
     PhotoFactory.create_batch(3, project=project, category="issue", taken_at=taken_at)
     PhotoFactory.create_batch(3, project=project, taken_at=taken_at)
-    newer_photo, photo, older_photo = list_photos(client, category="issue")
+    newer_photo, photo, older_photo = list_photos(pm_browser, category="issue")
 
-    context = client.get(f"{URL}{photo.id}/", {"category": "issue"}).context
+    context = pm_browser.get(f"{URL}{photo.id}/", {"category": "issue"}).context
 
     assert (context["newer_photo"], context["older_photo"]) == (newer_photo, older_photo)
 
@@ -82,16 +77,16 @@ def test_another_company_cannot_open_a_photo(create_office_client, other_company
     assert create_office_client(other_company_admin).get(f"{URL}{photo.id}/{path}").status_code == 404
 
 
-def test_another_companys_photos_are_not_listed(client):
+def test_another_companys_photos_are_not_listed(pm_browser):
     PhotoFactory()
 
-    assert list_photos(client) == []
+    assert list_photos(pm_browser) == []
 
 
-def test_the_query_count_is_constant(client, company):
+def test_the_query_count_is_constant(pm_browser, company):
     PhotoFactory(project__company=company)
-    query_count = count_queries(client, URL)
+    query_count = count_queries(pm_browser, URL)
 
     PhotoFactory.create_batch(5, project__company=company)
 
-    assert count_queries(client, URL) == query_count
+    assert count_queries(pm_browser, URL) == query_count

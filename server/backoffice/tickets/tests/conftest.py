@@ -4,11 +4,6 @@ from tickets.tests.factories import RateClassFactory, build_equipment, build_lab
 
 
 @pytest.fixture
-def client(create_office_client, pm):
-    return create_office_client(pm, is_htmx=True)
-
-
-@pytest.fixture
 def rate_class(company):
     return RateClassFactory(company=company, hourly_rate_cents=6800)
 

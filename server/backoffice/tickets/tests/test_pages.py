@@ -11,27 +11,27 @@ from tickets.tests.factories import build_labor, create_ticket
 URL = "/office/tickets/"
 
 
-def test_signed_tickets_are_listed_first(client, project, ticket):
+def test_signed_tickets_are_listed_first(pm_browser, project, ticket):
     newer_ticket = create_ticket(project, "draft", date=ticket.date + timedelta(days=1))
 
-    assert list(client.get(URL).context["page"]) == [ticket, newer_ticket]
+    assert list(pm_browser.get(URL).context["page"]) == [ticket, newer_ticket]
 
 
-def test_tickets_are_filtered_by_status_and_age(client, company, project):
+def test_tickets_are_filtered_by_status_and_age(pm_browser, company, project):
     cutoff_date = company.get_today() - timedelta(days=30)
     old_ticket = create_ticket(project, "signed", date=cutoff_date)
     create_ticket(project, "signed", date=cutoff_date + timedelta(days=1))
     create_ticket(project, "approved", date=cutoff_date)
 
-    response = client.get(URL, {"status": "signed", "min_age_days": 30})
+    response = pm_browser.get(URL, {"status": "signed", "min_age_days": 30})
 
     assert list(response.context["page"]) == [old_ticket]
     assert "30 days old" in get_text(response)
 
 
 @pytest.mark.parametrize("status", Ticket.Status.values)
-def test_only_a_signed_ticket_offers_a_decision(client, project, status):
-    response = client.get(f"{URL}{create_ticket(project, status).id}/")
+def test_only_a_signed_ticket_offers_a_decision(pm_browser, project, status):
+    response = pm_browser.get(f"{URL}{create_ticket(project, status).id}/")
 
     assert "Concrete mix 3 bags $12.50 $37.50" in get_text(response)
     assert ("/approve/" in response.text) == (status == "signed")
@@ -46,34 +46,36 @@ def test_only_a_signed_ticket_offers_a_decision(client, project, status):
         ({"day": "2026-10-06"}, "No clocked time 3.5 h"),
     ],
 )
-def test_labor_is_compared_with_clocked_time(client, worker, project, ticket_url, entry_fields, expected_text):
+def test_labor_is_compared_with_clocked_time(pm_browser, worker, project, ticket_url, entry_fields, expected_text):
     create_punched_entry(worker, project, **entry_fields)
 
-    assert expected_text in get_text(client.get(ticket_url))
+    assert expected_text in get_text(pm_browser.get(ticket_url))
 
 
-def test_unpriced_labor_shows_no_grand_total(client, ticket_url):
-    assert "Labor No rate Materials $37.50 Equipment $80.00 Grand total \N{EN DASH}" in get_text(client.get(ticket_url))
+def test_unpriced_labor_shows_no_grand_total(pm_browser, ticket_url):
+    assert "Labor No rate Materials $37.50 Equipment $80.00 Grand total \N{EN DASH}" in get_text(
+        pm_browser.get(ticket_url)
+    )
 
 
-def test_a_ticket_downloads_as_a_pdf(client, ticket_url):
-    assert client.get(f"{ticket_url}pdf/").content.startswith(b"%PDF")
+def test_a_ticket_downloads_as_a_pdf(pm_browser, ticket_url):
+    assert pm_browser.get(f"{ticket_url}pdf/").content.startswith(b"%PDF")
 
 
-def test_a_draft_has_no_signature_image(client, project):
-    assert client.get(f"{URL}{create_ticket(project).id}/signature/").status_code == 404
+def test_a_draft_has_no_signature_image(pm_browser, project):
+    assert pm_browser.get(f"{URL}{create_ticket(project).id}/signature/").status_code == 404
 
 
-def test_an_emailed_pdf_is_recorded_on_the_page(client, ticket_url, mailoutbox):
-    response = client.post(f"{ticket_url}email/", {"email": "dana@example.com"})
+def test_an_emailed_pdf_is_recorded_on_the_page(pm_browser, ticket_url, mailoutbox):
+    response = pm_browser.post(f"{ticket_url}email/", {"email": "dana@example.com"})
 
     assert get_toast(response) == "PDF sent to dana@example.com"
     assert [(message.to, len(message.attachments)) for message in mailoutbox] == [(["dana@example.com"], 1)]
-    assert "Copies sent dana@example.com" in get_text(client.get(ticket_url))
+    assert "Copies sent dana@example.com" in get_text(pm_browser.get(ticket_url))
 
 
-def test_an_invalid_address_sends_nothing(client, ticket_url, mailoutbox):
-    assert "Enter a valid email address." in get_text(client.post(f"{ticket_url}email/", {"email": "dana"}))
+def test_an_invalid_address_sends_nothing(pm_browser, ticket_url, mailoutbox):
+    assert "Enter a valid email address." in get_text(pm_browser.post(f"{ticket_url}email/", {"email": "dana"}))
     assert mailoutbox == []
 
 
@@ -86,20 +88,20 @@ def test_another_companys_tickets_are_not_listed(create_office_client, other_com
     assert "No tickets yet" in get_text(create_office_client(other_company_admin).get(URL))
 
 
-def test_the_lists_query_count_is_constant(client, project, ticket):
-    query_count = count_queries(client, URL)
+def test_the_lists_query_count_is_constant(pm_browser, project, ticket):
+    query_count = count_queries(pm_browser, URL)
 
     for status in Ticket.Status.values:
         create_ticket(project, status)
 
-    assert count_queries(client, URL) == query_count
+    assert count_queries(pm_browser, URL) == query_count
 
 
 @pytest.mark.parametrize("path", ["", "approve/"])
-def test_a_tickets_query_count_is_constant(client, company, project, rate_class, ticket_url, path):
+def test_a_tickets_query_count_is_constant(pm_browser, company, project, rate_class, ticket_url, path):
     workers = UserFactory.create_batch(4, company=company)
     for worker in workers:
         create_punched_entry(worker, project)
     large_ticket = create_ticket(project, "signed", lines=[build_labor(worker) for worker in workers])
 
-    assert count_queries(client, f"{URL}{large_ticket.id}/{path}") == count_queries(client, ticket_url + path)
+    assert count_queries(pm_browser, f"{URL}{large_ticket.id}/{path}") == count_queries(pm_browser, ticket_url + path)

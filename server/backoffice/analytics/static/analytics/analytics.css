@@ -67,7 +67,7 @@
 }
 
 .week-chart-bar rect {
-  fill: var(--pay-class-color);
+  fill: var(--pay-class-color, var(--divider));
 }
 
 .week-chart-value {

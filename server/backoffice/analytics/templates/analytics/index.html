@@ -36,7 +36,7 @@
         </div>
       </div>
       <small>
-        {{ period.project.name }} · {{ period.start_date|month_day }} – {{ period.end_date|full_date }}.
+        {{ period.project.name }} · {{ period.start_date|month_day }} – {{ period.end_date|month_day }}.
         {% translate "A shift counts once it has ended, as on the timesheets." %}
       </small>
     </div>

@@ -5,5 +5,5 @@
 {% endblock %}
 
 {% block subtitle %}
-  {% with dates=dates|default:period %}{{ period.project.name }} · {{ dates.start_date|month_day }} – {{ dates.end_date|full_date }}{% endwith %}
+  {% with dates=dates|default:period %}{{ period.project.name }} · {{ dates.start_date|month_day }} – {{ dates.end_date|month_day }}{% endwith %}
 {% endblock %}

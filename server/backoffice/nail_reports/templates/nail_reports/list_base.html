@@ -1,7 +1,7 @@
 {% extends "office/base.html" %}
 
 {% block title %}{% translate "Nail reports" %}{% endblock %}
-{% block subtitle %}{% translate "Fastener checks from the field. Each failed item is an issue until it is corrected." %}{% endblock %}
+{% block subtitle %}{% translate "Fastener checks from the field, and what is left to correct." %}{% endblock %}
 {% block actions %}{% include "office/parts/live_status.html" %}{% endblock %}
 
 {% block content %}

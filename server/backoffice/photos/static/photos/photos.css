@@ -50,6 +50,17 @@
   padding-block: 2px;
 }
 
+.photo-badge {
+  position: absolute;
+  top: 8px;
+  right: 8px;
+  padding: 4px 8px;
+  border-radius: var(--radius-small);
+  background: var(--surface);
+  color: var(--primary);
+  font-size: 0.75rem;
+}
+
 .photo-caption {
   display: grid;
   padding: 10px 12px;

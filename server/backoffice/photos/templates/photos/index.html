@@ -16,11 +16,7 @@
         <a class="button small" href="{% url 'photos:archive' %}{% querystring page=None %}">{% icon "download" %}{% translate "Download ZIP" %}</a>
       </div>
       {% querystring as link_query %}
-      {% regroup page by taken_at|full_date as days %}
-      {% for day, photos in days %}
-        <h2>{{ day }}</h2>
-        {% include "photos/parts/photo_grid.html" with has_captions=True %}
-      {% endfor %}
+      {% include "photos/parts/photo_grid.html" with photos=page has_captions=True %}
       {% pagination page %}
     {% elif filter_form.has_changed %}
       <div class="card">{% empty_state "camera" _("No photos match these filters") url=request.path action=_("Clear filters") %}</div>

@@ -10,6 +10,8 @@
         <g class="week-chart-bar">
           {% for segment in column.segments %}
             <rect class="pay-class-{{ segment.pay_class }}" x="10%" y="{{ segment.y }}" width="80%" height="{{ segment.height }}"/>
+          {% empty %}
+            <rect x="10%" y="{{ chart.baseline_y|add:-3 }}" width="80%" height="3"/>
           {% endfor %}
         </g>
         <text class="week-chart-value" x="50%" y="{{ column.top_y }}" dy="-7">{{ column.week.worked_minutes|hours:0 }}</text>

@@ -6,6 +6,7 @@
       <span class="row-text">
         <a href="{% url 'nail_reports:detail' issue.item.report_id %}">{{ issue.item|item_title }} · {{ issue.item.report.location }}</a>
         <small>{{ issue.project.name }} · {{ issue.opened_at|full_date }} · {% include "nail_reports/parts/measurement.html" with item=issue.item %}</small>
+        {% if issue.item.note %}<small>{{ issue.item.note }}</small>{% endif %}
         {% if issue.resolved_at %}<small>{{ issue.resolved_by.full_name }}: {{ issue.resolution_note }}</small>{% endif %}
       </span>
       {% if issue.resolved_at %}

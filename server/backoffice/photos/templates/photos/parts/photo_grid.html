@@ -10,11 +10,15 @@
             <small>{% icon "cloud-arrow-up" %} {% translate "Still uploading" %}</small>
           {% endif %}
           {% include "photos/parts/category_chip.html" %}
+          {% if photo.annotated %}
+            <span class="photo-badge" title="{% translate 'Marked up' %}">{% icon "pen" %}<span class="visually-hidden">{% translate "Marked up" %}</span></span>
+          {% endif %}
         </span>
         {% if has_captions %}
           <span class="photo-caption">
             <span>{{ photo.note|default:photo.project.name|truncatechars:120 }}</span>
-            <small>{{ photo.taken_at|clock_time }} · {{ photo.user.full_name }}</small>
+            <small>{{ photo.user.full_name }} · {{ photo.project.code }}</small>
+            <small>{{ photo.taken_at|date_time }}</small>
           </span>
         {% endif %}
       </a>

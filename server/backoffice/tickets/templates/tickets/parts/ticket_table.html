@@ -4,7 +4,6 @@
     <thead>
       <tr>
         <th scope="col">{% translate "Ticket" %}</th>
-        {% if has_project_column %}<th scope="col">{% translate "Project" %}</th>{% endif %}
         <th scope="col">{% translate "Date" %}</th>
         <th class="numeric" scope="col">{% translate "Labor" %}</th>
         <th class="numeric" scope="col">{% translate "Amount" %}</th>
@@ -16,11 +15,10 @@
         <tr>
           <th scope="row">
             <span class="row-text">
-              <a href="{% url 'tickets:detail' ticket.id %}">{% blocktranslate with number=ticket.number %}Ticket {{ number }}{% endblocktranslate %}</a>
+              <a href="{% url 'tickets:detail' ticket.id %}">{% blocktranslate with number=ticket.number %}Ticket {{ number }}{% endblocktranslate %}{% if has_project_names %} · {{ ticket.project.name }}{% endif %}</a>
               <small>{{ ticket.description|truncatechars:80 }}</small>
             </span>
           </th>
-          {% if has_project_column %}<td>{{ ticket.project.name }}</td>{% endif %}
           <td class="nowrap">
             {{ ticket.date|full_date }}
             {% if not ticket.decided_at and ticket.date|age_days > 0 %}
