@@ -76,6 +76,10 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
+    files: ["server/**/static/**/*.js"],
+    languageOptions: { globals: { htmx: "readonly" } },
+  },
+  {
     // Playwright requires a destructured first parameter, even for a fixture with no dependencies.
     files: ["e2e/**"],
     rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
