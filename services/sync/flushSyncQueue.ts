@@ -1,14 +1,13 @@
 import { type ApiError, toApiError } from "@/services/api/errors";
 import type { AppThunk, RootState } from "@/services/redux/store";
 import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { splitIntoBatches } from "@/services/sync/batches";
 import { updateQueueRecords } from "@/services/sync/queueStorage";
 import { releaseSyncedRecords } from "@/services/sync/releaseSyncedRecords";
 import { selectQueueRecords, selectSyncError, syncActions } from "@/services/sync/syncSlice";
 import type { QueueRecord } from "@/services/sync/types";
 import { uploadQueuedFiles } from "@/services/sync/uploadFiles";
 import { uploadRecords } from "@/services/sync/uploadRecords";
-
-export const MAX_BATCH_SIZE = 50;
 
 const MISSING_RESULT_ERROR: ApiError = {
   status: 200,
@@ -23,15 +22,6 @@ function selectRecordsInState(state: RootState, userId: string, syncState: Queue
   return isSignedIn ? selectQueueRecords(state).filter((record) => record.syncState === syncState) : [];
 }
 
-/** Sends one empty batch if there are no `records`, which updates the last sync time that the foreman sees. */
-function uploadInBatches(userId: string, records: QueueRecord[]): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    for (let start = 0; start < Math.max(records.length, 1); start += MAX_BATCH_SIZE) {
-      await dispatch(uploadRecords(userId, records.slice(start, start + MAX_BATCH_SIZE)));
-    }
-  };
-}
-
 function syncRecords(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const listRecords = (syncState: QueueRecord["syncState"]) => selectRecordsInState(getState(), userId, syncState);
@@ -39,7 +29,10 @@ function syncRecords(userId: string): AppThunk<Promise<void>> {
     // Replaying a rejected item changes nothing on the server, and returns the PM's decision if there is one.
     const undecidedRecords = listRecords("rejected").filter(({ dismissalReason }) => dismissalReason === undefined);
 
-    await dispatch(uploadInBatches(userId, [...pendingRecords, ...undecidedRecords]));
+    // An empty batch updates the last sync time that the foreman sees.
+    for (const batch of splitIntoBatches([...pendingRecords, ...undecidedRecords])) {
+      await dispatch(uploadRecords(userId, batch));
+    }
     const completeRecords = listRecords("synced").filter(({ files }) => files === undefined);
     await dispatch(releaseSyncedRecords(userId, completeRecords));
     if (listRecords("pending").some((record) => pendingRecords.includes(record))) {

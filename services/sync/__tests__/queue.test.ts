@@ -11,7 +11,7 @@ import {
 } from "@/dev/testing/syncItems";
 import { enqueueSyncItem, flushSyncQueue, selectPendingCount, selectQueueRecords } from "@/services/sync";
 import { calculateBackoffMs } from "@/services/sync/backoff";
-import { MAX_BATCH_SIZE } from "@/services/sync/flushSyncQueue";
+import { MAX_BATCH_JSON_LENGTH, MAX_BATCH_SIZE } from "@/services/sync/batches";
 import { runBackgroundSync } from "@/services/sync/runBackgroundSync";
 
 const { clockIn, clockOut } = createShiftInputs();
@@ -125,6 +125,27 @@ test("uploads a long queue in ordered batches", async () => {
   expect(listReceivedItemIds(server)).toEqual(items.map(({ id }) => id));
   expect(Math.max(...listSentBatches(server).map((batch) => batch.items.length))).toBe(MAX_BATCH_SIZE);
 });
+
+test.each([
+  { sizeRatio: 0.4, expectedBatchSizes: [2, 2] },
+  { sizeRatio: 1.5, expectedBatchSizes: [1, 1, 1, 1] },
+])(
+  "splits three items of $sizeRatio times the batch length limit and a punch into $expectedBatchSizes",
+  async ({ sizeRatio, expectedBatchSizes }) => {
+    const { network, server, store } = await startSignedInApp();
+    network.setConnected(false);
+    const largeInput = { ...clockOut, padding: "x".repeat(sizeRatio * MAX_BATCH_JSON_LENGTH) };
+    for (const input of [largeInput, largeInput, largeInput, clockIn]) {
+      await enqueueAndWait(store, input);
+    }
+    server.requests.length = 0;
+
+    network.setConnected(true);
+    await store.dispatch(flushSyncQueue());
+
+    expect(listSentBatches(server).map(({ items }) => items.length)).toEqual(expectedBatchSizes);
+  },
+);
 
 test("holds an item saved during an upload until that upload ends", async () => {
   const { server, store } = await startSignedInApp();
