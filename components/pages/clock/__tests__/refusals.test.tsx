@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { listUploadedItems, OAK_STREET, renderWorkerApp } from "@/dev/testing/renderWorkerApp";
 import { createInstant, setSystemTime } from "@/dev/testing/systemTime";
@@ -63,6 +63,21 @@ test.each([
 
   expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+});
+
+test("the face check offers Ask my foreman after 15 seconds without a usable face", async () => {
+  const app = await renderWorkerApp({ prepare: ({ face }) => face.setCondition("too_dark") });
+  jest.useFakeTimers();
+  await pressButton("CLOCK IN");
+  await screen.findByText("Find more light");
+  await act(() => jest.advanceTimersByTime(14_000));
+  expect(screen.queryByRole("button", { name: "Ask my foreman" })).not.toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTime(1_000));
+
+  await userEvent.press(screen.getByRole("button", { name: "Ask my foreman" }));
+
+  await screen.findByText(/you first tried at/);
+  expect(await listUploadedItems(app)).toMatchObject([{ type: "help_request", punchType: "clock_in", cause: "other" }]);
 });
 
 test("every attempt outside the fence is logged, and none opens an entry", async () => {
