@@ -3898,6 +3898,72 @@ components:
       required:
       - code
       - name
+    CrewBreakEndItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - crew_break_end
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        userId:
+          type: string
+          format: uuid
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - type
+      - userId
+    CrewBreakStartItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - crew_break_start
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        userId:
+          type: string
+          format: uuid
+        breakType:
+          enum:
+          - meal
+          - rest
+          type: string
+      required:
+      - breakType
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - type
+      - userId
     CrewClockInItemRequest:
       type: object
       properties:
@@ -4521,9 +4587,29 @@ components:
       type: object
       properties:
         database:
+          enum:
+          - ok
+          - unavailable
           type: string
+        redis:
+          enum:
+          - ok
+          - unavailable
+          type: string
+        beat:
+          enum:
+          - ok
+          - unavailable
+          type: string
+        beatLastRunAt:
+          type: string
+          format: date-time
+          nullable: true
       required:
+      - beat
+      - beatLastRunAt
       - database
+      - redis
     HelpRequest:
       type: object
       properties:
@@ -4662,6 +4748,9 @@ components:
         sha256:
           type: string
           description: Empty until the file is built.
+        heldWorkerCount:
+          type: integer
+          description: Workers with a week that was left for a later file.
         manualAdjustmentCount:
           type: integer
           description: Negative adjustments that the format could not carry.
@@ -4670,6 +4759,7 @@ components:
       - error
       - fileName
       - format
+      - heldWorkerCount
       - id
       - manualAdjustmentCount
       - nextRetryAt
@@ -6936,6 +7026,8 @@ components:
       - $ref: '#/components/schemas/SwitchJobItemRequest'
       - $ref: '#/components/schemas/CrewClockInItemRequest'
       - $ref: '#/components/schemas/CrewClockOutItemRequest'
+      - $ref: '#/components/schemas/CrewBreakStartItemRequest'
+      - $ref: '#/components/schemas/CrewBreakEndItemRequest'
       - $ref: '#/components/schemas/ForemanClockInItemRequest'
       - $ref: '#/components/schemas/ForemanClockOutItemRequest'
       - $ref: '#/components/schemas/OutsideFenceAttemptItemRequest'
@@ -6964,6 +7056,8 @@ components:
           switch_job: '#/components/schemas/SwitchJobItemRequest'
           crew_clock_in: '#/components/schemas/CrewClockInItemRequest'
           crew_clock_out: '#/components/schemas/CrewClockOutItemRequest'
+          crew_break_start: '#/components/schemas/CrewBreakStartItemRequest'
+          crew_break_end: '#/components/schemas/CrewBreakEndItemRequest'
           foreman_clock_in: '#/components/schemas/ForemanClockInItemRequest'
           foreman_clock_out: '#/components/schemas/ForemanClockOutItemRequest'
           outside_fence_attempt: '#/components/schemas/OutsideFenceAttemptItemRequest'
