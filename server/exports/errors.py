@@ -7,7 +7,7 @@ class ErrorCode(StrEnum):
     INVALID_PAYCHEX_WORKER_ID = auto()
     DUPLICATE_FILE_NUMBER = auto()
     DUPLICATE_NAME = auto()
-    MISSING_CUSTOMER = auto()
+    MISSING_NAME = auto()
     INVOICE_NUMBER_TOO_LONG = auto()
     TOO_MANY_ROWS = auto()
     INTERNAL_ERROR = auto()

@@ -5,8 +5,6 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from django.db.models import Q
-
 from accounts.models import Company
 from exports.models import Export, Target
 from exports.periods import Period
@@ -41,17 +39,19 @@ class Invoice:
         """Tickets are numbered per project, so the project code makes the number unique."""
         return f"{self.ticket.project.code}-TM-{self.ticket.number:04}"
 
+    @property
+    def customer_name(self) -> str:
+        return self.ticket.project.customer_name or self.ticket.project.name
+
 
 def filter_unbilled_tickets(company: Company) -> TicketQuerySet:
     return Ticket.objects.filter(company=company, status=Ticket.Status.APPROVED, billing=None)
 
 
 def filter_tickets_to_bill(company: Company, period: Period) -> TicketQuerySet:
-    """Return the tickets of `period`, and those that were approved after an earlier period was exported."""
-    date_condition = Q()
-    for covered in (period, *Export.objects.list_exported_periods(company, Target.ACCOUNTING)):
-        date_condition |= Q(date__range=(covered.start, covered.end))
-    return filter_unbilled_tickets(company).filter(date_condition, date__lte=period.end)
+    """Return the unbilled tickets from the first day that was ever exported to the end of `period`."""
+    first_day = min([period, *Export.objects.list_exported_periods(company, Target.ACCOUNTING)]).start
+    return filter_unbilled_tickets(company).filter(date__range=(first_day, period.end))
 
 
 def build_invoice(ticket: Ticket, issue_date: date) -> Invoice:

@@ -1,6 +1,7 @@
 """The names and codes that files show in place of ids."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
@@ -15,6 +16,7 @@ class Worker(NamedTuple):
     first_name: str
     employee_number: str
     id: UUID
+    deactivated_at: datetime | None
 
     @property
     def full_name(self) -> str:

@@ -17,7 +17,7 @@ ERROR_TEMPLATES = {
     ErrorCode.DUPLICATE_NAME: _(
         "This format matches people by name, and more than one is called %(names)s. Give each a distinct name."
     ),
-    ErrorCode.MISSING_CUSTOMER: _("Add a customer name to these projects: %(names)s."),
+    ErrorCode.MISSING_NAME: _("This format needs everyone's first and last name. Check %(names)s."),
     ErrorCode.INVOICE_NUMBER_TOO_LONG: _(
         "QuickBooks takes invoice numbers of up to 21 characters. Shorten the project code in %(names)s."
     ),

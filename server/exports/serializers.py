@@ -21,6 +21,9 @@ class IntegrationExportSerializer(ExportInputSerializer):
     nextRetryAt = serializers.DateTimeField(source="next_retry_at", allow_null=True)
     fileName = serializers.CharField(source="file_name", help_text="Empty until the file is built.")
     sha256 = serializers.CharField(help_text="Empty until the file is built.")
+    heldWorkerCount = serializers.IntegerField(
+        source="held_worker_count", help_text="Workers with a week that was left for a later file."
+    )
     manualAdjustmentCount = serializers.IntegerField(
         source="manual_adjustment_count", help_text="Negative adjustments that the format could not carry."
     )

@@ -17,7 +17,7 @@ from exports.messages import format_error_message
 from exports.models import Export, Integration, Target
 from exports.models.exports import MINIMUM_ROLES, list_permitted_targets
 from exports.services import delivery, exports, integrations
-from exports.services.preview import preview_invoices, suggest_period
+from exports.services.preview import preview_invoices, preview_job_cost, suggest_period
 
 
 @office_view
@@ -77,8 +77,11 @@ def start_export(request: HttpRequest, target: str) -> HttpResponse:
         exports.request_export(actor=actor, target=target, **form.cleaned_data)
         return complete_action(request, _("Export started"))
 
-    invoices = preview_invoices(actor=actor, period=period) if period and target == Target.ACCOUNTING else None
-    context = {"form": form, "integration": integration, "invoices": invoices}
+    context: dict[str, object] = {"form": form, "integration": integration}
+    if period and target == Target.ACCOUNTING:
+        context["invoices"] = preview_invoices(actor=actor, period=period)
+    if period and target == Target.PM:
+        context["job_cost"] = preview_job_cost(actor=actor, period=period)
     return render(request, "integrations/export_dialog.html", context)
 
 

@@ -5,6 +5,7 @@ from django.conf import settings
 from django.core.mail import EmailMessage
 from django.utils import translation
 from django.utils.translation import gettext as _
+from django.utils.translation import ngettext
 
 from exports.delivery.message import Attachment, Message
 from exports.errors import ErrorCode, ExportError
@@ -41,6 +42,13 @@ def _describe_export(attachment: Attachment) -> tuple[str, list[str]]:
     export = attachment.export
     values = {"target": export.get_target_display(), "start": export.period_start, "end": export.period_end}
     paragraphs = [_("The file from Hourbeam is attached. Import it only once.")]
+    if count := export.held_worker_count:
+        template = ngettext(
+            "Hours of %(count)s person are held back. They will be in a later file.",
+            "Hours of %(count)s people are held back. They will be in a later file.",
+            count,
+        )
+        paragraphs.append(template % {"count": count})
     if attachment.manual_adjustment_count:
         paragraphs.append(
             _("Some negative adjustments are not in the file. Hourbeam's Payroll page lists them for entry by hand.")

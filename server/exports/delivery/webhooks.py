@@ -105,6 +105,7 @@ def _describe_attachment(attachment: Attachment) -> dict[str, str | int]:
         "format": export.format,
         "periodStart": export.period_start.isoformat(),
         "periodEnd": export.period_end.isoformat(),
+        "heldWorkerCount": export.held_worker_count,
         "manualAdjustmentCount": attachment.manual_adjustment_count,
         "fileName": export.file_name,
         "contentType": attachment.content_type,

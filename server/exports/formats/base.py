@@ -7,7 +7,7 @@ from typing import Generic, TypeVar
 
 from exports.formats.writers import Cells, CellValue, FileType
 from exports.labels import Labels, Worker
-from exports.payroll.rows import NegativeAdjustment, PayrollRow
+from exports.ledger.rows import NegativeAdjustment, PayrollRow
 from exports.periods import Period
 
 RowT = TypeVar("RowT")
@@ -28,6 +28,8 @@ class FormatContext:
     period: Period
     settings: dict[str, str]
     labels: Labels
+    # 1 for the first file whose period ends on this day, 2 for the next, and so on.
+    sequence_number: int
 
 
 class FileFormat(ABC, Generic[RowT]):
@@ -40,7 +42,8 @@ class FileFormat(ABC, Generic[RowT]):
         """Yield the header and then the data rows."""
 
     def get_file_name(self, context: FormatContext) -> str:
-        return f"{self.file_name_prefix}_{context.period.start}_{context.period.end}.{self.file_type.extension}"
+        suffix = f"_{context.sequence_number}" if context.sequence_number > 1 else ""
+        return f"{self.file_name_prefix}_{context.period.start}_{context.period.end}{suffix}.{self.file_type.extension}"
 
     def resolve_settings(self, stored_values: dict[str, str]) -> dict[str, str]:
         return {setting.name: stored_values.get(setting.name, setting.default) for setting in self.settings}
@@ -50,8 +53,8 @@ class PayrollFormat(FileFormat[PayrollRow]):
     file_name_prefix = "payroll"
     supports_negative_hours = False
 
-    def validate_workers(self, workers: list[Worker]) -> None:
-        """Raise `ExportError` naming each worker whom the receiving system could not identify."""
+    def validate_workers(self, workers: list[Worker], all_workers: list[Worker]) -> None:
+        """Raise `ExportError` naming each of `workers` whom the receiving system could not identify."""
 
     def list_omitted_adjustments(self, row: PayrollRow) -> list[NegativeAdjustment]:
         """Return the minutes of `row` that `lay_out_rows` leaves out."""

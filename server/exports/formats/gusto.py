@@ -2,13 +2,12 @@ import re
 from collections.abc import Iterable, Iterator
 from itertools import groupby
 
-from exports.errors import ErrorCode
 from exports.formats.base import FormatContext, PayrollFormat
-from exports.formats.worker_checks import normalize_name, require_distinct_keys
+from exports.formats.worker_checks import require_both_names, require_distinct_names
 from exports.formats.writers import UTF8_CSV, Cells
 from exports.labels import Worker
+from exports.ledger.rows import PayrollRow
 from exports.pay_minutes import sum_minutes
-from exports.payroll.rows import PayrollRow
 
 HEADER = [
     "last_name",
@@ -24,10 +23,9 @@ HEADER = [
 class GustoFormat(PayrollFormat):
     file_type = UTF8_CSV
 
-    def validate_workers(self, workers: list[Worker]) -> None:
-        names_without_id = {normalize_name(worker) for worker in workers if not _get_gusto_id(worker)}
-        matched_by_name = [worker for worker in workers if normalize_name(worker) in names_without_id]
-        require_distinct_keys(matched_by_name, normalize_name, ErrorCode.DUPLICATE_NAME)
+    def validate_workers(self, workers: list[Worker], all_workers: list[Worker]) -> None:
+        require_both_names(workers)
+        require_distinct_names([worker for worker in workers if not _get_gusto_id(worker)], all_workers)
 
     def lay_out_rows(self, rows: Iterable[PayrollRow], context: FormatContext) -> Iterator[Cells]:
         yield HEADER

@@ -1,11 +1,11 @@
 from collections.abc import Iterable, Iterator
 
-from exports.errors import ErrorCode
 from exports.formats.base import FormatContext, FormatSetting, PayrollFormat, order_cells
-from exports.formats.worker_checks import normalize_name, require_distinct_keys
+from exports.formats.worker_checks import require_distinct_names
 from exports.formats.writers import IIF, Cells
 from exports.labels import Worker
-from exports.payroll.rows import Line, NegativeAdjustment, PayrollRow
+from exports.ledger.netting import list_net_lines
+from exports.ledger.rows import Line, NegativeAdjustment, PayrollRow
 from projects.models import Project
 
 TIMER_HEADER = ["!TIMERHDR", "VER", "REL", "COMPANYNAME", "IMPORTEDBEFORE", "FROMTIMER", "COMPANYCREATETIME"]
@@ -43,13 +43,13 @@ class IifFormat(PayrollFormat):
         FormatSetting("iif_company_create_time", "", r"[0-9]{0,12}"),
     )
 
-    def validate_workers(self, workers: list[Worker]) -> None:
-        require_distinct_keys(workers, normalize_name, ErrorCode.DUPLICATE_NAME)
+    def validate_workers(self, workers: list[Worker], all_workers: list[Worker]) -> None:
+        require_distinct_names(workers, all_workers)
 
     def list_omitted_adjustments(self, row: PayrollRow) -> list[NegativeAdjustment]:
         return [
             NegativeAdjustment(row.worker, row.week_start, line.minutes.negative_part, line.day, line.project_id)
-            for line in row.lines
+            for line in list_net_lines(row.lines)
             if any(line.minutes.negative_part)
         ]
 
@@ -62,25 +62,28 @@ class IifFormat(PayrollFormat):
 
         yield ACTIVITY_HEADER
         for row in rows:
-            for line in row.lines:
+            for line in list_net_lines(row.lines):
                 yield from _lay_out_line(row.worker, line, context)
 
 
 def _lay_out_line(worker: Worker, line: Line, context: FormatContext) -> Iterator[Cells]:
     labels, settings = context.labels, context.settings
     service_item = labels.cost_codes[line.cost_code_id].name if line.cost_code_id else settings["iif_service_item"]
+    # A pay run in QuickBooks takes only the time that is dated in its period.
+    activity_date = max(line.day, context.period.start)
     for payroll_item, minutes in zip(PAYROLL_ITEM_SETTINGS, line.minutes.positive_part, strict=True):
         for duration in _split_duration(minutes):
             yield order_cells(
                 ACTIVITY_HEADER,
                 {
                     "!TIMEACT": "TIMEACT",
-                    "DATE": f"{line.day:%m/%d/%y}",
+                    "DATE": f"{activity_date:%m/%d/%y}",
                     "JOB": _get_job_name(labels.projects[line.project_id]),
                     "EMP": worker.full_name,
                     "ITEM": service_item,
                     "PITEM": settings[payroll_item.name],
                     "DURATION": duration,
+                    "NOTE": "" if activity_date == line.day else f"Worked on {line.day:%m/%d/%y}",
                     "XFERTOPAYROLL": "Y",
                     "BILLINGSTATUS": "0",
                 },

@@ -2,7 +2,7 @@ from collections.abc import Iterable, Iterator
 
 from exports.formats.base import FileFormat, FormatContext
 from exports.formats.writers import Cells, FileType
-from exports.job_cost import JobCostRow
+from exports.ledger.rows import Line
 from exports.pay_minutes import convert_to_hours
 
 HEADER = [
@@ -21,24 +21,27 @@ HEADER = [
 ]
 
 
-class JobCostFormat(FileFormat[JobCostRow]):
+class JobCostFormat(FileFormat[Line]):
     file_name_prefix = "job_cost"
 
     def __init__(self, file_type: FileType) -> None:
         self.file_type = file_type
 
-    def lay_out_rows(self, rows: Iterable[JobCostRow], context: FormatContext) -> Iterator[Cells]:
+    def lay_out_rows(self, rows: Iterable[Line], context: FormatContext) -> Iterator[Cells]:
+        labels = context.labels
         yield HEADER
-        for row in rows:
+        for line in rows:
+            project, worker = labels.projects[line.project_id], labels.workers[line.user_id]
+            cost_code = labels.cost_codes[line.cost_code_id] if line.cost_code_id else None
             yield [
-                row.day,
-                row.project_code,
-                row.project_name,
-                row.cost_code,
-                row.cost_code_name,
-                row.worker.employee_number,
-                row.worker.last_name,
-                row.worker.first_name,
-                *row.minutes.hours,
-                convert_to_hours(sum(row.minutes)),
+                line.day,
+                project.code,
+                project.name,
+                cost_code.code if cost_code else "",
+                cost_code.name if cost_code else "",
+                worker.employee_number,
+                worker.last_name,
+                worker.first_name,
+                *line.minutes.hours,
+                convert_to_hours(sum(line.minutes)),
             ]

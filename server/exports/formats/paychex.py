@@ -5,7 +5,7 @@ from exports.formats.base import FormatContext, FormatSetting, PayrollFormat, or
 from exports.formats.worker_checks import require_employee_numbers
 from exports.formats.writers import ASCII_CSV, Cells
 from exports.labels import Worker
-from exports.payroll.rows import PayrollRow
+from exports.ledger.rows import PayrollRow
 
 COLUMNS = [
     "Client ID",
@@ -46,7 +46,7 @@ class PaychexFormat(PayrollFormat):
         FormatSetting("paychex_column_count", "16", r"16|17"),
     )
 
-    def validate_workers(self, workers: list[Worker]) -> None:
+    def validate_workers(self, workers: list[Worker], all_workers: list[Worker]) -> None:
         require_employee_numbers(workers, r"[A-Za-z0-9]{1,10}", ErrorCode.INVALID_PAYCHEX_WORKER_ID)
 
     def lay_out_rows(self, rows: Iterable[PayrollRow], context: FormatContext) -> Iterator[Cells]:

@@ -2,7 +2,7 @@ from collections.abc import Iterable, Iterator
 
 from exports.formats.base import FormatContext, PayrollFormat
 from exports.formats.writers import Cells, FileType
-from exports.payroll.rows import PayrollRow
+from exports.ledger.rows import PayrollRow
 
 HEADER = [
     "Employee number",

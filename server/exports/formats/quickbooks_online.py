@@ -43,7 +43,6 @@ class QuickBooksOnlineFormat(InvoiceFormat):
     )
 
     def validate_invoices(self, invoices: list[Invoice]) -> None:
-        super().validate_invoices(invoices)
         if numbers := [invoice.number for invoice in invoices if len(invoice.number) > MAX_INVOICE_NUMBER_LENGTH]:
             raise ExportError(ErrorCode.INVOICE_NUMBER_TOO_LONG, names=numbers)
 
@@ -69,7 +68,7 @@ class QuickBooksOnlineFormat(InvoiceFormat):
 def _get_first_line_values(invoice: Invoice, context: FormatContext) -> dict[str, CellValue]:
     payment_days = int(context.settings["payment_days"])
     return {
-        "*Customer": invoice.ticket.project.customer_name,
+        "*Customer": invoice.customer_name,
         "*InvoiceDate": format_date(invoice.issue_date),
         "*DueDate": format_date(get_due_date(invoice, context)),
         "Terms": f"Net {payment_days}" if payment_days else "Due on receipt",

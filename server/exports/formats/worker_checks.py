@@ -18,7 +18,22 @@ def require_distinct_keys(workers: list[Worker], get_key: Callable[[Worker], str
     _reject_workers([worker for worker in workers if key_counts[get_key(worker)] > 1], code)
 
 
-def normalize_name(worker: Worker) -> str:
+def require_distinct_names(matched_by_name: list[Worker], all_workers: list[Worker]) -> None:
+    """Compare with every active worker, because one who has no row in the file could still receive the hours."""
+    name_counts = Counter(
+        map(_normalize_name, {*matched_by_name, *(worker for worker in all_workers if worker.deactivated_at is None)})
+    )
+    duplicates = [worker for worker in matched_by_name if name_counts[_normalize_name(worker)] > 1]
+    _reject_workers(duplicates, ErrorCode.DUPLICATE_NAME)
+
+
+def require_both_names(workers: list[Worker]) -> None:
+    _reject_workers(
+        [worker for worker in workers if not (worker.first_name and worker.last_name)], ErrorCode.MISSING_NAME
+    )
+
+
+def _normalize_name(worker: Worker) -> str:
     return " ".join(anyascii(worker.full_name).lower().split())
 
 

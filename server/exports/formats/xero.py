@@ -63,7 +63,7 @@ class XeroFormat(InvoiceFormat):
                 yield order_cells(
                     HEADER,
                     {
-                        "*ContactName": project.customer_name,
+                        "*ContactName": invoice.customer_name,
                         "EmailAddress": project.customer_email,
                         "*InvoiceNumber": invoice.number,
                         "Reference": project.name,

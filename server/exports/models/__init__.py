@@ -1,6 +1,6 @@
 from exports.models.exports import Export
 from exports.models.integrations import Destination, Format, Integration, Target
-from exports.models.ledger import BilledTicket, ChangeMarker, ManualAdjustment, PayrollLine
+from exports.models.ledger import BilledTicket, ChangeMarker, LedgerLine, ManualAdjustment
 
 __all__ = [
     "BilledTicket",
@@ -9,7 +9,7 @@ __all__ = [
     "Export",
     "Format",
     "Integration",
+    "LedgerLine",
     "ManualAdjustment",
-    "PayrollLine",
     "Target",
 ]

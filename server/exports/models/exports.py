@@ -4,7 +4,7 @@ from typing import Self
 
 import pgtrigger
 from django.db import models
-from django.db.models import Count, Q
+from django.db.models import Count, Min, Q, Window
 from django.utils import timezone
 
 from accounts.models import Company, User
@@ -42,9 +42,13 @@ class ExportQuerySet(CompanyQuerySet["Export"]):
         return exports.annotate(manual_adjustment_count=Count("manual_adjustments"))
 
     def list_exported_periods(self, company: Company, target: str) -> list[Period]:
-        """Return the disjoint periods, in date order, that the built files of `target` cover."""
-        dates = self.filter(company=company, target=target).filter_built().values_list("period_start", "period_end")
-        return merge_periods(Period(start, end) for start, end in dates)
+        """Return the disjoint periods, in date order, that the built files of `target` cover.
+
+        A file covers the days up to its period's end, from the earliest start of any export before it.
+        """
+        exports = self.filter(company=company, target=target).filter_built()
+        first_day = Window(Min("period_start"), order_by=["built_at", "-period_start"])
+        return merge_periods(Period(start, end) for start, end in exports.values_list(first_day, "period_end"))
 
 
 class Export(BaseModel):
@@ -74,6 +78,7 @@ class Export(BaseModel):
     file = models.FileField(upload_to=get_storage_path, max_length=200, blank=True)
     file_name = models.CharField(max_length=80, blank=True)
     sha256 = models.CharField(max_length=64, blank=True)
+    held_worker_count = models.PositiveIntegerField(default=0)
 
     objects = ExportQuerySet.as_manager()
 

@@ -5,6 +5,7 @@ from django.db import models
 
 from accounts.models import Company, User
 from exports.models.exports import Export
+from exports.models.integrations import Target
 from exports.pay_minutes import PayMinutes
 from projects.models import CostCode, Project
 from tickets.models import Ticket
@@ -28,11 +29,12 @@ class SignedMinutes(models.Model):
         return PayMinutes(self.regular_minutes, self.overtime_minutes, self.double_time_minutes)
 
 
-class PayrollLine(SignedMinutes):
-    """The sum of all lines for a worker, day, project and cost code is what payroll has received for it."""
+class LedgerLine(SignedMinutes):
+    """The sum of all lines for a worker, day, project and cost code is what `target` has received for it."""
 
     company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="+", db_index=False)
-    export = models.ForeignKey(Export, on_delete=models.PROTECT, related_name="payroll_lines")
+    target = models.CharField(max_length=10, choices=Target)
+    export = models.ForeignKey(Export, on_delete=models.PROTECT, related_name="lines")
     day = models.DateField()
     project = models.ForeignKey(Project, on_delete=models.PROTECT, related_name="+", db_index=False)
     cost_code = models.ForeignKey(
@@ -41,7 +43,7 @@ class PayrollLine(SignedMinutes):
     is_adjustment = models.BooleanField()
 
     class Meta:
-        indexes = [models.Index(fields=["company", "week_start", "user"])]
+        indexes = [models.Index(fields=["company", "target", "day", "user"])]
         triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
 
 
@@ -66,17 +68,22 @@ class BilledTicket(models.Model):
 
 
 class ChangeMarker(models.Model):
-    """States that the user's time changed in the week of `worked_at` since payroll last reconciled that week."""
+    """States that the user's time changed in the week of `worked_at` since `target` last reconciled that week."""
 
-    # The trigger copies both ids from a time entry, whose own constraints have checked them.
+    # The trigger copies the ids from a time entry, whose own constraints have checked them.
     company = models.ForeignKey(
         Company, on_delete=models.DO_NOTHING, related_name="+", db_index=False, db_constraint=False
     )
     user = models.ForeignKey(User, on_delete=models.DO_NOTHING, related_name="+", db_index=False, db_constraint=False)
+    # Null in the marker of a week that an export held back.
+    entry = models.ForeignKey(
+        TimeEntry, null=True, on_delete=models.DO_NOTHING, related_name="+", db_index=False, db_constraint=False
+    )
+    target = models.CharField(max_length=10, choices=Target)
     worked_at = models.DateTimeField()
 
     class Meta:
-        indexes = [models.Index(fields=["company", "worked_at"])]
+        indexes = [models.Index(fields=["company", "target", "worked_at"])]
 
 
 class TrackedTimeEntry(TimeEntry):
@@ -91,9 +98,10 @@ class TrackedTimeEntry(TimeEntry):
                 operation=pgtrigger.Insert | pgtrigger.Update,
                 condition=pgtrigger.Q(new__out_at__isnull=False),
                 func="""
-                    INSERT INTO exports_changemarker (company_id, user_id, worked_at)
-                    SELECT DISTINCT NEW.company_id, NEW.user_id, worked_at
+                    INSERT INTO exports_changemarker (company_id, user_id, entry_id, target, worked_at)
+                    SELECT DISTINCT NEW.company_id, NEW.user_id, NEW.id, target, worked_at
                     FROM unnest(ARRAY[OLD.in_at, OLD.out_at, NEW.in_at, NEW.out_at]) AS worked_at
+                    CROSS JOIN unnest(ARRAY['payroll', 'pm']) AS target
                     WHERE worked_at IS NOT NULL;
                     RETURN NULL;
                 """,

@@ -14,11 +14,11 @@ from common.notifications import Topic, publish_change
 from exports.formats.base import FileFormat, FormatContext, RowT
 from exports.formats.registry import FORMATS_BY_TARGET, INVOICE_FORMATS, JOB_COST_FORMATS, PAYROLL_FORMATS
 from exports.invoices import build_invoice, filter_tickets_to_bill
-from exports.job_cost import iterate_job_cost_rows
 from exports.labels import load_labels
-from exports.models import BilledTicket, Export, Target
-from exports.payroll import ledger
-from exports.payroll.rows import NegativeAdjustment, PayrollRow
+from exports.ledger import claims
+from exports.ledger.rows import NegativeAdjustment, PayrollRow
+from exports.ledger.scopes import load_export_scope
+from exports.models import BilledTicket, Export, Integration, Target
 from exports.services.integrations import load_integration
 
 
@@ -30,38 +30,50 @@ def build_export(export: Export) -> None:
     integration = load_integration(company, export.target)
     export.format = integration.format
     settings = FORMATS_BY_TARGET[export.target][export.format].resolve_settings(integration.format_settings)
-    context = FormatContext(export.period, settings, load_labels(company))
+    context = FormatContext(export.period, settings, load_labels(company), _get_sequence_number(export))
 
     match Target(export.target):
         case Target.PAYROLL:
-            _build_payroll_file(company, export, context)
+            _claim_minutes(company, integration, export)
+            _build_payroll_file(export, context)
+            _lock_calendar(company)
         case Target.ACCOUNTING:
             _build_invoice_file(company, export, context)
         case Target.PM:
-            rows = iterate_job_cost_rows(company, export.period, context.labels)
-            _store_file(export, JOB_COST_FORMATS[export.format], rows, context)
+            _claim_minutes(company, integration, export)
+            _store_file(export, JOB_COST_FORMATS[export.format], claims.iterate_job_cost_lines(export), context)
 
     export.built_at = timezone.now()
     export.save()
     publish_change(Topic.EXPORTS, company_id=company.id)
 
 
-def _build_payroll_file(company: Company, export: Export, context: FormatContext) -> None:
-    payroll_format, workers = PAYROLL_FORMATS[export.format], context.labels.workers
-    ledger.claim_minutes(company, export)
-    user_ids = export.payroll_lines.values_list("user_id", flat=True).distinct()
-    payroll_format.validate_workers([workers[user_id] for user_id in user_ids])
+def _get_sequence_number(export: Export) -> int:
+    exports = Export.objects.filter(company_id=export.company_id, target=export.target, format=export.format)
+    return exports.filter(period_end=export.period_end).filter_built().count() + 1
 
+
+def _claim_minutes(company: Company, integration: Integration, export: Export) -> None:
+    held_user_ids = claims.claim_minutes(load_export_scope(company, integration, export.period), export)
+    export.held_worker_count = len(held_user_ids)
+
+
+def _build_payroll_file(export: Export, context: FormatContext) -> None:
+    payroll_format, workers = PAYROLL_FORMATS[export.format], context.labels.workers
     omitted_adjustments: list[NegativeAdjustment] = []
 
     def iterate_rows() -> Iterator[PayrollRow]:
-        for row in ledger.iterate_payroll_rows(export, workers):
+        for row in claims.iterate_payroll_rows(export, workers):
             omitted_adjustments.extend(payroll_format.list_omitted_adjustments(row))
             yield row
 
+    user_ids = claims.list_payroll_user_ids(export)
+    payroll_format.validate_workers([workers[user_id] for user_id in user_ids], list(workers.values()))
     _store_file(export, payroll_format, iterate_rows(), context)
-    ledger.save_manual_adjustments(export, omitted_adjustments)
+    claims.save_manual_adjustments(export, omitted_adjustments)
 
+
+def _lock_calendar(company: Company) -> None:
     if company.calendar_locked_at is None:
         save_changes(company, {"calendar_locked_at": timezone.now()})
         publish_change(Topic.COMPANY, company_id=company.id)

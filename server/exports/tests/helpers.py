@@ -24,7 +24,7 @@ def create_shift(user, project, day_index=0, minutes=480, start="07:00", status=
     return TimeEntryFactory(user=user, project=project, in_at=in_at, out_at=out_at, status=status, **fields)
 
 
-def correct_shift(admin, entry, *, minutes=480, day_offset=0, project=None, is_approved=True):
+def correct_shift(admin, entry, *, minutes=480, day_offset=0, project=None, breaks=(), is_approved=True):
     entry.refresh_from_db()
     in_at = entry.in_at + timedelta(days=day_offset)
     entry = edit_entry(
@@ -35,7 +35,7 @@ def correct_shift(admin, entry, *, minutes=480, day_offset=0, project=None, is_a
         cost_code_id=entry.cost_code_id,
         in_at=in_at,
         out_at=in_at + timedelta(minutes=minutes),
-        breaks=[],
+        breaks=list(breaks),
         edit_reason="Corrected by the foreman",
     )
     if is_approved:

@@ -23,15 +23,18 @@ async def read_stream(response):
     return b"".join([chunk async for chunk in response])
 
 
-def test_export_without_a_destination_is_sent_once_it_is_built(admin, create_api_client):
-    client = create_api_client(admin)
-    response = client.post("/exports", REQUEST_BODY)
+@pytest.mark.parametrize(
+    ("target", "expected_format"), [("payroll", "csv"), ("accounting", "quickbooks_online"), ("pm", "csv")]
+)
+def test_export_with_no_setup_is_sent_once_it_is_built(admin, create_api_client, target, expected_format):
+    client, body = create_api_client(admin), {**REQUEST_BODY, "target": target}
+    response = client.post("/exports", body)
     assert (response.status_code, response.json()["status"]) == (201, "queued")
 
     advance_export(UUID(response.json()["id"]))
 
     [export] = client.get("/exports").json()["results"]
-    assert export.items() >= {**REQUEST_BODY, "format": "csv", "status": "sent", "error": None}.items()
+    assert export.items() >= {**body, "format": expected_format, "status": "sent", "error": None}.items()
 
 
 def test_file_is_downloaded_under_its_name(admin, create_api_client):

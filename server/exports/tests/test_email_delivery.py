@@ -46,6 +46,16 @@ def test_subject_is_one_line_in_the_requesters_language(admin, company, start_sm
     assert inbox[0]["Subject"].strip() == "Test Build Co: Nómina, del 2026-10-05 al 2026-10-11"
 
 
+def test_message_counts_the_workers_held_back(admin, worker, project, start_smtp_server):
+    inbox = start_smtp_server()
+    select_email(admin)
+    create_shift(worker, project, status="closed")
+
+    export_week(admin)
+
+    assert "Hours of 1 person are held back." in inbox[0].get_body().get_content()
+
+
 def test_message_mentions_adjustments_that_are_not_in_the_file(admin, worker, project, start_smtp_server):
     inbox = start_smtp_server()
     select_email(admin, format="gusto")

@@ -7,6 +7,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
+from django.utils import timezone
 
 from common.errors import ConflictError
 from exports.tests.helpers import correct_shift, export_week, get_day, read_rows, run_export
@@ -91,19 +92,20 @@ def sum_file_minutes(exports):
     return minutes
 
 
-def sum_approved_minutes(company, periods):
+def sum_approved_minutes(company, first_day):
     last_names = dict(company.users.values_list("id", "last_name"))
     minutes = Counter()
-    for worked in iterate_classified_minutes(company=company, start_date=get_day(0), end_date=get_day(DAY_COUNT)):
-        if any(worked.day in period for period in periods):
-            class_minutes = (worked.regular_minutes, worked.overtime_minutes, worked.double_time_minutes)
-            for column, value in zip(HOUR_COLUMNS, class_minutes, strict=True):
-                minutes[last_names[worked.user_id], str(worked.week_start), column] += value
+    for worked in iterate_classified_minutes(company=company, start_date=first_day, end_date=get_day(DAY_COUNT)):
+        class_minutes = (worked.regular_minutes, worked.overtime_minutes, worked.double_time_minutes)
+        for column, value in zip(HOUR_COLUMNS, class_minutes, strict=True):
+            minutes[last_names[worked.user_id], str(worked.week_start), column] += value
     return minutes
 
 
 @pytest.mark.parametrize("seed", range(20))
-def test_exported_minutes_sum_to_approved_minutes(admin, company, worker, foreman, project, seed):
+def test_exported_minutes_sum_to_approved_minutes(admin, company, worker, foreman, project, time_machine, seed):
+    # What a file covers depends on the order of the build times.
+    time_machine.move_to(timezone.now(), tick=True)
     company.overtime_rules.update(weekly_ot_hours=16, daily_ot_hours=8, daily_double_time_hours=12)
     simulation = Simulation(seed, admin, [worker, foreman], [project, ProjectFactory(company=company)])
 
@@ -112,6 +114,6 @@ def test_exported_minutes_sum_to_approved_minutes(admin, company, worker, forema
     # The fifth week has no entries, so its export has to find every earlier difference by itself.
     exports = [*simulation.exports, export_week(admin, 4)]
 
-    expected_minutes = sum_approved_minutes(company, [export.period for export in exports])
+    expected_minutes = sum_approved_minutes(company, min(export.period_start for export in exports))
     assert expected_minutes.total() > 0
     assert sum_file_minutes(exports) == expected_minutes

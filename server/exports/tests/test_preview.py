@@ -1,4 +1,5 @@
-from datetime import date
+from datetime import date, timedelta
+from decimal import Decimal
 
 import pytest
 
@@ -19,8 +20,9 @@ def test_totals_include_adjustments_and_claim_nothing(admin, worker, project):
 
     preview = preview_payroll(actor=admin, period=get_week(1))
 
-    [(_, worker_minutes)] = preview.workers
-    assert (preview.minutes, worker_minutes) == ((450, 0, 0), {get_day(0): (-30, 0, 0), None: (480, 0, 0)})
+    [(_, rows)] = preview.workers
+    assert rows == [(get_day(0), True, (-30, 0, 0)), (get_day(7), False, (480, 0, 0))]
+    assert preview.total_hours == [Decimal("7.50"), 0, 0]
     assert len(read_hours(export_week(admin, 1))) == 2
 
 
@@ -43,10 +45,48 @@ def test_worker_held_in_an_earlier_export_is_still_named(admin, worker, project)
     assert held_week.week_start == get_day(0)
 
 
-def test_skipped_week_is_reported_as_a_gap(admin):
-    export_week(admin)
+def test_totals_equal_the_sum_of_the_files_rounded_rows(admin, worker, foreman, project):
+    for user in (worker, foreman):
+        create_shift(user, project, minutes=487)
 
-    assert preview_payroll(actor=admin, period=get_week(2)).gaps == [get_week(1)]
+    assert preview_payroll(actor=admin, period=get_week(0)).total_hours == [Decimal("16.24"), 0, 0]
+
+
+def test_skipped_week_is_reported_only_if_it_has_hours(admin, worker, project):
+    export_week(admin)
+    assert preview_payroll(actor=admin, period=get_week(2)).included_gaps == []
+
+    create_shift(worker, project, day_index=7)
+
+    assert preview_payroll(actor=admin, period=get_week(2)).included_gaps == [get_week(1)]
+
+
+def test_skipped_week_is_no_gap_once_a_file_has_covered_it(admin, worker, project, time_machine):
+    export_week(admin)
+    time_machine.shift(timedelta(minutes=1))
+    export_week(admin, 2)
+
+    create_shift(worker, project, day_index=7)
+
+    assert preview_payroll(actor=admin, period=get_week(3)).included_gaps == []
+
+
+def test_approved_time_before_every_export_is_reported_until_the_next_export(admin, worker, project):
+    create_shift(worker, project)
+    assert preview_payroll(actor=admin, period=get_week(1)).excluded_period == get_week(0)
+
+    export_week(admin, 1)
+
+    assert preview_payroll(actor=admin, period=get_week(2)).excluded_period is None
+
+
+def test_entry_moved_before_every_export_is_reported(admin, worker, project):
+    entry = create_shift(worker, project, day_index=7)
+    export_week(admin, 1)
+
+    correct_shift(admin, entry, day_offset=-7)
+
+    assert preview_payroll(actor=admin, period=get_week(2)).excluded_period == get_week(0)
 
 
 def test_missing_employee_number_is_reported_before_the_export(admin, worker, project):
@@ -63,6 +103,13 @@ def test_first_suggested_period_is_the_last_complete_week(admin):
 def test_suggested_period_follows_the_latest_export(admin):
     export_week(admin, 1)
     export_week(admin, 0)
+
+    assert suggest_period(actor=admin, target="payroll") == get_week(2)
+
+
+def test_export_of_a_future_period_does_not_change_the_suggestion(admin):
+    export_week(admin, 1)
+    export_week(admin, 54)
 
     assert suggest_period(actor=admin, target="payroll") == get_week(2)
 

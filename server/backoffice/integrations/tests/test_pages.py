@@ -4,7 +4,7 @@ from backoffice.tests.helpers import get_text, get_toast
 from exports.formats.registry import FORMATS_BY_TARGET
 from exports.models import Export, Integration
 from exports.tests.fake_resolver import install_fake_resolver
-from exports.tests.helpers import export_week
+from exports.tests.helpers import create_shift, export_week
 from tickets.tests.factories import create_ticket
 
 EDIT_URL = "/office/integrations/payroll/edit/"
@@ -108,6 +108,16 @@ def test_invoice_dialog_points_to_older_unbilled_tickets(client, project):
     response = client.get("/office/integrations/accounting/export/", {**FIRST_WEEK, "period_start": "2026-10-06"})
 
     assert "To include them, start on Oct 5, 2026." in get_text(response)
+
+
+def test_job_cost_dialog_totals_the_hours_and_counts_who_is_held_back(client, worker, foreman, project):
+    create_shift(worker, project)
+    create_shift(foreman, project, status="closed")
+
+    text = get_text(client.get("/office/integrations/pm/export/", FIRST_WEEK))
+
+    assert "8.00 approved hours to export." in text
+    assert "1 person is held back" in text
 
 
 def test_pm_can_export_job_cost_but_not_payroll(pm, create_office_client):

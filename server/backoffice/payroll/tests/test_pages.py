@@ -4,6 +4,8 @@ from accounts.tests.factories import UserFactory
 from backoffice.tests.helpers import count_queries, get_text
 from exports.models import Export, ManualAdjustment
 from exports.tests.helpers import correct_shift, create_shift, export_week, get_day, select_format
+from sync.tests.phone import OFF_SITE_LAT, Phone
+from timekeeping.services.worker_requests import request_correction
 from timekeeping.tests.helpers import parse_local_time
 
 FIRST_WEEK = {"period_start": "2026-10-05", "period_end": "2026-10-11"}
@@ -44,6 +46,44 @@ def test_preview_labels_an_adjustment_with_its_week(client, admin, worker, proje
     correct_shift(admin, entry, minutes=390)
 
     assert "Adjustment, week of Oct 5 -1.50" in get_text(client.get("/office/payroll/"))
+
+
+def test_unapproved_move_links_to_the_entry(client, admin, worker, project):
+    entry = create_shift(worker, project)
+    export_week(admin)
+    correct_shift(admin, entry, day_offset=7, is_approved=False)
+
+    response = client.get("/office/payroll/")
+
+    assert "Week of Oct 5 Moved entry not approved" in get_text(response)
+    assert str(entry.id) in response.text
+
+
+def test_hours_of_skipped_days_are_pointed_out(client, admin, worker, project):
+    export_week(admin, -2)
+    create_shift(worker, project, day_index=-7)
+
+    assert "This file also pays Sep 28 \N{EN DASH} Oct 4, 2026" in get_text(client.get("/office/payroll/", FIRST_WEEK))
+
+
+def test_hours_before_the_first_export_are_pointed_out(client, worker, project):
+    create_shift(worker, project, day_index=-7)
+
+    assert "hours of Sep 28 \N{EN DASH} Oct 4, 2026 are in no file" in get_text(client.get("/office/payroll/"))
+
+
+def test_rejected_punch_is_pointed_out(client, worker, project, create_api_client, time_machine):
+    phone = Phone(create_api_client(worker), project, time_machine)
+    phone.upload_items(phone.build_item("clock_in", "07:00", lat=OFF_SITE_LAT))
+
+    assert "1 punch was not accepted." in get_text(client.get("/office/payroll/", FIRST_WEEK))
+
+
+def test_only_correction_requests_up_to_the_periods_end_are_counted(client, worker):
+    for day_index in (0, 7):
+        request_correction(actor=worker, day=get_day(day_index), message="This day is missing")
+
+    assert "1 reported problem has no answer." in get_text(client.get("/office/payroll/"))
 
 
 def test_exported_period_says_so(client, admin):

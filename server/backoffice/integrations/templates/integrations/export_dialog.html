@@ -21,8 +21,23 @@
           {% blocktranslate with day=invoices.earliest_skipped_date|full_date %}Some older approved tickets were never billed. To include them, start on {{ day }}.{% endblocktranslate %}
         </p>
       {% endif %}
-    {% elif integration.target == "pm" %}
-      <p class="notice tone-primary">{% icon "circle-info" %}{% translate "The file has all approved hours of these days, including any you exported before." %}</p>
+      {% if invoices.project_names_without_customer %}
+        <p class="notice tone-warning">
+          {% icon "triangle-exclamation" %}
+          {% blocktranslate with names=invoices.project_names_without_customer|join:", " %}A project with no customer is billed under its own name: {{ names }}.{% endblocktranslate %}
+        </p>
+      {% endif %}
+    {% elif job_cost %}
+      <p class="notice tone-primary">
+        {% icon "circle-info" %}
+        {% blocktranslate with hours=job_cost.total_minutes|hours %}{{ hours }} approved hours to export. Hours in earlier files are not repeated.{% endblocktranslate %}
+      </p>
+      {% if job_cost.held_worker_count %}
+        <p class="notice tone-warning">
+          {% icon "triangle-exclamation" %}
+          {% blocktranslate count count=job_cost.held_worker_count %}{{ count }} person is held back until their week is approved.{% plural %}{{ count }} people are held back until their weeks are approved.{% endblocktranslate %}
+        </p>
+      {% endif %}
     {% endif %}
   </div>
 {% endblock %}

@@ -26,6 +26,9 @@
               <td>
                 <span class="row-text">
                   {{ export.period_start|month_day }} – {{ export.period_end|full_date }}
+                  {% if export.held_worker_count %}
+                    <small>{% blocktranslate count count=export.held_worker_count %}{{ count }} person held back for a later file{% plural %}{{ count }} people held back for a later file{% endblocktranslate %}</small>
+                  {% endif %}
                   {% if export.manual_adjustment_count %}
                     <small><a href="{% url 'payroll:manual_adjustments' %}">{% blocktranslate count count=export.manual_adjustment_count %}{{ count }} adjustment by hand{% plural %}{{ count }} adjustments by hand{% endblocktranslate %}</a></small>
                   {% endif %}

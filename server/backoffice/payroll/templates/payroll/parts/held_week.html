@@ -10,6 +10,9 @@
       {% blocktranslate count count=held_week.unapproved_entry_count asvar unapproved_label %}{{ count }} entry not approved{% plural %}{{ count }} entries not approved{% endblocktranslate %}
       {% chip unapproved_label "warning" %}
     {% endif %}
+    {% if held_week.moved_entry_id %}{% chip _("Moved entry not approved") "warning" %}{% endif %}
+    {% if held_week.is_deferred %}{% chip _("In next period's file") "primary" %}{% endif %}
   </span>
-  <a class="link-button" href="{% url 'timesheets:time_card' worker.id %}?week={{ held_week.week_start.isoformat }}">{% translate "Review" context "verb" %} <span class="visually-hidden">{{ worker.full_name }}</span>{% icon "chevron-right" %}</a>
+  {% capture as review_url %}{% if held_week.moved_entry_id %}{% url "timesheets:entry" held_week.moved_entry_id %}{% else %}{% url "timesheets:time_card" worker.id %}?week={{ held_week.week_start.isoformat }}{% endif %}{% endcapture %}
+  <a class="link-button" href="{{ review_url }}">{% translate "Review" context "verb" %} <span class="visually-hidden">{{ worker.full_name }}</span>{% icon "chevron-right" %}</a>
 </li>

@@ -7,12 +7,41 @@
     <a href="{% url 'payroll:files' %}">{% blocktranslate count count=failed_count %}{{ count }} earlier export has not reached payroll.{% plural %}{{ count }} earlier exports have not reached payroll.{% endblocktranslate %}</a>
   </p>
 {% endif %}
-{% for gap in preview.gaps|slice:"-3:" %}
+{% if unentered_count %}
+  <p class="notice tone-danger">
+    {% icon "pen" %}
+    <a href="{% url 'payroll:manual_adjustments' %}">{% blocktranslate count count=unentered_count %}Someone is overpaid until you enter {{ count }} earlier adjustment by hand.{% plural %}People are overpaid until you enter {{ count }} earlier adjustments by hand.{% endblocktranslate %}</a>
+  </p>
+{% endif %}
+{% if rejected_punch_count or correction_request_count %}
   <p class="notice tone-warning">
     {% icon "triangle-exclamation" %}
     <span>
-      {% blocktranslate with start=gap.start|month_day end=gap.end|full_date %}No export covers {{ start }} – {{ end }}.{% endblocktranslate %}
-      <a href="?period_start={{ gap.start.isoformat }}&amp;period_end={{ gap.end.isoformat }}">{% translate "Show those days" %}</a>
+      {% translate "Some hours may be missing." %}
+      {% if rejected_punch_count %}
+        <a href="{% url 'review:rejections' %}">{% blocktranslate count count=rejected_punch_count %}{{ count }} punch was not accepted.{% plural %}{{ count }} punches were not accepted.{% endblocktranslate %}</a>
+      {% endif %}
+      {% if correction_request_count %}
+        <a href="{% url 'review:requests' %}">{% blocktranslate count count=correction_request_count %}{{ count }} reported problem has no answer.{% plural %}{{ count }} reported problems have no answer.{% endblocktranslate %}</a>
+      {% endif %}
+    </span>
+  </p>
+{% endif %}
+{% if preview.excluded_period %}
+  <p class="notice tone-warning">
+    {% icon "triangle-exclamation" %}
+    <span>
+      {% blocktranslate with start=preview.excluded_period.start|month_day end=preview.excluded_period.end|full_date %}Approved hours of {{ start }} – {{ end }} are in no file. Unless you paid them another way, export them too.{% endblocktranslate %}
+      {% include "payroll/parts/period_link.html" with period=preview.excluded_period %}
+    </span>
+  </p>
+{% endif %}
+{% for gap in preview.included_gaps %}
+  <p class="notice tone-warning">
+    {% icon "triangle-exclamation" %}
+    <span>
+      {% blocktranslate with start=gap.start|month_day end=gap.end|full_date %}This file also pays {{ start }} – {{ end }}, which no export covered. If you paid those days another way, export them first to keep them out of this file.{% endblocktranslate %}
+      {% include "payroll/parts/period_link.html" with period=gap %}
     </span>
   </p>
 {% endfor %}
@@ -22,8 +51,8 @@
     {% blocktranslate count count=preview.manual_adjustment_count with format=integration.get_format_display %}The {{ format }} file cannot carry {{ count }} negative adjustment. After the export, it is listed under “Enter by hand”.{% plural %}The {{ format }} file cannot carry {{ count }} negative adjustments. After the export, they are listed under “Enter by hand”.{% endblocktranslate %}
   </p>
 {% endif %}
-{% if integration.format == "gusto" and preview.is_repeated_period and preview.workers %}
-  <p class="notice tone-warning">{% icon "triangle-exclamation" %}{% translate "Gusto replaces a person's hours on each import. To add adjustments to their pay, leave them for the next period's file." %}</p>
+{% if integration.format == "gusto" and preview.is_overlapping_period %}
+  <p class="notice tone-primary">{% icon "circle-info" %}{% translate "Gusto replaces a person's hours on each upload. A second file for the same period leaves out everyone in the first; a file for other dates needs its own pay run." %}</p>
 {% endif %}
 {% if period.end >= today %}
   <p class="notice tone-primary">{% icon "circle-info" %}{% translate "This period has not ended. Hours approved after you export go into the next file." %}</p>

@@ -1,14 +1,14 @@
-{% with minutes=preview.minutes %}
+{% with hours=preview.total_hours %}
   <div class="stat-tiles">
     {% stat_tile preview.workers|length|floatformat:"g" _("People to pay") %}
-    {% stat_tile minutes.regular|hours _("Regular hours") %}
-    {% stat_tile minutes.overtime|hours _("Overtime hours") %}
-    {% stat_tile minutes.double_time|hours _("Double time hours") %}
+    {% stat_tile hours.0|floatformat:"2g" _("Regular hours") %}
+    {% stat_tile hours.1|floatformat:"2g" _("Overtime hours") %}
+    {% stat_tile hours.2|floatformat:"2g" _("Double time hours") %}
   </div>
 {% endwith %}
 
 <form class="card cluster" hx-post="{% url 'payroll:export' %}" hx-sync="this:drop"
-      hx-confirm="{% if preview.held_weeks %}{% translate 'Some hours are held back, and will go into a later file once approved. Export the rest now?' %}{% else %}{% translate 'Export these hours? Later corrections will go into the next file as adjustments.' %}{% endif %}{% if preview.is_first_export %} {% translate 'After this first export, the time zone and week start cannot change.' %}{% endif %}">
+      hx-confirm="{% if preview.held_weeks %}{% translate 'Some hours are held back, and will go into a later file. Export the rest now?' %}{% else %}{% translate 'Export these hours? Later corrections will go into the next file as adjustments.' %}{% endif %}{% if preview.is_first_export %} {% translate 'After this first export, the time zone and week start cannot change.' %}{% endif %}">
   {% icon_tile "money-check-dollar" %}
   <span class="row-text">
     <span class="row-title">{{ period.start|month_day }} – {{ period.end|full_date }}</span>

@@ -6,25 +6,25 @@
         <tr>
           <th scope="col">{% translate "Person" %}</th>
           <th scope="col">{% translate "Employee number" %}</th>
-          <th scope="col">{% translate "Type" %}</th>
+          <th scope="col">{% translate "Worked" context "date" %}</th>
           {% include "payroll/parts/hour_headers.html" %}
         </tr>
       </thead>
       <tbody>
-        {% for worker, worker_minutes in page %}
-          {% for week_start, minutes in worker_minutes.items %}
+        {% for worker, rows in page %}
+          {% for week_start, is_adjustment, minutes in rows %}
             <tr>
               {% if forloop.first %}
-                {% capture as time_card_url %}{% url "timesheets:time_card" worker.id %}?week={{ week_start|default:period.start|date:"Y-m-d" }}{% endcapture %}
-                <th scope="row" rowspan="{{ worker_minutes|length }}">{% person worker url=time_card_url detail="" %}</th>
-                <td rowspan="{{ worker_minutes|length }}">{{ worker.employee_number|default:"–" }}</td>
+                {% capture as time_card_url %}{% url "timesheets:time_card" worker.id %}?week={{ week_start.isoformat }}{% endcapture %}
+                <th scope="row" rowspan="{{ rows|length }}">{% person worker url=time_card_url detail="" %}</th>
+                <td rowspan="{{ rows|length }}">{{ worker.employee_number|default:"–" }}</td>
               {% endif %}
               <td>
-                {% if week_start %}
+                {% if is_adjustment %}
                   {% blocktranslate with day=week_start|month_day asvar adjustment_label %}Adjustment, week of {{ day }}{% endblocktranslate %}
                   {% chip adjustment_label "primary" %}
                 {% else %}
-                  {% translate "This period" %}
+                  {% blocktranslate with day=week_start|month_day %}Week of {{ day }}{% endblocktranslate %}
                 {% endif %}
               </td>
               {% include "payroll/parts/hour_cells.html" %}

@@ -24,7 +24,7 @@ class Line(NamedTuple):
 
 
 class PayrollRow(NamedTuple):
-    """The unexported minutes of one worker and week. They are zero if a correction only moved time within the week."""
+    """The unexported minutes of one worker and week."""
 
     worker: Worker
     week_start: date
@@ -44,8 +44,8 @@ class NegativeAdjustment(NamedTuple):
 
 
 def group_lines(lines: Iterable[Line], workers: dict[UUID, Worker]) -> Iterator[PayrollRow]:
-    """Sum `lines` into rows. Lines that share `get_row_key` must be adjacent."""
+    """Sum `lines` into rows, and omit those that sum to zero. Lines that share `get_row_key` must be adjacent."""
     for (user_id, week_start, is_adjustment), group in groupby(lines, get_row_key):
         row_lines = list(group)
-        minutes = sum_minutes(line.minutes for line in row_lines)
-        yield PayrollRow(workers[user_id], week_start, is_adjustment, minutes, row_lines)
+        if any(minutes := sum_minutes(line.minutes for line in row_lines)):
+            yield PayrollRow(workers[user_id], week_start, is_adjustment, minutes, row_lines)
