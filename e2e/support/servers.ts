@@ -62,12 +62,14 @@ export function defineServers({ hasDemoCompany }: { hasDemoCompany: boolean }): 
         `npm run -s server -- uvicorn config.asgi:application --lifespan off --log-level warning --timeout-keep-alive 600 --port ${API_PORT}`,
       ].join(" && "),
       url: `${API_URL}/health`,
+      stdout: "pipe",
     },
     {
       name: "jobs",
       command: `npm run -s server -- celery --app config worker --concurrency 1 --purge ${beatOptions}`,
       // The banner is printed after the purge of an earlier run's messages.
       wait: { stdout: /\[queues\]/ },
+      stdout: "pipe",
     },
   ];
   return servers.map((server) => ({

@@ -9,5 +9,5 @@ def send_pending_invitations() -> None:
 
 
 @shared_task
-def delete_expired_email_codes() -> None:
-    sign_in.delete_expired_email_codes()
+def delete_expired_codes() -> None:
+    sign_in.delete_expired_codes()

@@ -1,6 +1,7 @@
 import logging
 from typing import Any
 
+from botocore.exceptions import BotoCoreError, ClientError
 from django.db import InterfaceError, OperationalError
 from django.http import Http404
 from rest_framework.exceptions import APIException, ValidationError
@@ -25,6 +26,9 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
         case OperationalError() | InterfaceError():
             logger.exception("Database request failed")
             return _create_response(UnavailableError("database_unavailable", "PostgreSQL did not answer"))
+        case OSError() | BotoCoreError() | ClientError():
+            logger.exception("File storage request failed")
+            return _create_response(UnavailableError("storage_unavailable", "The file could not be read or stored"))
         case APIException():
             # DRF's handler sets the status and the WWW-Authenticate and Retry-After headers.
             response = exception_handler(exception, context)

@@ -10,3 +10,11 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+class Heartbeat(models.Model):
+    """The last time that a Celery worker ran a task from beat."""
+
+    SINGLETON_ID = 1
+
+    recorded_at = models.DateTimeField()

@@ -4,6 +4,7 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from botocore.config import Config as S3ClientConfig
 
 django_stubs_ext.monkeypatch()
 
@@ -101,6 +102,7 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 
 # Mail and files
 
@@ -109,6 +111,36 @@ EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Hourbeam <no-reply@{ALLOWED_HOSTS[0]}>")
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+
+if s3_bucket := env.str("S3_BUCKET", default=""):
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {
+                "bucket_name": s3_bucket,
+                "endpoint_url": env.str("S3_ENDPOINT_URL"),
+                "region_name": env.str("S3_REGION", default="us-east-1"),
+                "access_key": env.str("S3_ACCESS_KEY_ID"),
+                "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
+                # A request holds a pooled database connection while it waits for the storage.
+                "client_config": S3ClientConfig(connect_timeout=2, read_timeout=5, retries={"total_max_attempts": 2}),
+            },
+        },
+        "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+    }
+
+# Logging. Without DEBUG, Django's default handlers would only email errors to ADMINS.
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"stdout": {"class": "logging.StreamHandler", "stream": "ext://sys.stdout", "formatter": "plain"}},
+    "root": {"handlers": ["stdout"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": []}},
+}
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_REDIRECT_STDOUTS = False
 
 # Web platform. Each package in backoffice/ has its own templates, static files and translations.
 

@@ -29,6 +29,8 @@ SEND_WINDOW = timedelta(hours=1)
 
 OFFICE_CODE_LENGTH = 10
 OFFICE_CODE_LIFETIME = timedelta(hours=72)
+# Until the row is deleted, the code is refused as expired instead of unknown.
+EXPIRED_OFFICE_CODE_RETENTION = timedelta(days=30)
 # Excludes 0, 1, I, L and O, which readers confuse.
 OFFICE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
@@ -121,8 +123,9 @@ def verify_email_ownership(*, email: str, code: str) -> User | None:
     return User.objects.filter(email=email).first()
 
 
-def delete_expired_email_codes() -> None:
+def delete_expired_codes() -> None:
     EmailCode.objects.filter(created_at__lt=timezone.now() - SEND_WINDOW).delete()
+    OfficeCode.objects.filter(expires_at__lt=timezone.now() - EXPIRED_OFFICE_CODE_RETENTION).delete()
 
 
 def _replace_office_codes(users: Iterable[User]) -> list[IssuedOfficeCode]:

@@ -5,7 +5,7 @@ from django.utils import timezone
 from rest_framework.authtoken.models import Token
 
 from accounts.models import EmailCode, User
-from accounts.tasks import delete_expired_email_codes
+from accounts.tasks import delete_expired_codes
 from common.tests.concurrency import run_concurrently
 
 EMAIL = "new@example.com"
@@ -126,7 +126,7 @@ def test_cleanup_keeps_the_codes_that_count_toward_the_send_limit(request_code, 
     request_code(EMAIL)
     time_machine.shift(timedelta(minutes=31))
 
-    delete_expired_email_codes()
+    delete_expired_codes()
 
     assert EmailCode.objects.get().email == EMAIL
 

@@ -4,6 +4,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from accounts.models import OfficeCode
+from accounts.tasks import delete_expired_codes
 from accounts.tests.factories import UserFactory
 from common.tests.concurrency import run_concurrently
 
@@ -67,3 +68,15 @@ def test_command_prints_a_code_for_a_locked_out_admin(admin, verify_code, capsys
 def test_command_lists_the_admins_when_none_matches(admin, worker):
     with pytest.raises(CommandError, match="Jo Marsh"):
         call_command("issue_admin_code", worker.email)
+
+
+@pytest.mark.parametrize(("day_count", "expected_code"), [(32, "code_expired"), (34, "invalid_code")])
+def test_cleanup_deletes_an_office_code_thirty_days_after_it_expires(
+    worker, issue_code, verify_code, time_machine, day_count, expected_code
+):
+    code = issue_code(worker)
+    time_machine.move_to(timedelta(days=day_count))
+
+    delete_expired_codes()
+
+    assert verify_code(code).json()["code"] == expected_code

@@ -20,6 +20,9 @@ class RedisServer:
     def freeze_process(self):
         self._process.send_signal(signal.SIGSTOP)
 
+    def resume_process(self):
+        self._process.send_signal(signal.SIGCONT)
+
     def kill_process(self):
         self._process.kill()
         self._process.wait()
