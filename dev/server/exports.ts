@@ -17,6 +17,7 @@ export function createExport(overrides: Partial<Schemas["IntegrationExport"]> = 
     nextRetryAt: null,
     fileName: "",
     sha256: "",
+    heldWorkerCount: 0,
     manualAdjustmentCount: 0,
     ...overrides,
   };

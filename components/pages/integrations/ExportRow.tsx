@@ -38,6 +38,11 @@ export function ExportRow({ record }: ExportRowProps) {
         subtitle={`${period}\n${t(`integrations.formats.${record.format}`)}`}
         trailing={<StatusChip tone={STATUS_TONES[record.status]} label={t(`integrations.statuses.${record.status}`)} />}
       />
+      {record.heldWorkerCount > 0 && (
+        <Text variant="caption" color="warning" style={styles.note}>
+          {t("integrations.heldWorkers", { count: record.heldWorkerCount })}
+        </Text>
+      )}
       {record.manualAdjustmentCount > 0 && (
         <Text variant="caption" color="warning" style={styles.note}>
           {t("integrations.manualAdjustments", { count: record.manualAdjustmentCount })}

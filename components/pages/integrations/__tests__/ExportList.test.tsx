@@ -58,6 +58,12 @@ test("adjustments that are not in the file are pointed out", async () => {
   expect(await screen.findByText(/2 negative adjustments are not in this file/)).toBeOnTheScreen();
 });
 
+test("workers who were held back are counted", async () => {
+  await renderWithExports("integrations", { status: "sent", heldWorkerCount: 2 });
+
+  expect(await screen.findByText("2 people held back for a later file.")).toBeOnTheScreen();
+});
+
 test("an empty list says where exports are made", async () => {
   await renderWithExports("integrations");
 
