@@ -3,7 +3,18 @@ from typing import Any
 
 from cryptography.fernet import Fernet
 from django.conf import settings
+from django.core import checks
 from django.db import models
+
+
+@checks.register
+def check_encryption_key(**kwargs: Any) -> list[checks.Error]:
+    """Fail `migrate`, and so the deployment, instead of the first face enrollment."""
+    try:
+        Fernet(settings.FIELD_ENCRYPTION_KEY)
+    except ValueError:
+        return [checks.Error("FIELD_ENCRYPTION_KEY must be 32 bytes in URL-safe base64", id="common.E001")]
+    return []
 
 
 class EncryptedJSONField(models.Field):
