@@ -6,11 +6,11 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Max
+from django.db.models import F, Max
 from django.utils import timezone
 
 from accounts.models import User
-from common.errors import InvalidFieldError
+from common.errors import ConflictError, InvalidFieldError
 from projects.models import Project
 from timekeeping import lateness, transitions
 from timekeeping.alert_checks import handle_punch
@@ -40,6 +40,7 @@ def add_entry(
         cost_code=get_cost_code(actor, cost_code_id),
     )
     _set_times(entry, in_at, out_at, breaks)
+    _validate_no_overlap(entry, entry.in_at)
 
     entry_writes.save_correction(entry, TimeEntryRevision.Action.ADDED, None, actor, edit_reason)
     _finish_correction([entry])
@@ -68,6 +69,7 @@ def edit_entry(
     entry.project = Project.objects.get_for_user(actor, project_id)
     entry.cost_code = get_cost_code(actor, cost_code_id)
     _set_times(entry, _keep_seconds(in_at, entry.in_at), out_at and _keep_seconds(out_at, entry.out_at), breaks)
+    _validate_no_overlap(entry, max(entry.in_at, original.in_at))
     if entry.late_minutes:
         lateness.refresh_late_flag(entry)
 
@@ -135,6 +137,15 @@ def _validate_period(in_at: datetime, out_at: datetime | None) -> None:
         raise InvalidFieldError("outAt", "end_before_start", f"outAt={out_at} is not after inAt={in_at}")
     if out_at is not None and out_at - in_at > MAX_ENTRY_DURATION:
         raise InvalidFieldError("outAt", "entry_too_long", f"outAt={out_at} is over 24 hours after inAt={in_at}")
+
+
+def _validate_no_overlap(entry: TimeEntry, pivot_at: datetime) -> None:
+    """Report the overlap on `inAt` if the other entry starts by `pivot_at`, and on `outAt` if it starts later."""
+    other_entries = TimeEntry.objects.filter(user=entry.user).filter_counted().exclude(id=entry.id)
+    overlapping_entries = other_entries.filter_overlapping(entry.in_at, entry.out_at or timezone.now())
+    if other := overlapping_entries.exclude(out_at=F("in_at")).order_by("in_at").first():
+        field = "inAt" if other.in_at <= pivot_at else "outAt"
+        raise ConflictError("overlap", f"{field} makes the entry overlap entry_id={other.id}", {field: "overlap"})
 
 
 def _validate_breaks(in_at: datetime, out_at: datetime | None, breaks: Sequence[Break]) -> None:

@@ -85,10 +85,31 @@ def test_an_invalid_entry_is_refused_with_its_field(post_entry, fields, expected
     assert not TimeEntry.objects.exists()
 
 
-def test_an_overlapping_entry_is_a_conflict(post_entry, worker, project):
-    create_entry(worker, project, "15:29", "17:00")
+@pytest.mark.parametrize(
+    ("other_start", "other_end", "expected_field"),
+    [("05:00", "07:01", "inAt"), ("05:00", None, "inAt"), ("15:29", "17:00", "outAt"), ("15:29", None, "outAt")],
+)
+def test_an_overlap_is_reported_on_the_field_that_causes_it(
+    post_entry, worker, project, other_start, other_end, expected_field
+):
+    create_entry(worker, project, other_start, other_end)
 
-    assert get_error(post_entry()) == (409, "overlap")
+    response = post_entry()
+
+    assert (response.status_code, response.json()["fields"]) == (409, {expected_field: "overlap"})
+
+
+@pytest.mark.parametrize(("field", "time_of_day"), [("inAt", "04:00"), ("outAt", "17:30")])
+def test_an_edit_that_spans_another_entry_is_reported_on_the_edited_field(
+    put_entry, worker, project, field, time_of_day
+):
+    create_entry(worker, project, "05:00", "06:00")
+    entry = create_entry(worker, project, "07:00", "15:00")
+    create_entry(worker, project, "16:00", "17:00")
+
+    response = put_entry(entry, **{field: format_local_time(time_of_day)})
+
+    assert response.json()["fields"] == {field: "overlap"}
 
 
 @pytest.mark.parametrize("previous_end", ["07:00:00", "07:00:40"])
