@@ -1,6 +1,6 @@
 """Records of punches that a phone refused: logged attempts, and requests for the foreman's help."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -11,11 +11,14 @@ from common.notifications import Topic, publish_change, publish_to_scopes
 from projects.models import Project
 from timekeeping.alert_checks import handle_blocked_attempt
 from timekeeping.calendar import get_local_date
-from timekeeping.models import BlockedAttempt, CorrectionRequest, HelpRequest, TimeEntry
+from timekeeping.models import BlockedAttempt, CorrectionRequest, Flag, HelpRequest, TimeEntry
 from timekeeping.models.querysets import group_by_user
 from timekeeping.services.punch_checks import resolve_worker
 from timekeeping.services.punch_input import PunchInput
 from timekeeping.worked_time import AUTO_CLOSE_DURATION
+
+# A worker's own clock-in within this period after a help request leaves no unpaid time to review.
+MAX_RETRY_DELAY = timedelta(minutes=5)
 
 
 def log_blocked_attempt(
@@ -57,7 +60,7 @@ def request_help(
 
 @transaction.atomic
 def expire_help_requests() -> None:
-    """Send each shift that nobody clocked a worker in for to review. A missing clock-out gets there by auto-close."""
+    """Send each requested clock-in that nobody recorded to review. A missing clock-out gets there by auto-close."""
     now = timezone.now()
     overdue_requests = HelpRequest.objects.filter(is_expired=False, first_attempt_at__lte=now - AUTO_CLOSE_DURATION)
     locked_requests = overdue_requests.select_related("company", "user", "project").select_for_update(of=["self"])
@@ -71,16 +74,28 @@ def expire_help_requests() -> None:
     correction_requests = CorrectionRequest.objects.bulk_create(
         _build_correction_request(request)
         for request in requests
-        if request.punch_type == HelpRequest.PunchType.CLOCK_IN and not request.is_answered_by(entries[request.user_id])
+        if _has_unpaid_time(request, entries[request.user_id])
     )
     publish_to_scopes(Topic.TIME_ENTRIES, {request.company_id for request in correction_requests})
+
+
+def _has_unpaid_time(request: HelpRequest, entries: list[TimeEntry]) -> bool:
+    """A later start time counts as an answer only if a foreman or PM chose it."""
+    answers = [
+        entry
+        for entry in entries
+        if entry.in_at <= request.first_attempt_at + MAX_RETRY_DELAY
+        or Flag.RECORDED_BY_FOREMAN in entry.flags
+        or entry.edited_by_id is not None
+    ]
+    return request.punch_type == HelpRequest.PunchType.CLOCK_IN and not request.is_answered_by(answers)
 
 
 def _build_correction_request(request: HelpRequest) -> CorrectionRequest:
     with translation.override(request.user.language):
         local_time = formats.time_format(request.first_attempt_at.astimezone(request.company.zone_info))
         template = translation.gettext(
-            "I could not clock in at %(project)s (%(time)s). I asked my foreman, but no time was recorded."
+            "I could not clock in at %(project)s (%(time)s). I asked my foreman, but that time was not recorded."
         )
     return CorrectionRequest(
         company=request.company,

@@ -30,7 +30,7 @@ def test_an_unanswered_help_request_goes_to_review_once(run_expiry):
     run_expiry("20:57")
 
     assert run_expiry("21:30") == [
-        "I could not clock in at Oak Street Apartments (6:57 a.m.). I asked my foreman, but no time was recorded."
+        "I could not clock in at Oak Street Apartments (6:57 a.m.). I asked my foreman, but that time was not recorded."
     ]
 
 
@@ -43,6 +43,18 @@ def test_the_correction_request_is_in_the_language_of_the_worker(run_expiry, wor
 
 def test_an_answered_help_request_does_not_go_to_review(run_expiry, worker, project):
     create_entry(worker, project)
+
+    assert run_expiry("20:57") == []
+
+
+def test_the_wait_before_a_later_clock_in_by_the_worker_goes_to_review(run_expiry, worker, project):
+    create_entry(worker, project, "07:40")
+
+    assert len(run_expiry("20:57")) == 1
+
+
+def test_a_later_time_that_the_foreman_recorded_does_not_go_to_review(run_expiry, worker, project):
+    create_entry(worker, project, "07:40", flags=["recorded_by_foreman"])
 
     assert run_expiry("20:57") == []
 
