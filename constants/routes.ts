@@ -22,7 +22,7 @@ export type RootStackParamList = {
   TimeEntry: { entryId: string };
   ReportProblem: { entryId?: string; date: string } | undefined;
   CrewStatus: { projectId?: string } | undefined;
-  CrewMode: { projectId: string; punchType: "clock_in" | "clock_out" };
+  CrewMode: { projectId: string; punchType: "clock_in" | "clock_out" | "break_start" | "break_end" };
   RecordTime: {
     projectId: string;
     userId: string;

@@ -71,6 +71,26 @@ test("crew mode records a whole shift across cold starts with no network", async
   await expect.poll(() => listEntries(foreman)).toMatchObject([{ userName: "Ana Reyes", status: "closed", flags: [] }]);
 });
 
+test("crew mode records the meal of a worker with no phone, with no network", async ({ company, openApp }) => {
+  const { foreman } = await createCrew(company);
+  const { page, device } = await openApp(foreman, "/crew");
+  await page.getByRole("button", { name: "Clock in my crew" }).click();
+  await expect(page.getByText("Tap a name")).toBeVisible();
+  await device.setConnected(false);
+  await punchWorker(page, "Ana Reyes", "in");
+
+  await page.getByRole("radio", { name: "Break", exact: true }).click();
+  await page.getByRole("button", { name: "Ana Reyes Start" }).click();
+  await page.getByRole("radio", { name: "End break" }).click();
+  await page.getByRole("button", { name: "Ana Reyes End" }).click();
+  await expect(page.getByRole("button", { name: "3 items waiting to sync" })).toBeVisible();
+  await device.setConnected(true);
+
+  await expect
+    .poll(() => listEntries(foreman))
+    .toMatchObject([{ breaks: [{ type: "meal", end: expect.any(String) }] }]);
+});
+
 test("crew mode refuses another worker's face, and the foreman records the time", async ({ company, openApp }) => {
   const { foreman } = await createCrew(company);
   const { page } = await openApp(foreman, "/crew");

@@ -5,11 +5,13 @@ import { sumBy } from "@/utils/sum";
 
 export const AUTO_CLOSE_HOURS = 14;
 
+export const BREAK_TYPES = ["meal", "rest"] as const;
+
 export interface BreakTimes {
   start: string;
   end: string | null;
   /** A meal is unpaid and a rest is paid. */
-  type: "meal" | "rest";
+  type: (typeof BREAK_TYPES)[number];
 }
 
 export interface EntryTimes {

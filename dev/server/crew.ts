@@ -8,15 +8,21 @@ import { toCalendarDate } from "@/utils/calendar";
 
 type Member = Schemas["CrewMember"];
 
+function getEntryState({ outAt, breaks }: TimeEntry): Member["state"] {
+  if (outAt !== null) {
+    return "clocked_out";
+  }
+  return breaks.at(-1)?.end === null ? "on_break" : "working";
+}
+
 /** `entry` is the member's only entry of the day. */
 export function createCrewMember({ id, name, trade }: CurrentUser, entry?: TimeEntry): Member {
-  const entryState = entry?.outAt ? "clocked_out" : "working";
   return {
     userId: id,
     name,
     trade,
     lastSyncAt: null,
-    state: entry ? entryState : "not_in",
+    state: entry ? getEntryState(entry) : "not_in",
     entryId: entry?.id ?? null,
     inAt: entry?.inAt ?? null,
     lastInAt: entry?.inAt ?? null,
@@ -47,13 +53,17 @@ export function createCrewStatus(project: Project, date: string, members: Member
 /** Accepts every punch that a foreman's phone sends for a worker, and ignores other items. */
 export function applyCrewPunch({ timeEntries }: Database, item: SyncItem): void {
   const punchedAt = ("punchedAt" in item && item.punchedAt) || item.deviceCreatedAt;
+  const openEntry = timeEntries.find(({ userId, outAt }) => "userId" in item && userId === item.userId && !outAt);
   if (item.type === "crew_clock_in" || item.type === "foreman_clock_in") {
     timeEntries.push(
       createTimeEntry({ id: item.entryId, userId: item.userId, projectId: item.projectId, inAt: punchedAt }),
     );
   } else if (item.type === "crew_clock_out" || item.type === "foreman_clock_out") {
-    const openEntry = timeEntries.find(({ userId, outAt }) => userId === item.userId && outAt === null);
     Object.assign(openEntry ?? {}, { status: "closed", outAt: punchedAt });
+  } else if (item.type === "crew_break_start") {
+    openEntry?.breaks.push({ type: item.breakType, start: punchedAt, end: null });
+  } else if (item.type === "crew_break_end") {
+    Object.assign(openEntry?.breaks.at(-1) ?? {}, { end: punchedAt });
   }
 }
 

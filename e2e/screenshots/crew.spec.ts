@@ -53,6 +53,19 @@ test("crew mode", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "mode-not-enrolled");
 });
 
+test("crew breaks", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("foreman", "/crew");
+  await page.getByRole("button", { name: t("crew.mode.tabs.break"), exact: true }).click();
+  await expect(page.getByText(t("crew.mode.prompt"))).toBeVisible();
+  await saveScreenshot(page, "break");
+
+  await page.getByRole("button", { name: "Dana Whitt" }).click();
+  await expect(page.getByText(t("clock.confirmations.crew_break_start", { name: "Dana Whitt" }))).toBeVisible();
+  await saveScreenshot(page, "break-confirmed");
+  await page.getByRole("radio", { name: t("clock.endBreak") }).click();
+  await saveScreenshot(page, "break-end");
+});
+
 test("empty and error states", async ({ company, language, openApp, saveScreenshot, t }) => {
   await getData(company.admin.api.PATCH("/me", { body: { language } }));
   const { page, launchAt } = await openApp(company.admin, "/crew");

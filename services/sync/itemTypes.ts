@@ -36,6 +36,8 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   switch_job: PUNCH,
   crew_clock_in: PUNCH,
   crew_clock_out: PUNCH,
+  crew_break_start: PUNCH,
+  crew_break_end: PUNCH,
   foreman_clock_in: PUNCH,
   foreman_clock_out: PUNCH,
   outside_fence_attempt: LOGGED_ATTEMPT,

@@ -4,14 +4,12 @@ import { useTranslation } from "react-i18next";
 import { Button, ButtonRow, ListCard, ListRow, ModalSheet } from "@/components/common";
 import { BREAK_ICONS, findOpenBreak, type LocalEntry } from "@/components/pages/hours";
 import type { LocationTracker } from "@/services/locationTracker";
-import type { BreakTimes } from "@/utils/workedTime";
+import { BREAK_TYPES, type BreakTimes } from "@/utils/workedTime";
 
 import { createSwitchJobItem, type Job } from "./punchRequests";
 import { SwitchJobSheet } from "./SwitchJobSheet";
 import { useActiveCostCodes, useAssignedProjects } from "./useJobOptions";
 import type { PunchFlow } from "./usePunchFlow";
-
-const BREAK_TYPES = ["meal", "rest"] as const;
 
 type ShiftActionsProps = {
   openEntry: LocalEntry;

@@ -16,7 +16,10 @@ import type { Refusal } from "./refusals";
 /** A face check that stays open for longer needs a new fix, or it could be finished away from the site. */
 const MAX_SITE_CHECK_AGE_MS = 2 * millisecondsInMinute;
 
-type ConfirmedItem = Extract<SyncItemInput, { type: PunchItem["type"] | PunchRequest["type"] | "help_request" }>;
+type ConfirmedItem = Extract<
+  SyncItemInput,
+  { type: PunchItem["type"] | PunchRequest["type"] | "crew_break_start" | "crew_break_end" | "help_request" }
+>;
 
 type FaceCheckStep = { name: "faceCheck"; request: LocatedPunch; templateVector: number[]; locatedAtMs: number };
 type PunchStep =

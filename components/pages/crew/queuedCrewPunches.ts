@@ -76,8 +76,10 @@ function getChanges(member: CrewMember, item: SyncItem, punchedAt: string, proje
     case "foreman_clock_out":
       return member.state === "other_project" ? {} : { ...NO_REFUSAL, state: "clocked_out", outAt: punchedAt };
     case "break_start":
+    case "crew_break_start":
       return isOnClock(member) ? { state: "on_break" } : {};
     case "break_end":
+    case "crew_break_end":
       return isOnClock(member) ? { state: "working" } : {};
     case "face_mismatch":
       return isElsewhere ? {} : { blockedAttempt: { kind: "face_mismatch", attemptedAt: punchedAt, distanceM: null } };

@@ -21,6 +21,8 @@ const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
   switch_job: "right-left",
   crew_clock_in: "users",
   crew_clock_out: "users",
+  crew_break_start: "mug-hot",
+  crew_break_end: "mug-hot",
   foreman_clock_in: "user-pen",
   foreman_clock_out: "user-pen",
   photo_create: "camera",

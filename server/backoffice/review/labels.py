@@ -18,6 +18,8 @@ ITEM_TYPE_LABELS = {
     "switch_job": _("Job switch"),
     "crew_clock_in": _("Crew clock-in"),
     "crew_clock_out": _("Crew clock-out"),
+    "crew_break_start": _("Crew break start"),
+    "crew_break_end": _("Crew break end"),
     "foreman_clock_in": _("Clock-in recorded by foreman"),
     "foreman_clock_out": _("Clock-out recorded by foreman"),
     "outside_fence_attempt": _("Attempt outside the site"),

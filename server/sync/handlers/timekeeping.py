@@ -34,14 +34,17 @@ def handle_job_switch(item: SyncItem, data: ItemData) -> None:
     )
 
 
-def handle_break_start(item: SyncItem, data: ItemData) -> None:
+def handle_break_start(method: Punch.Method, item: SyncItem, data: ItemData) -> None:
     punches.record_break_start(
-        actor=item.user, punch=_build_punch(item, data), entry_id=data["entry_id"], break_type=data["break_type"]
+        actor=item.user,
+        punch=_build_punch(item, data, method),
+        break_type=data["break_type"],
+        entry_id=data.get("entry_id"),
     )
 
 
-def handle_break_end(item: SyncItem, data: ItemData) -> None:
-    punches.record_break_end(actor=item.user, punch=_build_punch(item, data), entry_id=data["entry_id"])
+def handle_break_end(method: Punch.Method, item: SyncItem, data: ItemData) -> None:
+    punches.record_break_end(actor=item.user, punch=_build_punch(item, data, method), entry_id=data.get("entry_id"))
 
 
 def handle_blocked_attempt(kind: BlockedAttempt.Kind, item: SyncItem, data: ItemData) -> None:
@@ -87,11 +90,13 @@ def _get_fix(data: ItemData) -> LocationFix | None:
 PUNCH_HANDLERS: ItemHandlers = {
     serializers.ClockInItemSerializer: partial(handle_clock_in, Punch.Method.OWN_PHONE),
     serializers.ClockOutItemSerializer: partial(handle_clock_out, Punch.Method.OWN_PHONE),
-    serializers.BreakStartItemSerializer: handle_break_start,
-    serializers.BreakEndItemSerializer: handle_break_end,
+    serializers.BreakStartItemSerializer: partial(handle_break_start, Punch.Method.OWN_PHONE),
+    serializers.BreakEndItemSerializer: partial(handle_break_end, Punch.Method.OWN_PHONE),
     serializers.SwitchJobItemSerializer: handle_job_switch,
     serializers.CrewClockInItemSerializer: partial(handle_clock_in, Punch.Method.CREW_MODE),
     serializers.CrewClockOutItemSerializer: partial(handle_clock_out, Punch.Method.CREW_MODE),
+    serializers.CrewBreakStartItemSerializer: partial(handle_break_start, Punch.Method.CREW_MODE),
+    serializers.CrewBreakEndItemSerializer: partial(handle_break_end, Punch.Method.CREW_MODE),
     serializers.ForemanClockInItemSerializer: partial(handle_clock_in, Punch.Method.FOREMAN),
     serializers.ForemanClockOutItemSerializer: partial(handle_clock_out, Punch.Method.FOREMAN),
 }

@@ -85,6 +85,17 @@ class CrewClockOutItemSerializer(ItemSerializer, OptionalFixSerializer):
     faceScore = create_face_score_field()
 
 
+class CrewBreakStartItemSerializer(ItemSerializer):
+    item_type = "crew_break_start"
+    userId = serializers.UUIDField(source="user_id")
+    breakType = serializers.ChoiceField(BreakType.choices, source="break_type")
+
+
+class CrewBreakEndItemSerializer(ItemSerializer):
+    item_type = "crew_break_end"
+    userId = serializers.UUIDField(source="user_id")
+
+
 class ForemanClockInItemSerializer(ItemSerializer, JobSerializer, ForemanRecordSerializer):
     item_type = "foreman_clock_in"
 

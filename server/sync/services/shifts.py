@@ -75,16 +75,22 @@ def _select_shift(punches: list[PunchItem], item: SyncItem) -> list[PunchItem]:
     selected_shift: list[PunchItem] = []
     for punch in punches:
         worker_id = punch.data.get("user_id")
-        if "entry_id" in punch.data:
-            entry_id = open_entry_ids_by_worker[worker_id] = punch.data["entry_id"]
-        else:
-            # A clock-out from a foreman's phone names only the worker.
-            entry_id = open_entry_ids_by_worker.pop(worker_id, punch.item.id)
+        # A break or clock-out from a foreman's phone names only the worker.
+        open_entry_id = open_entry_ids_by_worker.pop(worker_id, punch.item.id)
+        entry_id = punch.data.get("entry_id", open_entry_id)
 
         shift = shifts_by_entry_id.setdefault(entry_id, [])
         shift.append(punch)
+        if not _is_complete(shift):
+            open_entry_ids_by_worker[worker_id] = entry_id
         if "new_entry_id" in punch.data:
             shifts_by_entry_id[punch.data["new_entry_id"]] = shift
         if punch.item.id == item.id:
             selected_shift = shift
     return selected_shift
+
+
+def _is_complete(shift: list[PunchItem]) -> bool:
+    """A crew break in an entry that the server already has is a group of its own."""
+    first_punch, last_type = shift[0], shift[-1].item.type
+    return last_type in CLOCK_OUT_ITEM_TYPES or (last_type == "crew_break_end" and "entry_id" not in first_punch.data)

@@ -4,7 +4,7 @@ from django.utils import timezone
 from accounts.models import User
 from projects.tests.factories import ProjectFactory
 from sync.tests.phone import OFF_SITE_LAT
-from timekeeping.tests.helpers import create_entry, format_local_time, parse_local_time
+from timekeeping.tests.helpers import TUESDAY, create_entry, format_local_time, parse_local_time
 
 
 @pytest.fixture
@@ -51,7 +51,29 @@ def test_a_crew_clock_out_without_an_open_entry_goes_to_review(foreman_phone, wo
     assert foreman_phone.send_online("crew_clock_out", "15:00", userId=worker.id) == "no_open_entry"
 
 
-@pytest.mark.parametrize("item_type", ["crew_clock_in", "crew_clock_out", "foreman_clock_in", "face_mismatch"])
+def test_an_offline_crew_clock_out_leaves_open_the_entry_that_started_a_minute_later(phone, foreman_phone, worker):
+    items = [
+        foreman_phone.build_item("crew_clock_in", "07:00", userId=worker.id),
+        foreman_phone.build_item("crew_clock_out", "12:00", userId=worker.id),
+    ]
+    phone.send_online("clock_in", "12:01")
+
+    foreman_phone.upload_items(*items)
+
+    assert (foreman_phone.get_entry().worked_minutes, phone.get_entry().out_at) == (300, None)
+
+
+def test_a_crew_clock_out_from_a_slow_clock_closes_the_entry_that_the_same_phone_opened(foreman_phone, worker):
+    foreman_phone.send_online("crew_clock_in", "07:00", userId=worker.id)
+
+    foreman_phone.upload_items(foreman_phone.build_item("crew_clock_out", "06:59", userId=worker.id))
+
+    assert foreman_phone.get_entry().out_at == parse_local_time("07:00")
+
+
+@pytest.mark.parametrize(
+    "item_type", ["crew_clock_in", "crew_clock_out", "crew_break_start", "foreman_clock_in", "face_mismatch"]
+)
 def test_a_worker_cannot_send_an_item_for_a_colleague(phone, foreman, item_type):
     assert phone.send_online(item_type, "07:00", userId=foreman.id, reason="Helping out") == "access_denied"
 
@@ -92,6 +114,15 @@ def test_a_foreman_can_record_the_time_of_the_first_attempt(record_time, foreman
 
     entry = foreman_phone.get_entry()
     assert (entry.in_at, entry.flags) == (parse_local_time("06:57"), ["recorded_by_foreman"])
+
+
+def test_a_foreman_records_the_clock_out_of_the_day_before_during_the_next_shift(record_time, phone, worker):
+    phone.send_online("clock_in", "07:00")
+    phone.send_online("clock_in", "07:00", TUESDAY)
+
+    record_time("foreman_clock_out", "07:10", day=TUESDAY, punchedAt=format_local_time("15:00"))
+
+    assert [entry.out_at for entry in worker.time_entries.order_by("in_at")] == [parse_local_time("15:00"), None]
 
 
 def test_a_foreman_cannot_record_a_future_time(record_time):

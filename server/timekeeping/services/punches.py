@@ -38,9 +38,8 @@ def record_clock_in(
 
 
 def record_clock_out(*, actor: User, punch: PunchInput, entry_id: UUID | None = None) -> TimeEntry:
-    """Close `entry_id` or, from a foreman's phone, the entry that the worker had open at the time."""
     worker = punch_checks.authorize_punch(actor, punch)
-    entry = _lock_own_entry(worker, entry_id, punch) if entry_id else _lock_crew_entry(actor, worker, punch)
+    entry = _lock_entry(actor, worker, entry_id, punch)
     punch_checks.check_face(worker, punch)
 
     is_on_site = punch.fix is not None and evaluate_geofence(entry.project, punch.fix) == GeofenceStatus.INSIDE
@@ -77,16 +76,16 @@ def record_job_switch(
     return new_entry
 
 
-def record_break_start(*, actor: User, punch: PunchInput, entry_id: UUID, break_type: str) -> None:
-    entry = _lock_own_entry(punch_checks.authorize_punch(actor, punch), entry_id, punch)
+def record_break_start(*, actor: User, punch: PunchInput, break_type: str, entry_id: UUID | None = None) -> None:
+    entry = _lock_entry(actor, punch_checks.authorize_punch(actor, punch), entry_id, punch)
     before = entry_writes.create_snapshot(entry)
     transitions.start_break(entry, break_type, punch.punched_at)
     _save_punch(actor, entry, Punch.Type.BREAK_START, punch, before)
     entry_writes.publish_entry_changes([entry])
 
 
-def record_break_end(*, actor: User, punch: PunchInput, entry_id: UUID) -> None:
-    entry = _lock_own_entry(punch_checks.authorize_punch(actor, punch), entry_id, punch)
+def record_break_end(*, actor: User, punch: PunchInput, entry_id: UUID | None = None) -> None:
+    entry = _lock_entry(actor, punch_checks.authorize_punch(actor, punch), entry_id, punch)
     before = entry_writes.create_snapshot(entry)
     transitions.end_break(entry, punch.punched_at)
     _save_punch(actor, entry, Punch.Type.BREAK_END, punch, before)
@@ -121,6 +120,11 @@ def _reconcile_with_stored_entries(entry: TimeEntry) -> None:
         lateness.clear_later_late_flags(entry, same_day_entries)
 
 
+def _lock_entry(actor: User, worker: User, entry_id: UUID | None, punch: PunchInput) -> TimeEntry:
+    """Return `entry_id` or, for a punch from a foreman's phone, the entry that `worker` had open at the time."""
+    return _lock_own_entry(worker, entry_id, punch) if entry_id else _lock_crew_entry(actor, worker, punch)
+
+
 def _lock_own_entry(worker: User, entry_id: UUID, punch: PunchInput) -> TimeEntry:
     entry = TimeEntry.objects.filter(user=worker, id=entry_id).lock_rows().first()
     if entry is None:
@@ -130,10 +134,14 @@ def _lock_own_entry(worker: User, entry_id: UUID, punch: PunchInput) -> TimeEntr
 
 
 def _lock_crew_entry(actor: User, worker: User, punch: PunchInput) -> TimeEntry:
-    # An entry that started after an offline clock-out was made belongs to a later shift.
-    started_entries = TimeEntry.objects.filter(user=worker, in_at__lte=punch.punched_at + MAX_CLOCK_OFFSET)
+    # An entry that starts after the punch is a later shift. One phone uploads in order, so its own entry never is.
+    started_entries = TimeEntry.objects.filter(
+        Q(in_at__lte=punch.punched_at) | Q(punches__device_id=punch.device_id, punches__recorded_by=actor),
+        user=worker,
+        in_at__lte=punch.punched_at + MAX_CLOCK_OFFSET,
+    )
     entry = started_entries.filter_counted().lock_rows().order_by("in_at", "out_at").last()
-    if entry is None or (entry.out_at is not None and Flag.AUTO_CLOSED not in entry.flags):
+    if entry is None or (entry.out_at and entry.out_at <= punch.punched_at and Flag.AUTO_CLOSED not in entry.flags):
         raise NoOpenEntryError("no_open_entry", f"user_id={worker.id} had no open entry at {punch.punched_at}")
     if worker != actor and punch.reviewer is None:
         Project.objects.get_for_user(actor, entry.project_id)

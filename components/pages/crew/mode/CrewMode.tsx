@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { ConfirmationSheet, ListCard, SegmentedControl, Skeleton } from "@/components/common";
+import { ListCard, SegmentedControl, Skeleton } from "@/components/common";
 import { AccessDeniedState, QueryContent, ScreenContainer } from "@/components/layout";
 import { SyncBanner } from "@/components/layout/SyncBanner";
 import {
@@ -19,14 +19,19 @@ import { usePreloadFaceModel } from "@/components/pages/face";
 import type { RootStackParamList } from "@/constants/routes";
 import { useCurrentUser } from "@/services/session";
 import { useLocationTracker } from "@/services/useLocationTracker";
+import type { BreakTimes } from "@/utils/workedTime";
 
-import { type CrewMember, isExpectedPunch, PUNCH_TYPES } from "../crewMembers";
+import { type CrewMember, getNextBreakPunchType, isBreakPunch, isExpectedPunch, isOnClock } from "../crewMembers";
 import { MemberList } from "../MemberList";
 import { useSaveCrewProject } from "../offlineCrews";
 import { useCrew } from "../useCrew";
+import { BreakOptions } from "./BreakOptions";
 import { CrewModeFooter } from "./CrewModeFooter";
+import { UnexpectedPunchSheet } from "./UnexpectedPunchSheet";
 import { useCrewPunchSteps } from "./useCrewPunchSteps";
 import { WorkerRow } from "./WorkerRow";
+
+const TABS = ["clock_in", "break", "clock_out"] as const;
 
 /** The direction is chosen once for the whole line, so that a second tap on a name cannot undo its punch. */
 export function CrewMode({ projectId, punchType: initialPunchType }: RootStackParamList["CrewMode"]) {
@@ -38,6 +43,7 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
   const flow = useCrewPunchSteps(tracker);
   const hasCostCodes = useActiveCostCodes().length > 0;
   const [punchType, setPunchType] = useState(initialPunchType);
+  const [breakType, setBreakType] = useState<BreakTimes["type"]>("meal");
   const [costCodeId, setCostCodeId] = useState<string | null>(null);
   const [searchText, setSearchText] = useState("");
   const [unexpectedWorker, setUnexpectedWorker] = useState<CrewMember>();
@@ -50,26 +56,35 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
     );
   }
 
-  const isExpected = (member: CrewMember) => isExpectedPunch(member, punchType);
+  // A break has no face check, so its rows keep their positions, or a double tap would punch the next worker.
+  const isPrompted = (member: CrewMember) =>
+    isBreakPunch(punchType) ? isOnClock(member) : isExpectedPunch(member, punchType);
   const workers = members
     .filter(({ userId }) => userId !== user.id)
     .sort(
       (first, second) =>
-        Number(isExpected(second)) - Number(isExpected(first)) || first.name.localeCompare(second.name),
+        Number(isPrompted(second)) - Number(isPrompted(first)) || first.name.localeCompare(second.name),
     );
+  const othersTitle = t(`crew.mode.others.${punchType === "clock_in" ? "clockedIn" : "notClockedIn"}`);
   const locatingUserId = flow.step.name === "locating" ? getCrewWorker(flow.step.request)?.userId : undefined;
 
   const startPunch = (worker: CrewMember) => {
     Keyboard.dismiss();
     setSearchText("");
-    void flow.startPunch({ type: `crew_${punchType}`, project, costCodeId, worker });
+    if (punchType === "break_start") {
+      void flow.saveUncheckedPunch({ type: "crew_break_start", userId: worker.userId, breakType });
+    } else if (punchType === "break_end") {
+      void flow.saveUncheckedPunch({ type: "crew_break_end", userId: worker.userId });
+    } else {
+      void flow.startPunch({ type: `crew_${punchType}`, project, costCodeId, worker });
+    }
   };
 
   function openRecordTime(request: PunchRequest, cause: HelpCause) {
     const worker = getCrewWorker(request);
-    const refusedPunch = { punchType, costCodeId, reason: t(`crew.causes.${cause}`) };
     flow.resetFlow();
-    if (worker) {
+    if (worker && !isBreakPunch(punchType)) {
+      const refusedPunch = { punchType, costCodeId, reason: t(`crew.causes.${cause}`) };
       navigation.navigate("RecordTime", { projectId, userId: worker.userId, refusedPunch });
     }
   }
@@ -89,22 +104,30 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
       footer={<CrewModeFooter flow={flow} members={members} />}
     >
       <SegmentedControl
-        options={PUNCH_TYPES.map((value) => ({ value, label: t(`crew.mode.actions.${value}`) }))}
-        value={punchType}
-        onChange={setPunchType}
+        options={TABS.map((value) => ({ value, label: t(`crew.mode.tabs.${value}`) }))}
+        value={isBreakPunch(punchType) ? "break" : punchType}
+        onChange={(tab) => setPunchType(tab === "break" ? getNextBreakPunchType(workers) : tab)}
       />
+      {isBreakPunch(punchType) && (
+        <BreakOptions
+          punchType={punchType}
+          breakType={breakType}
+          onPunchTypeChange={setPunchType}
+          onBreakTypeChange={setBreakType}
+        />
+      )}
       <QueryContent query={query}>
         {() => (
           <MemberList
             key={punchType}
             members={workers}
-            getSectionTitle={(member) => t(isExpected(member) ? "crew.mode.prompt" : `crew.mode.others.${punchType}`)}
+            getSectionTitle={(member) => (isPrompted(member) ? t("crew.mode.prompt") : othersTitle)}
             renderMember={(member) => (
               <WorkerRow
                 member={member}
                 punchType={punchType}
                 isLocating={member.userId === locatingUserId}
-                onPress={() => (isExpected(member) ? startPunch(member) : setUnexpectedWorker(member))}
+                onPress={() => (isExpectedPunch(member, punchType) ? startPunch(member) : setUnexpectedWorker(member))}
               />
             )}
             header={
@@ -120,13 +143,9 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
         )}
       </QueryContent>
       {unexpectedWorker && (
-        <ConfirmationSheet
-          isVisible
-          title={t(`crew.mode.unexpected.${unexpectedWorker.state === "other_project" ? "other_project" : punchType}`, {
-            name: unexpectedWorker.name,
-          })}
-          message={t("crew.mode.unexpected.message")}
-          confirmLabel={t("crew.mode.unexpected.confirm")}
+        <UnexpectedPunchSheet
+          member={unexpectedWorker}
+          punchType={punchType}
           onConfirm={() => startPunch(unexpectedWorker)}
           onClose={() => setUnexpectedWorker(undefined)}
         />

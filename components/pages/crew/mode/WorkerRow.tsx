@@ -4,17 +4,19 @@ import { ActivityIndicator } from "react-native";
 import { Avatar, ListRow, StatusChip } from "@/components/common";
 import { theme } from "@/constants/theme";
 
-import { type CrewMember, isExpectedPunch, type PunchType } from "../crewMembers";
+import { type CrewMember, type CrewPunchType, isExpectedPunch } from "../crewMembers";
 import { MemberChips } from "../MemberChips";
 
 const ACTION_APPEARANCES = {
   clock_in: { icon: "play", tone: "success" },
+  break_start: { icon: "pause", tone: "primary" },
+  break_end: { icon: "play", tone: "primary" },
   clock_out: { icon: "stop", tone: "danger" },
 } as const;
 
 type WorkerRowProps = {
   member: CrewMember;
-  punchType: PunchType;
+  punchType: CrewPunchType;
   isLocating: boolean;
   onPress: () => void;
 };

@@ -2,17 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, type IconButtonProps } from "@/components/common";
+import type { IconButtonProps } from "@/components/common";
 import { QueryContent, ScreenContainer } from "@/components/layout";
 import { SyncBanner } from "@/components/layout/SyncBanner";
 import type { Project } from "@/services/api/types";
 import { useCurrentUser } from "@/services/session";
 import { useNow } from "@/services/useNow";
 
-import { type CrewMember, isOnClock } from "../crewMembers";
+import type { CrewMember } from "../crewMembers";
 import { MemberList } from "../MemberList";
 import { useCrew } from "../useCrew";
 import { CrewCounts } from "./CrewCounts";
+import { CrewModeButtons } from "./CrewModeButtons";
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
 import { getSection, sortBySection } from "./sections";
@@ -34,8 +35,6 @@ export function ProjectCrew({ project, headerAction }: ProjectCrewProps) {
   const selectedMember = members.find(({ userId }) => userId === selectedUserId);
 
   const workers = members.filter(({ userId }) => userId !== user.id);
-  const hasEveryoneArrived = workers.some(isOnClock) && workers.every(({ state }) => state !== "not_in");
-  const punchType = hasEveryoneArrived ? "clock_out" : "clock_in";
   // The server sends a crew's face templates only to a user who is on the project.
   const canUseCrewMode = workers.length > 0 && project.assignedUserIds.includes(user.id);
 
@@ -54,15 +53,7 @@ export function ProjectCrew({ project, headerAction }: ProjectCrewProps) {
       headerAction={headerAction}
       banner={<SyncBanner />}
       isScrollable={false}
-      footer={
-        canUseCrewMode && (
-          <Button
-            icon="users"
-            label={t(`crew.mode.start.${punchType}`)}
-            onPress={() => navigation.navigate("CrewMode", { projectId, punchType })}
-          />
-        )
-      }
+      footer={canUseCrewMode && <CrewModeButtons projectId={projectId} workers={workers} />}
     >
       <QueryContent query={query}>
         {() => (

@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { ButtonRow, FieldFrame, IconButton, SectionHeading, SegmentedField, ZonedTimeField } from "@/components/common";
 import { theme } from "@/constants/theme";
 import { useCompany } from "@/services/session";
+import { BREAK_TYPES } from "@/utils/workedTime";
 
 import { type EntryFormValues, type EntryInput, getBreakDate } from "./entrySchema";
 
-const BREAK_TYPES = ["meal", "rest"] as const;
 const BOUNDS = ["start", "end"] as const;
 const NEW_BREAK = { type: "meal", start: "", startOccurrence: null, end: "", endOccurrence: null } as const;
 

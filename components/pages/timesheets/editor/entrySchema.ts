@@ -5,7 +5,7 @@ import type { TimeEntry } from "@/services/api/types";
 import { parseWallClockInput } from "@/services/wallClockInput";
 import { addCalendarDays, type CalendarDate } from "@/utils/calendar";
 import { toWallClockTime } from "@/utils/wallClock";
-import type { EntryTimes } from "@/utils/workedTime";
+import { BREAK_TYPES, type EntryTimes } from "@/utils/workedTime";
 
 const occurrenceSchema = z.number().nullable();
 
@@ -29,7 +29,7 @@ function createTimeFieldsSchema(isOpen: boolean) {
     endsNextDay: z.boolean(),
     breaks: z.array(
       z.object({
-        type: z.enum(["meal", "rest"]),
+        type: z.enum(BREAK_TYPES),
         start: startSchema,
         startOccurrence: occurrenceSchema,
         end: endSchema,
