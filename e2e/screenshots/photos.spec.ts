@@ -57,7 +57,7 @@ test("capture and annotation", async ({ openDemoApp, saveScreenshot, t }) => {
 
   await device.setConnected(false);
   await pressButton(t("photos.savePhoto"));
-  await page.waitForURL("/photos*");
+  await expect(canvas).toBeHidden();
   await launchAt("/photos");
   await expect(page.getByText(t("photos.syncStates.pending"), { exact: true })).toBeVisible();
   await saveScreenshot(page, "grid-offline");
