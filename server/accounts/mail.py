@@ -1,3 +1,5 @@
+from enum import StrEnum
+
 from django.core.mail import send_mail
 from django.utils import translation
 from django.utils.translation import gettext as _
@@ -5,12 +7,21 @@ from django.utils.translation import gettext as _
 from accounts.models import User
 
 
-def send_sign_in_mail(*, email: str, language: str, code: str, lifetime_min: int) -> None:
+class CodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    ACCOUNT_DELETION = "account_deletion"
+
+
+def send_code_mail(*, email: str, language: str, purpose: CodePurpose, code: str, lifetime_min: int) -> None:
     values = {"code": code, "minutes": lifetime_min}
     with translation.override(language):
-        subject = _("Your Hourbeam sign-in code")
+        if purpose == CodePurpose.SIGN_IN:
+            subject, code_sentence = _("Your Hourbeam sign-in code"), _("Your sign-in code is %(code)s")
+        else:
+            subject = _("Your code to delete your Hourbeam account")
+            code_sentence = _("To delete your account, enter the code %(code)s on the account deletion page.")
         paragraphs = [
-            _("Your sign-in code is %(code)s") % values,
+            code_sentence % values,
             _("It works once, for %(minutes)s minutes. If you did not ask for it, ignore this email.") % values,
         ]
     send_mail(subject, "\n\n".join(paragraphs), None, [email])

@@ -12,7 +12,7 @@ from django.utils import timezone
 from django.utils.crypto import constant_time_compare, get_random_string, salted_hmac
 from rest_framework.authtoken.models import Token
 
-from accounts.mail import send_sign_in_mail
+from accounts.mail import CodePurpose, send_code_mail
 from accounts.models import EmailCode, Language, OfficeCode, User, UserQuerySet
 from accounts.permissions import require_active_user, require_role
 from accounts.roles import Role
@@ -51,7 +51,9 @@ def normalize_email(email: str) -> str:
     return email
 
 
-def send_email_code(*, email: str, language: str = Language.ENGLISH) -> None:
+def send_email_code(
+    *, email: str, language: str = Language.ENGLISH, purpose: CodePurpose = CodePurpose.SIGN_IN
+) -> None:
     """Mail a code that replaces any earlier one. Known and unknown addresses take the same path."""
     email = normalize_email(email)
     code = f"{secrets.randbelow(1_000_000):06}"
@@ -60,12 +62,12 @@ def send_email_code(*, email: str, language: str = Language.ENGLISH) -> None:
         send_count = EmailCode.objects.filter(email=email, created_at__gt=timezone.now() - SEND_WINDOW).count()
         if send_count >= MAX_SENDS_PER_WINDOW:
             raise RateLimitError("too_many_codes", f"email was sent {send_count} codes in the last hour")
-        email_code = EmailCode.objects.create(email=email, code_hash=_hash_code(code))
+        email_code = EmailCode.objects.create(email=email, code_hash=_hash_code(code, purpose))
 
     try:
-        send_sign_in_mail(email=email, language=language, code=code, lifetime_min=EMAIL_CODE_LIFETIME_MIN)
+        send_code_mail(email=email, language=language, purpose=purpose, code=code, lifetime_min=EMAIL_CODE_LIFETIME_MIN)
     except OSError as error:
-        logger.exception("Sending a sign-in code failed")
+        logger.exception("Sending a code for purpose=%s failed", purpose)
         # An undelivered code must neither count toward the limit nor replace a delivered one.
         email_code.delete()
         raise UnavailableError("mail_unavailable", "The SMTP server did not accept the message") from error
@@ -79,7 +81,7 @@ def verify_code(*, code: str, email: str | None = None, language: str = Language
     code = _normalize_code(code)
     if email and len(code) != OFFICE_CODE_LENGTH:
         email = normalize_email(email)
-        _consume_email_code(email, code)
+        _consume_email_code(email, code, CodePurpose.SIGN_IN)
         user, _ = User.objects.get_or_create(email=email)
     else:
         user = _consume_office_code(code)
@@ -113,13 +115,13 @@ def issue_office_codes(*, actor: User, users: UserQuerySet) -> list[IssuedOffice
     return _replace_office_codes(users.filter_by_user_access(actor).filter_active())
 
 
-def verify_email_ownership(*, email: str, code: str) -> User | None:
-    """Use up the email code of `email` without signing in, and return the address's user, even a deactivated one.
+def verify_deletion_code(*, email: str, code: str) -> User | None:
+    """Use up the account deletion code of `email`, and return the address's user, even a deactivated one.
 
     Call this outside any transaction, like `verify_code`.
     """
     email = normalize_email(email)
-    _consume_email_code(email, _normalize_code(code))
+    _consume_email_code(email, _normalize_code(code), CodePurpose.ACCOUNT_DELETION)
     return User.objects.filter(email=email).first()
 
 
@@ -147,7 +149,7 @@ def _normalize_code(code: str) -> str:
     return re.sub(r"[\s-]", "", code).upper()
 
 
-def _consume_email_code(email: str, code: str) -> None:
+def _consume_email_code(email: str, code: str, purpose: CodePurpose) -> None:
     now = timezone.now()
     email_code = EmailCode.objects.filter(email=email).order_by("created_at").last()
     if email_code is None or email_code.used_at is not None:
@@ -161,7 +163,7 @@ def _consume_email_code(email: str, code: str) -> None:
         is_counted = row.filter(attempt_count__lt=MAX_ATTEMPTS_PER_CODE).update(attempt_count=F("attempt_count") + 1)
     if not is_counted:
         raise RateLimitError("too_many_attempts", f"code was tried {MAX_ATTEMPTS_PER_CODE} times")
-    if not constant_time_compare(email_code.code_hash, _hash_code(code)):
+    if not constant_time_compare(email_code.code_hash, _hash_code(code, purpose)):
         raise _create_invalid_code_error()
     if not row.filter(used_at=None).update(used_at=now):
         raise _create_invalid_code_error()
@@ -183,6 +185,6 @@ def _create_invalid_code_error() -> InvalidFieldError:
     return InvalidFieldError("code", "invalid_code", "code is unknown, replaced or already used")
 
 
-def _hash_code(code: str) -> str:
+def _hash_code(code: str, purpose: CodePurpose = CodePurpose.SIGN_IN) -> str:
     """Key the hash with `SECRET_KEY`; a plain hash of 6 digits can be reversed from a database dump."""
-    return salted_hmac("accounts.sign_in_code", code, algorithm="sha256").hexdigest()
+    return salted_hmac(f"accounts.{purpose}_code", code, algorithm="sha256").hexdigest()

@@ -5,6 +5,7 @@ from django.shortcuts import redirect, render
 from django.urls import reverse
 from django.utils import translation
 
+from accounts.mail import CodePurpose
 from accounts.models import Language
 from accounts.services.sign_in import send_email_code
 from backoffice.decorators import View, public_view
@@ -42,7 +43,8 @@ def request_account_deletion(request: HttpRequest) -> HttpResponse:
     form.fields["email"].widget.attrs["autofocus"] = form.is_bound
     if form.is_valid():
         with form.capture_service_errors():
-            send_email_code(email=form.cleaned_data["email"], language=translation.get_language() or Language.ENGLISH)
+            language = translation.get_language() or Language.ENGLISH
+            send_email_code(email=form.cleaned_data["email"], language=language, purpose=CodePurpose.ACCOUNT_DELETION)
             request.session[EMAIL_SESSION_KEY] = form.cleaned_data["email"]
             return redirect(reverse("public:confirm_account_deletion", query=request.GET))
     return render(request, "public/deletion_request.html", {"form": form})

@@ -80,8 +80,8 @@ def delete_account(*, actor: User) -> None:
 
 
 def delete_account_by_email(*, email: str, code: str) -> bool:
-    """Delete the account of `email` if `code` is its email code, and return whether the address had an account."""
-    user = sign_in.verify_email_ownership(email=email, code=code)
+    """Delete the account of `email` if `code` is its deletion code, and return whether the address had an account."""
+    user = sign_in.verify_deletion_code(email=email, code=code)
     if user is not None:
         delete_account(actor=user)
     return user is not None

@@ -12,11 +12,15 @@ from faces.tests.factories import FaceProfileFactory
 pytestmark = pytest.mark.django_db
 
 
+def read_code(mail):
+    return re.search(r"\d{6}", mail.body)[0]
+
+
 @pytest.fixture
 def submit_deletion(client, mailoutbox):
     def submit(email, **overrides):
         client.post("/delete-account", {"email": email})
-        code = re.search(r"\d{6}", mailoutbox[-1].body)[0]
+        code = read_code(mailoutbox[-1])
         return get_text(client.post("/delete-account/confirm", {"code": code, "is_confirmed": "on", **overrides}))
 
     return submit
@@ -39,6 +43,20 @@ def test_email_code_deletes_the_sign_in_and_the_face_template(submit_deletion, c
     assert "Your account was deleted" in submit_deletion(worker.email.upper())
     assert api_client.get("/me").status_code == 401
     assert not FaceProfile.objects.exists()
+
+
+def test_mail_names_the_deletion(client, mailoutbox, worker):
+    client.post("/delete-account", {"email": worker.email})
+
+    assert mailoutbox[0].subject == "Your code to delete your Hourbeam account"
+    assert "sign" not in mailoutbox[0].body
+
+
+def test_deletion_code_does_not_sign_in(client, mailoutbox, worker):
+    client.post("/delete-account", {"email": worker.email})
+    body = {"email": worker.email, "code": read_code(mailoutbox[0])}
+
+    assert client.post("/auth/verify", body, content_type="application/json").json()["code"] == "invalid_code"
 
 
 def test_deactivated_user_can_delete_their_account(submit_deletion):
