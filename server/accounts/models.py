@@ -178,7 +178,7 @@ class PayRateQuerySet(CompanyQuerySet["PayRate"]):
 
 
 class PayRate(BaseModel):
-    """A user's hourly pay from `effective_from` until their next rate. Days before the first rate have none."""
+    """A user's hourly pay from `effective_from` until their next rate. The first also covers all earlier days."""
 
     company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="pay_rates")
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="pay_rates")

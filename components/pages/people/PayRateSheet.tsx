@@ -30,6 +30,8 @@ export function PayRateSheet({ user, onClose }: PayRateSheetProps) {
   const { formatDate } = useDateFormatter();
   const today = useToday();
   const [setPayRate] = useSetPayRateMutation();
+  // The first rate also covers all earlier days, so it needs no start date.
+  const hasPayRate = Boolean(user.payRates?.length);
   const form = useForm({
     resolver: zodResolver(payRateSchema),
     defaultValues: { hourlyRateCents: "", effectiveFrom: today },
@@ -43,17 +45,17 @@ export function PayRateSheet({ user, onClose }: PayRateSheetProps) {
   return (
     <ModalSheet isVisible title={t("people.pay.title")} message={t("people.pay.message")} onClose={onClose}>
       <ListCard>
-        {user.payRates?.map(({ id, effectiveFrom, hourlyRateCents }) => (
+        {user.payRates?.map(({ id, effectiveFrom, hourlyRateCents }, index) => (
           <DetailRow
             key={id}
-            label={t("people.pay.from", { date: formatDate(effectiveFrom) })}
+            label={index === 0 ? t("people.pay.fromStart") : t("people.pay.from", { date: formatDate(effectiveFrom) })}
             value={formatMoney(hourlyRateCents)}
           />
         ))}
       </ListCard>
       <SheetForm form={form} confirmLabel={t("common.save")} onSubmit={savePayRate} onClose={onClose}>
         <TextField control={form.control} name="hourlyRateCents" label={t("people.pay.rate")} inputMode="decimal" />
-        <DateField control={form.control} name="effectiveFrom" label={t("people.pay.effectiveFrom")} />
+        {hasPayRate && <DateField control={form.control} name="effectiveFrom" label={t("people.pay.effectiveFrom")} />}
       </SheetForm>
     </ModalSheet>
   );

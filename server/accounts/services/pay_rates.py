@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from common.notifications import Topic, publish_change
 
 @transaction.atomic
 def set_pay_rate(*, actor: User, user_id: UUID, hourly_rate_cents: int, effective_from: date | None = None) -> PayRate:
-    """Apply a rate from `effective_from`, by default today. Only a user's first rate may start in an earlier week."""
+    """Apply a rate from `effective_from`, by default today. A user's first rate also covers all earlier days."""
     user = lock_user_as_admin(actor, user_id)
     company = actor.get_company()
     effective_from = effective_from or company.get_today()
@@ -28,10 +28,16 @@ def set_pay_rate(*, actor: User, user_id: UUID, hourly_rate_cents: int, effectiv
 
 def get_hourly_rate_cents(user: User, day: date) -> int | None:
     """Return the rate in effect on `day`. Makes no query when `pay_rates` is prefetched."""
-    return find_hourly_rate_cents(user.pay_rates.all(), day)
+    return find_hourly_rate_cents(list(user.pay_rates.all()), day)
 
 
-def find_hourly_rate_cents(pay_rates: Iterable[PayRate], day: date) -> int | None:
+def find_hourly_rate_cents(pay_rates: Sequence[PayRate], day: date) -> int | None:
+    pay_rate = find_pay_rate(pay_rates, day)
+    return pay_rate.hourly_rate_cents if pay_rate else None
+
+
+def find_pay_rate(pay_rates: Sequence[PayRate], day: date) -> PayRate | None:
     """Return the rate in effect on `day` among one user's `pay_rates`, which are in date order."""
-    rates = [rate.hourly_rate_cents for rate in pay_rates if rate.effective_from <= day]
-    return rates[-1] if rates else None
+    if not pay_rates:
+        return None
+    return next((rate for rate in reversed(pay_rates) if rate.effective_from <= day), pay_rates[0])

@@ -27,6 +27,14 @@ def test_each_day_uses_the_rate_then_in_effect(period, admin, worker, project):
     assert get_total_cents(period, admin) == 8 * 3000 + 8 * 4000
 
 
+def test_the_first_rate_prices_earlier_days(period, admin, worker, project):
+    create_entry(worker, project)
+    PayRateFactory(user=worker, hourly_rate_cents=3000, effective_from=TUESDAY)
+    PayRateFactory(user=worker, hourly_rate_cents=4000, effective_from="2026-10-07")
+
+    assert get_total_cents(period, admin) == 8 * 3000
+
+
 def test_the_total_is_rounded_once(period, admin, worker, project):
     PayRateFactory(user=worker, hourly_rate_cents=2000)
     for day in [MONDAY, TUESDAY, "2026-10-07"]:

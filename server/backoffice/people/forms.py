@@ -62,9 +62,12 @@ class PayRateForm(OfficeForm):
     hourly_rate_cents = MoneyField(
         label=_("Dollars per hour"), min_value=Decimal("0.01"), max_value=MAX_HOURLY_RATE_CENTS // 100
     )
+
+
+class PayRateChangeForm(PayRateForm):
     effective_from = forms.DateField(
         label=_("Starts on"),
-        help_text=_("Earlier weeks keep their rate. Only a person's first rate can start before this week."),
+        help_text=_("Earlier weeks keep their rate."),
         validators=[MaxValueValidator(LATEST_EFFECTIVE_DATE)],
         widget=DateInput,
     )

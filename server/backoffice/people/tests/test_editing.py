@@ -37,9 +37,9 @@ def test_last_admin_cannot_be_demoted(admin_browser, admin):
 
 
 def test_pay_rate_accepts_a_decimal_comma(admin_browser, worker):
-    admin_browser.post(f"{URL}{worker.id}/pay-rate/", {"hourly_rate_cents": "$32,5", "effective_from": "2020-03-02"})
+    admin_browser.post(f"{URL}{worker.id}/pay-rate/", {"hourly_rate_cents": "$32,5"})
 
-    assert worker.pay_rates.get(effective_from="2020-03-02").hourly_rate_cents == 3250
+    assert worker.pay_rates.get().hourly_rate_cents == 3250
 
 
 def test_second_pay_rate_cannot_start_in_an_earlier_week(admin_browser, company, worker):

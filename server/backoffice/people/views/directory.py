@@ -7,7 +7,7 @@ from django.shortcuts import render
 from accounts.authentication import get_actor
 from accounts.models import PayRate, User
 from accounts.roles import Role
-from accounts.services.pay_rates import get_hourly_rate_cents
+from accounts.services.pay_rates import find_pay_rate, get_hourly_rate_cents
 from backoffice.decorators import office_view
 from backoffice.pagination import get_page
 from backoffice.people.filters import CONDITIONS_BY_STATUS, IS_ACTIVE, PeopleFilterForm
@@ -44,13 +44,13 @@ def show_person(request: HttpRequest, user_id: UUID) -> HttpResponse:
     actor = get_actor(request)
     person = prefetch_face_records(User.objects.all()).get_for_user(actor, user_id)
     today = actor.get_company().get_today()
-    pay_rates = list(PayRate.objects.filter_by_user_access(actor).filter(user=person).reverse())
+    pay_rates = list(PayRate.objects.filter_by_user_access(actor).filter(user=person))
     context = {
         "person": person,
         "projects": person.assigned_projects.order_by("-closed_at", "name"),
         "face_status": get_face_status(person),
         "pay_rates": pay_rates,
-        "current_pay_rate": next((rate for rate in pay_rates if rate.effective_from <= today), None),
+        "current_pay_rate": find_pay_rate(pay_rates, today),
         "today": today,
         "is_admin": actor.has_role(Role.ADMIN),
         "can_edit": actor.has_role(Role.ADMIN) and person.account_deleted_at is None,

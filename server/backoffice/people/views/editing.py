@@ -10,7 +10,7 @@ from accounts.authentication import get_actor
 from accounts.models import User
 from accounts.services import pay_rates
 from backoffice.decorators import admin_view, office_view
-from backoffice.people.forms import AssignmentForm, InvitationForm, PayRateForm, PersonForm
+from backoffice.people.forms import AssignmentForm, InvitationForm, PayRateChangeForm, PayRateForm, PersonForm
 from backoffice.responses import complete_action
 from onboarding.services.people import edit_user, invite_user
 from projects.services import set_user_projects
@@ -58,7 +58,8 @@ def assign_projects(request: HttpRequest, user_id: UUID) -> HttpResponse:
 def set_pay_rate(request: HttpRequest, user_id: UUID) -> HttpResponse:
     actor = get_actor(request)
     person = User.objects.get_for_user(actor, user_id)
-    form = PayRateForm(request.POST or None, initial={"effective_from": actor.get_company().get_today()})
+    form_class = PayRateChangeForm if person.pay_rates.exists() else PayRateForm
+    form = form_class(request.POST or None, initial={"effective_from": actor.get_company().get_today()})
     if form.is_valid():
         with form.capture_service_errors():
             pay_rates.set_pay_rate(actor=actor, user_id=user_id, **form.cleaned_data)

@@ -5,5 +5,5 @@
 
 {% block instructions %}
   <p>{% translate "Columns for First name and Last name. Optional: Employee number, Email, Phone, Role, Trade, Language, Pay rate and Projects." %}</p>
-  <p class="muted">{% translate "People already on your list are updated, never added twice. An empty cell changes nothing. New pay rates start today." %}</p>
+  <p class="muted">{% translate "People already on your list are updated, never added twice. An empty cell changes nothing. A first pay rate also prices the hours already worked, and a changed one starts today." %}</p>
 {% endblock %}

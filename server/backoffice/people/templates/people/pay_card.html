@@ -7,11 +7,14 @@
     {% endif %}
   </div>
   <ul class="rows">
-    {% for rate in pay_rates %}
+    {% for rate in pay_rates reversed %}
       <li class="row">
         <span class="row-text">
           <span class="row-title">{% blocktranslate with amount=rate.hourly_rate_cents|money %}{{ amount }} per hour{% endblocktranslate %}</span>
-          <small>{% blocktranslate with date=rate.effective_from|full_date %}From {{ date }}{% endblocktranslate %}</small>
+          <small>
+            {% if forloop.last %}{% translate "From the start" %}
+            {% else %}{% blocktranslate with date=rate.effective_from|full_date %}From {{ date }}{% endblocktranslate %}{% endif %}
+          </small>
         </span>
         {% if rate == current_pay_rate %}{% chip _("In effect") "success" %}{% elif rate.effective_from > today %}{% chip _("Scheduled") "primary" %}{% endif %}
       </li>
