@@ -2066,6 +2066,7 @@ paths:
           - rejected
           - signed
           - submitted
+          - voided
       tags:
       - tickets
       security:
@@ -2133,34 +2134,6 @@ paths:
       - tokenAuth: []
       responses:
         '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Ticket'
-          description: ''
-        default:
-          description: A refusal or a failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /tickets/{id}/copy:
-    post:
-      operationId: tickets_copy_create
-      description: Tickets are written and signed through `POST /sync`.
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - tickets
-      security:
-      - tokenAuth: []
-      responses:
-        '201':
           content:
             application/json:
               schema:
@@ -3676,7 +3649,13 @@ components:
           description: Face-checked and on site.
         isClockedIn:
           type: boolean
+        claims:
+          type: array
+          items:
+            $ref: '#/components/schemas/LaborClaim'
+          description: The tickets that bill this time, in order of precedence.
       required:
+      - claims
       - clockedMinutes
       - isClockedIn
       - verifiedMinutes
@@ -4769,6 +4748,17 @@ components:
       - sha256
       - status
       - target
+    LaborClaim:
+      type: object
+      properties:
+        ticketId:
+          type: string
+          format: uuid
+        minutes:
+          type: integer
+      required:
+      - minutes
+      - ticketId
     LaborLine:
       type: object
       properties:
@@ -6132,6 +6122,8 @@ components:
           nullable: true
         isImported:
           type: boolean
+        isDiscarded:
+          type: boolean
         shapes:
           type: array
           items:
@@ -6158,6 +6150,7 @@ components:
       - annotationId
       - category
       - id
+      - isDiscarded
       - isImported
       - lat
       - lng
@@ -6207,14 +6200,6 @@ components:
         note:
           type: string
           maxLength: 1000
-        annotation:
-          $ref: '#/components/schemas/AnnotationRequest'
-        projectId:
-          type: string
-          format: uuid
-        takenAt:
-          type: string
-          format: date-time
         lat:
           type: number
           format: double
@@ -6227,6 +6212,14 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+        annotation:
+          $ref: '#/components/schemas/AnnotationRequest'
+        projectId:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
         isImported:
           type: boolean
       required:
@@ -6237,6 +6230,40 @@ components:
       - photoId
       - projectId
       - takenAt
+      - type
+    PhotoDiscardItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - photo_discard
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        photoId:
+          type: string
+          format: uuid
+        annotationId:
+          type: string
+          format: uuid
+          description: Discards this flattened copy instead of the original.
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - photoId
       - type
     PhotoUpdateItemRequest:
       type: object
@@ -6275,6 +6302,18 @@ components:
         note:
           type: string
           maxLength: 1000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
         annotation:
           $ref: '#/components/schemas/AnnotationRequest'
       required:
@@ -7035,12 +7074,13 @@ components:
       - $ref: '#/components/schemas/HelpRequestItemRequest'
       - $ref: '#/components/schemas/PhotoCreateItemRequest'
       - $ref: '#/components/schemas/PhotoUpdateItemRequest'
+      - $ref: '#/components/schemas/PhotoDiscardItemRequest'
       - $ref: '#/components/schemas/TicketCreateItemRequest'
       - $ref: '#/components/schemas/TicketUpdateItemRequest'
       - $ref: '#/components/schemas/TicketLineSaveItemRequest'
       - $ref: '#/components/schemas/TicketLineDeleteItemRequest'
       - $ref: '#/components/schemas/TicketSubmitItemRequest'
-      - $ref: '#/components/schemas/TicketDeleteItemRequest'
+      - $ref: '#/components/schemas/TicketVoidItemRequest'
       - $ref: '#/components/schemas/TicketSignItemRequest'
       - $ref: '#/components/schemas/NailReportSaveItemRequest'
       - $ref: '#/components/schemas/NailReportSubmitItemRequest'
@@ -7065,12 +7105,13 @@ components:
           help_request: '#/components/schemas/HelpRequestItemRequest'
           photo_create: '#/components/schemas/PhotoCreateItemRequest'
           photo_update: '#/components/schemas/PhotoUpdateItemRequest'
+          photo_discard: '#/components/schemas/PhotoDiscardItemRequest'
           ticket_create: '#/components/schemas/TicketCreateItemRequest'
           ticket_update: '#/components/schemas/TicketUpdateItemRequest'
           ticket_line_save: '#/components/schemas/TicketLineSaveItemRequest'
           ticket_line_delete: '#/components/schemas/TicketLineDeleteItemRequest'
           ticket_submit: '#/components/schemas/TicketSubmitItemRequest'
-          ticket_delete: '#/components/schemas/TicketDeleteItemRequest'
+          ticket_void: '#/components/schemas/TicketVoidItemRequest'
           ticket_sign: '#/components/schemas/TicketSignItemRequest'
           nail_report_save: '#/components/schemas/NailReportSaveItemRequest'
           nail_report_submit: '#/components/schemas/NailReportSubmitItemRequest'
@@ -7175,6 +7216,7 @@ components:
           - signed
           - approved
           - rejected
+          - voided
           type: string
         signerName:
           type: string
@@ -7295,36 +7337,6 @@ components:
       - id
       - isOffline
       - projectId
-      - ticketId
-      - type
-    TicketDeleteItemRequest:
-      type: object
-      properties:
-        type:
-          enum:
-          - ticket_delete
-          type: string
-        id:
-          type: string
-          format: uuid
-        deviceCreatedAt:
-          type: string
-          format: date-time
-        isOffline:
-          type: boolean
-          description: The item was queued or retried.
-        earliestPossibleAt:
-          type: string
-          format: date-time
-          nullable: true
-          description: The last server time that the phone saw, plus its uptime since.
-        ticketId:
-          type: string
-          format: uuid
-      required:
-      - deviceCreatedAt
-      - id
-      - isOffline
       - ticketId
       - type
     TicketEmailRequest:
@@ -7697,6 +7709,36 @@ components:
             type: string
             format: uuid
           maxItems: 20
+      required:
+      - deviceCreatedAt
+      - id
+      - isOffline
+      - ticketId
+      - type
+    TicketVoidItemRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - ticket_void
+          type: string
+        id:
+          type: string
+          format: uuid
+        deviceCreatedAt:
+          type: string
+          format: date-time
+        isOffline:
+          type: boolean
+          description: The item was queued or retried.
+        earliestPossibleAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last server time that the phone saw, plus its uptime since.
+        ticketId:
+          type: string
+          format: uuid
       required:
       - deviceCreatedAt
       - id
