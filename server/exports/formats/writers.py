@@ -8,16 +8,10 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import partial
-from itertools import islice
 from typing import IO
 
 from anyascii import anyascii
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
-from openpyxl.xml.constants import MAX_ROW
+from xlsxwriter import Workbook
 
 from exports.errors import ErrorCode, ExportError
 
@@ -27,6 +21,7 @@ Cells = Sequence[CellValue]
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\u2028\u2029\ufffe\uffff]+")
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 XLSX_COLUMN_WIDTH = 20
+MAX_XLSX_ROW_COUNT = 1_048_576
 
 
 def convert_to_single_line(text: str) -> str:
@@ -56,34 +51,25 @@ def _write_iif(rows: Iterable[Cells], output: IO[bytes]) -> None:
 
 
 def _write_xlsx(rows: Iterable[Cells], output: IO[bytes]) -> None:
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet("Hours")
-    sheet.freeze_panes = "A2"
-    cell_rows = ([_create_xlsx_cell(sheet, value) for value in values] for values in rows)
+    with Workbook(output, {"constant_memory": True, "default_date_format": "yyyy-mm-dd"}) as workbook:
+        sheet = workbook.add_worksheet("Hours")
+        sheet.freeze_panes(1, 0)
+        sheet.set_row(0, cell_format=workbook.add_format({"bold": True}))
+        number_format = workbook.add_format({"num_format": "0.00"})
 
-    header = next(cell_rows)
-    for column_number, cell in enumerate(header, start=1):
-        cell.font = Font(bold=True)
-        sheet.column_dimensions[get_column_letter(column_number)].width = XLSX_COLUMN_WIDTH
-    sheet.append(header)
-    for cells in islice(cell_rows, MAX_ROW - 1):
-        sheet.append(cells)
-    workbook.save(output)
-
-    if next(cell_rows, None) is not None:
-        raise ExportError(ErrorCode.TOO_MANY_ROWS)
-
-
-def _create_xlsx_cell(sheet: Worksheet, value: CellValue) -> Cell:
-    if isinstance(value, str):
-        cell = WriteOnlyCell(sheet, convert_to_single_line(value))
-        # openpyxl would store text that starts with "=" as a formula.
-        cell.data_type = "s"
-    else:
-        cell = WriteOnlyCell(sheet, value)
-        if isinstance(value, Decimal):
-            cell.number_format = "0.00"
-    return cell
+        for row_index, cells in enumerate(rows):
+            if row_index == 0:
+                sheet.set_column(0, len(cells) - 1, XLSX_COLUMN_WIDTH)
+            elif row_index == MAX_XLSX_ROW_COUNT:
+                raise ExportError(ErrorCode.TOO_MANY_ROWS)
+            for column_index, value in enumerate(cells):
+                if isinstance(value, Decimal):
+                    sheet.write_number(row_index, column_index, value, number_format)
+                elif isinstance(value, date):
+                    sheet.write_datetime(row_index, column_index, value)
+                elif value:
+                    # `write` would store text that starts with "=" as a formula.
+                    sheet.write_string(row_index, column_index, convert_to_single_line(value))
 
 
 @dataclass(frozen=True)

@@ -47,8 +47,16 @@ def test_xlsx_stores_text_as_text():
     assert [(cell.value, cell.data_type) for cell in cells] == [("=1+1", "s"), ("#N/A", "s"), ("Elm Street", "s")]
 
 
+def test_xlsx_stores_rich_text_markup_as_text():
+    markup = "<r><t>Elm & Oak</t></r>"
+
+    content = write_rows(writers.XLSX, [["Project"], [markup]])
+
+    assert list(load_workbook(BytesIO(content)).active.values) == [("Project",), (markup,)]
+
+
 def test_xlsx_refuses_more_rows_than_a_sheet_holds(monkeypatch):
-    monkeypatch.setattr(writers, "MAX_ROW", 2)
+    monkeypatch.setattr(writers, "MAX_XLSX_ROW_COUNT", 2)
 
     with pytest.raises(ExportError, match="too_many_rows"):
         write_rows(writers.XLSX, [["a"], ["b"], ["c"]])
