@@ -40,7 +40,7 @@ class NailReportViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="pdf")
     def download_pdf(self, request: Request, pk: UUID) -> HttpResponse:
-        return create_pdf_response(*render_report_pdf(actor=get_actor(request), report_id=pk))
+        return create_pdf_response(render_report_pdf(actor=get_actor(request), report_id=pk))
 
 
 class NailIssueFilter(filters.FilterSet):

@@ -1,6 +1,7 @@
 """What a module in `sync.handlers` builds on."""
 
 from collections.abc import Callable
+from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID
 
@@ -53,3 +54,8 @@ def get_device_timing(item: SyncItem, data: ItemData) -> DeviceTiming:
         is_offline=data["is_offline"],
         earliest_possible_at=data.get("earliest_possible_at"),
     )
+
+
+def get_event_time(item: SyncItem, data: ItemData) -> datetime:
+    """An offline item keeps the phone's time, unless that is later than its receipt."""
+    return min(data["device_created_at"], item.received_at) if data["is_offline"] else item.received_at

@@ -42,7 +42,7 @@ class SyncItem(BaseModel):
     device_id = models.CharField(max_length=200)
     device_sent_at = models.DateTimeField()
     received_at = models.DateTimeField()
-    # The `item_id` of each earlier rejection that this clock-out superseded.
+    # The `item_id` of each earlier rejection that this item superseded.
     superseded_ids = ArrayField(models.UUIDField(), default=list, blank=True)
 
     # The remaining fields are set only for a rejection.

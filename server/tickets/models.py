@@ -24,6 +24,7 @@ MAX_UNIT_COST_CENTS = 100_000_000
 MAX_REASON_LENGTH = 1000
 
 LOCKED_STATUSES = ("signed", "approved", "rejected")
+CANCELED_STATUSES = ("rejected", "voided")
 
 
 def calculate_snapshot_sha256(snapshot: dict[str, Any]) -> str:
@@ -53,7 +54,7 @@ class RateClass(BaseModel):
 
 class TicketQuerySet(CompanyQuerySet["Ticket"]):
     def filter_by_user_access(self, user: User) -> Self:
-        tickets = super().filter_by_user_access(user).filter(deleted_at=None)
+        tickets = super().filter_by_user_access(user)
         if not user.has_role(Role.PM):
             tickets = tickets.filter(project__assigned_users=user)
         return tickets if user.has_role(Role.FOREMAN) else tickets.filter(status=Ticket.Status.DRAFT)
@@ -69,6 +70,8 @@ class Ticket(BaseModel):
         SIGNED = "signed", pgettext_lazy("ticket status", "Signed")
         APPROVED = "approved", pgettext_lazy("ticket status", "Approved")
         REJECTED = "rejected", pgettext_lazy("ticket status", "Rejected")
+        # Canceled before signing. It stays listed, so that every number is accounted for.
+        VOIDED = "voided", pgettext_lazy("ticket status", "Voided")
 
     company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="tickets", db_index=False)
     project = models.ForeignKey(Project, on_delete=models.PROTECT, related_name="tickets", db_index=False)
@@ -87,8 +90,6 @@ class Ticket(BaseModel):
 
     status = models.CharField(max_length=10, choices=Status, default=Status.DRAFT)
     updated_at = models.DateTimeField(auto_now=True)
-    # Hides a draft. Its rows stay, because a line or a signature can still arrive from an offline phone.
-    deleted_at = models.DateTimeField(null=True, blank=True)
     decided_at = models.DateTimeField(null=True, blank=True)
     decided_by = models.ForeignKey(
         User, null=True, blank=True, on_delete=models.PROTECT, related_name="+", db_index=False

@@ -9,20 +9,21 @@ from django.utils.translation import pgettext
 from reportlab.platypus import Flowable
 
 from common import pdf
-from photos.services.files import Variant, read_image
+from photos.pdf import load_captioned_photo
 from photos.services.records import get_project_photos
-from tickets.models import Ticket, TicketLine
+from tickets.models import CANCELED_STATUSES, Ticket, TicketLine
 from tickets.money import format_cents, format_quantity
 from tickets.services.clocked_time import get_covered_line_ids
 from tickets.services.pricing import PricedTicket
 from tickets.strokes import render_signature_png
 
 
-def render_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None = None) -> bytes:
+def render_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None) -> pdf.PdfFile:
     """Render in the active language. Labor rates and markups appear only with `priced_ticket`."""
     header = pdf.DocumentHeader(
         company_name=ticket.company.name,
-        project_name=f"{ticket.project.name} · {ticket.project.code}",
+        project_name=ticket.project.name,
+        project_code=ticket.project.code,
         title=_("T&M ticket %(number)d") % {"number": ticket.number},
         subtitle=date_format(ticket.date),
     )
@@ -40,11 +41,13 @@ def render_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None = None)
 
 
 def _create_summary(ticket: Ticket) -> Flowable:
+    is_canceled = ticket.status in CANCELED_STATUSES
+    status_color = pdf.TextColor.DANGER if is_canceled else pdf.TextColor.DEFAULT
     fields = [
         (_("Customer"), ticket.project.customer_name),
         (_("Work date"), date_format(ticket.date)),
         (_("Written by"), ticket.author.full_name),
-        (_("Status"), ticket.get_status_display()),
+        (_("Status"), pdf.create_text(ticket.get_status_display(), color=status_color, is_bold=is_canceled)),
     ]
     return pdf.create_field_grid(fields, column_count=4)
 
@@ -81,7 +84,10 @@ def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) ->
             create_row(labor.line, labor.rate_class_name, labor.hourly_rate_cents, labor.amount_cents)
             for labor in priced_ticket.labor
         ]
-    note = _("Clocked on site: the worker's face-checked time inside the site boundary that day covers these hours.")
+    note = _(
+        "Clocked on site: the worker's face-checked time inside the site boundary that day covers these hours, "
+        "in addition to any on earlier tickets."
+    )
     return pdf.create_section(_("Labor"), pdf.create_table(columns, rows), pdf.create_caption(f"\n{note}"))
 
 
@@ -139,6 +145,8 @@ def _create_grand_total(priced_ticket: PricedTicket) -> Flowable:
 
 
 def _create_signature_section(ticket: Ticket) -> list[Flowable]:
+    if ticket.status == Ticket.Status.VOIDED:
+        return []
     title = _("Customer signature")
     if not ticket.is_locked:
         return _create_text_section(title, _("Not signed yet"))
@@ -153,5 +161,4 @@ def _create_signature_section(ticket: Ticket) -> list[Flowable]:
 
 def _load_photos(ticket: Ticket) -> Iterator[pdf.CaptionedPhoto]:
     for photo in get_project_photos(project=ticket.project, photo_ids=ticket.photo_ids):
-        jpeg = read_image(photo, Variant.DISPLAY) if photo.original else None
-        yield pdf.CaptionedPhoto(jpeg, pdf.format_timestamp(photo.taken_at, ticket.company.zone_info), photo.note)
+        yield load_captioned_photo(photo, title=photo.note, time_zone=ticket.company.zone_info)

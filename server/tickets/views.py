@@ -33,7 +33,7 @@ from tickets.serializers.tickets import (
     TicketOptionsSerializer,
     TicketSerializer,
 )
-from tickets.services import clocked_time, documents, drafts, pricing, rate_classes
+from tickets.services import clocked_time, documents, pricing, rate_classes
 from tickets.services.options import RECENT_TICKET_COUNT, get_ticket_options
 from tickets.strokes import render_signature_svg
 
@@ -101,12 +101,6 @@ class TicketViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
         pricing.reject_ticket(actor=get_actor(request), ticket_id=pk, **fields)
         return self.retrieve(request, pk)
 
-    @extend_schema(request=None, responses={201: TicketSerializer})
-    @action(detail=True, methods=["post"], url_path="copy")
-    def copy_ticket(self, request: Request, pk: UUID) -> Response:
-        ticket = drafts.copy_ticket(actor=get_actor(request), ticket_id=pk)
-        return Response(self.get_serializer(ticket).data, status=status.HTTP_201_CREATED)
-
     @extend_schema(responses={(200, "image/svg+xml"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="signature")
     def download_signature(self, request: Request, pk: UUID) -> HttpResponse:
@@ -118,8 +112,7 @@ class TicketViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="pdf")
     def download_pdf(self, request: Request, pk: UUID) -> HttpResponse:
-        file_name, content = documents.export_ticket_pdf(actor=get_actor(request), ticket_id=pk)
-        return create_pdf_response(content, file_name)
+        return create_pdf_response(documents.export_ticket_pdf(actor=get_actor(request), ticket_id=pk))
 
     @extend_schema(request=TicketEmailSerializer, responses={204: None})
     @action(detail=True, methods=["post"], url_path="email")

@@ -27,7 +27,7 @@ def filter_resolved_issues(period: ProjectPeriod) -> NailIssueQuerySet:
 
 def filter_tickets(period: ProjectPeriod) -> TicketQuerySet:
     """Select by the date of the work, which is also the date of its labor cost."""
-    tickets = Ticket.objects.filter(project=period.project, deleted_at=None)
+    tickets = Ticket.objects.filter(project=period.project).exclude(status=Ticket.Status.VOIDED)
     return tickets.filter(date__range=(period.start_date, period.end_date))
 
 

@@ -46,7 +46,7 @@ def show_report(request: HttpRequest, report_id: UUID) -> HttpResponse:
 
 @office_view
 def download_pdf(request: HttpRequest, report_id: UUID) -> HttpResponse:
-    return create_pdf_response(*render_report_pdf(actor=get_actor(request), report_id=report_id))
+    return create_pdf_response(render_report_pdf(actor=get_actor(request), report_id=report_id))
 
 
 @office_view

@@ -33,7 +33,7 @@ ITEM_TYPE_LABELS = {
     "nail_issue_resolve": _("Fix of a nailing issue"),
     "ticket_create": _("New T&M ticket"),
     "ticket_update": _("T&M ticket edit"),
-    "ticket_delete": _("T&M ticket deletion"),
+    "ticket_void": _("Voided T&M ticket"),
     "ticket_line_save": _("T&M ticket line"),
     "ticket_line_delete": _("Removal of a T&M ticket line"),
     "ticket_submit": _("T&M ticket submission"),

@@ -86,8 +86,7 @@ def email_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
 
 @office_view
 def download_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
-    ticket_pdf = documents.export_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id)
-    return create_pdf_response(ticket_pdf.content, ticket_pdf.file_name)
+    return create_pdf_response(documents.export_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id))
 
 
 @office_view

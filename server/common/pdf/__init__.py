@@ -1,6 +1,6 @@
 """The layout that every PDF shares. All text arguments are plain text, never markup."""
 
-from common.pdf.document import DocumentHeader, create_pdf_response, render_document
+from common.pdf.document import DocumentHeader, PdfFile, create_pdf_response, render_document
 from common.pdf.images import CaptionedPhoto, Signature, create_photo_grid, create_signature_block
 from common.pdf.styles import TextColor
 from common.pdf.tables import Cell, Column, create_field_grid, create_table, create_totals
@@ -11,6 +11,7 @@ __all__ = [
     "Cell",
     "Column",
     "DocumentHeader",
+    "PdfFile",
     "Signature",
     "TextColor",
     "create_caption",

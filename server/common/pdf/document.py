@@ -1,9 +1,11 @@
 from collections.abc import Sequence
 from io import BytesIO
+from threading import Lock
 from typing import NamedTuple
 
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
+from django.utils.text import slugify
 from django.utils.translation import gettext as _
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate, Table
@@ -23,14 +25,22 @@ from common.pdf.styles import (
 from common.pdf.text import create_caption, create_text
 
 FOOTER_Y = 24
+# Saving embeds the fonts, and ReportLab reads each font through one file position that all threads share.
+SAVE_LOCK = Lock()
 
 
 class DocumentHeader(NamedTuple):
     company_name: str
     project_name: str
+    project_code: str
     # The kind of document and its number.
     title: str
     subtitle: str = ""
+
+
+class PdfFile(NamedTuple):
+    file_name: str
+    content: bytes
 
 
 class PageCountCanvas(Canvas):
@@ -47,10 +57,11 @@ class PageCountCanvas(Canvas):
             self.beginForm(f"pageNumber{page_number}")
             _draw_flowable(self, create_caption(label, is_right_aligned=True), FOOTER_Y)
             self.endForm()
-        super().save()
+        with SAVE_LOCK:
+            super().save()
 
 
-def render_document(header: DocumentHeader, content: Sequence[Flowable]) -> bytes:
+def render_document(header: DocumentHeader, content: Sequence[Flowable]) -> PdfFile:
     """Return a US Letter PDF in the active language, with `header` and "Page N of M" on every page."""
     header_table = _create_header_table(header)
     _width, header_height = header_table.wrap(CONTENT_WIDTH, PAGE_HEIGHT)
@@ -70,18 +81,19 @@ def render_document(header: DocumentHeader, content: Sequence[Flowable]) -> byte
         creator="Hourbeam",
     )
     document.build(list(content), canvasmaker=PageCountCanvas)
-    return output.getvalue()
+    file_stem = slugify(f"{header.project_code} {header.title}")
+    return PdfFile(f"{file_stem}.pdf", output.getvalue())
 
 
-def create_pdf_response(content: bytes, file_name: str) -> HttpResponse:
-    disposition = content_disposition_header(as_attachment=True, filename=file_name)
-    return HttpResponse(content, content_type="application/pdf", headers={"Content-Disposition": disposition})
+def create_pdf_response(file: PdfFile) -> HttpResponse:
+    disposition = content_disposition_header(as_attachment=True, filename=file.file_name)
+    return HttpResponse(file.content, content_type="application/pdf", headers={"Content-Disposition": disposition})
 
 
 def _create_header_table(header: DocumentHeader) -> Table:
     left_cell = [
         create_text(header.company_name, size=16, color=TextColor.PRIMARY, is_bold=True),
-        create_text(header.project_name, color=TextColor.SECONDARY),
+        create_text(f"{header.project_name} · {header.project_code}", color=TextColor.SECONDARY),
     ]
     right_cell = [
         create_text(header.title, size=16, is_bold=True, is_right_aligned=True),

@@ -34,7 +34,7 @@ class Signature(NamedTuple):
 def create_photo_grid(photos: Iterable[CaptionedPhoto]) -> list[Flowable]:
     """Return a Photos section, or nothing for no photos. With a generator, one full-size file is held at a time."""
     cells = [
-        [_create_photo_frame(jpeg), Spacer(0, 4), create_text(title, is_bold=True), create_caption(caption)]
+        [_create_photo_frame(jpeg), Spacer(0, 4), create_text(title), create_caption(caption)]
         for jpeg, title, caption in photos
     ]
     if not cells:
@@ -63,7 +63,7 @@ def create_signature_block(title: str, signatures: Sequence[Signature], *, state
 
 def _create_two_columns(rows: list[list[Flowable]]) -> Table:
     style = [*LAYOUT_TABLE_STYLE, ("RIGHTPADDING", (0, 0), (0, -1), GAP)]
-    return Table(rows, colWidths=[HALF_WIDTH + GAP, HALF_WIDTH], style=style)
+    return Table(rows, colWidths=[HALF_WIDTH + GAP, HALF_WIDTH], splitInRow=1, style=style)
 
 
 def _create_photo_frame(jpeg: bytes | None) -> Table:

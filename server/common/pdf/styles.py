@@ -16,11 +16,12 @@ PRIMARY_COLOR = "#134686"
 FILL_COLOR = "#F2F5F8"
 DIVIDER_COLOR = "#E0E4EA"
 
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
 # The standard PDF fonts cover only Western European letters. Roboto covers Latin with Vietnamese, Greek and Cyrillic.
 REGULAR_FONT = "Roboto-Regular"
 BOLD_FONT = "Roboto-Bold"
 for font_name in (REGULAR_FONT, BOLD_FONT):
-    registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf"))
+    registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
 
 
 class TextColor(StrEnum):

@@ -1,13 +1,12 @@
 import unicodedata
 from datetime import datetime, tzinfo
-from xml.sax.saxutils import escape
 
 from django.utils.formats import date_format
 from reportlab.lib.enums import TA_LEFT, TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import getFont
 from reportlab.platypus import CondPageBreak, Flowable, Paragraph
 
+from common.pdf.font_fallback import convert_to_markup
 from common.pdf.styles import BOLD_FONT, GAP, REGULAR_FONT, TextColor
 
 LINE_HEIGHT_RATIO = 1.3
@@ -32,8 +31,8 @@ def create_text(
         alignment=TA_RIGHT if is_right_aligned else TA_LEFT,
     )
     # ReportLab does not position combining accents, so they are composed with their letters first.
-    lines = escape(unicodedata.normalize("NFC", text)).splitlines()
-    return Paragraph(_replace_missing_glyphs("<br/>".join(lines)), style)
+    lines = unicodedata.normalize("NFC", text).splitlines()
+    return Paragraph("<br/>".join(map(convert_to_markup, lines)), style)
 
 
 def create_caption(text: str, *, color: TextColor = TextColor.SECONDARY, is_right_aligned: bool = False) -> Paragraph:
@@ -55,9 +54,3 @@ def format_timestamp(timestamp: datetime, time_zone: tzinfo) -> str:
     """Format in the active language, with the zone's abbreviation."""
     local_time = timestamp.astimezone(time_zone)
     return f"{date_format(local_time)}, {date_format(local_time, 'g:i A T')}"
-
-
-def _replace_missing_glyphs(text: str) -> str:
-    """ReportLab draws nothing for a character that the font lacks, which would hide the omission."""
-    glyphs = getFont(REGULAR_FONT).face.charToGlyph
-    return "".join(char if char.isspace() or ord(char) in glyphs else "\N{REPLACEMENT CHARACTER}" for char in text)

@@ -19,7 +19,7 @@ class Migration(migrations.Migration):
     dependencies = [
         ("accounts", "0003_user_is_invitation_pending"),
         ("projects", "0001_initial"),
-        ("tickets", "0002_ticket_deleted_at"),
+        ("tickets", "0001_initial"),
         ("timekeeping", "0003_expire_help_requests"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]

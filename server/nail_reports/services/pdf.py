@@ -1,10 +1,8 @@
 from collections.abc import Iterator
-from typing import NamedTuple
 from uuid import UUID
 
 from django.utils import translation
 from django.utils.formats import date_format
-from django.utils.text import slugify
 from django.utils.translation import gettext as _
 from reportlab.platypus import Flowable
 
@@ -14,15 +12,10 @@ from common.errors import ConflictError
 from nail_reports.formatting import format_item_title, format_spacing
 from nail_reports.models import NailIssue, NailItem, NailReport
 from photos.models import Photo
-from photos.services.files import Variant, read_image
+from photos.pdf import load_captioned_photo
 
 
-class ReportPdf(NamedTuple):
-    content: bytes
-    file_name: str
-
-
-def render_report_pdf(*, actor: User, report_id: UUID) -> ReportPdf:
+def render_report_pdf(*, actor: User, report_id: UUID) -> pdf.PdfFile:
     """Render a submitted report, with the current state of its issues, in the language of `actor`."""
     report = NailReport.objects.prefetch_details().get_for_user(actor, report_id)
     if report.submitted_at is None:
@@ -32,8 +25,8 @@ def render_report_pdf(*, actor: User, report_id: UUID) -> ReportPdf:
         title = _("Nail report %(number)d") % {"number": report.number}
         submission_date = date_format(report.submitted_at.astimezone(report.company.zone_info))
         submission_time = pdf.format_timestamp(report.submitted_at, report.company.zone_info)
-        content = pdf.render_document(
-            pdf.DocumentHeader(report.company.name, report.project.name, title, submission_date),
+        return pdf.render_document(
+            pdf.DocumentHeader(report.company.name, report.project.name, report.project.code, title, submission_date),
             [
                 _create_summary(report, submission_time),
                 *_create_item_section(report),
@@ -43,7 +36,6 @@ def render_report_pdf(*, actor: User, report_id: UUID) -> ReportPdf:
                 *pdf.create_photo_grid(_iterate_photos(report)),
             ],
         )
-    return ReportPdf(content, f"{slugify(f'{report.project.code} {title}')}.pdf")
 
 
 def get_report_photos(report: NailReport) -> dict[UUID, Photo]:
@@ -63,7 +55,6 @@ def _create_summary(report: NailReport, submission_time: str) -> Flowable:
     return pdf.create_field_grid(
         [
             (_("Location"), report.location),
-            (_("Project code"), report.project.code),
             (_("Customer"), report.project.customer_name),
             (_("Checked by"), report.author.full_name),
             (_("Date and time"), submission_time),
@@ -127,13 +118,8 @@ def _iterate_photos(report: NailReport) -> Iterator[pdf.CaptionedPhoto]:
         if hasattr(item, "issue"):
             labeled_ids += [(_("Correction"), photo_id) for photo_id in item.issue.resolution_photo_ids]
         for label, photo_id in labeled_ids:
-            photo = photos_by_id[photo_id]
-            time = pdf.format_timestamp(photo.taken_at, report.company.zone_info)
-            yield pdf.CaptionedPhoto(
-                jpeg=read_image(photo, Variant.DISPLAY) if photo.original else None,
-                title=f"{item.number}. {format_item_title(item)}: {label}",
-                caption=(_("Imported %(time)s") if photo.is_imported else _("Taken %(time)s")) % {"time": time},
-            )
+            title = f"{item.number}. {format_item_title(item)}: {label}"
+            yield load_captioned_photo(photos_by_id[photo_id], title=title, time_zone=report.company.zone_info)
 
 
 def _create_signature_block(report: NailReport, submission_time: str) -> Flowable:

@@ -1,6 +1,9 @@
+import pytest
+
 from nail_reports.models import NailIssue, NailReport
 from nail_reports.tests.sync_client import build_item
 from projects.tests.factories import ProjectFactory
+from sync.models import SyncItem
 
 
 def test_draft_keeps_incomplete_items(sync_client):
@@ -35,6 +38,23 @@ def test_author_deletes_draft(sync_client):
 
 def test_deleting_draft_that_never_synced_succeeds(sync_client):
     assert sync_client.send_report("nail_report_delete") == "synced"
+
+
+@pytest.mark.parametrize("item_type", ["nail_report_save", "nail_report_submit", "nail_report_delete"])
+def test_accepted_change_supersedes_rejected_version(sync_client, item_type):
+    sync_client.submit_report(location="")
+
+    sync_client.send_report(item_type)
+
+    assert SyncItem.objects.filter_rejections().get().resolution == "superseded"
+
+
+def test_rejected_version_of_other_report_stays_unresolved(sync_client, create_sync_client, foreman):
+    sync_client.submit_report(location="")
+
+    create_sync_client(foreman).submit_report()
+
+    assert SyncItem.objects.filter_unresolved().count() == 1
 
 
 def test_only_author_changes_draft(sync_client, create_sync_client, pm):

@@ -1,12 +1,13 @@
-from datetime import datetime
+from uuid import UUID
 
 from rest_framework import serializers
 
+from common.notifications import Topic, publish_change
 from nail_reports.models import MAX_ITEM_COUNT, MAX_LOCATION_LENGTH, MAX_NOTES_LENGTH, MAX_RESOLUTION_NOTE_LENGTH
 from nail_reports.serializers import NailMeasurementSerializer, create_photo_ids_field
 from nail_reports.services.issues import resolve_issue
 from nail_reports.services.reports import delete_draft, save_draft, submit_report
-from sync.item_types import ItemData, ItemHandlers, ItemSerializer
+from sync.item_types import ItemData, ItemHandlers, ItemSerializer, get_event_time
 from sync.models import SyncItem
 
 
@@ -45,8 +46,9 @@ def handle_report_save(item: SyncItem, data: ItemData) -> None:
         reviewer=item.resolved_by,
         report_id=data["report_id"],
         content=data["content"],
-        saved_at=_get_event_time(item, data),
+        saved_at=get_event_time(item, data),
     )
+    _supersede_rejected_versions(item, data["report_id"])
 
 
 def handle_report_submit(item: SyncItem, data: ItemData) -> None:
@@ -55,22 +57,32 @@ def handle_report_submit(item: SyncItem, data: ItemData) -> None:
         reviewer=item.resolved_by,
         report_id=data["report_id"],
         content=data["content"],
-        submitted_at=_get_event_time(item, data),
+        submitted_at=get_event_time(item, data),
     )
+    _supersede_rejected_versions(item, data["report_id"])
 
 
 def handle_report_delete(item: SyncItem, data: ItemData) -> None:
     delete_draft(actor=item.user, reviewer=item.resolved_by, report_id=data["report_id"])
+    _supersede_rejected_versions(item, data["report_id"])
 
 
 def handle_issue_resolve(item: SyncItem, data: ItemData) -> None:
-    resolved_at = _get_event_time(item, data)
+    resolved_at = get_event_time(item, data)
     resolve_issue(actor=item.user, reviewer=item.resolved_by, resolved_at=resolved_at, **data["resolution"])
 
 
-def _get_event_time(item: SyncItem, data: ItemData) -> datetime:
-    """An offline item keeps the phone's time, unless that is later than its receipt."""
-    return min(data["device_created_at"], item.received_at) if data["is_offline"] else item.received_at
+def _supersede_rejected_versions(item: SyncItem, report_id: UUID) -> None:
+    """Take the report's earlier versions off the review list, where applying one would undo `item`."""
+    rejections = SyncItem.objects.filter_unresolved().filter(
+        company_id=item.company_id, user=item.user, created_at__lt=item.created_at, payload__contains=str(report_id)
+    )
+    for rejection in rejections:
+        rejection.set_resolution(SyncItem.Resolution.SUPERSEDED)
+        rejection.save()
+        item.superseded_ids.append(rejection.item_id)
+    if rejections:
+        publish_change(Topic.TIME_ENTRIES, company_id=item.company_id, user_id=item.user_id)
 
 
 HANDLERS: ItemHandlers = {

@@ -6,12 +6,12 @@ from rest_framework.utils.encoders import JSONEncoder
 from common.background import enqueue_task
 from common.notifications import Topic, publish_change
 from sync.handlers import tickets_serializers as serializers
-from sync.item_types import ItemData, ItemHandlers
+from sync.item_types import ItemData, ItemHandlers, get_event_time
 from sync.models import SyncItem
 from tickets import tasks
 from tickets.models import TicketLine
 from tickets.serializers.lines import SERIALIZERS_BY_KIND
-from tickets.services.drafts import create_ticket, delete_ticket, submit_ticket, update_ticket
+from tickets.services.drafts import create_ticket, submit_ticket, update_ticket, void_ticket
 from tickets.services.lines import delete_line, save_line
 from tickets.services.signing import sign_ticket
 
@@ -36,12 +36,12 @@ def handle_submit(item: SyncItem, data: ItemData) -> None:
     submit_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_delete(item: SyncItem, data: ItemData) -> None:
-    delete_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
+def handle_void(item: SyncItem, data: ItemData) -> None:
+    void_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
 def handle_sign(item: SyncItem, data: ItemData) -> None:
-    signed_at = data["device_created_at"] if data["is_offline"] else item.received_at
+    signed_at = get_event_time(item, data)
     for line in sign_ticket(actor=item.user, reviewer=item.resolved_by, signed_at=signed_at, **data["ticket"]):
         _reject_unsigned_line(item, line)
     if data["ticket"].get("signer_email"):
@@ -83,6 +83,6 @@ HANDLERS: ItemHandlers = {
     serializers.TicketLineSaveItemSerializer: handle_line_save,
     serializers.TicketLineDeleteItemSerializer: handle_line_delete,
     serializers.TicketSubmitItemSerializer: handle_submit,
-    serializers.TicketDeleteItemSerializer: handle_delete,
+    serializers.TicketVoidItemSerializer: handle_void,
     serializers.TicketSignItemSerializer: handle_sign,
 }

@@ -52,8 +52,8 @@ class TicketSubmitItemSerializer(TicketItemSerializer):
     item_type = "ticket_submit"
 
 
-class TicketDeleteItemSerializer(TicketItemSerializer):
-    item_type = "ticket_delete"
+class TicketVoidItemSerializer(TicketItemSerializer):
+    item_type = "ticket_void"
 
 
 class TicketSnapshotSerializer(serializers.Serializer):

@@ -46,6 +46,7 @@ class Migration(migrations.Migration):
                             ("signed", "Signed"),
                             ("approved", "Approved"),
                             ("rejected", "Rejected"),
+                            ("voided", "Voided"),
                         ],
                         default="draft",
                         max_length=10,

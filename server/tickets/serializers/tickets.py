@@ -89,8 +89,14 @@ class ClockedTimeQuerySerializer(TicketOptionsQuerySerializer):
     date = CalendarDateField(source="day")
 
 
+class LaborClaimSerializer(serializers.Serializer):
+    ticketId = serializers.UUIDField(source="ticket_id")
+    minutes = serializers.IntegerField()
+
+
 class ClockedTimeSerializer(serializers.Serializer):
     worker = TicketWorkerSerializer(source="user")
     clockedMinutes = serializers.IntegerField(source="clocked_minutes")
     verifiedMinutes = serializers.IntegerField(source="verified_minutes", help_text="Face-checked and on site.")
     isClockedIn = serializers.BooleanField(source="is_clocked_in")
+    claims = LaborClaimSerializer(many=True, help_text="The tickets that bill this time, in order of precedence.")

@@ -1,17 +1,19 @@
 """Compares a ticket's labor with the time clock. Labor lines never feed payroll."""
 
-from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date, datetime
+from itertools import takewhile
+from typing import NamedTuple
 from uuid import UUID
 
+from django.db.models import Sum
 from django.utils import timezone
 
 from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from projects.models import Project
-from tickets.models import Ticket
+from tickets.models import CANCELED_STATUSES, Ticket, TicketLine
 from timekeeping.calendar import get_day_end, get_day_start
 from timekeeping.models import Flag, Punch, TimeEntry, TimeEntryRevision
 from timekeeping.worked_time import get_epoch_minute, get_open_entry_end, get_paid_intervals
@@ -30,6 +32,13 @@ MANUAL_ACTIONS = [
 ]
 
 
+class LaborClaim(NamedTuple):
+    """The minutes that one ticket bills for a worker."""
+
+    ticket_id: UUID
+    minutes: int
+
+
 @dataclass
 class ClockedTime:
     """One worker's paid minutes on one project and day."""
@@ -39,6 +48,8 @@ class ClockedTime:
     # The part from face-checked, on-site punches that nobody has edited.
     verified_minutes: int = 0
     is_clocked_in: bool = False
+    # In the order in which they use up `verified_minutes`.
+    claims: list[LaborClaim] = field(default_factory=list)
 
 
 def list_clocked_time(*, actor: User, project_id: UUID, day: date) -> list[ClockedTime]:
@@ -48,16 +59,15 @@ def list_clocked_time(*, actor: User, project_id: UUID, day: date) -> list[Clock
 
 
 def get_covered_line_ids(ticket: Ticket) -> set[UUID]:
-    """Return the labor lines whose worker has verified time for all of their hours on `ticket`."""
-    billed_minutes: Counter[UUID | None] = Counter()
-    for line in ticket.labor_lines:
-        billed_minutes[line.worker_id] += int(line.quantity * 60)
-    covered_worker_ids = {
-        clocked_time.user.id
-        for clocked_time in _sum_clocked_time(ticket.project, ticket.date)
-        if clocked_time.verified_minutes >= billed_minutes[clocked_time.user.id]
-    }
-    return {line.id for line in ticket.labor_lines if line.worker_id in covered_worker_ids}
+    """Return the labor lines whose worker has verified time for their hours on `ticket` and on earlier tickets."""
+    covered_line_ids: set[UUID] = set()
+    for clocked_time in _sum_clocked_time(ticket.project, ticket.date):
+        lines = [line for line in ticket.labor_lines if line.worker_id == clocked_time.user.id]
+        earlier_claims = takewhile(lambda claim: claim.ticket_id != ticket.id, clocked_time.claims)
+        available_minutes = clocked_time.verified_minutes - sum(claim.minutes for claim in earlier_claims)
+        if sum(line.quantity for line in lines) * 60 <= available_minutes:
+            covered_line_ids.update(line.id for line in lines)
+    return covered_line_ids
 
 
 def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
@@ -84,4 +94,18 @@ def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
         if has_verified_start and entry.id not in manual_entry_ids and UNVERIFIED_FLAGS.isdisjoint(entry.flags):
             clocked_time.verified_minutes += minutes
             verified_until[entry.user_id] = out_at
+    _add_claims(times_by_user_id, project, day)
     return list(times_by_user_id.values())
+
+
+def _add_claims(times_by_user_id: dict[UUID, ClockedTime], project: Project, day: date) -> None:
+    """Signed tickets come first, in order of arrival, so that no later ticket takes their verified time."""
+    billed_hours = (
+        TicketLine.objects.filter(ticket__project=project, ticket__date=day, worker__in=times_by_user_id)
+        .exclude(ticket__status__in=CANCELED_STATUSES)
+        .values_list("worker_id", "ticket_id")
+        .annotate(hours=Sum("quantity"))
+        .order_by("ticket__signature__created_at", "ticket__number")
+    )
+    for worker_id, ticket_id, hours in billed_hours:
+        times_by_user_id[worker_id].claims.append(LaborClaim(ticket_id, int(hours * 60)))

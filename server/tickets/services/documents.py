@@ -2,20 +2,19 @@
 
 import logging
 from datetime import timedelta
-from typing import NamedTuple
 from uuid import UUID
 
 from django.core.mail import EmailMessage
 from django.db import transaction
 from django.utils import timezone, translation
 from django.utils.formats import date_format
-from django.utils.text import slugify
 from django.utils.translation import gettext as _
 
 from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from common.errors import ConflictError, RateLimitError, UnavailableError
+from common.pdf import PdfFile
 from photos.models import Photo
 from photos.services.records import get_project_photos
 from tickets.models import Ticket, TicketEmail
@@ -29,16 +28,11 @@ PHOTO_UPLOAD_TIMEOUT = timedelta(hours=1)
 RETRY_PERIOD = timedelta(days=1)
 
 
-class TicketPdf(NamedTuple):
-    file_name: str
-    content: bytes
-
-
-def export_ticket_pdf(*, actor: User, ticket_id: UUID) -> TicketPdf:
+def export_ticket_pdf(*, actor: User, ticket_id: UUID) -> PdfFile:
     """Return the PDF in the actor's language. Only a PM's copy of an approved ticket has labor rates and markups."""
     ticket = _get_ticket(actor, ticket_id)
     with translation.override(actor.language):
-        return _create_pdf(ticket, get_frozen_pricing(actor=actor, ticket=ticket))
+        return render_ticket_pdf(ticket, get_frozen_pricing(actor=actor, ticket=ticket))
 
 
 def email_ticket_pdf(*, actor: User, ticket_id: UUID, email: str) -> None:
@@ -79,11 +73,6 @@ def _get_ticket(actor: User, ticket_id: UUID) -> Ticket:
     return ticket
 
 
-def _create_pdf(ticket: Ticket, priced_ticket: PricedTicket | None) -> TicketPdf:
-    file_stem = slugify(f"{ticket.project.code} ticket {ticket.number}")
-    return TicketPdf(f"{file_stem}.pdf", render_ticket_pdf(ticket, priced_ticket))
-
-
 def _is_waiting_for_photos(ticket_email: TicketEmail) -> bool:
     photos = get_project_photos(project=ticket_email.ticket.project, photo_ids=ticket_email.ticket.photo_ids)
     has_pending_photo = any(photo.sync_state == Photo.SyncState.PENDING for photo in photos)
@@ -102,7 +91,7 @@ def _send_email(ticket_email: TicketEmail, priced_ticket: PricedTicket | None = 
         }
         subject = _("T&M ticket %(number)d for %(project)s from %(company)s") % values
         body = _("T&M ticket %(number)d for the work on %(date)s is attached. %(signer)s signed it.") % values
-        attachment = _create_pdf(ticket, priced_ticket)
+        attachment = render_ticket_pdf(ticket, priced_ticket)
 
     message = EmailMessage(
         # A line break in a name must not reach the Subject header.

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.utils import timezone
 
 from accounts.models import User
 from accounts.permissions import require_active_user, require_role
@@ -90,35 +89,12 @@ def submit_ticket(*, actor: User, ticket_id: UUID, reviewer: User | None = None)
 
 
 @transaction.atomic
-def delete_ticket(*, actor: User, ticket_id: UUID, reviewer: User | None = None) -> None:
-    """Hide an unsigned ticket. Its number is not reused, and a later change from another phone restores it."""
+def void_ticket(*, actor: User, ticket_id: UUID, reviewer: User | None = None) -> None:
+    """Cancel an unsigned ticket. It keeps its number, and a later change from an offline phone reopens it."""
     ticket = lock_unsigned_ticket(reviewer or actor, ticket_id)
-    save_changes(ticket, {"deleted_at": timezone.now(), "status": Ticket.Status.DRAFT})
+    ticket.status = Ticket.Status.VOIDED
+    ticket.save()
     publish_ticket_change(ticket)
-
-
-@transaction.atomic
-def copy_ticket(*, actor: User, ticket_id: UUID) -> Ticket:
-    """Create a draft with the same date, description, lines and photos, under a new number."""
-    source = Ticket.objects.get_for_user(actor, ticket_id)
-    ticket = derive_ticket(actor, source)
-    ticket.photo_ids = source.photo_ids
-    for line in source.lines.all():
-        line.id, line.ticket, line.created_at = uuid4(), ticket, timezone.now()
-        line.save(force_insert=True)
-    save_ticket(ticket)
-    return ticket
-
-
-def derive_ticket(actor: User, source: Ticket) -> Ticket:
-    """Create a draft with no lines for the same work as `source`."""
-    return create_ticket(
-        actor=actor,
-        project_id=source.project_id,
-        date=source.date,
-        description=source.description,
-        source_ticket_id=source.id,
-    )
 
 
 def lock_ticket(actor: User, ticket_id: UUID) -> Ticket:
@@ -157,8 +133,9 @@ def set_photos(ticket: Ticket, photo_ids: Sequence[UUID]) -> None:
 
 
 def save_ticket(ticket: Ticket) -> None:
-    """Save a row-locked `ticket` with the total of its stored lines, and restore it if it was deleted."""
-    ticket.deleted_at = None
+    """Save a row-locked `ticket` with the total of its stored lines, and reopen it if it was voided."""
+    if ticket.status == Ticket.Status.VOIDED:
+        ticket.status = Ticket.Status.DRAFT
     ticket.total_cents = sum(line.amount_cents for line in ticket.lines.all())
     ticket.save()
     publish_ticket_change(ticket)

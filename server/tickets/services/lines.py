@@ -13,7 +13,7 @@ from accounts.roles import Role
 from common.database import convert_unique_violation, save_changes
 from common.errors import ConflictError, InvalidFieldError
 from tickets.models import MAX_LINE_COUNT, Ticket, TicketLine
-from tickets.services.drafts import derive_ticket, lock_ticket, require_unsigned, save_ticket
+from tickets.services.drafts import create_ticket, lock_ticket, require_unsigned, save_ticket
 
 HOURS_STEP = Decimal("0.25")
 MAX_HOURS = 24
@@ -100,12 +100,18 @@ def _validate_hours(hours: Decimal) -> None:
 
 def _require_line_access(actor: User, ticket: Ticket, line_id: UUID) -> None:
     require_unsigned(ticket)
-    if ticket.status != Ticket.Status.DRAFT and not actor.has_role(Role.FOREMAN):
+    if ticket.status == Ticket.Status.SUBMITTED and not actor.has_role(Role.FOREMAN):
         raise ConflictError("ticket_not_draft", f"ticket_id={ticket.id} has status={ticket.status}, expected draft")
     if ticket.lines.filter(id=line_id).exclude(author=actor).exists():
         require_role(actor, Role.FOREMAN)
 
 
 def _get_or_create_follow_up(reviewer: User, ticket: Ticket) -> Ticket:
-    drafts = ticket.derived_tickets.filter(status=Ticket.Status.DRAFT, deleted_at=None).select_for_update(no_key=True)
-    return drafts.order_by("number").last() or derive_ticket(reviewer, ticket)
+    drafts = ticket.derived_tickets.filter(status=Ticket.Status.DRAFT).select_for_update(no_key=True)
+    return drafts.order_by("number").last() or create_ticket(
+        actor=reviewer,
+        project_id=ticket.project_id,
+        date=ticket.date,
+        description=ticket.description,
+        source_ticket_id=ticket.id,
+    )

@@ -7,7 +7,6 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 from django.db import transaction
-from django.utils import timezone
 
 from accounts.models import User
 from common.errors import InvalidFieldError
@@ -65,7 +64,7 @@ def sign_ticket(
         collected_by=actor,
         signer_name=signer_name,
         signer_email=signer_email,
-        signed_at=min(signed_at, timezone.now()),
+        signed_at=signed_at,
         statement=content.statement,
         strokes=translate_to_origin(strokes),
     )

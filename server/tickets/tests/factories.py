@@ -58,6 +58,8 @@ def create_ticket(project, status="draft", *, lines=None, author=None, reviewer=
 
     if status == "submitted":
         drafts.submit_ticket(actor=author, ticket_id=ticket.id)
+    elif status == "voided":
+        drafts.void_ticket(actor=author, ticket_id=ticket.id)
     elif status != "draft":
         sign_as_stored(ticket)
     if status in ("approved", "rejected"):

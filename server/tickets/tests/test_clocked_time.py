@@ -82,6 +82,32 @@ def test_verified_time_must_cover_all_of_a_workers_lines(clock, project, worker,
     assert len(get_covered_line_ids(ticket)) == covered_count
 
 
+@pytest.mark.parametrize(
+    ("statuses", "expected_counts"),
+    [
+        (["draft", "draft"], [1, 0]),
+        (["signed", "signed"], [1, 0]),
+        (["draft", "signed"], [0, 1]),
+        (["rejected", "draft"], [0, 1]),
+        (["voided", "draft"], [0, 1]),
+    ],
+)
+def test_two_tickets_cannot_claim_the_same_verified_time(clock, project, worker, statuses, expected_counts):
+    clock.upload_items(*clock.build_shift())
+
+    tickets = [create_ticket(project, status, date=MONDAY, lines=[build_labor(worker, "5")]) for status in statuses]
+
+    assert [len(get_covered_line_ids(ticket)) for ticket in tickets] == expected_counts
+
+
+def test_two_tickets_can_split_the_verified_time(clock, project, worker):
+    clock.upload_items(*clock.build_shift())
+
+    tickets = [create_ticket(project, date=MONDAY, lines=[build_labor(worker, hours)]) for hours in ("5", "3")]
+
+    assert [len(get_covered_line_ids(ticket)) for ticket in tickets] == [1, 1]
+
+
 def test_a_worker_cannot_read_the_crews_clocked_time(create_api_client, project, worker):
     query = {"projectId": project.id, "date": MONDAY}
 

@@ -93,15 +93,31 @@ def test_a_submitted_ticket_is_open_to_the_foreman_only(phone, worker_phone):
     assert worker_phone.send_item("ticket_line_save", line=build_material_json()) == "ticket_not_draft"
 
 
-def test_a_deleted_draft_is_hidden_and_its_number_is_not_reused(phone, project):
-    phone.send_item("ticket_delete")
+def test_a_voided_ticket_leaves_no_gap_in_the_listed_numbers(phone, project):
+    phone.send_item("ticket_void")
+    create_ticket(project)
 
-    assert phone.client.get("/tickets").json()["results"] == []
-    assert create_ticket(project).number == 2
+    tickets = phone.client.get("/tickets").json()["results"]
+
+    assert [(ticket["number"], ticket["status"]) for ticket in tickets] == [(2, "draft"), (1, "voided")]
 
 
-def test_an_offline_signature_restores_a_deleted_draft(phone, create_phone, pm, foreman_line):
-    create_phone(pm, phone.ticket_id).send_item("ticket_delete")
+def test_a_voided_ticket_is_hidden_from_workers(phone, worker_phone):
+    phone.send_item("ticket_void")
+
+    assert worker_phone.client.get("/tickets").json()["results"] == []
+
+
+def test_a_workers_offline_line_reopens_a_voided_ticket(phone, worker_phone, worker):
+    phone.send_item("ticket_void")
+
+    worker_phone.send_item("ticket_line_save", line=build_labor_json(worker))
+
+    assert phone.get_ticket()["status"] == "draft"
+
+
+def test_an_offline_signature_is_accepted_for_a_voided_ticket(phone, create_phone, pm, foreman_line):
+    create_phone(pm, phone.ticket_id).send_item("ticket_void")
 
     phone.upload_items(phone.build_signature([foreman_line], 3750))
 
@@ -115,7 +131,7 @@ def test_a_worker_changes_only_their_own_lines(worker_phone, foreman, foreman_li
         worker_phone.build_item("ticket_line_save", line=build_labor_json(foreman)),
         worker_phone.build_item("ticket_update", description="Other work"),
         worker_phone.build_item("ticket_submit"),
-        worker_phone.build_item("ticket_delete"),
+        worker_phone.build_item("ticket_void"),
         worker_phone.build_signature([foreman_line], 3750),
         *worker_phone.build_draft(),
     )

@@ -125,7 +125,7 @@ def test_a_locked_ticket_refuses_every_sync_item(project, create_phone, admin, s
         phone.build_item("ticket_line_save", line=build_material_json()),
         phone.build_item("ticket_line_delete", lineId=line["id"]),
         phone.build_item("ticket_submit"),
-        phone.build_item("ticket_delete"),
+        phone.build_item("ticket_void"),
         phone.build_signature([line], 3750),
         *phone.build_draft(),
     )
