@@ -51,12 +51,13 @@ def test_a_crew_clock_out_without_an_open_entry_goes_to_review(foreman_phone, wo
     assert foreman_phone.send_online("crew_clock_out", "15:00", userId=worker.id) == "no_open_entry"
 
 
-def test_an_offline_crew_clock_out_leaves_open_the_entry_that_started_a_minute_later(phone, foreman_phone, worker):
+@pytest.mark.parametrize("next_in_time", ["12:00", "12:01"])
+def test_an_offline_crew_clock_out_leaves_the_next_entry_open(phone, foreman_phone, worker, next_in_time):
     items = [
         foreman_phone.build_item("crew_clock_in", "07:00", userId=worker.id),
         foreman_phone.build_item("crew_clock_out", "12:00", userId=worker.id),
     ]
-    phone.send_online("clock_in", "12:01")
+    phone.send_online("clock_in", next_in_time)
 
     foreman_phone.upload_items(*items)
 

@@ -134,9 +134,9 @@ def _lock_own_entry(worker: User, entry_id: UUID, punch: PunchInput) -> TimeEntr
 
 
 def _lock_crew_entry(actor: User, worker: User, punch: PunchInput) -> TimeEntry:
-    # An entry that starts after the punch is a later shift. One phone uploads in order, so its own entry never is.
+    # An entry that starts at or after the punch is a later shift. A phone uploads in order, so its own entry never is.
     started_entries = TimeEntry.objects.filter(
-        Q(in_at__lte=punch.punched_at) | Q(punches__device_id=punch.device_id, punches__recorded_by=actor),
+        Q(in_at__lt=punch.punched_at) | Q(punches__device_id=punch.device_id, punches__recorded_by=actor),
         user=worker,
         in_at__lte=punch.punched_at + MAX_CLOCK_OFFSET,
     )
