@@ -113,7 +113,9 @@ def _reject_item(item: SyncItem, payload: Any, code: str, detail: str) -> SyncIt
 
 def _lock_and_find_stored_item(item: SyncItem) -> SyncItem | None:
     _lock_uploader(item.user)
-    return SyncItem.objects.filter(user=item.user, item_id=item.item_id).first()
+    stored_items = SyncItem.objects.filter(user=item.user, item_id=item.item_id)
+    # Replays are rare, and the ORM compiles `exists` much faster than a SELECT of every column.
+    return stored_items.get() if stored_items.exists() else None
 
 
 def _lock_uploader(user: User) -> None:

@@ -44,9 +44,12 @@ def get_punch_project(actor: User, worker: User, project_id: UUID, punch: PunchI
     if punch.reviewer is not None:
         return Project.objects.get_for_user(punch.reviewer, project_id)
 
-    project = Project.objects.filter_by_user_access(actor).filter(id=project_id, assigned_users=worker).first()
-    if project is None:
-        raise _build_project_error(actor, worker, project_id)
+    # The actor's own assignment implies access, which saves a second join.
+    projects = Project.objects.all() if worker == actor else Project.objects.filter_by_user_access(actor)
+    try:
+        project = projects.get(id=project_id, company_id=actor.get_company_id(), assigned_users=worker)
+    except Project.DoesNotExist:
+        raise _build_project_error(actor, worker, project_id) from None
     if project.closed_at is not None and project.closed_at <= punch.timing.occurred_at:
         raise ConflictError("project_closed", f"project_id={project_id} was closed at {project.closed_at}")
     return project
