@@ -8,7 +8,7 @@ import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
 
 export type EmptyStateProps = {
-  icon: IconName;
+  icon?: IconName;
   tone?: Tone;
   title: string;
   message?: string;
@@ -18,7 +18,7 @@ export type EmptyStateProps = {
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} />
+      {icon !== undefined && <IconCircle icon={icon} tone={tone} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -51,3 +51,4 @@ export { Text } from "./Text";
 export { showNoticeToast, showToast, ToastHost } from "./Toast";
 export { Touchable } from "./Touchable";
 export type { Tone } from "@/constants/theme";
+export { useHardwareBack } from "./useHardwareBack";

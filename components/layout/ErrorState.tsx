@@ -1,8 +1,14 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { EmptyState } from "@/components/common";
 import { isConnectionError } from "@/services/api/errors";
 import { getErrorMessage } from "@/services/i18n";
+
+const CONNECTION_STYLE = { icon: "wifi", tone: "warning", titleKey: "common.noConnection" } as const;
+const FAILURE_STYLE = { icon: "triangle-exclamation", tone: "danger", titleKey: "common.loadFailed" } as const;
+/** In a shorter window, the icon would push Retry beneath a floating button. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 780;
 
 type ErrorStateProps = {
   error: unknown;
@@ -12,19 +18,16 @@ type ErrorStateProps = {
 
 export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   const { t } = useTranslation();
-  const message = getErrorMessage(error);
-  const action = { label: t("common.retry"), icon: "rotate-right", isLoading: isRetrying, onPress: onRetry };
+  const { height } = useWindowDimensions();
+  const { icon, tone, titleKey } = isConnectionError(error) ? CONNECTION_STYLE : FAILURE_STYLE;
 
-  if (isConnectionError(error)) {
-    return <EmptyState icon="wifi" tone="warning" title={t("common.noConnection")} message={message} action={action} />;
-  }
   return (
     <EmptyState
-      icon="triangle-exclamation"
-      tone="danger"
-      title={t("common.loadFailed")}
-      message={message}
-      action={action}
+      icon={height < MIN_WINDOW_HEIGHT_FOR_ICON ? undefined : icon}
+      tone={tone}
+      title={t(titleKey)}
+      message={getErrorMessage(error)}
+      action={{ label: t("common.retry"), icon: "rotate-right", isLoading: isRetrying, onPress: onRetry }}
     />
   );
 }

@@ -50,7 +50,7 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   ticket_line_save: TICKET,
   ticket_line_delete: TICKET,
   ticket_submit: TICKET,
-  ticket_delete: TICKET,
+  ticket_void: TICKET,
   ticket_sign: TICKET,
   nail_report_save: NAIL_REPORT,
   nail_report_submit: NAIL_REPORT,

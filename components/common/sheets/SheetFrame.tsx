@@ -1,13 +1,14 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { createContext, type PropsWithChildren, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { theme } from "@/constants/theme";
 
 import { FillColorContext } from "../Card";
+import { useHardwareBack } from "../useHardwareBack";
 
 export type SheetVisibilityProps = {
   isVisible: boolean;
@@ -34,16 +35,7 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
     Keyboard.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") {
-      return;
-    }
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <Portal>

@@ -32,7 +32,7 @@ const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
   ticket_line_save: "file-signature",
   ticket_line_delete: "file-signature",
   ticket_submit: "file-signature",
-  ticket_delete: "trash",
+  ticket_void: "ban",
   ticket_sign: "file-signature",
   nail_report_save: "hammer",
   nail_report_submit: "hammer",
