@@ -7,6 +7,7 @@ from django.core.exceptions import ValidationError
 from django.db.models import F
 from django.forms.renderers import TemplatesSetting
 from django.utils.text import camel_case_to_spaces
+from django_stubs_ext import StrOrPromise
 
 from accounts.models import User
 from accounts.querysets import CompanyQuerySet
@@ -65,6 +66,11 @@ class FilterForm(OfficeForm):
         """Return each field's value, or `None` for one that is invalid."""
         self.full_clean()
         return {name: self.cleaned_data.get(name) for name in self.fields}
+
+
+class SearchField(forms.CharField):
+    def __init__(self, label: StrOrPromise) -> None:
+        super().__init__(label=label, max_length=100, widget=forms.SearchInput({"placeholder": label}))
 
 
 class DateInput(forms.DateInput):

@@ -51,6 +51,13 @@ class MinuteTotals:
         self.worked_minutes += minutes.worked_minutes
 
 
+def sum_minutes(rows: Iterable[MinuteTotals]) -> MinuteTotals:
+    totals = MinuteTotals()
+    for row in rows:
+        totals.add_minutes(row)
+    return totals
+
+
 def iterate_classified_minutes(
     *,
     company: Company,

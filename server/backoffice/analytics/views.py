@@ -15,7 +15,8 @@ from backoffice.analytics.charts import build_week_chart
 from backoffice.analytics.forms import DayCountForm, SummaryForm, WorkerHoursForm
 from backoffice.decorators import office_view
 from backoffice.pagination import get_page
-from timekeeping.classification import MinuteTotals
+from tickets.services.pricing import price_tickets
+from timekeeping.classification import sum_minutes
 
 
 @office_view
@@ -49,15 +50,12 @@ def list_hours(request: HttpRequest, project_id: UUID) -> HttpResponse:
     filters = WorkerHoursForm(request.GET, actor=get_actor(request)).get_values()
     week, cost_code = filters["week"], filters["cost_code"]
     rows = list_worker_hours(period, week=week, cost_code_id=cost_code and cost_code.id, subset=filters["subset"])
-    totals = MinuteTotals()
-    for row in rows:
-        totals.add_minutes(row)
     context = {
         **filters,
         "period": period,
         "dates": period.intersect_week(week) if week else period,
         "page": get_page(request, rows),
-        "totals": totals,
+        "totals": sum_minutes(rows),
     }
     return render(request, "analytics/hours.html", context)
 
@@ -73,7 +71,8 @@ def list_late_arrivals(request: HttpRequest, project_id: UUID) -> HttpResponse:
 def list_billed_tickets(request: HttpRequest, project_id: UUID) -> HttpResponse:
     period = _parse_period(request, project_id)
     page = get_page(request, filter_billed_tickets(period).select_details().order_by("-number"))
-    return render(request, "analytics/billed_tickets.html", {"period": period, "page": page})
+    context = {"period": period, "page": page, "priced_tickets": price_tickets(actor=get_actor(request), tickets=page)}
+    return render(request, "analytics/billed_tickets.html", context)
 
 
 def _parse_period(request: HttpRequest, project_id: UUID) -> ProjectPeriod:

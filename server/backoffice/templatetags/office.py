@@ -8,7 +8,7 @@ from django import template
 from django.core.paginator import Page
 from django.template import RequestContext
 from django.utils import dateformat, timezone
-from django.utils.html import format_html
+from django.utils.html import format_html, format_html_join
 from django.utils.safestring import SafeString
 from django.utils.translation import gettext as _
 from django.utils.translation import pgettext
@@ -16,6 +16,7 @@ from django.utils.translation import pgettext
 from accounts.authentication import get_actor
 from accounts.models import User
 from backoffice.navigation import NAVIGATION_GROUPS
+from timekeeping.classification import MinuteTotals
 
 register = template.Library()
 
@@ -55,6 +56,20 @@ def render_filter_attributes(context: RequestContext) -> SafeString:
         'hx-swap="outerHTML" hx-replace-url="true" hx-sync="this:replace"',
         context.request.path,
     )
+
+
+@register.simple_tag(name="pay_class_cells")
+def render_pay_class_cells(totals: MinuteTotals, is_decimal: bool = False, has_double_time: bool = True) -> SafeString:
+    """Render the table cells of the regular, overtime, double-time and total minutes."""
+    format_minutes = format_hours if is_decimal else format_duration
+    columns = [
+        ("", totals.regular_minutes),
+        ("text-warning", totals.overtime_minutes),
+        *([("text-danger", totals.double_time_minutes)] if has_double_time else []),
+        ("total", totals.worked_minutes),
+    ]
+    cells = [(name, format_minutes(minutes)) if minutes else ("muted", "\N{EN DASH}") for name, minutes in columns]
+    return format_html_join("\n", '<td class="numeric {}">{}</td>', cells)
 
 
 @register.inclusion_tag("office/parts/stat_tile.html", name="stat_tile")

@@ -27,7 +27,7 @@ MIN_AGE_CHOICES = [
 
 class TicketFilterForm(FilterForm):
     project = ProjectField(label=_("Project"), empty_label=_("All projects"))
-    status = forms.ChoiceField(label=_("Status"), choices=[("", _("Any status")), *Ticket.Status.choices])
+    status = forms.ChoiceField(label=_("Status"), choices=[("", _("All statuses")), *Ticket.Status.choices])
     min_age_days = forms.TypedChoiceField(label=_("Age of the work"), choices=MIN_AGE_CHOICES, coerce=int)
 
     def filter_tickets(self, actor: User) -> TicketQuerySet:

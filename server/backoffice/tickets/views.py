@@ -22,15 +22,21 @@ from tickets.strokes import render_signature_svg
 def list_tickets(request: HttpRequest) -> HttpResponse:
     actor = get_actor(request)
     filter_form = TicketFilterForm(request.GET, actor=actor)
-    page = get_page(request, filter_form.filter_tickets(actor).select_details())
-    return render(request, "tickets/index.html", {"filter_form": filter_form, "page": page})
+    tickets = filter_form.filter_tickets(actor)
+    page = get_page(request, tickets.select_details())
+    context = {
+        "filter_form": filter_form,
+        "page": page,
+        "priced_tickets": pricing.price_tickets(actor=actor, tickets=page),
+        "signed_total": pricing.sum_signed_tickets(actor=actor, tickets=tickets),
+    }
+    return render(request, "tickets/index.html", context)
 
 
 @office_view
 def show_ticket(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
     actor, ticket = get_actor(request), _get_ticket(request, ticket_id)
-    priced_ticket = pricing.get_frozen_pricing(actor=actor, ticket=ticket)
-    priced_ticket = priced_ticket or pricing.preview_pricing(actor=actor, ticket_id=ticket_id)
+    priced_ticket = pricing.price_tickets(actor=actor, tickets=[ticket])[ticket]
     context = {
         "ticket": ticket,
         "priced_ticket": priced_ticket,

@@ -5,7 +5,7 @@ from django import forms
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Company
-from backoffice.forms import CalendarDateField, FilterForm, OfficeForm, ProjectField
+from backoffice.forms import CalendarDateField, FilterForm, OfficeForm, ProjectField, SearchField
 from timekeeping.services.timesheets import TimesheetStatus
 
 STATUS_FILTERS = {
@@ -26,9 +26,7 @@ class WeekForm(FilterForm):
 class TimesheetFilterForm(WeekForm):
     project = ProjectField(label=_("Project"), empty_label=_("All projects"))
     status = forms.ChoiceField(choices=[(name, name) for name in STATUS_FILTERS])
-    query = forms.CharField(
-        label=_("Search people"), max_length=100, widget=forms.SearchInput({"placeholder": _("Search people")})
-    )
+    search = SearchField(_("Search people"))
 
 
 class SelectionForm(OfficeForm):

@@ -44,19 +44,19 @@ def list_action_items(actor: User) -> tuple[list[ActionItem], list[OverflowLink]
     tickets = Ticket.objects.filter(status=Ticket.Status.SIGNED).select_related("project").order_by("date", "number")
     issues = NailIssue.objects.filter_by_status(NailIssue.Status.OPEN).prefetch_details().order_by("opened_at", "id")
     kinds: list[tuple[CompanyQuerySet[Any], Callable[[Any], ActionItem], str, str]] = [
-        (entries, _describe_entry, _("Flagged entries"), "review:index"),
-        (rejections, _describe_rejection, pgettext("review list", "Not accepted"), "review:rejections"),
-        (requests, _describe_request, _("Reported problems"), "review:requests"),
-        (tickets, _describe_ticket, _("Signed tickets"), "tickets:index"),
-        (issues, _describe_issue, _("Open issues"), "nail_reports:issues"),
+        (entries, _describe_entry, _("Flagged entries"), reverse("review:index")),
+        (rejections, _describe_rejection, pgettext("review list", "Not accepted"), reverse("review:rejections")),
+        (requests, _describe_request, _("Reported problems"), reverse("review:requests")),
+        (tickets, _describe_ticket, _("Signed tickets"), reverse("tickets:index", query={"status": "signed"})),
+        (issues, _describe_issue, _("Open issues"), reverse("nail_reports:issues")),
     ]
 
     items, links = [], []
-    for records, describe_record, label, url_name in kinds:
+    for records, describe_record, label, url in kinds:
         company_records = records.filter_by_user_access(actor)
         items += [describe_record(record) for record in company_records[:MAX_ITEMS_PER_KIND]]
         if (record_count := company_records.count()) > MAX_ITEMS_PER_KIND:
-            links.append(OverflowLink(label, record_count, reverse(url_name)))
+            links.append(OverflowLink(label, record_count, url))
     return items, links
 
 

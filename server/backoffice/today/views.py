@@ -5,6 +5,7 @@ from django.shortcuts import render
 from django.urls import reverse
 
 from accounts.authentication import get_actor
+from accounts.models import User
 from analytics.services import company_overview
 from backoffice.analytics.charts import build_week_chart
 from backoffice.decorators import office_view
@@ -12,7 +13,8 @@ from backoffice.pagination import get_page
 from backoffice.today.action_items import list_action_items
 from backoffice.today.setup_steps import list_setup_steps
 from photos.models import Photo
-from tickets.services.pricing import preview_signed_tickets
+from tickets.models import Ticket
+from tickets.services.pricing import sum_signed_tickets
 from timekeeping.models import TimeEntry
 from timekeeping.services.crew_status import get_crew_status
 
@@ -26,17 +28,13 @@ def show_today(request: HttpRequest) -> HttpResponse:
     actor = get_actor(request)
     setup_steps = list_setup_steps(actor.get_company())
     action_items, overflow_links = list_action_items(actor)
-    signed_tickets = preview_signed_tickets(actor=actor)
-    has_unpriced_labor = any(ticket.has_unpriced_labor for ticket in signed_tickets)
     open_entries = TimeEntry.objects.filter_by_user_access(actor).filter_open().select_labels()
     context = {
         "setup_steps": setup_steps,
         "done_step_count": sum(step.is_done for step in setup_steps),
         "attendance": company_overview.get_company_attendance(actor=actor),
-        "week": company_overview.list_week_hours(actor=actor, week_count=1)[0],
-        "overtime_count": company_overview.count_overtime_alerts(actor=actor),
-        "signed_cents": sum(ticket.pricing.grand_total_cents for ticket in signed_tickets),
-        "has_unpriced_labor": has_unpriced_labor,
+        "week": company_overview.summarize_current_week(actor=actor),
+        "signed_total": sum_signed_tickets(actor=actor, tickets=Ticket.objects.all()),
         "action_items": action_items,
         "overflow_links": overflow_links,
         "project_attendance": company_overview.list_project_attendance(actor=actor),
@@ -59,3 +57,12 @@ def show_week_chart(request: HttpRequest) -> HttpResponse:
 def show_crew(request: HttpRequest, project_id: UUID) -> HttpResponse:
     status = get_crew_status(actor=get_actor(request), project_id=project_id)
     return render(request, "today/crew.html", {"status": status, "page": get_page(request, status.members)})
+
+
+@office_view
+def list_near_overtime(request: HttpRequest) -> HttpResponse:
+    week = company_overview.summarize_current_week(actor=get_actor(request))
+    page = get_page(request, week.near_overtime_totals)
+    users_by_id = User.objects.in_bulk([user_id for user_id, _ in page])
+    rows = [(users_by_id[user_id], minutes, abs(week.limit_minutes - minutes)) for user_id, minutes in page]
+    return render(request, "today/near_overtime.html", {"week": week, "page": page, "rows": rows})

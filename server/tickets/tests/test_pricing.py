@@ -10,8 +10,8 @@ from tickets.services.pricing import (
     approve_ticket,
     get_frozen_pricing,
     preview_pricing,
-    preview_signed_tickets,
     reject_ticket,
+    sum_signed_tickets,
 )
 from tickets.services.rate_classes import update_rate_class
 from tickets.tests.factories import RateClassFactory, build_equipment, build_labor, build_material, create_ticket
@@ -67,14 +67,14 @@ def test_a_preview_stores_nothing(ticket, pm):
     assert not TicketPricing.objects.exists()
 
 
-def test_all_signed_tickets_are_previewed_in_three_queries(ticket, project, pm, django_assert_num_queries):
+def test_all_signed_tickets_are_summed_in_three_queries(ticket, project, pm, django_assert_num_queries):
     create_ticket(project, "signed")
     create_ticket(project, "approved")
 
     with django_assert_num_queries(3):
-        previews = preview_signed_tickets(actor=pm)
+        total = sum_signed_tickets(actor=pm, tickets=project.tickets.all())
 
-    assert sorted(preview.pricing.grand_total_cents for preview in previews) == [11750, 69663]
+    assert total.cents == 11750 + 69663
 
 
 def test_a_rate_change_leaves_an_approved_ticket_unchanged(ticket, pm, carpenter_class):

@@ -1,11 +1,13 @@
 import pytest
 
+from accounts.tests.factories import UserFactory
 from analytics.services import daily_logs
 from analytics.tests.helpers import create_project_activity
+from backoffice.pagination import PAGE_SIZE
 from backoffice.tests.helpers import count_queries, get_text
 from photos.tests.factories import PhotoFactory
 from timekeeping.tests.factories import TimeEntryFactory
-from timekeeping.tests.helpers import TUESDAY, parse_local_time
+from timekeeping.tests.helpers import TUESDAY, create_entry, parse_local_time
 
 URL = "/office/daily-logs/"
 
@@ -30,6 +32,14 @@ def test_a_punch_from_another_day_shows_its_date(pm_browser, worker, project):
     TimeEntryFactory(user=worker, project=project, in_at=in_at, out_at=out_at)
 
     assert "10:00 PM Oct 5 6:00 AM 6 h" in get_text(pm_browser.get(URL, {"date": TUESDAY}))
+
+
+def test_a_large_crew_is_paginated_except_in_print(pm_browser, company, project):
+    for user in UserFactory.create_batch(PAGE_SIZE + 1, company=company):
+        create_entry(user, project, day="2026-10-08")
+
+    assert get_text(pm_browser.get(URL)).count("7:00 AM") == PAGE_SIZE
+    assert get_text(pm_browser.get(URL, {"print": 1})).count("7:00 AM") == PAGE_SIZE + 1
 
 
 def test_a_day_without_records_says_so(pm_browser, project):

@@ -17,6 +17,17 @@ def test_signed_tickets_are_listed_first(pm_browser, project, ticket):
     assert list(pm_browser.get(URL).context["page"]) == [ticket, newer_ticket]
 
 
+def test_list_today_and_detail_agree_on_a_signed_amount(pm_browser, project, worker, rate_class):
+    ticket = create_ticket(project, "signed", lines=[build_labor(worker, "3.5")])
+
+    list_text = get_text(pm_browser.get(URL, {"status": "signed"}))
+
+    assert "Signed T&M, not billed: $238.00" in list_text
+    assert "3.5 h $238.00 not billed" in list_text
+    assert "$238 Signed T&M" in get_text(pm_browser.get("/office/"))
+    assert "Grand total $238.00" in get_text(pm_browser.get(f"{URL}{ticket.id}/"))
+
+
 def test_tickets_are_filtered_by_status_and_age(pm_browser, company, project):
     cutoff_date = company.get_today() - timedelta(days=30)
     old_ticket = create_ticket(project, "signed", date=cutoff_date)

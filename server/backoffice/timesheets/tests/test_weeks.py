@@ -36,6 +36,15 @@ def test_row_shows_the_days_and_each_pay_class(pm_browser, company, worker, proj
     assert "13.50 - - - - - - 8.00 4.00 1.50 13.50 - Ready" in text
 
 
+def test_footer_sums_the_rows(pm_browser, worker, foreman, project):
+    create_entry(worker, project)
+    create_entry(foreman, project, "07:00", "09:30")
+
+    text = get_text(pm_browser.get(URL)).replace("\N{EN DASH}", "-")
+
+    assert "Total 10.50 - - - - - - 10.50 - 10.50" in text
+
+
 def test_row_shows_the_sign_off(pm_browser, worker):
     sign_off_week(actor=worker, week_start=date.fromisoformat(MONDAY))
 
@@ -54,11 +63,11 @@ def test_status_filter(pm_browser, one_timesheet_per_status, status, name):
 def test_search_and_project_filters_combine(pm_browser, company, project):
     UserFactory(company=company, first_name="Luz", last_name="Reyes")
 
-    assert list_names(pm_browser, f"?query=réyes&project={project.id}") == ["Ana"]
+    assert list_names(pm_browser, f"?search=réyes&project={project.id}") == ["Ana"]
 
 
 @pytest.mark.parametrize(
-    "query", ["week=never", "week=0001-01-01", "week=9999-12-31", "project=1&status=x&page=x", "query=%00"]
+    "query", ["week=never", "week=0001-01-01", "week=9999-12-31", "project=1&status=x&page=x", "search=%00"]
 )
 def test_invalid_filters_show_the_current_week(pm_browser, query):
     assert pm_browser.get(f"{URL}?{query}").context["week_start"].isoformat() == MONDAY

@@ -17,6 +17,7 @@ from backoffice.responses import complete_action
 from backoffice.timesheets.filter_forms import STATUS_FILTERS, SelectionForm, TimesheetFilterForm, WeekForm
 from common.errors import InvalidInputError
 from timekeeping.calendar import get_day_end, get_day_start, get_local_date, get_week_end
+from timekeeping.classification import sum_minutes
 from timekeeping.models import TimeEntry
 from timekeeping.services import timesheets
 from timekeeping.services.approval import ApprovalResult, approve_entries
@@ -35,7 +36,7 @@ def show_timesheets(request: HttpRequest) -> HttpResponse:
 
     page = get_page(request, users.order_by("timesheet_status", "first_name", "last_name", "id"))
     rows = timesheets.build_timesheets(actor=actor, users=list(page), week_start=week_start)
-    has_double_time = any(row.double_time_minutes for row in rows)
+    totals = sum_minutes(rows)
     context = {
         **_get_week_context(actor.get_company(), week_start),
         "form": form,
@@ -43,7 +44,9 @@ def show_timesheets(request: HttpRequest) -> HttpResponse:
         "timesheets": rows,
         "statuses": timesheets.TimesheetStatus.__members__,
         "status_counts": {name: status_counts[status] for name, status in STATUS_FILTERS.items()},
-        "has_double_time": has_double_time,
+        "totals": totals,
+        "day_totals": [sum_minutes(days) for days in zip(*(row.days for row in rows), strict=True)],
+        "has_double_time": totals.double_time_minutes > 0,
     }
     return render(request, "timesheets/index.html", context)
 
@@ -99,7 +102,7 @@ def _filter_users(actor: User, week_start: date, filters: dict[str, Any]) -> Que
     """Return the users who match the project and the search text, annotated with `timesheet_status`."""
     project = filters.get("project")
     users = timesheets.filter_timesheet_users(actor=actor, week_start=week_start, project_id=project and project.id)
-    users &= User.objects.filter_by_search(actor, filters.get("query", ""))
+    users &= User.objects.filter_by_search(actor, filters.get("search", ""))
     return timesheets.annotate_timesheet_status(users, actor.get_company(), week_start)
 
 

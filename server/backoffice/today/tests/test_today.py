@@ -1,14 +1,13 @@
 import pytest
 
 from accounts.tests.factories import UserFactory
-from alerts.models import AlertType
+from alerts.models import AlertRule
 from alerts.services import create_default_rules
-from alerts.tests.factories import AlertFactory
 from backoffice.tests.helpers import count_queries, get_text
 from nail_reports.tests.factories import create_open_issue
 from projects.tests.factories import ProjectFactory
 from tickets.tests.factories import RateClassFactory, build_labor, create_ticket
-from timekeeping.tests.helpers import MONDAY, create_entry
+from timekeeping.tests.helpers import create_entry, parse_local_time
 
 
 @pytest.fixture
@@ -64,12 +63,29 @@ def test_week_hours_count_closed_entries_of_this_week(read_today, worker, forema
     assert "8 h Hours this week" in read_today()
 
 
-def test_overtime_tile_counts_the_alerts_of_this_week(read_today, company, worker):
+@pytest.fixture
+def nine_hour_week(company, time_machine):
+    """Near overtime starts at 7 h. The alert rules are disabled."""
+    time_machine.move_to(parse_local_time("17:00"), tick=False)
     create_default_rules(company=company)
-    for week_start in (MONDAY, "2026-09-28"):
-        AlertFactory(user=worker, type=AlertType.APPROACHING_OVERTIME, deduplication_key=week_start)
+    AlertRule.objects.update(enabled=False)
+    company.overtime_rules.update(weekly_ot_hours=9)
+
+
+def test_overtime_tile_counts_from_the_threshold(nine_hour_week, read_today, worker, foreman, project):
+    create_entry(worker, project, "07:00", "14:00")
+    create_entry(foreman, project, "07:00", "13:59")
 
     assert "1 Near overtime" in read_today()
+
+
+def test_overtime_page_counts_open_entries_and_sorts_by_total(nine_hour_week, pm_browser, worker, foreman, project):
+    create_entry(worker, project, "07:00", "14:30")
+    create_entry(foreman, project, "07:00", None)
+
+    rows = pm_browser.get("/office/near-overtime/").context["rows"]
+
+    assert rows == [(foreman, 600, 60), (worker, 450, 90)]
 
 
 def test_signed_total_includes_priced_labor_and_no_approved_ticket(read_today, company, worker, project):

@@ -24,14 +24,14 @@
             {% endif %}
             <tr>
               <th scope="row">{% person row.user url=person_url %}</th>
-              {% include "analytics/parts/pay_class_cells.html" with minutes=row %}
+              {% pay_class_cells row %}
             </tr>
           {% endfor %}
         </tbody>
         <tfoot>
           <tr>
             <th scope="row">{% translate "Everyone" %}</th>
-            {% include "analytics/parts/pay_class_cells.html" with minutes=totals %}
+            {% pay_class_cells totals %}
           </tr>
         </tfoot>
       </table>

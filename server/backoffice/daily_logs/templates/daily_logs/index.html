@@ -9,25 +9,29 @@
 {% endblock %}
 
 {% block actions %}
-  {% if log %}<button class="button" data-print>{% icon "print" %}{% translate "Print" %}</button>{% endif %}
+  {% if crew_page.has_other_pages %}
+    <a id="print-log" class="button" data-live="timeEntries" href="{% querystring print=1 page=None %}">{% icon "print" %}{% translate "Print" %}</a>
+  {% elif log %}
+    <button id="print-log" class="button" data-live="timeEntries" data-print{% if should_print %}="on-load"{% endif %}>{% icon "print" %}{% translate "Print" %}</button>
+  {% endif %}
 {% endblock %}
 
 {% block content %}
   {% if log %}
-    <form class="filters" {% filter_attributes %}>{{ filter_form }}</form>
+    <form class="filters" {% filter_attributes %} hx-select-oob="#print-log">{{ filter_form }}</form>
     <div id="results" class="stack" data-live="timeEntries photos nailReports tickets">
       <div class="section-header">
         <h2>{{ project.name }} · {{ day|date:"l"|capfirst }}, {{ day|full_date }}</h2>
         <div class="cluster">
-          <a class="button small" rel="prev" href="{% querystring date=previous_day.isoformat %}">{% icon "chevron-left" %}{% translate "Previous day" %}</a>
-          {% if next_day %}<a class="button small" rel="next" href="{% querystring date=next_day.isoformat %}">{% translate "Next day" %}{% icon "chevron-right" %}</a>{% endif %}
+          <a class="button small" rel="prev" href="{% querystring date=previous_day.isoformat page=None print=None %}">{% icon "chevron-left" %}{% translate "Previous day" %}</a>
+          {% if next_day %}<a class="button small" rel="next" href="{% querystring date=next_day.isoformat page=None print=None %}">{% translate "Next day" %}{% icon "chevron-right" %}</a>{% endif %}
         </div>
       </div>
       {% if log.is_empty %}
         <div class="card">{% empty_state "book" _("Nothing was recorded on this day") _("Choose another day or project.") %}</div>
       {% else %}
         <div class="stat-tiles">
-          {% stat_tile log.crew|length _("People on site") %}
+          {% stat_tile log.crew|length|floatformat:"g" _("People on site") %}
           {% stat_tile log.totals.worked_minutes|duration _("In finished shifts") %}
           {% stat_tile log.photo_count _("Photos") %}
         </div>

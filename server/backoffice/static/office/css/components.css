@@ -396,6 +396,7 @@ tbody tr:hover {
   background: var(--surface-hover);
 }
 
+td.total,
 tfoot :is(th, td) {
   font-weight: 700;
 }

@@ -16,7 +16,6 @@ body {
 .breadcrumb,
 .page-actions,
 .filters,
-.pagination,
 .toasts,
 .button,
 .link-button,

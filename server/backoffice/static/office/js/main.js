@@ -9,3 +9,7 @@ document.addEventListener("click", ({ target }) => {
     window.print();
   }
 });
+
+if (document.querySelector("[data-print='on-load']")) {
+  window.addEventListener("load", () => window.print());
+}

@@ -35,7 +35,7 @@
         <label><input type="radio" name="status" value="approved" {% if status == "approved" %}checked{% endif %}>{% translate "Approved" context "timesheets" %}</label>
       </div>
     {% endwith %}
-    {{ form.query.as_field_group }}
+    {{ form.search.as_field_group }}
   </form>
 
   <div id="results" class="stack" data-live="timeEntries users">

@@ -64,12 +64,12 @@
                 </td>
                 <td><span class="row-text">{{ entry.project.name }}{% if entry.cost_code %}<small>{{ entry.cost_code.code }} {{ entry.cost_code.name }}</small>{% endif %}</span></td>
                 <td>{% include "timesheets/parts/entry_status.html" %}</td>
-                {% if forloop.first %}{% include "timesheets/parts/pay_cells.html" with totals=day %}{% endif %}
+                {% if forloop.first %}{% pay_class_cells day is_decimal=True has_double_time=has_double_time %}{% endif %}
               </tr>
             {% empty %}
               <tr>
                 <th class="muted nowrap" scope="row" colspan="4">{{ day.date|weekday_date|capfirst }}</th>
-                {% include "timesheets/parts/pay_cells.html" with totals=day %}
+                {% pay_class_cells day is_decimal=True has_double_time=has_double_time %}
               </tr>
             {% endfor %}
           </tbody>
@@ -77,7 +77,7 @@
         <tfoot>
           <tr>
             <th scope="row" colspan="4">{% translate "Week total" %}</th>
-            {% include "timesheets/parts/pay_cells.html" with totals=timesheet %}
+            {% pay_class_cells timesheet is_decimal=True has_double_time=has_double_time %}
           </tr>
         </tfoot>
       {% endwith %}

@@ -56,3 +56,7 @@
   justify-content: space-between;
   padding-block: 8px;
 }
+
+.week-total {
+  min-width: 96px;
+}

@@ -8,12 +8,12 @@
       {% for row in log.cost_codes %}
         <tr>
           <th scope="row">{% if row.cost_code %}{{ row.cost_code.code }} {{ row.cost_code.name }}{% else %}{% translate "No cost code" %}{% endif %}</th>
-          {% include "analytics/parts/pay_class_cells.html" with minutes=row %}
+          {% pay_class_cells row %}
         </tr>
       {% endfor %}
     </tbody>
     <tfoot>
-      <tr><th scope="row">{% translate "Total" %}</th>{% include "analytics/parts/pay_class_cells.html" with minutes=log.totals %}</tr>
+      <tr><th scope="row">{% translate "Total" %}</th>{% pay_class_cells log.totals %}</tr>
     </tfoot>
   </table>
 </div>

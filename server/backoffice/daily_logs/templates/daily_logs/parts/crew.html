@@ -10,7 +10,7 @@
       </tr>
     </thead>
     <tbody>
-      {% for member in log.crew %}
+      {% for member in crew_page %}
         {% capture as time_card_url %}{% url "timesheets:time_card" member.user.id %}?week={{ day.isoformat }}{% endcapture %}
         <tr>
           <th scope="row">{% person member.user url=time_card_url %}</th>
@@ -19,9 +19,10 @@
             {% if member.last_out_at %}{% include "daily_logs/parts/punch_time.html" with time=member.last_out_at %}
             {% else %}{% chip _("On the clock") "success" %}{% endif %}
           </td>
-          {% include "analytics/parts/pay_class_cells.html" with minutes=member %}
+          {% pay_class_cells member %}
         </tr>
       {% endfor %}
     </tbody>
   </table>
 </div>
+{% pagination crew_page %}

@@ -8,7 +8,7 @@
 {% endif %}
 {% if log.tickets %}
   <h3>{% translate "T&M tickets" %}</h3>
-  {% include "tickets/parts/ticket_table.html" with tickets=log.tickets %}
+  {% include "tickets/parts/ticket_table.html" %}
 {% endif %}
 {% if log.photos %}
   {% capture as link_query %}?project={{ project.id }}&amp;start_date={{ day.isoformat }}&amp;end_date={{ day.isoformat }}{% endcapture %}

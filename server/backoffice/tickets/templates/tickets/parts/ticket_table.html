@@ -11,7 +11,7 @@
       </tr>
     </thead>
     <tbody>
-      {% for ticket in tickets %}
+      {% for ticket, priced_ticket in priced_tickets.items %}
         <tr>
           <th scope="row">
             <span class="row-text">
@@ -28,9 +28,10 @@
           <td class="numeric">{{ ticket.labor_hours|quantity }} h</td>
           <td class="numeric">
             {% if ticket.status == "approved" %}
-              <strong>{{ ticket.pricing.grand_total_cents|money }}</strong>
+              <strong>{{ priced_ticket.pricing.grand_total_cents|money }}</strong>
             {% else %}
-              {{ ticket.total_cents|money }}{% if ticket.labor_lines %}<br><small>{% translate "plus labor" %}</small>{% endif %}
+              {{ priced_ticket.pricing.grand_total_cents|money }}<br>
+              <small>{% if priced_ticket.has_unpriced_labor %}{% translate "plus unpriced labor" %}{% else %}{% translate "not billed" %}{% endif %}</small>
             {% endif %}
           </td>
           <td class="numeric">{% include "tickets/parts/status_chip.html" %}</td>

@@ -35,7 +35,7 @@
               {% else %}–{% endif %}
             </td>
           {% endfor %}
-          {% include "timesheets/parts/pay_cells.html" with totals=timesheet %}
+          {% pay_class_cells timesheet is_decimal=True has_double_time=has_double_time %}
           <td class="centered muted">
             {% if timesheet.signed_off_at %}
               <span class="text-success" role="img" aria-label="{% translate 'Confirmed by the worker' %}" title="{% translate 'Confirmed by the worker' %}">{% icon "circle-check" %}</span>
@@ -45,5 +45,15 @@
         </tr>
       {% endfor %}
     </tbody>
+    <tfoot>
+      <tr>
+        <td class="screen-only"></td>
+        <th scope="row">{% if page.has_other_pages %}{% translate "This page" %}{% else %}{% translate "Total" %}{% endif %}</th>
+        {% for day in day_totals %}<td class="numeric">{% if day.worked_minutes %}{{ day.worked_minutes|hours }}{% else %}–{% endif %}</td>{% endfor %}
+        {% pay_class_cells totals is_decimal=True has_double_time=has_double_time %}
+        <td></td>
+        <td class="wide-screen-only"></td>
+      </tr>
+    </tfoot>
   </table>
 </div>
