@@ -39,7 +39,7 @@ def edit_company(request: HttpRequest) -> HttpResponse:
     if form.is_valid():
         with form.capture_service_errors():
             update_company(actor=actor, **form.cleaned_data)
-            return complete_action(request, _("Settings saved."))
+            return complete_action(request, _("Settings saved"))
     return render(request, "company_settings/company_dialog.html", {"form": form})
 
 
@@ -57,7 +57,7 @@ def set_overtime_rule(request: HttpRequest) -> HttpResponse:
             effective_from = form.cleaned_data.pop("effective_from")
             limits = OvertimeLimits(**form.cleaned_data)
             overtime_rules.set_overtime_rule(actor=actor, limits=limits, effective_from=effective_from)
-            return complete_action(request, _("Overtime rules saved."))
+            return complete_action(request, _("Overtime rules saved"))
     return render(request, "company_settings/overtime_dialog.html", {"form": form, "presets": OVERTIME_PRESETS})
 
 
@@ -65,4 +65,4 @@ def set_overtime_rule(request: HttpRequest) -> HttpResponse:
 @require_POST
 def cancel_overtime_rule(request: HttpRequest, rule_id: UUID) -> HttpResponse:
     overtime_rules.cancel_overtime_rule(actor=get_actor(request), rule_id=rule_id)
-    return complete_action(request, _("Scheduled rules removed."))
+    return complete_action(request, _("Scheduled rules removed"))

@@ -9,7 +9,7 @@ from nail_reports.models import MAX_RESOLUTION_NOTE_LENGTH, NailIssue, NailRepor
 
 class ReportFilterForm(FilterForm):
     project = ProjectField(label=_("Project"), empty_label=_("All projects"))
-    status = forms.ChoiceField(label=_("Status"), choices=[("", _("Any status")), *NailReport.Status.choices])
+    status = forms.ChoiceField(label=_("Status"), choices=[("", _("All statuses")), *NailReport.Status.choices])
 
 
 class IssueFilterForm(FilterForm):

@@ -6,7 +6,7 @@ from django.utils.translation import gettext_lazy as _
 
 from accounts.models import User, UserQuerySet
 from accounts.roles import Role
-from backoffice.forms import FilterForm, ProjectField
+from backoffice.forms import FilterForm, ProjectField, SearchField
 from backoffice.people.labels import ROLE_LABELS
 
 IS_ACTIVE = Q(deactivated_at=None)
@@ -32,9 +32,7 @@ ADMIN_STATUSES = {"duplicate_face", "no_pay_rate"}
 
 
 class PeopleFilterForm(FilterForm):
-    search = forms.CharField(
-        label=_("Search people"), max_length=100, widget=forms.SearchInput({"placeholder": _("Search people")})
-    )
+    search = SearchField(_("Search people"))
     status = forms.ChoiceField(label=_("Status"))
     role = forms.ChoiceField(label=_("Role"), choices={"": _("All roles"), **ROLE_LABELS})
     project = ProjectField(label=_("Project"), empty_label=_("All projects"))

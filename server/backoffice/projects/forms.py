@@ -5,23 +5,27 @@ from django import forms
 from django.utils.translation import gettext_lazy as _
 
 from backoffice.common_fields import WEEKDAY_CHOICES, TimeZoneField, TypedDecimalField
-from backoffice.forms import DateInput, FilterForm, OfficeForm, PeopleField, ProjectField, TimeInput
+from backoffice.forms import (
+    CalendarDateField,
+    FilterForm,
+    OfficeForm,
+    PeopleField,
+    ProjectField,
+    SearchField,
+    TimeInput,
+)
 from projects.models import MAX_RADIUS_M, MIN_RADIUS_M
 
 MAX_RANGE_DAYS = 90
 
 
 class ProjectFilterForm(FilterForm):
-    search = forms.CharField(
-        label=_("Search projects"), max_length=100, widget=forms.SearchInput({"placeholder": _("Search projects")})
-    )
+    search = SearchField(_("Search projects"))
     status = forms.ChoiceField(label=_("Status"), choices={"": _("Active projects"), "closed": _("Closed projects")})
 
 
 class CrewFilterForm(FilterForm):
-    search = forms.CharField(
-        label=_("Search the crew"), max_length=100, widget=forms.SearchInput({"placeholder": _("Search the crew")})
-    )
+    search = SearchField(_("Search the crew"))
 
 
 class SiteForm(OfficeForm):
@@ -81,10 +85,8 @@ class CrewForm(OfficeForm):
 class NoWorkDatesForm(OfficeForm):
     title = _("Add no-work dates")
 
-    first_date = forms.DateField(label=_("First day"), widget=DateInput)
-    last_date = forms.DateField(
-        label=_("Last day"), help_text=_("Leave empty for a single day."), required=False, widget=DateInput
-    )
+    first_date = CalendarDateField(label=_("First day"))
+    last_date = CalendarDateField(label=_("Last day"), help_text=_("Leave empty for a single day."), required=False)
 
     def clean(self) -> None:
         if not self.errors and not 1 <= self._count_days() <= MAX_RANGE_DAYS:

@@ -62,7 +62,7 @@ def edit_project(request: HttpRequest, project_id: UUID, form_class: type[Office
     if form.is_valid():
         with form.capture_service_errors():
             services.update_project(actor=actor, project_id=project_id, **form.cleaned_data)
-            return complete_action(request, _("Project saved."))
+            return complete_action(request, _("Project saved"))
     return render(request, "projects/dialog.html", {"form": form, "project": project})
 
 
@@ -74,7 +74,7 @@ def add_crew_members(request: HttpRequest, project_id: UUID) -> HttpResponse:
     if form.is_valid():
         with form.capture_service_errors():
             services.change_crew(actor=actor, project_id=project_id, added_user_ids=form.get_user_ids())
-            return complete_action(request, _("Added to the crew."))
+            return complete_action(request, _("Added to the crew"))
     return render(request, "projects/dialog.html", {"form": form, "project": project})
 
 
@@ -82,7 +82,7 @@ def add_crew_members(request: HttpRequest, project_id: UUID) -> HttpResponse:
 @require_POST
 def remove_crew_member(request: HttpRequest, project_id: UUID, user_id: UUID) -> HttpResponse:
     services.change_crew(actor=get_actor(request), project_id=project_id, removed_user_ids=[user_id])
-    return complete_action(request, _("Removed from the crew."))
+    return complete_action(request, _("Removed from the crew"))
 
 
 @office_view
@@ -93,7 +93,7 @@ def add_no_work_dates(request: HttpRequest, project_id: UUID) -> HttpResponse:
     if form.is_valid():
         with form.capture_service_errors():
             services.change_no_work_dates(actor=actor, project_id=project_id, added_dates=form.get_dates())
-            return complete_action(request, _("No-work dates saved."))
+            return complete_action(request, _("No-work dates saved"))
     return render(request, "projects/dialog.html", {"form": form, "project": project})
 
 
@@ -104,18 +104,18 @@ def remove_no_work_dates(request: HttpRequest, project_id: UUID) -> HttpResponse
     if not form.is_valid():
         raise InvalidInputError("invalid_input", f"fields={list(form.errors)} are invalid")
     services.change_no_work_dates(actor=get_actor(request), project_id=project_id, removed_dates=form.get_dates())
-    return complete_action(request, _("No-work dates saved."))
+    return complete_action(request, _("No-work dates saved"))
 
 
 @office_view
 @require_POST
 def close_project(request: HttpRequest, project_id: UUID) -> HttpResponse:
     services.close_project(actor=get_actor(request), project_id=project_id)
-    return complete_action(request, _("Project closed."))
+    return complete_action(request, _("Project closed"))
 
 
 @office_view
 @require_POST
 def reopen_project(request: HttpRequest, project_id: UUID) -> HttpResponse:
     services.reopen_project(actor=get_actor(request), project_id=project_id)
-    return complete_action(request, _("Project reopened."))
+    return complete_action(request, _("Project reopened"))

@@ -2,7 +2,7 @@ from django import forms
 from django.utils.translation import gettext_lazy as _
 
 from backoffice.common_fields import MoneyField
-from backoffice.forms import FilterForm, OfficeForm
+from backoffice.forms import FilterForm, OfficeForm, SearchField
 from tickets.models import MAX_UNIT_COST_CENTS
 
 
@@ -26,6 +26,4 @@ class CostCodeForm(OfficeForm):
 
 
 class CostCodeFilterForm(FilterForm):
-    search = forms.CharField(
-        label=_("Search cost codes"), max_length=100, widget=forms.SearchInput({"placeholder": _("Search cost codes")})
-    )
+    search = SearchField(_("Search cost codes"))

@@ -18,12 +18,12 @@ from onboarding.services.people import deactivate_user, reactivate_user
 
 # Each action's service function and success message.
 ACTIONS: dict[str, tuple[Callable[..., object], StrOrPromise]] = {
-    "deactivate": (deactivate_user, _("Account deactivated.")),
-    "reactivate": (reactivate_user, _("Account reactivated.")),
-    "revoke-access": (revoke_access, _("Signed out everywhere.")),
+    "deactivate": (deactivate_user, _("Account deactivated")),
+    "reactivate": (reactivate_user, _("Account reactivated")),
+    "revoke-access": (revoke_access, _("Signed out everywhere")),
     "reset-face": (reset_face, _("Face reset. They can set it up again in the app.")),
-    "withdraw-consent": (withdraw_face_consent, _("Consent withdrawn and face data deleted.")),
-    "dismiss-duplicate": (dismiss_duplicate_face, _("Warning cleared.")),
+    "withdraw-consent": (withdraw_face_consent, _("Consent withdrawn and face data deleted")),
+    "dismiss-duplicate": (dismiss_duplicate_face, _("Warning cleared")),
 }
 
 

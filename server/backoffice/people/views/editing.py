@@ -23,7 +23,7 @@ def invite_person(request: HttpRequest) -> HttpResponse:
     if form.is_valid():
         with form.capture_service_errors():
             person = invite_user(actor=actor, **form.get_service_arguments())
-            message = _("%(name)s was added.") % {"name": person.full_name}
+            message = _("%(name)s was added") % {"name": person.full_name}
             return complete_action(request, message, reverse("people:detail", args=[person.id]))
     return render(request, "people/person_dialog.html", {"form": form})
 
@@ -36,7 +36,7 @@ def edit_person(request: HttpRequest, user_id: UUID) -> HttpResponse:
     if form.is_valid():
         with form.capture_service_errors():
             edit_user(actor=actor, user_id=user_id, **form.cleaned_data)
-            return complete_action(request, _("Details saved."))
+            return complete_action(request, _("Details saved"))
     return render(request, "people/person_dialog.html", {"form": form, "person": person})
 
 
@@ -50,7 +50,7 @@ def assign_projects(request: HttpRequest, user_id: UUID) -> HttpResponse:
         with form.capture_service_errors():
             project_ids = form.get_service_arguments()["assigned_project_ids"]
             set_user_projects(actor=actor, user_id=user_id, project_ids=project_ids)
-            return complete_action(request, _("Projects saved."))
+            return complete_action(request, _("Projects saved"))
     return render(request, "people/projects_dialog.html", {"form": form, "person": person})
 
 
@@ -63,5 +63,5 @@ def set_pay_rate(request: HttpRequest, user_id: UUID) -> HttpResponse:
     if form.is_valid():
         with form.capture_service_errors():
             pay_rates.set_pay_rate(actor=actor, user_id=user_id, **form.cleaned_data)
-            return complete_action(request, _("Pay rate saved."))
+            return complete_action(request, _("Pay rate saved"))
     return render(request, "people/pay_rate_dialog.html", {"form": form, "person": person})

@@ -39,7 +39,7 @@ def save_cost_code(request: HttpRequest, cost_code_id: UUID | None = None) -> Ht
                 update_cost_code(actor=actor, cost_code_id=cost_code_id, **form.cleaned_data)
             else:
                 create_cost_code(actor=actor, **form.cleaned_data)
-            return complete_action(request, _("Cost code saved."))
+            return complete_action(request, _("Cost code saved"))
     title = _("Edit cost code") if cost_code_id else _("Add cost code")
     return render(request, "rates/dialog.html", {"form": form, "title": title})
 

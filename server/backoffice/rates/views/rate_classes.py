@@ -31,6 +31,6 @@ def save_rate_class(request: HttpRequest, rate_class_id: UUID | None = None) -> 
                 update_rate_class(actor=actor, rate_class_id=rate_class_id, **form.cleaned_data)
             else:
                 create_rate_class(actor=actor, **form.cleaned_data)
-            return complete_action(request, _("Rate class saved."))
+            return complete_action(request, _("Rate class saved"))
     title = _("Edit rate class") if rate_class_id else _("Add rate class")
     return render(request, "rates/dialog.html", {"form": form, "title": title})

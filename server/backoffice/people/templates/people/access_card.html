@@ -1,6 +1,6 @@
-<section class="card">
-  <h2>{% translate "Access" %}</h2>
-  <ul class="rows">
+<section>
+  <div class="section-header"><h2>{% translate "Access" %}</h2></div>
+  <ul class="card rows">
     {% blocktranslate asvar revoke_question %}Revoke access? Anything on their phone that has not synced cannot upload until they sign in again. Last sync: {{ last_sync }}.{% endblocktranslate %}
     {% include "people/action_row.html" with action="revoke-access" label=_("Revoke access") description=_("For a lost phone. Signs them out everywhere at once.") question=revoke_question %}
     {% if person.deactivated_at %}

@@ -26,9 +26,9 @@
   {% endif %}
   <div class="columns">
     <div class="stack">
-      <section class="card stack">
-        <h2>{% translate "Details" %}</h2>
-        <dl class="details">
+      <section>
+        <div class="section-header"><h2>{% translate "Details" %}</h2></div>
+        <dl class="card details">
           <dt>{% translate "Employee number" %}</dt><dd>{{ person.employee_number|default:"–" }}</dd>
           <dt>{% translate "Email" %}</dt><dd>{{ person.email|default:"–" }}</dd>
           <dt>{% translate "Phone" %}</dt><dd>{{ person.phone|default:"–" }}</dd>

@@ -1,4 +1,4 @@
-<section class="card">
+<section>
   <div class="section-header">
     <h2>{% translate "Pay rate" %}</h2>
     {% if can_edit %}
@@ -6,7 +6,7 @@
       <button id="set-pay-rate" class="link-button" {% dialog_attributes pay_rate_url %}>{% translate "Set pay rate" %}</button>
     {% endif %}
   </div>
-  <ul class="rows">
+  <ul class="card rows">
     {% for rate in pay_rates reversed %}
       <li class="row">
         <span class="row-text">
@@ -19,7 +19,7 @@
         {% if rate == current_pay_rate %}{% chip _("In effect") "success" %}{% elif rate.effective_from > today %}{% chip _("Scheduled") "primary" %}{% endif %}
       </li>
     {% empty %}
-      <li class="muted">{% translate "No pay rate yet. It is used to estimate labor cost, and only admins see it." %}</li>
+      <li class="row muted">{% translate "No pay rate yet. It is used to estimate labor cost, and only admins see it." %}</li>
     {% endfor %}
   </ul>
 </section>

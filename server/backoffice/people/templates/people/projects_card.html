@@ -1,4 +1,4 @@
-<section class="card">
+<section>
   <div class="section-header">
     <h2>{% translate "Projects" %}</h2>
     {% if not person.deactivated_at %}
@@ -6,7 +6,7 @@
       <button id="assign-projects" class="link-button" {% dialog_attributes projects_url %}>{% translate "Change projects" %}</button>
     {% endif %}
   </div>
-  <ul class="rows">
+  <ul class="card rows">
     {% for project in projects %}
       <li class="row">
         {% icon_tile "helmet-safety" %}
@@ -14,7 +14,7 @@
         {% if project.closed_at %}{% translate "Closed" context "project" as closed_label %}{% chip closed_label %}{% endif %}
       </li>
     {% empty %}
-      <li class="muted">{% translate "Not on any project, so they cannot clock in." %}</li>
+      <li class="row muted">{% translate "Not on any project, so they cannot clock in." %}</li>
     {% endfor %}
   </ul>
 </section>
