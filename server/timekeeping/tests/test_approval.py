@@ -1,7 +1,10 @@
+from uuid import UUID
+
 import pytest
 from django.utils import timezone
 
 from timekeeping.models import TimeEntry
+from timekeeping.services import approval
 from timekeeping.tests.factories import TimeEntryFactory
 from timekeeping.tests.helpers import create_entry, get_error, parse_local_time
 
@@ -81,6 +84,23 @@ def test_an_entry_of_another_company_fails_the_whole_approval(approve_in_bulk, w
     foreign_entry = TimeEntryFactory(in_at=parse_local_time("07:00"), out_at=parse_local_time("15:00"))
 
     response = approve_in_bulk(create_entry(worker, project), foreign_entry)
+
+    assert get_error(response) == (404, "not_found")
+    assert not TimeEntry.objects.filter(status="approved").exists()
+
+
+def test_bulk_approval_covers_every_batch(monkeypatch, approve_in_bulk, worker, foreman, project):
+    monkeypatch.setattr(approval, "BATCH_SIZE", 1)
+
+    response = approve_in_bulk(create_entry(worker, project), create_entry(foreman, project))
+
+    assert len(response.json()["approvedIds"]) == TimeEntry.objects.filter(status="approved").count() == 2
+
+
+def test_an_unknown_id_in_the_last_batch_rolls_back_the_first(monkeypatch, approve_in_bulk, worker, project):
+    monkeypatch.setattr(approval, "BATCH_SIZE", 1)
+
+    response = approve_in_bulk(create_entry(worker, project), TimeEntry(id=UUID("f" * 32)))
 
     assert get_error(response) == (404, "not_found")
     assert not TimeEntry.objects.filter(status="approved").exists()
