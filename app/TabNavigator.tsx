@@ -7,6 +7,7 @@ import { Icon, Text, Touchable } from "@/components/common";
 import { useNewAlertBanner } from "@/components/pages/alerts";
 import { useOfflineCrews } from "@/components/pages/crew";
 import { useNailReportPrefetch } from "@/components/pages/nailReports";
+import { usePhotoRecovery } from "@/components/pages/photos";
 import { useTicketPrefetch } from "@/components/pages/tickets";
 import type { TabParamList } from "@/constants/routes";
 import { useLiveUpdates } from "@/services/live/useLiveUpdates";
@@ -30,6 +31,7 @@ export function TabNavigator() {
   useNewAlertBanner();
   useTicketPrefetch();
   useOfflineCrews();
+  usePhotoRecovery();
   useNailReportPrefetch();
 
   return (

@@ -47,7 +47,7 @@ export type RootStackParamList = {
   AnalyticsLateArrivals: AnalyticsPeriod;
   AnalyticsPhotos: AnalyticsPeriod & { startDate: string };
   AnalyticsTickets: AnalyticsPeriod;
-  NewPhoto: { photoId: string; projectId?: string };
+  NewPhoto: { photoIds: string[]; projectId?: string };
   AnnotateNewPhoto: { photoId: string; projectId: string; category: string; note: string };
   AnnotatePhoto: { photoId: string };
   PhotoViewer: { photoId: string; photoIds?: string[] };

@@ -9,18 +9,13 @@ import {
   chooseCategory,
   downloadImage,
   getPhotoTiles,
+  importFiles,
   isRedPixel,
   listPhotos,
   savePhoto,
   startPhoto,
   toPagePoint,
 } from "./support/photos";
-
-async function importFile(page: Page, buffer: Buffer): Promise<void> {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose from library" }).click();
-  await (await chooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
-}
 
 /** Moves one finger per range horizontally at the height `y`. */
 async function moveTouches(page: Page, y: number, ...ranges: [startX: number, endX: number][]): Promise<void> {
@@ -78,7 +73,7 @@ test("a 4032 × 3024 library photo with EXIF orientation 6 is stored upright at 
   const { page } = await openApp(worker, "/photos");
   // Orientation 6 turns the stored left half into the top half.
   const redHalf = sharp({ create: { width: 2016, height: 3024, channels: 3, background: "red" } });
-  await importFile(
+  await importFiles(
     page,
     await redHalf.extend({ right: 2016, background: "blue" }).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   );
@@ -96,7 +91,7 @@ test("a library file that is not an image is refused with the reason", async ({ 
   const { worker } = await createAssignedWorker(company);
   const { page } = await openApp(worker, "/photos");
 
-  await importFile(page, Buffer.from("not an image"));
+  await importFiles(page, Buffer.from("not an image"));
 
   await expect(page.getByText("The file is damaged or is not a picture.")).toBeVisible();
   await expect(page.getByText("No photos yet – tap camera")).toBeVisible();

@@ -9,10 +9,10 @@ export interface PickedImage {
 export const JPEG_QUALITY_PERCENT = 80;
 
 export interface ImagePicker {
-  /** Resolves with null if the user cancels. */
-  pickImage(source: ImageSource): Promise<PickedImage | null>;
-  /** Returns, once, the result of a `pickImage` call during which Android killed the app. */
-  recoverImage(): Promise<PickedImage | null>;
+  /** Resolves with no image if the user cancels. The camera returns at most one. */
+  pickImages(source: ImageSource, maxCount: number): Promise<PickedImage[]>;
+  /** Returns, once, the result of a `pickImages` call during which Android killed the app. */
+  recoverImages(): Promise<PickedImage[]>;
   removeImage(uri: string): void;
   /** Returns the image at a file or data `uri` as an upright base64 JPEG that is never enlarged. */
   convertToJpeg(uri: string, maxEdgePx: number): Promise<string>;

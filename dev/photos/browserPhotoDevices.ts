@@ -10,14 +10,14 @@ const CAMERA_WIDTH_PX = 2400;
 
 /** The camera returns a drawing at once. The library is the browser's file chooser, which reads no EXIF data. */
 const imagePicker: ImagePicker = {
-  async pickImage(source) {
-    const uri =
-      source === "camera"
-        ? `data:image/svg+xml,${encodeURIComponent(drawCameraScene(CAMERA_WIDTH_PX))}`
-        : (await launchImageLibraryAsync()).assets?.[0]?.uri;
-    return uri === undefined ? null : { uri, exif: {} };
+  async pickImages(source, maxCount) {
+    if (source === "camera") {
+      return [{ uri: `data:image/svg+xml,${encodeURIComponent(drawCameraScene(CAMERA_WIDTH_PX))}`, exif: {} }];
+    }
+    const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: true });
+    return (assets ?? []).slice(0, maxCount).map(({ uri }) => ({ uri, exif: {} }));
   },
-  recoverImage: async () => null,
+  recoverImages: async () => [],
   removeImage: URL.revokeObjectURL,
   convertToJpeg: createJpegConverter(URL.revokeObjectURL),
 };

@@ -11,8 +11,8 @@ export function createTestPhotoDevices() {
     cacheFiles: createMemoryFileStore(),
     documentFiles: createMemoryFileStore(),
     imagePicker: {
-      pickImage: jest.fn(async (_source: ImageSource): Promise<PickedImage | null> => PICKED_IMAGE),
-      recoverImage: jest.fn(async (): Promise<PickedImage | null> => null),
+      pickImages: jest.fn(async (_source: ImageSource, _maxCount: number) => [PICKED_IMAGE]),
+      recoverImages: jest.fn(async (): Promise<PickedImage[]> => []),
       removeImage: jest.fn<void, [uri: string]>(),
       convertToJpeg: jest.fn(async (_uri: string, _maxEdgePx: number) => CONVERTED_IMAGE.toString("base64")),
     },

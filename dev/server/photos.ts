@@ -21,6 +21,7 @@ export function createPhoto(overrides: Partial<Schemas["Photo"]> = {}): Schemas[
     lat: null,
     lng: null,
     isImported: false,
+    isDiscarded: false,
     shapes: [],
     annotationId: null,
     originalUri: `/photos/${id}/original`,
@@ -41,6 +42,8 @@ export function applyPhotoItem({ photos, users }: Database, userId: string, item
   } else if (item.type === "photo_update") {
     const photo = getRowById(photos, item.photoId);
     Object.assign(photo, { category: item.category ?? photo.category, note: item.note ?? photo.note });
+  } else if (item.type === "photo_discard") {
+    getRowById(photos, item.photoId).isDiscarded = true;
   }
 }
 
@@ -55,8 +58,8 @@ export const photoRoutes = [
   defineRoute("get", "/photos", ({ database, query }) =>
     createPage(
       database.photos.filter(
-        ({ projectId, category }) =>
-          projectId === (query?.projectId ?? projectId) && category === (query?.category ?? category),
+        ({ projectId, category, isDiscarded }) =>
+          !isDiscarded && projectId === (query?.projectId ?? projectId) && category === (query?.category ?? category),
       ),
     ),
   ),

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { API_URL } from "../support";
-import { dragThroughPoints, tapAtPoint } from "../support/photos";
+import { chooseFiles, dragThroughPoints, readDisplayedImage, tapAtPoint } from "../support/photos";
 import { expect, test } from "../support/screenshots";
 
 test("grid and viewer", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -32,7 +32,7 @@ test("capture and annotation", async ({ openDemoApp, saveScreenshot, t }) => {
   await chooseOption("Oak Street");
   await expect(page.getByRole("button", { name: "Step crack" }).locator("img")).toBeVisible();
   await pressButton(t("photos.takePhoto"));
-  await pressButton(t("photos.savePhoto"));
+  await pressButton(t("photos.savePhoto", { count: 1 }));
   await saveScreenshot(page, "new-invalid");
   await pressButton(t("common.back"));
   await saveScreenshot(page, "grid-unsaved");
@@ -56,7 +56,7 @@ test("capture and annotation", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "annotation");
 
   await device.setConnected(false);
-  await pressButton(t("photos.savePhoto"));
+  await pressButton(t("photos.savePhoto", { count: 1 }));
   await expect(canvas).toBeHidden();
   await launchAt("/photos");
   await expect(page.getByText(t("photos.syncStates.pending"), { exact: true })).toBeVisible();
@@ -69,6 +69,16 @@ test("capture and annotation", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "grid-refused");
   await page.getByText(t("sync.rejectedCount", { count: 1 })).click();
   await saveScreenshot(page, "queue-refused");
+});
+
+test("import of several photos", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("worker", "/photos");
+  const images = await Promise.all(
+    [0, 1, 2].map((index) => readDisplayedImage(page.getByRole("button").locator("img").nth(index))),
+  );
+  await chooseFiles(page.getByRole("button", { name: t("photos.importPhoto") }), images);
+  await expect(page.getByText(t("photos.batchHint"))).toBeVisible();
+  await saveScreenshot(page, "new-batch");
 });
 
 test("states without a photo", async ({ openDemoApp, saveScreenshot, t }) => {

@@ -18,6 +18,16 @@ export async function startPhoto(page: Page, category = "Progress"): Promise<voi
   await chooseCategory(page, category);
 }
 
+export async function importFiles(page: Page, ...buffers: Buffer[]): Promise<void> {
+  await chooseFiles(page.getByRole("button", { name: "Choose from library" }), buffers);
+}
+
+export async function chooseFiles(button: Locator, buffers: Buffer[]): Promise<void> {
+  const chooser = button.page().waitForEvent("filechooser");
+  await button.click();
+  await (await chooser).setFiles(buffers.map((buffer) => ({ name: "photo.jpg", mimeType: "image/jpeg", buffer })));
+}
+
 export async function chooseCategory(page: Page, category: string): Promise<void> {
   await page.getByRole("radiogroup", { name: "Category" }).getByRole("radio", { name: category }).click();
 }

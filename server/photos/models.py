@@ -21,6 +21,9 @@ class PhotoQuerySet(CompanyQuerySet["Photo"]):
         photos = super().filter_by_user_access(user)
         return photos if user.has_role(Role.PM) else photos.filter(project__assigned_users=user)
 
+    def exclude_discarded(self) -> Self:
+        return self.filter(is_discarded=False)
+
 
 class Photo(BaseModel):
     """The row arrives through the sync queue, and its files follow in separate requests."""
@@ -48,6 +51,8 @@ class Photo(BaseModel):
     lng = models.FloatField(null=True, blank=True)
     # A library photo with no EXIF time. `taken_at` is then the time of the import.
     is_imported = models.BooleanField(default=False)
+    # The author deleted the original before it arrived. The row stays, because a report or a ticket can link it.
+    is_discarded = models.BooleanField(default=False)
 
     shapes = models.JSONField(default=list, blank=True)
     # The phone's id for one version of `shapes`. It pairs the flattened file with that version.
@@ -78,4 +83,4 @@ class Photo(BaseModel):
     @property
     def sync_state(self) -> "Photo.SyncState":
         has_all_files = self.original and (self.annotated or not self.shapes)
-        return self.SyncState.SYNCED if has_all_files else self.SyncState.PENDING
+        return self.SyncState.SYNCED if has_all_files or self.is_discarded else self.SyncState.PENDING

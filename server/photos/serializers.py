@@ -72,6 +72,7 @@ class PhotoSerializer(serializers.Serializer):
     lat = serializers.FloatField(allow_null=True)
     lng = serializers.FloatField(allow_null=True)
     isImported = serializers.BooleanField(source="is_imported")
+    isDiscarded = serializers.BooleanField(source="is_discarded")
     shapes = ShapeSerializer(many=True)
     annotationId = serializers.UUIDField(source="annotation_id", allow_null=True)
     originalUri = serializers.SerializerMethodField("get_original_uri")

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import mixins, status, viewsets
 from rest_framework.decorators import action
 from rest_framework.parsers import FileUploadParser, MultiPartParser
+from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -44,9 +46,13 @@ class PhotoViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     lookup_value_converter = "uuid"
     ordering = ["-taken_at", "-id"]
 
+    def get_permissions(self) -> Sequence[Any]:
+        # The default permission would refuse a deactivated user, who may still upload their queue.
+        return [IsAuthenticated()] if self.request.method == "PUT" else super().get_permissions()
+
     def get_queryset(self) -> PhotoQuerySet:
         lookups = validate_input(PhotoQuerySerializer, self.request.query_params.dict())
-        photos = Photo.objects.filter_by_user_access(get_actor(self.request))
+        photos = Photo.objects.filter_by_user_access(get_actor(self.request)).exclude_discarded()
         return photos.filter(**lookups).select_related("project", "user")
 
     def retrieve(self, request: Request, pk: UUID) -> Response:

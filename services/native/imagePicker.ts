@@ -13,33 +13,37 @@ const PICKER_OPTIONS: ExpoImagePicker.ImagePickerOptions = {
   shouldDownloadFromNetwork: true,
 };
 
-function toPickedImage({ assets }: ExpoImagePicker.ImagePickerResult): PickedImage | null {
-  const asset = assets?.[0];
-  return asset ? { uri: asset.uri, exif: asset.exif ?? {} } : null;
+function toPickedImages({ assets }: ExpoImagePicker.ImagePickerResult): PickedImage[] {
+  return (assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? {} }));
 }
 
+/** For an unknown media type, Android returns the `content:` URI of the user's own file instead of a copy. */
 function removeImage(uri: string): void {
-  deleteIfExists(new File(uri));
+  if (uri.startsWith("file:")) {
+    deleteIfExists(new File(uri));
+  }
 }
 
-/** Also deletes the unencrypted files that a killed process left, unless one of them is the result. */
-async function recoverImage(): Promise<PickedImage | null> {
+/** Also deletes the unencrypted files that a killed process left, unless the result is among them. */
+async function recoverImages(): Promise<PickedImage[]> {
   const result = await ExpoImagePicker.getPendingResultAsync();
-  const image = result !== null && "assets" in result ? toPickedImage(result) : null;
+  const images = result !== null && "assets" in result ? toPickedImages(result) : [];
   deleteIfExists(new Directory(Paths.cache, "ImageManipulator"));
-  if (image === null) {
+  if (images.length === 0) {
     deleteIfExists(new Directory(Paths.cache, "ImagePicker"));
   }
-  return image;
+  return images;
 }
 
 export const imagePicker: ImagePicker = {
-  async pickImage(source) {
-    const launchPicker =
-      source === "camera" ? ExpoImagePicker.launchCameraAsync : ExpoImagePicker.launchImageLibraryAsync;
-    return toPickedImage(await launchPicker(PICKER_OPTIONS));
+  async pickImages(source, maxCount) {
+    if (source === "camera") {
+      return toPickedImages(await ExpoImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    }
+    const options = { ...PICKER_OPTIONS, allowsMultipleSelection: true, selectionLimit: maxCount };
+    return toPickedImages(await ExpoImagePicker.launchImageLibraryAsync(options));
   },
-  recoverImage,
+  recoverImages,
   removeImage,
   convertToJpeg: createJpegConverter(removeImage),
 };

@@ -45,6 +45,7 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   help_request: LOGGED_ATTEMPT,
   photo_create: PHOTO,
   photo_update: PHOTO,
+  photo_discard: PHOTO,
   ticket_create: TICKET,
   ticket_update: TICKET,
   ticket_line_save: TICKET,

@@ -1,5 +1,6 @@
 import { baseApi, type Topic } from "@/services/api/baseApi";
 import { isAccessDenied } from "@/services/api/errors";
+import { EMPTY_PHOTO_FILTER, photoListApi } from "@/services/api/photoQueries";
 import type { AppThunk } from "@/services/redux/store";
 import { selectCurrentUser } from "@/services/session/sessionSlice";
 import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
@@ -17,10 +18,8 @@ function waitForRunningQueries(topics: Topic[]): AppThunk<Promise<unknown>> {
   };
 }
 
-/** Resolves once every subscribed query with one of `topics` has been fetched again and written to disk. */
-function refreshReadCache(topics: Topic[]): AppThunk<Promise<void>> {
+function waitForCacheWrites(topics: Topic[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { readCache }) => {
-    dispatch(baseApi.util.invalidateTags(topics));
     await dispatch(waitForRunningQueries(topics));
     // A request that was in flight at the invalidation is repeated when it ends.
     await dispatch(waitForRunningQueries(topics));
@@ -33,6 +32,18 @@ function refreshReadCache(topics: Topic[]): AppThunk<Promise<void>> {
       }
       await readCache.waitForWrite(queryCacheKey);
     }
+  };
+}
+
+/** Resolves once every subscribed query with one of `topics` has been fetched again and written to disk. */
+function refreshReadCache(topics: Topic[]): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    dispatch(baseApi.util.invalidateTags(topics));
+    // A photo can sync while no screen subscribes to a list.
+    const subscription = topics.includes("photos")
+      ? dispatch(photoListApi.endpoints.getPhotos.initiate(EMPTY_PHOTO_FILTER))
+      : undefined;
+    return dispatch(waitForCacheWrites(topics)).finally(() => subscription?.unsubscribe());
   };
 }
 

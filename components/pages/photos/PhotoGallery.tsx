@@ -20,8 +20,8 @@ export function PhotoGallery() {
   const navigation = useNavigation();
   const [projectId, setProjectId] = useState<string>();
   const [category, setCategory] = useState<PhotoCategory | null>(null);
-  const openDraft = (photoId: string) => navigation.navigate("NewPhoto", { photoId, projectId });
-  const capture = usePhotoCapture(openDraft);
+  const openDrafts = (photoIds: string[]) => navigation.navigate("NewPhoto", { photoIds, projectId });
+  const capture = usePhotoCapture(openDrafts);
   const hasProjects = useActiveProjects().length > 0;
 
   return (
@@ -35,7 +35,7 @@ export function PhotoGallery() {
         hasProjects && <CaptureButtons isCapturing={capture.isCapturing} onCapture={capture.startCapture} />
       }
     >
-      <UnsavedPhotosNotice isHidden={capture.isCapturing} onOpen={openDraft} />
+      <UnsavedPhotosNotice isHidden={capture.isCapturing} onOpen={openDrafts} />
       <FilterChips<PhotoCategory | null>
         options={[
           { value: null, label: t("photos.allCategories") },

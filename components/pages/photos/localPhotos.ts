@@ -4,7 +4,7 @@ import { getOverallSyncState, type QueueRecord, type SyncItem } from "@/services
 import { getImageUrl } from "./images/photoFiles";
 import type { Photo, PhotoFilter } from "./services/api";
 
-type PhotoItem = Extract<SyncItem, { type: "photo_create" | "photo_update" }>;
+type PhotoItem = Extract<SyncItem, { type: "photo_create" | "photo_update" | "photo_discard" }>;
 type PhotoCreateItem = Extract<SyncItem, { type: "photo_create" }>;
 
 /** A photo with this phone's queued changes applied. */
@@ -34,6 +34,7 @@ function createLocalPhoto(item: PhotoCreateItem, { user, projects }: QueueContex
     lat,
     lng,
     isImported,
+    isDiscarded: false,
     shapes: [],
     annotationId: null,
     originalUri: getImageUrl(photoId, "original"),
@@ -42,15 +43,17 @@ function createLocalPhoto(item: PhotoCreateItem, { user, projects }: QueueContex
   };
 }
 
-function applyItem(
-  photo: LocalPhoto,
-  { category = photo.category, note = photo.note, annotation }: PhotoItem,
-): LocalPhoto {
+function applyItem(photo: LocalPhoto, item: PhotoItem): LocalPhoto {
+  if (item.type === "photo_discard") {
+    return item.annotationId === undefined ? { ...photo, isDiscarded: true } : photo;
+  }
+  const { category = photo.category, note = photo.note, lat = photo.lat, lng = photo.lng, annotation } = item;
+  const editedPhoto = { ...photo, category, note, lat, lng };
   if (annotation === undefined) {
-    return { ...photo, category, note };
+    return editedPhoto;
   }
   const annotatedUri = annotation.shapes.length > 0 ? getImageUrl(photo.id, "annotated") : null;
-  return { ...photo, category, note, annotationId: annotation.id, shapes: annotation.shapes, annotatedUri };
+  return { ...editedPhoto, annotationId: annotation.id, shapes: annotation.shapes, annotatedUri };
 }
 
 /** Returns `serverPhotos` and the queued photos, newest first. A rejected edit is not applied. */
@@ -59,7 +62,7 @@ export function applyQueuedPhotos(serverPhotos: Photo[], context: QueueContext):
 
   for (const record of context.records) {
     const { item } = record;
-    if (item.type !== "photo_create" && (item.type !== "photo_update" || record.syncState === "rejected")) {
+    if (!("photoId" in item) || (item.type !== "photo_create" && record.syncState === "rejected")) {
       continue;
     }
     const photo = item.type === "photo_create" ? createLocalPhoto(item, context) : photosById.get(item.photoId);
@@ -78,6 +81,7 @@ export function applyQueuedPhotos(serverPhotos: Photo[], context: QueueContext):
 export function matchesFilter(photo: LocalPhoto, { projectId, category, from, to }: PhotoFilter): boolean {
   const takenAtMs = Date.parse(photo.takenAt);
   return (
+    !photo.isDiscarded &&
     (projectId === undefined || photo.projectId === projectId) &&
     (category === undefined || photo.category === category) &&
     (from === undefined || takenAtMs >= Date.parse(from)) &&

@@ -1,10 +1,12 @@
 import { randomUUID } from "expo-crypto";
 
 import type { AppThunk, RootState } from "@/services/redux/store";
+import { requireUserId } from "@/services/session/sessionSlice";
 import {
   enqueueSyncItem,
   type QueuedFile,
   type QueueRecord,
+  removeQueueRecords,
   selectQueueRecords,
   type SyncItemInput,
 } from "@/services/sync";
@@ -62,4 +64,19 @@ export function enqueuePhotoUpdate(
   annotation?: Annotation,
 ): AppThunk<Promise<unknown>> {
   return enqueuePhotoItem({ type: "photo_update", ...fields }, annotation);
+}
+
+/** Deletes the files of `record`, and queues an item that makes the server stop waiting for them. */
+export function discardRefusedFiles(record: QueueRecord): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const userId = requireUserId(getState());
+    const { item, files = [] } = record;
+    if (item.type === "photo_create" || item.type === "photo_update") {
+      const { photoId, annotation } = item;
+      const isOriginalMissing = files.some(({ uploadUrl }) => uploadUrl === getImageUrl(photoId, "original"));
+      const annotationId = isOriginalMissing ? undefined : annotation?.id;
+      await dispatch(enqueueSyncItem({ type: "photo_discard", photoId, annotationId }));
+    }
+    await dispatch(removeQueueRecords(userId, [record]));
+  };
 }

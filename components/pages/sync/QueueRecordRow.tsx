@@ -27,6 +27,7 @@ const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
   foreman_clock_out: "user-pen",
   photo_create: "camera",
   photo_update: "pen",
+  photo_discard: "trash",
   ticket_create: "file-signature",
   ticket_update: "file-signature",
   ticket_line_save: "file-signature",

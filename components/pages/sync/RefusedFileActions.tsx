@@ -2,10 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, ButtonRow, ConfirmationSheet, showToast, Text } from "@/components/common";
+import { discardRefusedFiles } from "@/components/pages/photos";
 import { getErrorCodeMessage, getErrorMessage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
-import { type QueueRecord, removeQueueRecords, retryRefusedFile } from "@/services/sync";
+import { type QueueRecord, retryRefusedFile } from "@/services/sync";
 
 type RefusedFileActionsProps = { record: QueueRecord; errorCode: string };
 
@@ -40,7 +41,7 @@ export function RefusedFileActions({ record, errorCode }: RefusedFileActionsProp
         title={t("sync.refusedFile.deleteTitle")}
         message={t("sync.refusedFile.deleteMessage")}
         confirmLabel={t("sync.refusedFile.deleteConfirm")}
-        onConfirm={() => dispatch(removeQueueRecords(user.id, [record]))}
+        onConfirm={() => dispatch(discardRefusedFiles(record))}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -7,7 +7,9 @@ from tickets.models import Ticket, TicketQuerySet
 
 
 def filter_photos(period: ProjectPeriod) -> PhotoQuerySet:
-    return Photo.objects.filter(project=period.project, taken_at__gte=period.start, taken_at__lt=period.end)
+    return Photo.objects.exclude_discarded().filter(
+        project=period.project, taken_at__gte=period.start, taken_at__lt=period.end
+    )
 
 
 def filter_submitted_reports(period: ProjectPeriod) -> NailReportQuerySet:

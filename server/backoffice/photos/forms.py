@@ -25,7 +25,7 @@ class PhotoFilterForm(FilterForm):
     def filter_photos(self, actor: User) -> PhotoQuerySet:
         """Return the matching photos, newest first."""
         values, zone = self.get_values(), actor.get_company().zone_info
-        photos = Photo.objects.filter_by_user_access(actor)
+        photos = Photo.objects.filter_by_user_access(actor).exclude_discarded()
         photos = photos.filter(**{name: values[name] for name in ["project", "category", "user"] if values[name]})
         if values["start_date"]:
             photos = photos.filter(taken_at__gte=get_day_start(zone, values["start_date"]))

@@ -27,6 +27,7 @@ ITEM_TYPE_LABELS = {
     "help_request": _("Request for help"),
     "photo_create": _("Photo"),
     "photo_update": _("Photo edit"),
+    "photo_discard": _("Deletion of an unsent photo"),
     "nail_report_save": _("Nail report draft"),
     "nail_report_submit": _("Nail report"),
     "nail_report_delete": _("Deletion of a nail report draft"),

@@ -39,7 +39,9 @@ def show_today(request: HttpRequest) -> HttpResponse:
         "overflow_links": overflow_links,
         "project_attendance": company_overview.list_project_attendance(actor=actor),
         "latest_entries": open_entries.order_by("-in_at", "id")[:CLOCK_IN_COUNT],
-        "photos": Photo.objects.filter_by_user_access(actor).order_by("-taken_at", "-id")[:PHOTO_COUNT],
+        "photos": Photo.objects.filter_by_user_access(actor)
+        .exclude_discarded()
+        .order_by("-taken_at", "-id")[:PHOTO_COUNT],
     }
     return render(request, "today/index.html", context)
 

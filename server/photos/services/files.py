@@ -2,7 +2,7 @@
 
 from enum import StrEnum
 from hashlib import sha256
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.core.files import File
 from django.core.files.base import ContentFile
@@ -57,6 +57,7 @@ def store_original(*, actor: User, photo_id: UUID, file: File) -> Photo:
         if not photo.original:
             photo.original.save("original.jpg", ContentFile(jpeg.content), save=False)
             photo.upload_sha256, photo.width, photo.height = upload_sha256, jpeg.width, jpeg.height
+            photo.is_discarded = False
             save_image_change(photo)
         elif photo.upload_sha256 != upload_sha256:
             raise ConflictError("original_exists", f"Photo id={photo_id} already has a different original")
@@ -75,6 +76,21 @@ def store_annotated_image(*, actor: User, photo_id: UUID, annotation_id: UUID, f
         if not photo.annotated:
             photo.annotated.save(f"{annotation_id}.jpg", ContentFile(jpeg.content), save=False)
             save_image_change(photo)
+
+
+@transaction.atomic
+def discard_missing_file(*, actor: User, photo_id: UUID, annotation_id: UUID | None = None) -> None:
+    """Stop waiting for the flattened copy of `annotation_id`, or else for the original. A stored file is kept."""
+    photo = _lock_photo(actor, photo_id)
+    if annotation_id is None:
+        _require_uploader(actor, photo, photo.user_id)
+        photo.is_discarded = not photo.original
+        photo.save()
+        publish_photo_change(photo)
+    elif annotation_id == photo.annotation_id and photo.shapes and not photo.annotated:
+        _require_uploader(actor, photo, photo.annotated_by_id)
+        photo.shapes, photo.annotation_id, photo.annotated_by = [], uuid4(), None
+        save_image_change(photo)
 
 
 def save_image_change(photo: Photo) -> None:

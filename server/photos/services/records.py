@@ -73,10 +73,15 @@ def update_photo(
     photo_id: UUID,
     category: str | None = None,
     note: str | None = None,
+    lat: float | None = None,
+    lng: float | None = None,
     annotation: Annotation | None = None,
     reviewer: User | None = None,
 ) -> Photo:
-    """Change the values that are not None. Workers can change only their own photos."""
+    """Change the values that are not None. Workers can change only their own photos.
+
+    `lat` and `lng` are a fix that arrived after the save, so they only fill the empty position of `actor`'s own photo.
+    """
     authorizing_user = reviewer or actor
     require_active_user(authorizing_user)
     photo = Photo.objects.select_for_update(of=["self"]).get_for_user(authorizing_user, photo_id)
@@ -87,6 +92,8 @@ def update_photo(
         photo.category = category
     if note is not None:
         photo.note = note
+    if photo.lat is None and photo.user_id == actor.id:
+        photo.lat, photo.lng = lat, lng
     if annotation is not None and annotation["id"] != photo.annotation_id:
         _set_annotation(photo, annotation, actor)
         save_image_change(photo)

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.utils import timezone
 from PIL import Image
 
 from accounts.tests.factories import UserFactory
@@ -98,6 +99,18 @@ def test_an_author_who_has_left_the_project_can_still_upload(client, photo):
     photo.project.assigned_users.clear()
 
     assert upload_file(client, photo, create_jpeg()).json()["syncState"] == "synced"
+
+
+def test_a_deactivated_author_can_upload_but_not_download(client, photo, worker):
+    worker.deactivated_at = timezone.now()
+    worker.save()
+
+    assert upload_file(client, photo, create_jpeg()).status_code == 200
+    assert client.get(f"/photos/{photo.id}/original").status_code == 403
+
+
+def test_a_user_without_a_company_cannot_upload(create_api_client, photo):
+    assert upload_file(create_api_client(UserFactory(company=None)), photo, create_jpeg()).status_code == 403
 
 
 @pytest.mark.parametrize("path", ["", "/original", "/annotated", "/thumbnail"])

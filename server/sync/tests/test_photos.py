@@ -96,3 +96,63 @@ def test_a_worker_cannot_update_a_colleagues_photo(phone, project):
     photo = PhotoFactory(project=project)
 
     assert phone.send_online("photo_update", "09:00", photoId=photo.id, note="Mine") == "access_denied"
+
+
+def send_position(phone, photo):
+    phone.send_online("photo_update", "09:00", photoId=photo.id, lat=33.5, lng=-112.25)
+    photo.refresh_from_db()
+    return photo.lat, photo.lng
+
+
+def test_a_late_fix_fills_an_empty_position(phone, project, worker):
+    assert send_position(phone, PhotoFactory(project=project, user=worker)) == (33.5, -112.25)
+
+
+def test_a_position_is_never_replaced(phone, project, worker):
+    assert send_position(phone, PhotoFactory(project=project, user=worker, lat=1, lng=2)) == (1, 2)
+
+
+def test_only_the_author_sets_the_position(foreman_phone, project):
+    assert send_position(foreman_phone, PhotoFactory(project=project)) == (None, None)
+
+
+def test_a_discarded_photo_is_not_listed(create_api_client, phone, project, worker):
+    photo = PhotoFactory(project=project, user=worker)
+
+    phone.send_online("photo_discard", "09:00", photoId=photo.id)
+
+    assert create_api_client(worker).get("/photos").json()["results"] == []
+
+
+def test_a_photo_whose_original_has_arrived_is_not_discarded(phone, project, worker):
+    photo = PhotoFactory(project=project, user=worker, has_original=True)
+
+    assert phone.send_online("photo_discard", "09:00", photoId=photo.id) == "synced"
+    assert not Photo.objects.get().is_discarded
+
+
+def test_only_the_author_discards_a_photo(foreman_phone, project):
+    photo = PhotoFactory(project=project)
+
+    assert foreman_phone.send_online("photo_discard", "09:00", photoId=photo.id) == "access_denied"
+
+
+@pytest.fixture
+def photo_without_flattened_copy(project, worker):
+    annotation = {"shapes": [ARROW], "annotation_id": uuid4(), "annotated_by": worker}
+    return PhotoFactory(project=project, user=worker, has_original=True, **annotation)
+
+
+def test_discarding_a_flattened_copy_leaves_the_photo_synced_without_shapes(phone, photo_without_flattened_copy):
+    photo = photo_without_flattened_copy
+
+    phone.send_online("photo_discard", "09:00", photoId=photo.id, annotationId=photo.annotation_id)
+
+    photo.refresh_from_db()
+    assert (photo.shapes, photo.sync_state) == ([], "synced")
+
+
+def test_discarding_a_superseded_annotation_keeps_the_newer_shapes(phone, photo_without_flattened_copy):
+    phone.send_online("photo_discard", "09:00", photoId=photo_without_flattened_copy.id, annotationId=uuid4())
+
+    assert Photo.objects.get().shapes == [ARROW]

@@ -5,7 +5,7 @@ import { fillField, pressButton } from "@/dev/testing/userActions";
 
 test("typed input survives the app being killed while the camera is open", async () => {
   const { imagePicker, restartApp } = await renderReportList();
-  imagePicker.pickImage.mockReturnValue(new Promise(() => undefined));
+  imagePicker.pickImages.mockReturnValue(new Promise(() => undefined));
   await startReport("5 1/");
   await pressButton("Add photo");
   await pressButton("Take photo");

@@ -64,3 +64,15 @@ test("removing a photo unlinks it and leaves it in the project", async () => {
   expect(screen.queryByRole("button", { name: "Open photo 1" })).not.toBeOnTheScreen();
   expect(server.database.photos).toHaveLength(1);
 });
+
+test("the library selection is limited to the remaining count", async () => {
+  const { imagePicker } = await renderField();
+  await pressButton("Take photo");
+  await screen.findByRole("button", { name: "Remove photo 1" });
+
+  await pressButton("Add photo");
+  await pressButton("Choose from library");
+
+  await screen.findByRole("button", { name: "Remove photo 2" });
+  expect(imagePicker.pickImages).toHaveBeenLastCalledWith("library", 1);
+});

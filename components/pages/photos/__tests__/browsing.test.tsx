@@ -6,7 +6,8 @@ import { CONVERTED_IMAGE } from "@/dev/photos/testPhotoDevices";
 import { DOWNLOADED_IMAGE } from "@/dev/server/photos";
 import { HttpError } from "@/dev/server/route";
 import { listReceivedItems } from "@/dev/testing/syncItems";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { flushSyncQueue } from "@/services/sync";
 
 import { renderPhotos } from "./renderPhotos";
 
@@ -103,6 +104,20 @@ describe("the viewer", () => {
 
     expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
   });
+
+  test("leads to the deletion of a refused file, which discards the server's row", async () => {
+    const { server } = await renderPhotos();
+    server.failRequests("put", "/photos/{id}/original", new HttpError(400, "invalid_image"));
+    await takePhoto();
+    await pressButton(/Not sent$/);
+    await pressButton("See why it was not sent");
+
+    await pressButton("Delete");
+    await pressSheetButton("Delete picture");
+
+    await screen.findByText("Everything is synced");
+    expect(server.database.photos).toMatchObject([{ isDiscarded: true }]);
+  });
 });
 
 describe("offline", () => {
@@ -120,6 +135,20 @@ describe("offline", () => {
 
     await screen.findByRole("button", { name: /East wall, Waiting$/ });
     expect(screen.getByText("1 item waiting to sync")).toBeOnTheScreen();
+  });
+
+  test("a photo that synced while its list was closed is still listed", async () => {
+    const { network, restartApp } = await renderWithQueuedPhoto();
+    await screen.findByRole("button", { name: TILE_NAME });
+    const store = await restartApp("hourbeam://more");
+    await act(() => network.setConnected(true));
+    await act(() => store.dispatch(flushSyncQueue()));
+    await act(() => network.setConnected(false));
+
+    await restartApp("hourbeam://photos");
+    await userEvent.press(await screen.findByRole("radio", { name: "Safety" }));
+
+    expect(await screen.findByRole("button", { name: /^Safety photo.*Synced$/ })).toBeOnTheScreen();
   });
 
   test("a queued photo can be shared after a restart", async () => {

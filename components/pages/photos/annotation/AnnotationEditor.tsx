@@ -46,12 +46,12 @@ export function AnnotationEditor({ photoId, initialShapes, onSave, onClose }: An
         onPress: editor.undoChange,
       }}
       footerHeader={<AnnotationToolbar editor={editor} />}
-      submitLabel={t("photos.savePhoto")}
+      submitLabel={t("photos.savePhoto", { count: 1 })}
       onSubmit={async ({ shapes }) =>
         onSave(isDirty ? { shapes, flattenedImage: await flattenScene(shapes, scene) } : undefined)
       }
       onSuccess={() => {
-        showToast(t("photos.saved"));
+        showToast(t("photos.saved", { count: 1 }));
         onClose();
       }}
     >

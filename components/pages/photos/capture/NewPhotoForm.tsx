@@ -11,25 +11,29 @@ import { CategoryField } from "../CategoryField";
 import { newPhotoSchema } from "../photoSchemas";
 import { useActiveProjects } from "../useActiveProjects";
 import { DraftPreview } from "./DraftPreview";
-import { DETAILS_DRAFT_KIND, discardPhotoDraft, submitPhotoDraft } from "./photoDrafts";
+import { DraftStrip } from "./DraftStrip";
+import { DETAILS_DRAFT_KIND, discardPhotoDrafts, submitPhotoDrafts } from "./photoDrafts";
 import { useDefaultProjectId } from "./useDefaultProjectId";
 
 type NewPhotoFormProps = {
-  photoId: string;
+  /** One or more drafts, which all get the form's values. */
+  photoIds: string[];
   /** Preselected unless the user is clocked in. */
   projectId?: string;
 };
 
-export function NewPhotoForm({ photoId, projectId }: NewPhotoFormProps) {
+export function NewPhotoForm({ photoIds, projectId }: NewPhotoFormProps) {
+  const [firstPhotoId = ""] = photoIds;
+  const count = photoIds.length;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const projectOptions = useActiveProjects().map(({ id, name }) => ({ value: id, label: name }));
-  const defaultProjectId = useDefaultProjectId(photoId, projectId);
+  const defaultProjectId = useDefaultProjectId(firstPhotoId, projectId);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   const { form } = useDraftForm(
-    { kind: DETAILS_DRAFT_KIND, id: photoId },
+    { kind: DETAILS_DRAFT_KIND, id: firstPhotoId },
     {
       resolver: zodResolver(newPhotoSchema),
       defaultValues: { category: "", projectId: defaultProjectId ?? "", note: "" },
@@ -44,24 +48,30 @@ export function NewPhotoForm({ photoId, projectId }: NewPhotoFormProps) {
   }, [defaultProjectId, form]);
 
   const openAnnotationEditor = form.handleSubmit((details) =>
-    navigation.navigate("AnnotateNewPhoto", { photoId, ...details }),
+    navigation.navigate("AnnotateNewPhoto", { photoId: firstPhotoId, ...details }),
   );
 
   return (
     <FormScreen
       form={form}
-      title={t("photos.newPhoto")}
-      headerAction={{ icon: "trash", label: t("photos.discard.confirm"), onPress: () => setIsDiscarding(true) }}
+      title={t("photos.newPhoto", { count })}
+      headerAction={{
+        icon: "trash",
+        label: t("photos.discard.confirm", { count }),
+        onPress: () => setIsDiscarding(true),
+      }}
       confirmsDiscard={false}
-      secondaryAction={{ label: t("photos.annotation.title"), icon: "pen", onPress: openAnnotationEditor }}
-      submitLabel={t("photos.savePhoto")}
-      onSubmit={(details) => dispatch(submitPhotoDraft(photoId, details))}
+      secondaryAction={
+        count === 1 ? { label: t("photos.annotation.title"), icon: "pen", onPress: openAnnotationEditor } : undefined
+      }
+      submitLabel={t("photos.savePhoto", { count })}
+      onSubmit={(details) => dispatch(submitPhotoDrafts(photoIds, details))}
       onSuccess={() => {
-        showToast(t("photos.saved"));
+        showToast(t("photos.saved", { count }));
         navigation.goBack();
       }}
     >
-      <DraftPreview photoId={photoId} />
+      {count === 1 ? <DraftPreview photoId={firstPhotoId} /> : <DraftStrip photoIds={photoIds} />}
       <CategoryField control={form.control} name="category" label={t("photos.fields.category")} />
       <SelectField
         control={form.control}
@@ -73,10 +83,10 @@ export function NewPhotoForm({ photoId, projectId }: NewPhotoFormProps) {
       <ConfirmationSheet
         isVisible={isDiscarding}
         isDestructive
-        title={t("photos.discard.title")}
-        message={t("photos.discard.message")}
-        confirmLabel={t("photos.discard.confirm")}
-        onConfirm={() => dispatch(discardPhotoDraft(photoId)).then(() => navigation.goBack())}
+        title={t("photos.discard.title", { count })}
+        message={t("photos.discard.message", { count })}
+        confirmLabel={t("photos.discard.confirm", { count })}
+        onConfirm={() => dispatch(discardPhotoDrafts(photoIds)).then(() => navigation.goBack())}
         onClose={() => setIsDiscarding(false)}
       />
     </FormScreen>

@@ -1,35 +1,28 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/common";
-import { useDependencies } from "@/services/dependencies";
-import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
+import { useAppSelector } from "@/services/redux/hooks";
 
-import { recoverPhotoDrafts, selectPhotoDrafts } from "./photoDrafts";
+import { selectPhotoDrafts } from "./photoDrafts";
 
-type UnsavedPhotosNoticeProps = { isHidden: boolean; onOpen: (photoId: string) => void };
+type UnsavedPhotosNoticeProps = { isHidden: boolean; onOpen: (photoIds: string[]) => void };
 
 export function UnsavedPhotosNotice({ isHidden, onOpen }: UnsavedPhotosNoticeProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { crashReporter } = useDependencies();
   const isFocused = useIsFocused();
   const drafts = useAppSelector(selectPhotoDrafts);
-  const photoId = drafts[0]?.id;
 
-  useEffect(() => {
-    dispatch(recoverPhotoDrafts()).catch(crashReporter.recordError);
-  }, [crashReporter, dispatch]);
+  function openOldestBatch() {
+    const oldestFirst = [...drafts].sort((first, second) => first.updatedAt.localeCompare(second.updatedAt));
+    const batchId = oldestFirst[0]?.values.batchId;
+    onOpen(oldestFirst.filter(({ values }) => values.batchId === batchId).map(({ id }) => id));
+  }
 
-  if (photoId === undefined || isHidden || !isFocused) {
+  if (drafts.length === 0 || isHidden || !isFocused) {
     return null;
   }
   return (
-    <Notice
-      icon="camera"
-      message={t("photos.unsavedCount", { count: drafts.length })}
-      onPress={() => onOpen(photoId)}
-    />
+    <Notice icon="camera" message={t("photos.unsavedCount", { count: drafts.length })} onPress={openOldestBatch} />
   );
 }

@@ -1,13 +1,16 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/common";
 import { toApiError } from "@/services/api/errors";
 import { useDependencies } from "@/services/dependencies";
-import { getErrorMessage } from "@/services/i18n";
+import { getErrorCodeMessage, getErrorMessage } from "@/services/i18n";
 import type { ImageSource } from "@/services/imagePicker";
 import { useAppDispatch } from "@/services/redux/hooks";
 
-import { importPhoto, takePhoto } from "./capturePhoto";
+import { importPhotos, takePhoto } from "./capturePhoto";
+
+const MAX_IMPORT_COUNT = 20;
 
 export interface PhotoCapture {
   /** Never throws: it shows a failure as a toast. */
@@ -17,8 +20,9 @@ export interface PhotoCapture {
   dismissDenial: () => void;
 }
 
-/** `onCapture` receives the id of the new draft. The caller renders a `CameraDeniedSheet`. */
-export function usePhotoCapture(onCapture: (photoId: string) => unknown): PhotoCapture {
+/** `onCapture` receives the ids of the new drafts, if there are any. The caller renders a `CameraDeniedSheet`. */
+export function usePhotoCapture(onCapture: (photoIds: string[]) => unknown, maxCount = MAX_IMPORT_COUNT): PhotoCapture {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { cameraPermission, crashReporter } = useDependencies();
   const [isCapturing, setIsCapturing] = useState(false);
@@ -32,9 +36,16 @@ export function usePhotoCapture(onCapture: (photoId: string) => unknown): PhotoC
         setIsCameraDenied(true);
         return;
       }
-      const photoId = await dispatch(source === "camera" ? takePhoto() : importPhoto());
-      if (photoId !== null) {
-        await onCapture(photoId);
+      const { photoIds, undecodableCount } = await dispatch(source === "camera" ? takePhoto() : importPhotos(maxCount));
+      if (undecodableCount > 0) {
+        const isOnlyImage = photoIds.length + undecodableCount === 1;
+        showToast(
+          isOnlyImage ? getErrorCodeMessage("invalid_image") : t("photos.skippedCount", { count: undecodableCount }),
+          "error",
+        );
+      }
+      if (photoIds.length > 0) {
+        await onCapture(photoIds);
       }
     } catch (error) {
       if (toApiError(error).code === "unexpected_error") {

@@ -6,10 +6,11 @@ import { Button, FieldFrame, type FieldProps, ModalSheet } from "@/components/co
 import type { ImageSource } from "@/services/imagePicker";
 import { useAppDispatch } from "@/services/redux/hooks";
 
+import { MissingPhotoTile } from "./MissingPhotoTile";
 import { PhotoPickerModal } from "./PhotoPickerModal";
 import { PhotoStrip } from "./PhotoStrip";
 import { CameraDeniedSheet } from "../capture/CameraDeniedSheet";
-import { submitPhotoDraft } from "../capture/photoDrafts";
+import { submitPhotoDrafts } from "../capture/photoDrafts";
 import { usePhotoCapture } from "../capture/usePhotoCapture";
 import { cacheListedPhoto, type PhotoCategory } from "../services/api";
 
@@ -42,11 +43,15 @@ export function PhotoField<Values extends FieldValues, Output>({
   const [dialog, setDialog] = useState<"sources" | "picker" | null>(null);
   const closeDialog = () => setDialog(null);
   const canAdd = !disabled && projectId !== "" && photoIds.length < maxCount;
+  const capture = usePhotoCapture(addNewPhotos, maxCount - photoIds.length);
 
-  const capture = usePhotoCapture(async (photoId) => {
-    await dispatch(submitPhotoDraft(photoId, { projectId, category, note: "" }));
-    onChange([...photoIds, photoId]);
-  });
+  async function addNewPhotos(newPhotoIds: string[]) {
+    await dispatch(submitPhotoDrafts(newPhotoIds, { projectId, category, note: "" }));
+    onChange([...photoIds, ...newPhotoIds]);
+  }
+
+  const error = fieldState.error?.message;
+  const isMissing = error !== undefined && photoIds.length === 0 && canAdd && !capture.isCapturing;
 
   function startCapture(source: ImageSource) {
     closeDialog();
@@ -67,14 +72,18 @@ export function PhotoField<Values extends FieldValues, Output>({
       ref={ref}
       label={label}
       hint={projectId === "" ? t("photos.field.projectRequired") : hint}
-      error={fieldState.error?.message}
+      error={isMissing ? undefined : error}
     >
-      <PhotoStrip
-        photoIds={photoIds}
-        isAdding={capture.isCapturing}
-        onAdd={canAdd ? () => setDialog("sources") : undefined}
-        onRemove={disabled || capture.isCapturing ? undefined : togglePhoto}
-      />
+      {isMissing ? (
+        <MissingPhotoTile message={error} onPress={() => setDialog("sources")} />
+      ) : (
+        <PhotoStrip
+          photoIds={photoIds}
+          isAdding={capture.isCapturing}
+          onAdd={canAdd ? () => setDialog("sources") : undefined}
+          onRemove={disabled || capture.isCapturing ? undefined : togglePhoto}
+        />
+      )}
       <ModalSheet isVisible={dialog === "sources"} title={t("photos.field.add")} onClose={closeDialog}>
         <Button icon="camera" label={t("photos.takePhoto")} onPress={() => startCapture("camera")} />
         <Button variant="secondary" icon="link" label={t("photos.field.link")} onPress={() => setDialog("picker")} />

@@ -1,21 +1,14 @@
-import { baseApi } from "@/services/api/baseApi";
-import { definePagedQuery } from "@/services/api/pagination";
-import type { QueryParams, Schemas } from "@/services/api/types";
+import { photoListApi } from "@/services/api/photoQueries";
+import type { Schemas } from "@/services/api/types";
 import type { AppThunk, RootState } from "@/services/redux/store";
 
 export type Photo = Schemas["Photo"];
 export type PhotoCategory = Photo["category"];
 export type Shape = Schemas["Shape"];
-export type PhotoFilter = Pick<NonNullable<QueryParams<"/photos">>, "projectId" | "category" | "from" | "to">;
+export type { PhotoFilter } from "@/services/api/photoQueries";
 
-export const photoApi = baseApi.injectEndpoints({
+export const photoApi = photoListApi.injectEndpoints({
   endpoints: (builder) => ({
-    getPhotos: builder.infiniteQuery(
-      definePagedQuery<Photo, PhotoFilter>({
-        getRequest: (params) => ({ url: "/photos", params }),
-        providesTags: ["photos", "projects"],
-      }),
-    ),
     getPhoto: builder.query<Photo, string>({
       query: (photoId) => ({ url: `/photos/${encodeURIComponent(photoId)}` }),
       providesTags: ["photos"],
@@ -25,11 +18,13 @@ export const photoApi = baseApi.injectEndpoints({
 
 export const { useGetPhotoQuery, useGetPhotosInfiniteQuery } = photoApi;
 
-/** Returns the photo's row from any loaded list. */
+/** Returns the photo's row from the most recently fetched list that has it. */
 export function selectListedPhoto(state: RootState, photoId: string): Photo | undefined {
   return photoApi.util
     .selectCachedArgsForQuery(state, "getPhotos")
-    .flatMap((filter) => photoApi.endpoints.getPhotos.select(filter)(state).data?.pages ?? [])
+    .map((filter) => photoApi.endpoints.getPhotos.select(filter)(state))
+    .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
+    .flatMap(({ data }) => data?.pages ?? [])
     .flatMap((page) => page.results)
     .find(({ id }) => id === photoId);
 }

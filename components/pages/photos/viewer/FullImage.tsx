@@ -48,8 +48,10 @@ export function FullImage({ photo, prefersOriginal }: FullImageProps) {
       {photo.originalUri === null && (
         <Notice
           tone="warning"
-          icon="cloud-arrow-up"
-          message={t("photos.viewer.notUploaded", { name: photo.userName })}
+          icon={photo.isDiscarded ? "trash" : "cloud-arrow-up"}
+          message={t(photo.isDiscarded ? "photos.viewer.discarded" : "photos.viewer.notUploaded", {
+            name: photo.userName,
+          })}
         />
       )}
     </View>

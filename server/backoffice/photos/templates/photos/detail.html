@@ -15,6 +15,8 @@
     {% if photo.original %}
       {% url "photos:original" photo.id as url %}
       {% include "photos/parts/figure.html" with title=_("Original") %}
+    {% elif photo.is_discarded %}
+      <div class="card">{% empty_state "trash-can" _("Deleted before it was sent") %}</div>
     {% else %}
       <div class="card">{% empty_state "cloud-arrow-up" _("Still uploading") _("The image appears here once the phone has a signal.") %}</div>
     {% endif %}

@@ -6,6 +6,8 @@
         <span class="photo-frame">
           {% if photo.original %}
             <img src="{% url 'photos:thumbnail' photo.id %}?v={{ photo.image_version }}" loading="lazy" alt="{% blocktranslate with time=photo.taken_at|date_time %}Photo from {{ time }}{% endblocktranslate %}">
+          {% elif photo.is_discarded %}
+            <small>{% icon "trash-can" %} {% translate "Deleted before it was sent" %}</small>
           {% else %}
             <small>{% icon "cloud-arrow-up" %} {% translate "Still uploading" %}</small>
           {% endif %}
