@@ -76,7 +76,8 @@ class SyncItem(BaseModel):
         indexes = [
             models.Index(
                 name="rejected_sync_items", fields=["company", "resolved_at", "created_at"], condition=~Q(code="")
-            )
+            ),
+            models.Index(name="rejected_sync_items_by_age", fields=["company", "created_at"], condition=~Q(code="")),
         ]
 
     @property

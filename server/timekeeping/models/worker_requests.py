@@ -81,7 +81,10 @@ class CorrectionRequest(BaseModel):
     objects = CorrectionRequestQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(fields=["company", "resolved_at", "created_at"])]
+        indexes = [
+            models.Index(fields=["company", "resolved_at", "created_at"]),
+            models.Index(fields=["company", "created_at"]),
+        ]
 
 
 class WeekSignOffQuerySet(OwnRecordQuerySet["WeekSignOff"]):
