@@ -23,7 +23,8 @@ def list_tickets(request: HttpRequest) -> HttpResponse:
     actor = get_actor(request)
     filter_form = TicketFilterForm(request.GET, actor=actor)
     tickets = filter_form.filter_tickets(actor)
-    page = get_page(request, tickets.select_details())
+    # With joins, PostgreSQL would join every ticket before it sorts them.
+    page = get_page(request, tickets.prefetch_related("project", "pricing", "lines"))
     context = {
         "filter_form": filter_form,
         "page": page,

@@ -6,7 +6,7 @@ from itertools import takewhile
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Sum
+from django.db.models import Q, Sum
 from django.utils import timezone
 
 from accounts.models import User
@@ -61,7 +61,8 @@ def list_clocked_time(*, actor: User, project_id: UUID, day: date) -> list[Clock
 def get_covered_line_ids(ticket: Ticket) -> set[UUID]:
     """Return the labor lines whose worker has verified time for their hours on `ticket` and on earlier tickets."""
     covered_line_ids: set[UUID] = set()
-    for clocked_time in _sum_clocked_time(ticket.project, ticket.date):
+    worker_condition = Q(user__in=[line.worker_id for line in ticket.labor_lines])
+    for clocked_time in _sum_clocked_time(ticket.project, ticket.date, worker_condition):
         lines = [line for line in ticket.labor_lines if line.worker_id == clocked_time.user.id]
         earlier_claims = takewhile(lambda claim: claim.ticket_id != ticket.id, clocked_time.claims)
         available_minutes = clocked_time.verified_minutes - sum(claim.minutes for claim in earlier_claims)
@@ -70,11 +71,12 @@ def get_covered_line_ids(ticket: Ticket) -> set[UUID]:
     return covered_line_ids
 
 
-def _sum_clocked_time(project: Project, day: date) -> list[ClockedTime]:
+def _sum_clocked_time(project: Project, day: date, *entry_conditions: Q) -> list[ClockedTime]:
     zone = project.company.zone_info
     day_start, day_end = get_day_start(zone, day), get_day_end(zone, day)
     first_minute, now = get_epoch_minute(day_start), timezone.now()
-    entries = TimeEntry.objects.filter(project=project).filter_counted().filter_overlapping(day_start, day_end)
+    entries = TimeEntry.objects.filter(*entry_conditions, project=project)
+    entries = entries.filter_counted().filter_overlapping(day_start, day_end)
     manual_entry_ids = set(entries.filter(revisions__action__in=MANUAL_ACTIONS).values_list("id", flat=True))
     face_checked_entries = entries.filter(punches__type=Punch.Type.CLOCK_IN, punches__face_score__isnull=False)
     face_checked_entry_ids = set(face_checked_entries.values_list("id", flat=True))

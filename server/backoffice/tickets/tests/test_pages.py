@@ -109,10 +109,12 @@ def test_the_lists_query_count_is_constant(pm_browser, project, ticket):
 
 
 @pytest.mark.parametrize("path", ["", "approve/"])
-def test_a_tickets_query_count_is_constant(pm_browser, company, project, rate_class, ticket_url, path):
+def test_a_tickets_query_count_is_constant(pm_browser, company, project, rate_class, path):
     workers = UserFactory.create_batch(4, company=company)
     for worker in workers:
         create_punched_entry(worker, project)
     large_ticket = create_ticket(project, "signed", lines=[build_labor(worker) for worker in workers])
+    small_ticket = create_ticket(project, "signed", lines=[build_labor(workers[0])])
 
-    assert count_queries(pm_browser, f"{URL}{large_ticket.id}/{path}") == count_queries(pm_browser, ticket_url + path)
+    expected = count_queries(pm_browser, f"{URL}{small_ticket.id}/{path}")
+    assert count_queries(pm_browser, f"{URL}{large_ticket.id}/{path}") == expected
