@@ -9,6 +9,9 @@ from timekeeping.models import Flag, TimeEntry, TimeEntryRevision
 from timekeeping.services import entry_writes
 from timekeeping.worked_time import AUTO_CLOSE_DURATION
 
+# `bulk_update` writes a CASE branch per row, so the time of one statement is quadratic in its row count.
+UPDATE_BATCH_SIZE = 1000
+
 
 @transaction.atomic
 def auto_close_overdue_entries(*, user_id: UUID | None = None) -> None:
@@ -20,7 +23,7 @@ def auto_close_overdue_entries(*, user_id: UUID | None = None) -> None:
 
 
 def auto_close_entries(entries: list[TimeEntry]) -> None:
-    """Close the locked `entries` provisionally at 14 hours, in a constant number of queries."""
+    """Close the locked `entries` provisionally at 14 hours, with bulk queries."""
     if not entries:
         return
 
@@ -33,7 +36,7 @@ def auto_close_entries(entries: list[TimeEntry]) -> None:
         entry.version += 1
         revisions.append(entry_writes.build_revision(entry, TimeEntryRevision.Action.AUTO_CLOSED, before))
 
-    TimeEntry.objects.bulk_update(entries, ["out_at", "breaks", "flags", "status", "version"])
+    TimeEntry.objects.bulk_update(entries, ["out_at", "breaks", "flags", "status", "version"], UPDATE_BATCH_SIZE)
     TimeEntryRevision.objects.bulk_create(revisions)
     entry_writes.clear_sign_offs(entries)
     entry_writes.publish_entry_changes(entries)

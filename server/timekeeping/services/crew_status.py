@@ -2,6 +2,7 @@ from collections import Counter
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
+from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -47,9 +48,10 @@ class CrewMember:
     def last_entry(self) -> TimeEntry | None:
         return self.entries[-1] if self.entries else None
 
-    @property
+    @cached_property
     def flags(self) -> list[str]:
-        return [flag for flag in Flag.values if any(flag in entry.flags for entry in self.entries)]
+        entry_flags = {flag for entry in self.entries for flag in entry.flags}
+        return [flag.value for flag in Flag if flag in entry_flags]
 
     @property
     def late_minutes(self) -> int:
@@ -70,7 +72,7 @@ class CrewStatus:
     date: date
     members: list[CrewMember]
 
-    @property
+    @cached_property
     def counts(self) -> Counter[str]:
         return Counter(member.state.value for member in self.members)
 
