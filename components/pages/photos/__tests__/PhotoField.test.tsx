@@ -1,10 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 import { Provider as StoreProvider } from "react-redux";
 
 import { createPhoto } from "@/dev/server/photos";
 import { renderScreen } from "@/dev/testing/renderScreen";
 import { startSignedInApp } from "@/dev/testing/startApp";
+import { createFixNearSite } from "@/dev/testing/testPhone";
 import { pressButton } from "@/dev/testing/userActions";
 import { DependenciesContext } from "@/services/dependencies";
 import { selectQueueRecords } from "@/services/sync";
@@ -40,6 +41,20 @@ test("a photo taken offline is queued in the field's project and category", asyn
 
   await screen.findByRole("button", { name: "Remove photo 1" });
   expect(selectQueueRecords(store.getState())).toMatchObject([{ item: { projectId, category: "issue" } }]);
+});
+
+test("a fix that arrives after the photo is queued follows as an update", async () => {
+  const { location, network, store } = await renderField();
+  const fix = createFixNearSite({ distanceM: 20 });
+  network.setConnected(false);
+  location.setFix(null);
+  await pressButton("Take photo");
+  await screen.findByRole("button", { name: "Remove photo 1" });
+
+  await act(() => location.setFix(fix));
+
+  const expectedItem = { type: "photo_update", lat: fix.lat, lng: fix.lng };
+  await waitFor(() => expect(selectQueueRecords(store.getState())[1]?.item).toMatchObject(expectedItem));
 });
 
 test("no more than maxCount photos are linked", async () => {

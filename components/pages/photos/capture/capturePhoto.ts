@@ -47,9 +47,9 @@ function createDraftBatch(
 export function takePhoto(): AppThunk<Promise<CaptureResult>> {
   return async (dispatch, _getState, { crashReporter, imagePicker, location }) => {
     const tracker = new LocationTracker(location, crashReporter);
-    await tracker.refreshAccess({ canPrompt: true });
     const stopTracking = tracker.startTracking();
     try {
+      await tracker.refreshAccess({ canPrompt: true });
       const images = await imagePicker.pickImages("camera", 1);
       const { access, fix } = tracker.getState();
       // Android pauses location updates behind the camera app, so the first fix can arrive after the photo.
