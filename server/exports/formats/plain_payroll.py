@@ -25,13 +25,5 @@ class PlainPayrollFormat(PayrollFormat):
     def lay_out_rows(self, rows: Iterable[PayrollRow], context: FormatContext) -> Iterator[Cells]:
         yield HEADER
         for worker, week_start, is_adjustment, minutes, _ in rows:
-            if any(minutes):
-                row_type = "Adjustment" if is_adjustment else "Hours"
-                yield [
-                    worker.employee_number,
-                    worker.last_name,
-                    worker.first_name,
-                    week_start,
-                    row_type,
-                    *minutes.hours,
-                ]
+            row_type = "Adjustment" if is_adjustment else "Hours"
+            yield [worker.employee_number, worker.last_name, worker.first_name, week_start, row_type, *minutes.hours]

@@ -12,6 +12,7 @@ from accounts.models import Company
 from exports.models import ChangeMarker, Export, Format, Integration, LedgerLine
 from exports.periods import ONE_DAY, Period, list_gaps
 from timekeeping.calendar import get_day_end, get_day_start, get_local_date, get_week_end, list_days
+from timekeeping.models import TimeEntry
 
 
 @dataclass(frozen=True)
@@ -89,7 +90,9 @@ def list_week_scopes(scope: ExportScope) -> list[WeekScope]:
 def find_excluded_period(scope: ExportScope) -> Period | None:
     """Return the days before `scope.first_day`, from the oldest entry that was approved since the latest export."""
     first_instant = get_day_start(scope.company.zone_info, scope.first_day)
-    markers = scope.markers.filter(worked_at__lt=first_instant, entry__status="approved", entry__voided_at=None)
+    markers = scope.markers.filter(
+        worked_at__lt=first_instant, entry__status=TimeEntry.Status.APPROVED, entry__voided_at=None
+    )
     oldest_marker = markers.order_by("worked_at").first()
     if oldest_marker is None:
         return None

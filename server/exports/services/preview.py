@@ -52,9 +52,13 @@ class PayrollPreview:
 
     @property
     def total_hours(self) -> list[Decimal]:
-        """By pay class. Rows are rounded first, so that these equal the sums of the file's columns."""
+        """By pay class. Each row is rounded first, as it is in the file."""
         hours = [row.minutes.hours for _, rows in self.workers for row in rows]
         return [sum(column, Decimal()) for column in zip(PayMinutes().hours, *hours, strict=True)]
+
+    @property
+    def is_empty(self) -> bool:
+        return not (self.workers or self.held_weeks)
 
     @property
     def is_exportable(self) -> bool:

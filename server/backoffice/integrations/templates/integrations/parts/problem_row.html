@@ -4,7 +4,7 @@
       <span class="row-text">
         <strong>{{ export.error_message }}</strong>
         {% if not export.built_at %}{% translate "Nothing was exported. Fix this, then retry." %}
-        {% elif export.next_retry_at %}{% blocktranslate with time=export.next_retry_at|date_time %}The file is safe. Next automatic try: {{ time }}{% endblocktranslate %}
+        {% elif export.next_retry_at %}{% blocktranslate with time=export.next_retry_at|date_time %}The file is safe. If you import a download, mark it as sent so that it does not arrive twice. Next automatic try: {{ time }}{% endblocktranslate %}
         {% else %}{% translate "The file is safe. Retry, or download it and mark it as sent." %}{% endif %}
       </span>
       {% if export.built_at %}

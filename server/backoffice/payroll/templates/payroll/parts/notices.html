@@ -51,7 +51,7 @@
     {% blocktranslate count count=preview.manual_adjustment_count with format=integration.get_format_display %}The {{ format }} file cannot carry {{ count }} negative adjustment. After the export, it is listed under “Enter by hand”.{% plural %}The {{ format }} file cannot carry {{ count }} negative adjustments. After the export, they are listed under “Enter by hand”.{% endblocktranslate %}
   </p>
 {% endif %}
-{% if integration.format == "gusto" and preview.is_overlapping_period %}
+{% if integration.format == "gusto" and preview.is_overlapping_period and not preview.is_empty %}
   <p class="notice tone-primary">{% icon "circle-info" %}{% translate "Gusto replaces a person's hours on each upload. A second file for the same period leaves out everyone in the first; a file for other dates needs its own pay run." %}</p>
 {% endif %}
 {% if period.end >= today %}
