@@ -25,7 +25,6 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "django.contrib.sessions",
     "django.contrib.staticfiles",
-    "django.forms",
     "corsheaders",
     "django_filters",
     "django_htmx",
@@ -48,6 +47,8 @@ INSTALLED_APPS = [
     "sync",
     "live",
     "backoffice",
+    # After backoffice, which overrides a widget template.
+    "django.forms",
 ]
 
 # The web platform adds its middleware per view, in backoffice/decorators.py.
@@ -79,8 +80,7 @@ CORS_EXPOSE_HEADERS = ["Date"]
 
 # PostgreSQL. Persistent connections leak under ASGI, so requests borrow from a pool.
 
-DATABASES = {"default": env.db("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES = {"default": env.db("DATABASE_URL", engine="common.postgresql")}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),

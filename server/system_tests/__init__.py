@@ -1,0 +1,1 @@
+"""Faults and multi-process behavior, on uvicorn, Celery and Redis processes that each test starts itself."""
