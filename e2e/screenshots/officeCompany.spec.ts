@@ -32,6 +32,11 @@ test("people", async ({ openDemoOffice, saveScreenshot }) => {
   await saveScreenshot(page, "person");
   await page.locator("[action$='/sign-in-code/'] button").click();
   await saveScreenshot(page, "code-slip");
+  await page.goBack();
+  await page.locator("[hx-post$='/deactivate/']").click();
+  await page.locator("dialog[open] .button.primary").click();
+  await expect(page.locator(".toast")).toBeVisible();
+  await saveScreenshot(page, "person-deactivated");
   await page.goto("/office/people/sign-in-codes/");
   await saveScreenshot(page, "code-form");
 });

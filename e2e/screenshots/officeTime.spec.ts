@@ -5,6 +5,7 @@ import { expect, test } from "../support/screenshots";
 
 const PATHS = {
   today: "/office/",
+  "near-overtime": "/office/near-overtime/",
   review: "/office/review/",
   rejections: "/office/review/rejections/",
   requests: "/office/review/requests/",
@@ -86,6 +87,16 @@ test("concurrent edit and repeated time", async ({ openDemoOffice, saveScreensho
   await page.locator("#id_in_time").fill("01:30");
   await submitInvalidDialog(page);
   await saveScreenshot(page, "editor-repeated-time");
+});
+
+test("error pages", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("pm", "/office/payroll/");
+  await saveScreenshot(page, "access-denied");
+
+  await page.goto("/delete-account");
+  await page.context().clearCookies();
+  await page.getByRole("button").click();
+  await saveScreenshot(page, "csrf-failure");
 });
 
 test("sign-in", async ({ openOffice, saveScreenshot }) => {

@@ -8,7 +8,7 @@ from csp.middleware import CSPMiddleware
 from django.contrib.auth.middleware import AuthenticationMiddleware
 from django.contrib.messages.middleware import MessageMiddleware
 from django.contrib.sessions.middleware import SessionMiddleware
-from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
+from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, HttpResponseNotAllowed
 from django.middleware.csrf import CsrfViewMiddleware
 from django.urls import reverse
 from django.utils import timezone, translation
@@ -21,7 +21,7 @@ from accounts.permissions import require_role
 from accounts.roles import Role
 from backoffice.errors import render_error
 from backoffice.responses import redirect_browser
-from common.errors import NotFoundError, ServiceError
+from common.errors import InvalidInputError, NotFoundError, ServiceError
 
 View = Callable[..., HttpResponseBase]
 
@@ -74,11 +74,17 @@ def admin_view(view: View) -> View:
 def _render_errors(view: View) -> View:
     def handle_request(request: HttpRequest, **kwargs: Any) -> HttpResponseBase:
         try:
-            return view(request, **kwargs)
+            response = view(request, **kwargs)
         except ServiceError as error:
             return render_error(request, error)
         except Http404 as error:
             return render_error(request, NotFoundError("not_found", str(error)))
+
+        if isinstance(response, HttpResponseNotAllowed):
+            # Django's response has no body, and a browser gets one by opening a POST-only address from its history.
+            detail = f"method={request.method} is not allowed"
+            response.content = render_error(request, InvalidInputError("method_not_allowed", detail)).content
+        return response
 
     return handle_request
 

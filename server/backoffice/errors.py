@@ -21,6 +21,7 @@ SHARED_ERROR_MESSAGES: dict[str, StrOrPromise] = {
     "mail_unavailable": _("We could not send the email. Try again in a minute."),
     "max_length": _("This is too long."),
     "max_value": _("This number is too high."),
+    "method_not_allowed": _("This page cannot be opened directly."),
     "min_value": _("This number is too low."),
     "not_found": _("This does not exist, or it has been removed."),
     "required": _("This is required."),

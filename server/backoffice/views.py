@@ -7,6 +7,7 @@ from django.shortcuts import redirect, render
 from django.template.loader import render_to_string
 from django.urls import resolve
 from django.utils import translation
+from django.utils.http import url_has_allowed_host_and_scheme
 from whitenoise.middleware import WhiteNoiseMiddleware
 
 from accounts.authentication import get_actor
@@ -15,6 +16,7 @@ from accounts.roles import Role
 from backoffice.decorators import office_view
 from backoffice.errors import render_error
 from backoffice.forms import FilterForm
+from backoffice.responses import is_htmx_request
 from common.errors import AccessDeniedError
 
 MAX_PERSON_OPTIONS = 20
@@ -45,7 +47,13 @@ def show_not_found(request: HttpRequest) -> HttpResponse:
 
 
 def show_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:
-    return render_error(request, AccessDeniedError("csrf_failed", reason))
+    if is_htmx_request(request):
+        return render_error(request, AccessDeniedError("csrf_failed", reason))
+
+    # Reloading would post the same token, so the page links back to the form.
+    referrer = request.headers.get("Referer")
+    is_local = url_has_allowed_host_and_scheme(referrer, allowed_hosts=request.get_host())
+    return render(request, "office/csrf_failure.html", {"form_url": referrer if is_local else request.path}, status=403)
 
 
 def show_server_error(request: HttpRequest) -> HttpResponse:

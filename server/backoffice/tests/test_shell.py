@@ -40,7 +40,21 @@ def test_every_route_requires_a_csrf_token(admin):
     client = Client(enforce_csrf_checks=True)
     client.force_login(admin)
 
-    assert [path for path in list_office_paths() if "this page has expired" not in client.post(path).text] == []
+    assert [path for path in list_office_paths() if "This page has expired" not in client.post(path).text] == []
+
+
+@pytest.mark.parametrize(
+    ("referrer", "expected_url"),
+    [("http://testserver/office/", "http://testserver/office/"), ("https://other.example/", "/delete-account")],
+)
+def test_csrf_failure_links_back_to_a_local_form(referrer, expected_url):
+    response = Client(enforce_csrf_checks=True).post("/delete-account", headers={"Referer": referrer})
+
+    assert response.context["form_url"] == expected_url
+
+
+def test_get_of_a_post_only_route_shows_an_error_page(create_office_client, pm):
+    assert "cannot be opened directly" in get_text(create_office_client(pm).get("/office/alerts/read-all/"))
 
 
 def test_htmx_request_without_a_session_returns_to_its_page_after_sign_in(create_office_client):

@@ -9,6 +9,8 @@ from django.utils.translation import pgettext
 
 from accounts.models import User
 from accounts.querysets import CompanyQuerySet
+from accounts.roles import Role
+from backoffice.people.filters import CONDITIONS_BY_STATUS
 from backoffice.review.labels import describe_item_type, describe_rejection_reason
 from backoffice.templatetags.office import format_weekday_date
 from backoffice.timesheets.labels import FLAG_LABELS
@@ -50,6 +52,10 @@ def list_action_items(actor: User) -> tuple[list[ActionItem], list[OverflowLink]
         (tickets, _describe_ticket, _("Signed tickets"), reverse("tickets:index", query={"status": "signed"})),
         (issues, _describe_issue, _("Open issues"), reverse("nail_reports:issues")),
     ]
+    if actor.has_role(Role.ADMIN):
+        users = User.objects.filter(CONDITIONS_BY_STATUS["duplicate_face"]).order_by("first_name", "last_name")
+        url = reverse("people:index", query={"status": "duplicate_face"})
+        kinds.append((users, _describe_duplicate_face, _("Duplicate faces"), url))
 
     items, links = [], []
     for records, describe_record, label, url in kinds:
@@ -113,4 +119,15 @@ def _describe_issue(issue: NailIssue) -> ActionItem:
         details=[issue.project.name, issue.item.report.location],
         url=reverse("nail_reports:detail", args=[issue.item.report_id]),
         action=_("Open report"),
+    )
+
+
+def _describe_duplicate_face(user: User) -> ActionItem:
+    return ActionItem(
+        icon="flag",
+        tone="danger",
+        title=_("The face of %(name)s looks like a colleague's") % {"name": user.full_name},
+        details=[_("One person may be clocking in for both")],
+        url=reverse("people:detail", args=[user.id]),
+        action=pgettext("verb", "Review"),
     )

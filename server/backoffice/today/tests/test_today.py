@@ -4,6 +4,7 @@ from accounts.tests.factories import UserFactory
 from alerts.models import AlertRule
 from alerts.services import create_default_rules
 from backoffice.tests.helpers import count_queries, get_text
+from faces.tests.factories import FaceProfileFactory
 from nail_reports.tests.factories import create_open_issue
 from projects.tests.factories import ProjectFactory
 from tickets.tests.factories import RateClassFactory, build_labor, create_ticket
@@ -107,6 +108,13 @@ def test_long_queues_link_to_their_lists(read_today, project, foreman):
         create_field_records(project, foreman)
 
     assert "See all: Flagged entries (3) Signed tickets (3) Open issues (3)" in read_today()
+
+
+def test_only_an_admin_sees_a_duplicate_face(read_today, create_office_client, admin, worker, foreman):
+    FaceProfileFactory(user=worker, duplicate_of=foreman)
+
+    assert "The face of Ana Reyes" in get_text(create_office_client(admin).get("/office/"))
+    assert "The face of" not in read_today()
 
 
 def test_chart_sums_each_week(pm_browser, worker, project):

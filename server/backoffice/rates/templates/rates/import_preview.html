@@ -5,5 +5,10 @@
 {% block cells %}
   <th scope="row" class="row-title">{{ row.record.code }}</th>
   <td class="import-value">{% if row.changes.name.before %}<del class="muted">{{ row.changes.name.before }}</del> {% endif %}{{ row.record.name }}</td>
-  <td>{% if row.record.is_active %}{% translate "In use" %}{% else %}{% translate "Hidden" %}{% endif %}</td>
+  <td>
+    {% if row.action == "update" and row.changes.is_active %}
+      <del class="muted">{% if row.record.is_active %}{% translate "Hidden" %}{% else %}{% translate "In use" %}{% endif %}</del>
+    {% endif %}
+    {% if row.record.is_active %}{% translate "In use" %}{% else %}{% translate "Hidden" %}{% endif %}
+  </td>
 {% endblock %}

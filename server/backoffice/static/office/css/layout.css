@@ -12,10 +12,8 @@
   gap: 12px;
   width: var(--sidebar-width);
   padding: 16px 12px 12px;
-  overflow-y: auto;
   background: var(--primary);
   color: var(--surface);
-  scrollbar-width: thin;
 }
 
 .sidebar > :focus-visible,
@@ -45,17 +43,23 @@
 }
 
 .navigation {
+  position: relative;
   display: grid;
   flex: 1;
   align-content: start;
   gap: 1px;
+  margin: -4px -12px;
+  padding: 4px 12px;
+  overflow: hidden auto;
+  scrollbar-color: var(--on-primary-muted) transparent;
+  scrollbar-width: thin;
 }
 
 .navigation a {
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 38px;
+  min-height: clamp(30px, 4.2vh, 38px);
   padding: 4px 12px;
   border-radius: var(--radius-small);
   color: var(--primary-tint);

@@ -17,6 +17,7 @@ body {
 .page-actions,
 .filters,
 .toasts,
+table .avatar,
 .button,
 .link-button,
 .icon-button,
@@ -44,6 +45,11 @@ td {
   padding-block: 5px;
 }
 
+/* A footer would repeat on every sheet, where it reads as that sheet's total. */
+tfoot {
+  display: table-row-group;
+}
+
 tr,
 figure,
 .row,
@@ -52,6 +58,7 @@ figure,
 }
 
 h2,
+h3,
 .section-header {
   break-after: avoid;
 }
