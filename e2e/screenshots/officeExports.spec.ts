@@ -9,6 +9,8 @@ test("payroll", async ({ openDemoOffice, saveScreenshot }) => {
   }
   await page.locator("#approve-selected").click();
   await page.locator(".toast").waitFor();
+  await page.goto("/office/payroll/?period_start=2100-01-04&period_end=2100-01-10");
+  await saveScreenshot(page, "payroll-skipped-days");
   await page.goto("/office/payroll/");
   await saveScreenshot(page, "payroll");
 
@@ -31,6 +33,7 @@ test("integrations", async ({ openDemoOffice, saveScreenshot }) => {
 
   for (const [selector, name] of [
     ["#export-accounting", "invoices"],
+    ["#export-pm", "job-cost"],
     ['[hx-post$="/test/"]', "test-delivery"],
   ] as const) {
     await page.locator(selector).click();

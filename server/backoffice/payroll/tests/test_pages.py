@@ -63,13 +63,15 @@ def test_hours_of_skipped_days_are_pointed_out(client, admin, worker, project):
     export_week(admin, -2)
     create_shift(worker, project, day_index=-7)
 
-    assert "This file also pays Sep 28 \N{EN DASH} Oct 4, 2026" in get_text(client.get("/office/payroll/", FIRST_WEEK))
+    assert "This file also pays Sep 28, 2026 \N{EN DASH} Oct 4, 2026" in get_text(
+        client.get("/office/payroll/", FIRST_WEEK)
+    )
 
 
 def test_hours_before_the_first_export_are_pointed_out(client, worker, project):
     create_shift(worker, project, day_index=-7)
 
-    assert "hours of Sep 28 \N{EN DASH} Oct 4, 2026 are in no file" in get_text(client.get("/office/payroll/"))
+    assert "hours of Sep 28, 2026 \N{EN DASH} Oct 4, 2026 are in no file" in get_text(client.get("/office/payroll/"))
 
 
 def test_rejected_punch_is_pointed_out(client, worker, project, create_api_client, time_machine):

@@ -31,7 +31,7 @@
   <p class="notice tone-warning">
     {% icon "triangle-exclamation" %}
     <span>
-      {% blocktranslate with start=preview.excluded_period.start|month_day end=preview.excluded_period.end|full_date %}Approved hours of {{ start }} – {{ end }} are in no file. Unless you paid them another way, export them too.{% endblocktranslate %}
+      {% blocktranslate with start=preview.excluded_period.start|full_date end=preview.excluded_period.end|full_date %}Approved hours of {{ start }} – {{ end }} are in no file. Unless you paid them another way, export them too.{% endblocktranslate %}
       {% include "payroll/parts/period_link.html" with period=preview.excluded_period %}
     </span>
   </p>
@@ -40,7 +40,7 @@
   <p class="notice tone-warning">
     {% icon "triangle-exclamation" %}
     <span>
-      {% blocktranslate with start=gap.start|month_day end=gap.end|full_date %}This file also pays {{ start }} – {{ end }}, which no export covered. If you paid those days another way, export them first to keep them out of this file.{% endblocktranslate %}
+      {% blocktranslate with start=gap.start|full_date end=gap.end|full_date %}This file also pays {{ start }} – {{ end }}, which no export covered. If you paid those days another way, export them first to keep them out of this file.{% endblocktranslate %}
       {% include "payroll/parts/period_link.html" with period=gap %}
     </span>
   </p>
