@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import { useAssignedProjects } from "@/components/pages/clock";
 import { crewApi, removeCachedCrewTemplates, useGetCrewTemplatesQuery } from "@/services/api/crewQueries";
+import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { useDependencies } from "@/services/dependencies";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { hasRole } from "@/services/roles";
@@ -9,23 +10,29 @@ import { useCurrentUser } from "@/services/session";
 import { useUserRecord } from "@/services/storage/userRecords";
 
 const LAST_PROJECT_RECORD_NAME = "lastCrewProjectId.v1";
+/** A PM or admin on more projects than this works in the office, and can be assigned to every crew of the company. */
+const MAX_SITE_MANAGER_PROJECT_COUNT = 5;
 
 /**
- * Keeps crews and their face templates in the read cache, whichever screens are open: all of a foreman's, and the one
- * that a PM or admin last punched for, since they can be assigned to every project of the company.
+ * Keeps the crews of the user's projects and their face templates in the read cache, whichever screens are open. For a
+ * manager in the office, that is only the crew that they last punched for.
  */
 export function useOfflineCrews(): void {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const [lastProjectId] = useUserRecord<string>(LAST_PROJECT_RECORD_NAME);
-  const projectIds = useAssignedProjects()
+  const projects = useAssignedProjects();
+  const areProjectsLoaded = useGetProjectsQuery().data !== undefined;
+  const [lastCrewProjectId] = useUserRecord<string>(LAST_PROJECT_RECORD_NAME);
+  const canLeadCrew = hasRole(user, "foreman");
+  const isOfficeManager = hasRole(user, "pm") && projects.length > MAX_SITE_MANAGER_PROJECT_COUNT;
+  const projectIds = (canLeadCrew ? projects : [])
     .map(({ id }) => id)
-    .filter((id) => (hasRole(user, "pm") ? id === lastProjectId : hasRole(user, "foreman")));
+    .filter((id) => !isOfficeManager || id === lastCrewProjectId);
   // A primitive, so that the effect runs only when the projects change.
   const projectIdsJson = JSON.stringify(projectIds);
-  const needsTemplates = hasRole(user, "pm") ? lastProjectId !== undefined : hasRole(user, "foreman");
+  const needsTemplates = isOfficeManager ? projectIds.length > 0 : canLeadCrew;
 
-  useGetCrewTemplatesQuery(undefined, { skip: !needsTemplates });
+  useGetCrewTemplatesQuery(undefined, { skip: !needsTemplates || !areProjectsLoaded });
   useEffect(() => {
     if (!needsTemplates) {
       dispatch(removeCachedCrewTemplates());

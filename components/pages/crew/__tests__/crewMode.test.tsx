@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import templates from "@/dev/face/templates.json";
 import type { Database } from "@/dev/server/database";
-import { createFaceTemplate, createUser } from "@/dev/server/factories";
+import { createFaceTemplate, createProject, createUser } from "@/dev/server/factories";
 import { renderSupervisorApp, type SupervisorAppOptions } from "@/dev/testing/renderSupervisorApp";
 import { FRAMING, listUploadedItems } from "@/dev/testing/renderWorkerApp";
 import { createInstant } from "@/dev/testing/systemTime";
@@ -157,6 +157,30 @@ test("a crew of 500 works after a cold start with no network, though no crew scr
   await pressButton(/Worker 499/);
 
   expect(await screen.findByText("Worker 499 is in")).toBeOnTheScreen();
+});
+
+test.each(["pm", "admin"] as const)("a site %s can first open Crew mode with no network", async (role) => {
+  const { network, restartApp } = await renderSupervisorApp({ role });
+  await act(() => network.setConnected(false));
+  await restartApp(url);
+  await pressButton("Clock in my crew");
+  await screen.findByRole("radio", { name: "Clock in" });
+
+  await pressButton(/Ana Reyes/);
+
+  expect(await screen.findByText("Ana Reyes is in")).toBeOnTheScreen();
+});
+
+test("an admin on more than 5 projects downloads no templates before using Crew mode", async () => {
+  const { server } = await renderSupervisorApp({
+    role: "admin",
+    prepare({ server: { database } }) {
+      const { assignedUserIds } = database.projects[0]!;
+      database.projects = Array.from({ length: 6 }, () => createProject({ assignedUserIds }));
+    },
+  });
+
+  expect(server.requests.map((request) => request.url)).not.toContain("/face-profiles");
 });
 
 test("after a restart, the sync list names the worker of a queued punch", async () => {
