@@ -59,6 +59,21 @@ test("a clock-in in the same minute as the last clock-out does not precede it", 
   expect(await listUploadedItems(app)).toMatchObject([{ punchedAt: outAt }]);
 });
 
+test("yesterday's clock-out can be recorded after today's clock-in", async () => {
+  const helpRequest = { punchType: "clock_out", cause: "other", firstAttemptAt: createInstant(7, "18:00") } as const;
+  const app = await renderSupervisorApp({
+    url,
+    entries: [{ inAt }],
+    prepare: ({ server, worker }) => (server.database.crewMemberOverrides[worker.id] = { helpRequest }),
+  });
+
+  await pressButton("Record time for Ana Reyes");
+  await pressButton("Record clock-out");
+
+  await screen.findByText("Ana Reyes is out");
+  expect(await listUploadedItems(app)).toMatchObject([{ punchedAt: helpRequest.firstAttemptAt }]);
+});
+
 test.each([
   { message: "This is required.", time: "7:00 AM", reason: "  ", entries: [] },
   { message: "This time has not happened yet.", time: "9:00 AM", reason: "No phone", entries: [] },

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { reasonTextSchema } from "@/components/common";
 import { parseWallClockInput } from "@/services/wallClockInput";
-import { toEpochMs } from "@/utils/calendar";
+import { toCalendarDate, toEpochMs } from "@/utils/calendar";
 import { toEpochMinute } from "@/utils/workedTime";
 
 import { type CrewMember, isOnClock, PUNCH_TYPES } from "../crewMembers";
@@ -33,7 +33,10 @@ export function createRecordSchema({ member, timeZone, isStatusCurrent }: Record
         return z.NEVER;
       }
       const isClockIn = punchType === "clock_in";
-      const earliestAt = (isClockIn ? member.outAt : null) ?? member.lastInAt ?? enteredAt;
+      // The status covers only today's entries, and a forgotten clock-out is often reported the next morning.
+      const endsEarlierShift = !isClockIn && member.inAt !== null && date < toCalendarDate(member.inAt, timeZone);
+      const lastPunchAt = (isClockIn ? member.outAt : null) ?? member.lastInAt;
+      const earliestAt = endsEarlierShift || lastPunchAt === null ? enteredAt : lastPunchAt;
       const isTooEarly = toEpochMinute(enteredAt) < toEpochMinute(earliestAt);
       const addTimeIssue = (message: string) => context.addIssue({ code: "custom", path: ["time"], message });
 
