@@ -1,3 +1,6 @@
+from datetime import time
+
+from django.utils import dateformat
 from django.utils.translation import gettext
 
 from alerts.models import Alert, AlertType
@@ -11,7 +14,7 @@ def format_alert_message(alert: Alert) -> str:
     match AlertType(alert.type):
         case AlertType.LATE_CLOCK_IN:
             template = gettext("%(name)s did not clock in on time at %(project)s (shift start %(start)s).")
-            values["start"] = parameters["shift_start"]
+            values["start"] = dateformat.time_format(time.fromisoformat(parameters["shift_start"]), "g:i A")
         case AlertType.APPROACHING_OVERTIME:
             if parameters["worked_minutes"] > parameters["limit_minutes"]:
                 template = gettext("%(name)s is in overtime: %(worked)s of %(limit)s for the week.")

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DetailRow, ListCard, ListRow, Notice, SectionHeading } from "@/components/common";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
+import { AlertLinks } from "./AlertLinks";
 import { ALERT_STYLES } from "./alertTypes";
 import { DayEntries } from "./DayEntries";
 import { describeAlert, describeResolution } from "./describeAlert";
@@ -31,6 +32,7 @@ export function AlertDetails({ alert }: AlertDetailsProps) {
       </ListCard>
       <SectionHeading title={t("alerts.details.dayEntries")} />
       <DayEntries alert={alert} />
+      <AlertLinks alert={alert} />
     </>
   );
 }

@@ -41,7 +41,7 @@ def test_a_digest_lists_the_alert_as_plain_text_in_the_companys_zone(mailoutbox,
 
     [message] = mailoutbox
     assert (message.to, message.subject) == ([pm.email], "1 new Hourbeam alert")
-    assert "October 5, 07:04\nAna Reyes tried to clock in 400 m from O'Hare & Sons." in message.body
+    assert "October 5, 7:04 AM\nAna Reyes tried to clock in 400 m from O'Hare & Sons." in message.body
 
 
 def test_a_digest_is_in_the_recipients_language(mailoutbox, pm):
@@ -51,7 +51,7 @@ def test_a_digest_is_in_the_recipients_language(mailoutbox, pm):
     send_digests()
 
     assert mailoutbox[0].subject == "1 alerta nueva de Hourbeam"
-    assert "5 de octubre, 07:04\nAna Reyes intentó marcar entrada" in mailoutbox[0].body
+    assert "5 de octubre, 7:04 AM\nAna Reyes intentó marcar entrada" in mailoutbox[0].body
 
 
 @pytest.mark.parametrize(("elapsed_s", "expected_count"), [(299, 1), (300, 2)])

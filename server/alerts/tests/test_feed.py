@@ -27,7 +27,7 @@ def test_the_feed_lists_the_companys_alerts_newest_first(client, worker):
 @pytest.mark.parametrize(
     ("alert_type", "parameters", "expected_message"),
     [
-        ("late_clock_in", {"shift_start": "07:00"}, "did not clock in on time at Oak Street (shift start 07:00)."),
+        ("late_clock_in", {"shift_start": "07:00"}, "did not clock in on time at Oak Street (shift start 7:00 AM)."),
         (
             "approaching_overtime",
             {"worked_minutes": 2285, "limit_minutes": 2400},

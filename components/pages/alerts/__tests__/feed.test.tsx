@@ -72,7 +72,7 @@ test("groups alerts by day in the company's time zone", async () => {
   await renderFeed({}, { createdAt: "2025-10-07T04:30:00Z" });
 
   expect(await screen.findByText("Today")).toBeOnTheScreen();
-  expect(screen.getByText("Monday, October 6")).toBeOnTheScreen();
+  expect(screen.getByText("Oct 6, 2025")).toBeOnTheScreen();
 });
 
 test("an attempt that arrived on a later day shows its own date", async () => {
@@ -118,6 +118,15 @@ test("a blocked attempt's details show that the worker clocked in afterwards", a
   await openAlert();
 
   expect(await screen.findByText("7:11 AM – 3:30 PM")).toBeOnTheScreen();
+});
+
+test("the details lead to the worker's timesheet, where missing time can be added", async () => {
+  await renderFeed({});
+  await openAlert();
+
+  await pressButton(/Timesheet/);
+
+  expect(await screen.findByRole("heading", { name: "Dana Whitt" })).toBeOnTheScreen();
 });
 
 test("the worker can be called from the details", async () => {
