@@ -83,7 +83,7 @@ test("crew mode records the meal of a worker with no phone, with no network", as
   await page.getByRole("button", { name: "Ana Reyes Start" }).click();
   await page.getByRole("radio", { name: "End break" }).click();
   await page.getByRole("button", { name: "Ana Reyes End" }).click();
-  await expect(page.getByRole("button", { name: "3 items waiting to sync" })).toBeVisible();
+  await expect(page.getByText("Ana Reyes is back")).toBeVisible();
   await device.setConnected(true);
 
   await expect

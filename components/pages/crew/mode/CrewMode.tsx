@@ -56,7 +56,7 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
     );
   }
 
-  // A break has no face check, so its rows keep their positions, or a double tap would punch the next worker.
+  // A break has no face check, so a punch must not move any row, or the next tap could hit another worker.
   const isPrompted = (member: CrewMember) =>
     isBreakPunch(punchType) ? isOnClock(member) : isExpectedPunch(member, punchType);
   const workers = members
@@ -132,7 +132,7 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
             )}
             header={
               <>
-                <SyncBanner />
+                {!isBreakPunch(punchType) && <SyncBanner />}
                 {punchType === "clock_in" && clockInCard}
               </>
             }
