@@ -1,4 +1,5 @@
 import pytest
+from django.core.cache import caches
 from rest_framework.authtoken.models import Token
 from rest_framework.test import APIClient
 
@@ -14,6 +15,7 @@ from projects.tests.factories import ProjectFactory
 def isolate_external_state(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     redis_breaker.close()
+    caches["rate_limits"].clear()
 
 
 @pytest.fixture

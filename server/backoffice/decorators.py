@@ -22,6 +22,7 @@ from accounts.roles import Role
 from backoffice.errors import render_error
 from backoffice.responses import redirect_browser
 from common.errors import InvalidInputError, NotFoundError, ServiceError
+from common.throttling import enforce_rate_limits
 
 View = Callable[..., HttpResponseBase]
 
@@ -31,7 +32,7 @@ WEB_MIDDLEWARE = [CSPMiddleware, SessionMiddleware, CsrfViewMiddleware, Authenti
 
 def public_view(view: View) -> View:
     """Serve `view` to anyone, in the browser's language."""
-    handler = _render_errors(view)
+    handler = _render_errors(_limit_rate(view))
     for middleware_class in reversed(WEB_MIDDLEWARE):
         handler = decorator_from_middleware(middleware_class)(handler)
 
@@ -66,6 +67,14 @@ def admin_view(view: View) -> View:
     @wraps(view)
     def handle_request(request: HttpRequest, **kwargs: Any) -> HttpResponseBase:
         require_role(get_actor(request), Role.ADMIN)
+        return view(request, **kwargs)
+
+    return handle_request
+
+
+def _limit_rate(view: View) -> View:
+    def handle_request(request: HttpRequest, **kwargs: Any) -> HttpResponseBase:
+        enforce_rate_limits(request)
         return view(request, **kwargs)
 
     return handle_request

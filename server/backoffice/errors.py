@@ -25,6 +25,7 @@ SHARED_ERROR_MESSAGES: dict[str, StrOrPromise] = {
     "min_value": _("This number is too low."),
     "not_found": _("This does not exist, or it has been removed."),
     "required": _("This is required."),
+    "throttled": _("Too many tries. Wait a minute and try again."),
     "unknown_project": _("That project no longer exists."),
     "unknown_user": _("That person is not in your company."),
 }

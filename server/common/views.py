@@ -18,6 +18,8 @@ class HealthSerializer(serializers.Serializer[Health]):
 class HealthView(APIView):
     authentication_classes = []
     permission_classes = [AllowAny]
+    # A phone takes a refusal of this route for being offline.
+    throttle_classes = []
 
     @extend_schema(responses=HealthSerializer)
     def get(self, request: Request) -> Response:

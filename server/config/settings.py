@@ -57,6 +57,8 @@ MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "common.middleware.NoStoreMiddleware",
 ]
+# These checks only search MIDDLEWARE for the framing and CSRF protections, which every web view has.
+SILENCED_SYSTEM_CHECKS = ["security.W002", "security.W003"]
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
@@ -72,11 +74,28 @@ LANGUAGES = [("en", "English"), ("es", "Español")]
 REQUIRE_HTTPS = env.bool("REQUIRE_HTTPS", default=True)
 SECURE_SSL_REDIRECT = REQUIRE_HTTPS
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 3600
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = REQUIRE_HTTPS
 CSRF_COOKIE_SECURE = REQUIRE_HTTPS
 CORS_ALLOW_ALL_ORIGINS = env.bool("CORS_ALLOW_ALL_ORIGINS", default=False)
 # The app reads the server time from this header.
 CORS_EXPOSE_HEADERS = ["Date"]
+
+# Request limits. Each process counts requests in its own memory, so a punch needs neither Redis nor a query for it.
+
+MAX_BODY_BYTES = DATA_UPLOAD_MAX_MEMORY_SIZE = 4 * 1024 * 1024
+MAX_FILE_BODY_BYTES = 11 * 1024 * 1024
+
+CACHES = {
+    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
+    "rate_limits": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "rate_limits",
+        "OPTIONS": {"MAX_ENTRIES": 50_000},
+    },
+}
 
 # PostgreSQL. Persistent connections leak under ASGI, so requests borrow from a pool.
 
@@ -187,12 +206,16 @@ CONTENT_SECURITY_POLICY = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.CompanyTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["accounts.permissions.IsActiveCompanyMember"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["common.parsers.DepthLimitedJSONParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "common.negotiation.FirstRendererNegotiation",
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "common.pagination.CursorPagination",
     "DEFAULT_SCHEMA_CLASS": "common.schema.ErrorResponseSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["common.throttling.AddressThrottle", "common.throttling.UserThrottle"],
+    "DEFAULT_THROTTLE_RATES": {"anon": "300/min", "user": "3000/min"},
+    # DRF ignores X-Forwarded-For. uvicorn applies that header, and only from FORWARDED_ALLOW_IPS.
+    "NUM_PROXIES": 0,
     "EXCEPTION_HANDLER": "common.exception_handler.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",

@@ -9,6 +9,7 @@
 {% block body %}
 <body data-csrf-token="{{ csrf_token }}"
       data-network-error="{% translate 'Hourbeam could not be reached. Check your connection and try again.' %}"
+      data-size-error="{% translate 'This file is too large. Choose a smaller one.' %}"
       data-server-error="{% translate 'Hourbeam had a problem. Try again in a minute.' %}"
       data-discard-question="{% translate 'Discard what you entered?' %}">
   <a class="skip-link button primary" href="#page">{% translate "Skip to content" %}</a>

@@ -2,8 +2,9 @@ import { fetchCurrentPage, replaceFragment } from "./fragments.js";
 import { showError, showToast } from "./toasts.js";
 
 const STATUS_CONFLICT = 409;
+const STATUS_CONTENT_TOO_LARGE = 413;
 
-const { csrfToken, networkError, serverError } = document.body.dataset;
+const { csrfToken, networkError, serverError, sizeError } = document.body.dataset;
 
 async function refreshPage() {
   const page = await fetchCurrentPage();
@@ -19,7 +20,8 @@ document.addEventListener("htmx:configRequest", ({ detail }) => {
 document.addEventListener("htmx:sendError", () => showError(networkError));
 
 document.addEventListener("htmx:responseError", ({ detail: { xhr } }) => {
-  showError(xhr.getResponseHeader("X-Error-Code") ? xhr.responseText : serverError);
+  const defaultMessage = xhr.status === STATUS_CONTENT_TOO_LARGE ? sizeError : serverError;
+  showError(xhr.getResponseHeader("X-Error-Code") ? xhr.responseText : defaultMessage);
   if (xhr.status === STATUS_CONFLICT) {
     refreshPage().catch(() => showError(networkError));
   }
