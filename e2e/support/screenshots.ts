@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { createInstance, type TFunction } from "i18next";
 
 import demoLogins from "@/dev/demo/logins.json";
@@ -17,7 +17,7 @@ import { clearInbox } from "./mail";
 import { MIN_OFFICE_WIDTH, OFFICE_VIEWPORT } from "./office";
 import type { App } from "./preview";
 
-export { expect } from "@playwright/test";
+export { expect };
 
 // Reanimated animates from JavaScript, which Playwright can neither disable nor await.
 const ANIMATION_DURATION_MS = 600;
@@ -84,11 +84,12 @@ export const test = baseTest.extend<Fixtures>({
     });
   },
 
-  saveScreenshot: async ({}, provideFixture, { file, project }) => {
+  saveScreenshot: async ({ t }, provideFixture, { file, project }) => {
     await provideFixture(async (page, name) => {
       const fileName = `${path.basename(file, ".spec.ts")}-${name}.png`;
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
+      expect(await page.getByText(t("common.crash.message")).count(), `${fileName} shows the error boundary`).toBe(0);
     });
   },
 });
