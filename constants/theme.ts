@@ -33,7 +33,7 @@ const colors = {
 const fonts = { regular: "Roboto_400Regular", medium: "Roboto_500Medium", bold: "Roboto_700Bold" } as const;
 
 const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 64 },
+  display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 64, letterSpacing: -1.5 },
   headline: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   amount: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },

@@ -18,6 +18,8 @@ type ListRowProps = Pick<AccessibilityProps, "role" | "aria-checked" | "aria-lab
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Puts `trailing` below the labels at every text size. */
+  isTrailingStacked?: boolean;
   onPress?: () => void;
   chevron?: "right" | "down" | "none";
 };
@@ -29,11 +31,13 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  isTrailingStacked = false,
   onPress,
   chevron = onPress ? "right" : "none",
   ...accessibilityProps
 }: ListRowProps) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE && accessibilityProps.role === undefined;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = isTrailingStacked || (fontScale >= STACKED_FONT_SCALE && accessibilityProps.role === undefined);
   const hasTrailing = Boolean(trailing);
   const hasSubtitle = Boolean(subtitle);
   const rowStyle = [styles.row, hasSubtitle && styles.twoLineRow];

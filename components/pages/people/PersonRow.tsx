@@ -30,6 +30,7 @@ export function PersonRow({ user }: PersonRowProps) {
       title={name}
       subtitle={describeJob(user)}
       trailing={status && <StatusChip label={t(`people.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+      isTrailingStacked
       onPress={() => navigation.navigate("Person", { userId: user.id })}
     />
   );
