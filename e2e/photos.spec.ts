@@ -9,9 +9,10 @@ import {
   chooseCategory,
   downloadImage,
   getPhotoTiles,
-  importFiles,
+  importFile,
   isRedPixel,
   listPhotos,
+  readPixels,
   savePhoto,
   startPhoto,
   toPagePoint,
@@ -73,7 +74,7 @@ test("a 4032 × 3024 library photo with EXIF orientation 6 is stored upright at 
   const { page } = await openApp(worker, "/photos");
   // Orientation 6 turns the stored left half into the top half.
   const redHalf = sharp({ create: { width: 2016, height: 3024, channels: 3, background: "red" } });
-  await importFiles(
+  await importFile(
     page,
     await redHalf.extend({ right: 2016, background: "blue" }).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   );
@@ -87,11 +88,26 @@ test("a 4032 × 3024 library photo with EXIF orientation 6 is stored upright at 
   expect([await isRedPixel(original, [0.9, 0.25]), await isRedPixel(original, [0.1, 0.75])]).toEqual([true, false]);
 });
 
+test("a transparent PNG is stored on white", async ({ company, openApp }) => {
+  const { worker } = await createAssignedWorker(company);
+  const { page } = await openApp(worker, "/photos");
+  const redHalf = sharp({ create: { width: 100, height: 100, channels: 4, background: "red" } });
+  await importFile(page, await redHalf.extend({ right: 100, background: "transparent" }).png().toBuffer(), "image/png");
+
+  await chooseCategory(page, "Other");
+  await savePhoto(page);
+
+  await expect(getPhotoTiles(page)).toBeVisible();
+  const original = await downloadImage(worker, (await listPhotos(worker))[0]!.id, "original");
+  expect(await isRedPixel(original, [0.25, 0.5])).toBe(true);
+  expect(await readPixels(original, [0.75, 0.5])).toEqual([[255, 255, 255]]);
+});
+
 test("a library file that is not an image is refused with the reason", async ({ company, openApp }) => {
   const { worker } = await createAssignedWorker(company);
   const { page } = await openApp(worker, "/photos");
 
-  await importFiles(page, Buffer.from("not an image"));
+  await importFile(page, Buffer.from("not an image"));
 
   await expect(page.getByText("The file is damaged or is not a picture.")).toBeVisible();
   await expect(page.getByText("No photos yet – tap camera")).toBeVisible();

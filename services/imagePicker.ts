@@ -3,6 +3,7 @@ export type ImageSource = "camera" | "library";
 export interface PickedImage {
   /** An unencrypted temporary file in any format. The caller passes it to `removeImage`. */
   uri: string;
+  mimeType?: string;
   exif: Record<string, unknown>;
 }
 
@@ -15,7 +16,7 @@ export interface ImagePicker {
   recoverImages(): Promise<PickedImage[]>;
   removeImage(uri: string): void;
   /** Returns the image at a file or data `uri` as an upright base64 JPEG that is never enlarged. */
-  convertToJpeg(uri: string, maxEdgePx: number): Promise<string>;
+  convertToJpeg(uri: string, maxEdgePx: number, mimeType?: string): Promise<string>;
 }
 
 export function toJpegDataUri(base64: string): string {

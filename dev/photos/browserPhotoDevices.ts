@@ -15,7 +15,7 @@ const imagePicker: ImagePicker = {
       return [{ uri: `data:image/svg+xml,${encodeURIComponent(drawCameraScene(CAMERA_WIDTH_PX))}`, exif: {} }];
     }
     const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: true });
-    return (assets ?? []).slice(0, maxCount).map(({ uri }) => ({ uri, exif: {} }));
+    return (assets ?? []).slice(0, maxCount).map(({ uri, mimeType }) => ({ uri, mimeType, exif: {} }));
   },
   recoverImages: async () => [],
   removeImage: URL.revokeObjectURL,

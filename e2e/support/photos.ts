@@ -18,14 +18,14 @@ export async function startPhoto(page: Page, category = "Progress"): Promise<voi
   await chooseCategory(page, category);
 }
 
-export async function importFiles(page: Page, ...buffers: Buffer[]): Promise<void> {
-  await chooseFiles(page.getByRole("button", { name: "Choose from library" }), buffers);
+export async function importFile(page: Page, buffer: Buffer, mimeType?: string): Promise<void> {
+  await chooseFiles(page.getByRole("button", { name: "Choose from library" }), [buffer], mimeType);
 }
 
-export async function chooseFiles(button: Locator, buffers: Buffer[]): Promise<void> {
+export async function chooseFiles(button: Locator, buffers: Buffer[], mimeType = "image/jpeg"): Promise<void> {
   const chooser = button.page().waitForEvent("filechooser");
   await button.click();
-  await (await chooser).setFiles(buffers.map((buffer) => ({ name: "photo.jpg", mimeType: "image/jpeg", buffer })));
+  await (await chooser).setFiles(buffers.map((buffer) => ({ name: "photo", mimeType, buffer })));
 }
 
 export async function chooseCategory(page: Page, category: string): Promise<void> {

@@ -14,7 +14,7 @@ const PICKER_OPTIONS: ExpoImagePicker.ImagePickerOptions = {
 };
 
 function toPickedImages({ assets }: ExpoImagePicker.ImagePickerResult): PickedImage[] {
-  return (assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? {} }));
+  return (assets ?? []).map(({ uri, mimeType, exif }) => ({ uri, mimeType, exif: exif ?? {} }));
 }
 
 /** For an unknown media type, Android returns the `content:` URI of the user's own file instead of a copy. */

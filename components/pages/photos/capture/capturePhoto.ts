@@ -17,8 +17,8 @@ export interface CaptureResult {
 }
 
 /** Resolves with null for an undecodable image. Either way the unencrypted file is deleted. */
-async function convertPickedImage(imagePicker: ImagePicker, { uri }: PickedImage): Promise<string | null> {
-  const base64 = await imagePicker.convertToJpeg(uri, MAX_EDGE_PX).catch(() => null);
+async function convertPickedImage(imagePicker: ImagePicker, { uri, mimeType }: PickedImage): Promise<string | null> {
+  const base64 = await imagePicker.convertToJpeg(uri, MAX_EDGE_PX, mimeType).catch(() => null);
   imagePicker.removeImage(uri);
   return base64;
 }
