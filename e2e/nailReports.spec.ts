@@ -27,7 +27,7 @@ async function startFailedReport(page: Page) {
 }
 
 async function addPhoto(page: Page) {
-  await clickButton(page, "Add photo");
+  await clickButton(page, /^Add photo/);
   await clickButton(page, "Take photo");
   await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
 }
@@ -107,4 +107,27 @@ test("an unsaved report keeps its text and photo through an offline restart", as
 
   await expect(page.getByLabel("Observed spacing")).toHaveValue("5 1/2");
   await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
+});
+
+test("a rejected report stays deleted once its author deletes it", async ({ company, foremanApp }) => {
+  const { page, device, launchAt } = foremanApp;
+  const [project] = (await getData(company.admin.api.GET("/projects"))).results;
+  await device.setConnected(false);
+  await startFailedReport(page);
+  await clickButton(page, "Save draft");
+  await company.admin.api.PATCH("/projects/{id}", {
+    params: { path: { id: project!.id } },
+    body: { assignedUserIds: [] },
+  });
+  await device.setConnected(true);
+
+  await clickButton(page, /grid C4.*Not accepted/);
+  await clickButton(page, "Delete draft");
+  await clickButton(page, "Delete");
+  await expect(page.getByText("Draft deleted")).toBeVisible();
+  await launchAt("/reports");
+
+  await expect(page.getByText("No nail reports yet")).toBeVisible();
+  await expect(page.getByText(/waiting to sync|not accepted/i)).toHaveCount(0);
+  await expect(page.getByText("grid C4")).toHaveCount(0);
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { QueryContent, ScreenContainer } from "@/components/layout";
 import {
-  isLocked,
+  isEditable,
   selectHasUnsavedChange,
   TicketActions,
   TicketDetails,
@@ -25,7 +25,7 @@ export function TicketScreen({ route }: RootScreenProps<"Ticket">) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   // Unsaved input stays reachable even after another phone has signed the ticket.
-  if (hasUnsavedChange || (ticket ? !isLocked(ticket) : isNew)) {
+  if (hasUnsavedChange || (ticket ? isEditable(ticket) : isNew)) {
     return (
       <TicketEditor
         key={ticketId}

@@ -27,7 +27,8 @@ export function SignaturePad({ onChange }: SignaturePadProps) {
       penColor={theme.colors.text}
       minWidth={1}
       webStyle={WEB_STYLE}
-      webviewProps={{ overScrollMode: "never" }}
+      // The library restarts a killed web view only on iOS.
+      webviewProps={{ overScrollMode: "never", onRenderProcessGone: () => canvasRef.current?.reinitialize() }}
       onEnd={() => canvasRef.current?.getData()}
       onGetData={reportStrokes}
       // The pad is blank again after the OS has restarted the web view.

@@ -35,7 +35,7 @@ test("report list without data", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.route(listUrl, (route) => release.then(() => route.abort()));
   await clickButton(page, t("common.filterByProject"));
   await page.getByRole("radio", { name: "Cherry Creek" }).click();
-  await page.getByRole("radio", { name: t("nailReports.list.filters.draft") }).click();
+  await page.getByRole("radio", { name: t("nailReports.statuses.draft") }).click();
   await saveScreenshot(page, "list-loading");
 
   releaseRequest();
@@ -59,14 +59,14 @@ test("draft", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("radio", { name: t("nailReports.results.pass"), exact: true }).click();
   await saveScreenshot(page, "editor-warning");
   await page.getByRole("radio", { name: t("nailReports.results.fail") }).click();
-  await clickButton(page, t("nailReports.editor.submit"));
+  await clickButton(page, t("reports.submit"));
   await saveScreenshot(page, "editor-photo-required");
 
   await clickButton(page, t("photos.field.add"));
   await clickButton(page, t("photos.takePhoto"));
   await expect(page.getByText(t("nailReports.errors.photo"))).toHaveCount(0);
   await saveScreenshot(page, "editor-photo");
-  await clickButton(page, t("nailReports.editor.submit"));
+  await clickButton(page, t("reports.submit"));
   await saveScreenshot(page, "editor-submission");
   await clickButton(page, t("nailReports.editor.submission.confirm"));
   await saveScreenshot(page, "report-pending");
@@ -80,7 +80,7 @@ test("draft", async ({ openDemoApp, saveScreenshot, t }) => {
     });
   });
   await device.setConnected(true);
-  await expect(page.getByText(t("nailReports.statuses.rejected"), { exact: true })).toBeVisible();
+  await expect(page.getByText(t("reports.rejected"), { exact: true })).toBeVisible();
   await saveScreenshot(page, "list-rejected");
   await clickButton(page, /west wall/);
   await saveScreenshot(page, "editor-rejected");
@@ -94,7 +94,7 @@ test("new report", async ({ openDemoApp, saveScreenshot, t }) => {
 
   await clickButton(page, t("nailReports.list.newReport"));
   await saveScreenshot(page, "editor-new");
-  await clickButton(page, t("nailReports.editor.submit"));
+  await clickButton(page, t("reports.submit"));
   await saveScreenshot(page, "editor-invalid");
   await page.getByText(t("common.choose"), { exact: true }).click();
   await page.getByRole("radio", { name: "Oak Street" }).click();

@@ -41,16 +41,26 @@ test("editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(page, t("common.done"));
   await pressButton(page, t("tickets.details.actions"));
   await saveScreenshot(page, "editor-menu");
-  await pressButton(page, t("tickets.editor.delete"));
-  await saveScreenshot(page, "editor-deletion");
+  await pressButton(page, t("tickets.editor.void"));
+  await saveScreenshot(page, "editor-voiding");
   await pressButton(page, t("common.cancel"));
   await pressButton(page, t("common.back"));
   await saveScreenshot(page, "list-unsaved");
 
   await pressButton(page, t("tickets.new"));
   await saveScreenshot(page, "editor-new");
-  await pressButton(page, t("tickets.editor.submit"));
+  await pressButton(page, t("reports.submit"));
   await saveScreenshot(page, "editor-no-lines");
+
+  await page.getByLabel(t("tickets.description")).fill("Written twice");
+  await pressButton(page, t("reports.saveDraft"));
+  await pressButton(page, "Written twice");
+  await pressButton(page, t("tickets.details.actions"));
+  await pressButton(page, t("tickets.editor.void"));
+  await pressButton(page, t("tickets.editor.void"));
+  await saveScreenshot(page, "list-voided");
+  await pressButton(page, "Written twice");
+  await saveScreenshot(page, "details-voided");
 });
 
 test("offline signature", async ({ openDemoApp, saveScreenshot, t }) => {

@@ -6,9 +6,10 @@ import { Card, Divider, StatusChip, Text } from "@/components/common";
 import { PhotoStrip } from "@/components/pages/photos";
 import { theme } from "@/constants/theme";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { joinLabels } from "@/utils/labels";
 
 import { ItemRow } from "./ItemRow";
-import { formatItemTitle, formatSpacing, joinLabels } from "./labels";
+import { formatItemTitle, formatSpacing } from "./labels";
 import type { NailItem } from "./services/api";
 
 const SPACING_NAMES = ["specSpacingIn", "observedSpacingIn"] as const;

@@ -1,6 +1,7 @@
 import { t } from "i18next";
 
 import type { IconName, Tone } from "@/components/common";
+import { joinLabels } from "@/utils/labels";
 
 import type { NailItem, NailResult } from "./services/api";
 import { formatInches } from "./spacing";
@@ -9,10 +10,6 @@ export const RESULT_STYLES: Record<NailResult, { icon: IconName; tone: Tone }> =
   pass: { icon: "check", tone: "success" },
   fail: { icon: "xmark", tone: "danger" },
 };
-
-export function joinLabels(...labels: string[]): string {
-  return labels.filter(Boolean).join(" · ");
-}
 
 export function formatReportTitle(number: number | null = null): string {
   return number === null ? t("nailReports.title") : t("nailReports.numberedTitle", { number });

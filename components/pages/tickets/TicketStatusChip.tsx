@@ -10,6 +10,7 @@ const STATUS_STYLES: Record<TicketStatus, { tone: Tone; icon?: IconName }> = {
   signed: { tone: "primary", icon: "signature" },
   approved: { tone: "success", icon: "check" },
   rejected: { tone: "danger" },
+  voided: { tone: "neutral", icon: "ban" },
 };
 
 type TicketStatusChipProps = { status: TicketStatus };

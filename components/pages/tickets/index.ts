@@ -7,7 +7,7 @@ export { NewTicketButton } from "./list/NewTicketButton";
 export { TicketList } from "./list/TicketList";
 export { useGetPricingPreviewQuery } from "./services/api";
 export { SignatureForm } from "./signature/SignatureForm";
-export { isLocked } from "./ticket";
+export { isEditable } from "./ticket";
 export { selectHasUnsavedChange } from "./ticketDrafts";
 export { useTicketSubtitle } from "./ticketLabels";
 export { useTicketPrefetch } from "./useTicketPrefetch";

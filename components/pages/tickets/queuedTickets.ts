@@ -14,8 +14,8 @@ function applyItem(ticket: Ticket | undefined, item: TicketItem, userId: string)
   if (ticket === undefined || isLocked(ticket)) {
     return ticket;
   }
-  if (item.type === "ticket_delete") {
-    return undefined;
+  if (item.type === "ticket_void") {
+    return { ...ticket, status: "voided" };
   }
   if (item.type === "ticket_submit") {
     return { ...ticket, status: "submitted" };
@@ -27,7 +27,7 @@ function applyItem(ticket: Ticket | undefined, item: TicketItem, userId: string)
     const signature = { signerEmail, signedAt, statement, strokes };
     return { ...ticket, date, description, photoIds, lines, status: "signed", signerName, signature };
   }
-  return applyChange(ticket, item, userId);
+  return { ...applyChange(ticket, item, userId), status: ticket.status === "voided" ? "draft" : ticket.status };
 }
 
 /** Returns each ticket as it will be once the queue of `userId` has synced. Of two copies, the later one counts. */
@@ -43,9 +43,7 @@ export function applyQueue(serverTickets: ServerTicket[], records: QueueRecord[]
     }
     const previousTicket = ticketsById.get(item.ticketId);
     const ticket = syncState === "rejected" ? previousTicket : applyItem(previousTicket, item, userId);
-    if (ticket === undefined) {
-      ticketsById.delete(item.ticketId);
-    } else {
+    if (ticket !== undefined) {
       ticket.hasPendingChange ||= syncState === "pending";
       ticket.hasRejectedChange ||= syncState === "rejected" && dismissalReason === undefined;
       ticketsById.set(ticket.id, ticket);

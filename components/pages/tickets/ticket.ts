@@ -36,7 +36,11 @@ export function pickContent({ projectId, date, description, photoIds, lines }: T
 }
 
 export function isLocked({ status }: Ticket): boolean {
-  return status !== "draft" && status !== "submitted";
+  return status === "signed" || status === "approved" || status === "rejected";
+}
+
+export function isEditable({ status }: Ticket): boolean {
+  return status === "draft" || status === "submitted";
 }
 
 /** Materials and equipment. Labor is priced at approval. */

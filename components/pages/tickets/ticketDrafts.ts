@@ -1,13 +1,22 @@
 import { randomUUID } from "expo-crypto";
+import type { FieldValues } from "react-hook-form";
 
 import type { AppThunk, RootState } from "@/services/redux/store";
 import { saveDraft, selectDraft, selectDrafts } from "@/services/storage/drafts";
 import type { SyncItemInput } from "@/services/sync";
 
-import { pickContent, type Ticket, type TicketContent } from "./ticket";
+import { type LineKind, pickContent, type Ticket, type TicketContent, type TicketLine } from "./ticket";
 import { applyChange, listChanges } from "./ticketChanges";
 
 export const DRAFT_KIND = "ticket.v1";
+
+export type OpenSheet = {
+  kind: LineKind;
+  /** Omitted for a new line. */
+  line?: TicketLine;
+  /** The sheet's unvalidated form values, once the user has changed one. */
+  input?: FieldValues;
+};
 
 /** The editor's values, which stay on the phone until they are saved to the sync queue. */
 export type TicketDraft = TicketContent & {
@@ -15,6 +24,7 @@ export type TicketDraft = TicketContent & {
   /** The content that the edits started from; null for a ticket that has never been saved. */
   base: TicketContent | null;
   sourceTicketId?: string;
+  openSheet: OpenSheet | null;
 };
 
 export function listDraftItems(draft: TicketDraft): SyncItemInput[] {
@@ -30,7 +40,7 @@ export function listDraftItems(draft: TicketDraft): SyncItemInput[] {
 
 export function hasUnsavedChange(draft: TicketDraft): boolean {
   const base = draft.base ?? { ...draft, description: "", photoIds: [], lines: [] };
-  return listChanges(draft.id, base, draft).length > 0;
+  return draft.openSheet?.input !== undefined || listChanges(draft.id, base, draft).length > 0;
 }
 
 /** Replays the unsaved edits on `content`, so that the editor also shows what other phones have added. */
@@ -45,7 +55,14 @@ export function copyToDraft(source: Ticket, authorId: string): AppThunk<Promise<
   return async (dispatch) => {
     const id = randomUUID();
     const lines = source.lines.map((line) => ({ ...line, id: randomUUID(), authorId }));
-    const draft: TicketDraft = { ...pickContent(source), id, lines, base: null, sourceTicketId: source.id };
+    const draft: TicketDraft = {
+      ...pickContent(source),
+      id,
+      lines,
+      base: null,
+      openSheet: null,
+      sourceTicketId: source.id,
+    };
     await dispatch(saveDraft({ kind: DRAFT_KIND, id }, draft));
     return id;
   };

@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import type { Project } from "@/services/api/types";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { joinLabels } from "@/utils/labels";
 
 import type { Ticket } from "./ticket";
 
@@ -18,5 +19,5 @@ export function useProject(projectId: string | undefined): Project | undefined {
 export function useTicketSubtitle(ticket: Ticket | undefined): string | undefined {
   const { formatShortDate } = useDateFormatter();
   const project = useProject(ticket?.projectId);
-  return ticket && [project?.name, formatShortDate(ticket.date)].filter(Boolean).join(" · ");
+  return ticket && joinLabels(project?.name, formatShortDate(ticket.date));
 }

@@ -8,15 +8,21 @@ import { selectQueueRecords } from "@/services/sync";
 import { applyQueue } from "./queuedTickets";
 import { useGetRecentTicketsQuery, useGetTicketQuery } from "./services/api";
 
+/** The tickets that the phone keeps for offline use, with its queued changes. */
+export function useRecentTickets() {
+  const userId = useCurrentUser().id;
+  const records = useAppSelector(selectQueueRecords);
+  const query = useGetRecentTicketsQuery();
+  const ticketsById = useMemo(() => applyQueue(query.data ?? [], records, userId), [query.data, records, userId]);
+  return { query, ticketsById };
+}
+
 /** Reads a ticket from the recent tickets and the queue, and requests it only when it is in neither. */
 export function useTicketQuery(ticketId: string, { isNew = false } = {}) {
   const userId = useCurrentUser().id;
   const records = useAppSelector(selectQueueRecords);
-  const recentQuery = useGetRecentTicketsQuery();
-  const recentTicket = useMemo(
-    () => applyQueue(recentQuery.data ?? [], records, userId).get(ticketId),
-    [recentQuery.data, records, ticketId, userId],
-  );
+  const { query: recentQuery, ticketsById } = useRecentTickets();
+  const recentTicket = ticketsById.get(ticketId);
 
   const isRequested = recentTicket === undefined && !isNew;
   const ticketQuery = useGetTicketQuery(ticketId, { skip: !isRequested });

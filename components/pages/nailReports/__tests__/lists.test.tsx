@@ -51,7 +51,7 @@ test("the project filter hides the reports of other projects", async () => {
 test("a status filter that is first chosen offline filters the cached list", async () => {
   await renderOfflineList({ location: "Garage", status: "draft" }, { location: "Canopy" });
 
-  await pressRadio("Drafts");
+  await pressRadio("Draft");
 
   expect(await screen.findByText("Garage")).toBeOnTheScreen();
   expect(screen.queryByText("Canopy")).not.toBeOnTheScreen();
@@ -99,7 +99,7 @@ test("a rejected report is editable again and shows the reason", async () => {
   );
 
   await act(() => network.setConnected(true));
-  await pressButton(/Not accepted.*Level 3/);
+  await pressButton(/Level 3.*Not accepted/);
 
   expect(await screen.findByText("One of its photos was not accepted.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Observed spacing")).toHaveDisplayValue("6");

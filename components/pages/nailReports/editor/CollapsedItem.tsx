@@ -2,9 +2,10 @@ import { type Control, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FieldFrame, ListCard } from "@/components/common";
+import { joinLabels } from "@/utils/labels";
 
 import { ItemRow } from "../ItemRow";
-import { formatItemTitle, formatSpacing, joinLabels } from "../labels";
+import { formatItemTitle, formatSpacing } from "../labels";
 import { parseSpacing } from "../spacing";
 import { getItemResult, type ReportValues } from "./reportValues";
 

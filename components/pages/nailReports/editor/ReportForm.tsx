@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmationSheet, Notice, showToast, TextField } from "@/components/common";
 import { FormScreen, useDraftForm } from "@/components/layout";
+import { useCloseEditor } from "@/components/pages/fieldRecords";
 import { getRejectionMessage } from "@/components/pages/sync";
 import type { Project } from "@/services/api/types";
 import { useDependencies } from "@/services/dependencies";
@@ -38,6 +39,7 @@ type Confirmation = { type: "delete" } | { type: "submit"; failedCount: number }
 export function ReportForm({ reportId, defaultValues, projects, rejectionCode }: ReportFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeEditor = useCloseEditor();
   const dispatch = useAppDispatch();
   const { crashReporter } = useDependencies();
   const { form, discardDraft } = useDraftForm<ReportValues>(
@@ -58,20 +60,12 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
     }
   }
 
-  function closeEditor(message: string) {
-    showToast(message);
-    // After a double press, the second call would leave the list too.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   async function saveDraft() {
     if (!(await form.trigger("projectId", { shouldFocus: true }))) {
       return;
     }
     await enqueueReport("nail_report_save").then(
-      () => closeEditor(t("nailReports.editor.saved")),
+      () => closeEditor(t("common.saved")),
       (error: unknown) => showToast(getErrorMessage(error), "error"),
     );
   }
@@ -98,14 +92,14 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
         onPress: () => setConfirmation({ type: "delete" }),
       }}
       confirmsDiscard={false}
-      secondaryAction={{ label: t("nailReports.editor.saveDraft"), onPress: saveDraft }}
-      submitLabel={t("nailReports.editor.submit")}
+      secondaryAction={{ label: t("reports.saveDraft"), onPress: saveDraft }}
+      submitLabel={t("reports.submit")}
       onSubmit={({ items }) =>
         setConfirmation({ type: "submit", failedCount: items.filter((item) => getItemResult(item) === "fail").length })
       }
     >
       {rejectionCode !== undefined && (
-        <Notice tone="danger" title={t("nailReports.statuses.rejected")} message={getRejectionMessage(rejectionCode)} />
+        <Notice tone="danger" title={t("reports.rejected")} message={getRejectionMessage(rejectionCode)} />
       )}
       <ReportHeaderFields control={form.control} projects={projects} />
       {projectId === "" ? (

@@ -29,7 +29,7 @@ export function ReportHeaderFields({ control, projects }: ReportHeaderFieldsProp
         label={t("nailReports.fields.project")}
         options={projects.map(({ id, name }) => ({ value: id, label: name }))}
         disabled={hasPhotos}
-        hint={hasPhotos && projects.length > 1 ? t("nailReports.editor.projectLocked") : undefined}
+        hint={hasPhotos && projects.length > 1 ? t("reports.projectFixed") : undefined}
       />
       <TextField
         control={control}

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { StatusChip } from "@/components/common";
+import { RecordCard } from "@/components/pages/fieldRecords";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
-import { formatItemTitle, formatSpacing, joinLabels } from "../labels";
-import { RecordCard } from "../RecordCard";
+import { formatItemTitle, formatSpacing } from "../labels";
 import type { LocalIssue } from "../services/localChanges";
 
 type IssueCardProps = {
@@ -32,7 +32,8 @@ export function IssueCard({ issue: { id, item, location, openedAt, projectName }
         />
       }
       description={`${formatItemTitle(item)}\n${item.note || measurement}`}
-      caption={joinLabels(formatShortDate(openedAt), projectName)}
+      projectName={projectName}
+      caption={formatShortDate(openedAt)}
       onPress={() => navigation.navigate("NailIssue", { issueId: id })}
     />
   );

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common";
-import { GroupedList, QueryContent, ScreenContainer, useFileSharing } from "@/components/layout";
+import { GroupedList, QueryContent, ScreenContainer } from "@/components/layout";
+import { usePdfSharing } from "@/components/pages/fieldRecords";
 
 import { ItemCard } from "../ItemCard";
 import { formatReportTitle } from "../labels";
@@ -17,21 +18,13 @@ type NailReportDetailsProps = {
 export function NailReportDetails({ reportId }: NailReportDetailsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shareFile, isSharing } = useFileSharing();
   const query = useNailReport(reportId);
   const { number, projectName, status } = query.currentData ?? {};
   const title = formatReportTitle(number);
+  const { shareAction, isSharing } = usePdfSharing({ url: `/nail-reports/${reportId}/pdf`, title });
 
   const shareButton = status === "submitted" && (
-    <Button
-      icon="file-pdf"
-      label={t("nailReports.details.sharePdf")}
-      isLoading={isSharing}
-      disabled={number === null}
-      onPress={() =>
-        shareFile({ url: `/nail-reports/${reportId}/pdf`, fileName: `${title}.pdf`, mimeType: "application/pdf" })
-      }
-    />
+    <Button {...shareAction} isLoading={isSharing} disabled={number === null} />
   );
 
   function renderItem([index, item]: [number, NailItem]) {

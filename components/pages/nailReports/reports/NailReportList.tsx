@@ -38,7 +38,10 @@ export function NailReportList({ projectId }: NailReportListProps) {
   return (
     <>
       <FilterChips
-        options={STATUS_FILTERS.map((value) => ({ value, label: t(`nailReports.list.filters.${value}`) }))}
+        options={STATUS_FILTERS.map((value) => ({
+          value,
+          label: t(value === "all" ? "reports.allStatuses" : `nailReports.statuses.${value}`),
+        }))}
         value={statusFilter}
         onChange={setStatusFilter}
       />

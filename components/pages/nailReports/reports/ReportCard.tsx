@@ -3,23 +3,17 @@ import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
 import { type IconName, StatusChip, Text, type Tone } from "@/components/common";
+import { RecordCard } from "@/components/pages/fieldRecords";
 import { useCurrentUser } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { joinLabels } from "@/utils/labels";
 
-import { joinLabels } from "../labels";
-import { RecordCard } from "../RecordCard";
 import { listReportIssues, type LocalReport } from "../services/localChanges";
 
 const STATUS_STYLES = {
   draft: { tone: "neutral" },
   submitted: { tone: "primary", icon: "lock" },
-  pending: { tone: "warning", icon: "cloud-arrow-up" },
-  rejected: { tone: "danger" },
 } satisfies Record<string, { tone: Tone; icon?: IconName }>;
-
-function getDisplayStatus({ status, syncState }: LocalReport): keyof typeof STATUS_STYLES {
-  return syncState === "rejected" || (syncState === "pending" && status === "submitted") ? syncState : status;
-}
 
 function describeOutcome(report: LocalReport, t: TFunction): { text: string; tone: Tone } {
   if (report.status === "draft") {
@@ -46,17 +40,22 @@ export function ReportCard({ report, showsProject }: ReportCardProps) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { formatShortDate } = useDateFormatter();
-  const { id: reportId, number } = report;
-  const status = getDisplayStatus(report);
+  const { id: reportId, number, status, syncState } = report;
+  const location = report.location || t("nailReports.noLocation");
+  const assemblies = new Set(report.items.map(({ assembly }) => t(`nailReports.assemblies.${assembly}`)));
   const outcome = describeOutcome(report, t);
   const isEditable = report.status === "draft" && report.authorId === user.id;
 
   return (
     <RecordCard
-      title={number === null ? t("nailReports.list.title") : t("nailReports.list.numberedTitle", { number })}
+      title={number === null ? location : t("nailReports.list.numberedTitle", { number })}
       chip={<StatusChip label={t(`nailReports.statuses.${status}`)} {...STATUS_STYLES[status]} />}
-      description={report.location || t("nailReports.noLocation")}
-      caption={joinLabels(formatShortDate(report.updatedAt), showsProject ? report.projectName : report.authorName)}
+      description={number === null ? joinLabels(...assemblies) : location}
+      projectName={showsProject ? report.projectName : undefined}
+      caption={joinLabels(formatShortDate(report.updatedAt), report.authorName)}
+      isUnsaved={syncState === "unqueued"}
+      isPending={syncState === "pending"}
+      isRejected={syncState === "rejected"}
       onPress={() => navigation.navigate(isEditable ? "NailReportEditor" : "NailReport", { reportId })}
     >
       <Text variant="captionMedium" color={outcome.tone}>

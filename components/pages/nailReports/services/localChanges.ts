@@ -88,7 +88,11 @@ function applyQueuedResolution(nailItem: NailItem, { records, user }: LocalChang
 /** Returns `serverReports` as they will be after a sync, plus the editors' input, newest first. */
 export function applyReportChanges(serverReports: NailReport[], changes: LocalChanges): LocalReport[] {
   const reportsById = new Map<string, LocalReport>(serverReports.map((report) => [report.id, report]));
-  for (const record of changes.records) {
+  // Each item carries the whole report, so only the last one of a report counts.
+  const lastRecords = new Map(
+    changes.records.flatMap((record) => ("reportId" in record.item ? [[record.item.reportId, record]] : [])),
+  );
+  for (const record of lastRecords.values()) {
     applyQueueRecord(reportsById, record, changes);
   }
   for (const { id, values, updatedAt } of changes.drafts) {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { renderTicket } from "@/dev/testing/renderTicket";
 import { fillField, pressButton } from "@/dev/testing/userActions";
@@ -45,6 +46,17 @@ test("refuses a cleared pad", async () => {
   await pressButton("Sign ticket");
 
   expect(await screen.findByText("Sign in the box first.")).toBeOnTheScreen();
+});
+
+test("returns from the pad to the signer's name on Android's back gesture", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await openPad();
+  const [, lastListener] = addListener.mock.lastCall!;
+
+  await act(() => Reflect.apply(lastListener, undefined, []));
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Morgan Ellis");
 });
 
 test("signs the lines that the signer read, not one that arrived since", async () => {

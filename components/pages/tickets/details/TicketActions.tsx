@@ -12,18 +12,18 @@ import { useRejectTicketMutation } from "../services/api";
 import type { Ticket } from "../ticket";
 import { copyToDraft } from "../ticketDrafts";
 import { TicketMenu } from "../TicketMenu";
-import { usePdfSharing } from "../usePdfSharing";
+import { useTicketSharing } from "../useTicketSharing";
 import { EmailSheet } from "./EmailSheet";
 
 type TicketActionsProps = { ticket: Ticket; isMenuVisible: boolean; onCloseMenu: () => void };
 
-/** A locked ticket's main action, and the menu of all its actions. */
+/** A read-only ticket's main action, and the menu of all its actions. */
 export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const { createShareAction, isSharing } = usePdfSharing();
+  const { shareAction, isSharing } = useTicketSharing(ticket);
   const [rejectTicket] = useRejectTicketMutation();
   const [visibleSheet, setVisibleSheet] = useState<"email" | "rejection">();
   // The server cannot print or decide on a signature that it has not received.
@@ -45,8 +45,8 @@ export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActi
     label: t("tickets.email.title"),
     onPress: () => setVisibleSheet("email"),
   };
-  const shareAction = createShareAction(ticket);
-  const menuActions = hasPendingChange ? [copyAction] : [shareAction, emailAction, copyAction];
+  const pdfActions = ticket.signature ? [shareAction, emailAction] : [shareAction];
+  const menuActions = hasPendingChange ? [copyAction] : [...pdfActions, copyAction];
 
   function renderMainAction() {
     if (status === "signed" && hasRole(user, "pm")) {
@@ -66,7 +66,7 @@ export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActi
         </ButtonRow>
       );
     }
-    if (status === "rejected") {
+    if (status === "rejected" || status === "voided") {
       return <Button {...copyAction} />;
     }
     return <Button {...shareAction} isLoading={isSharing} disabled={hasPendingChange} />;

@@ -12,7 +12,7 @@ import { TicketSummary } from "./TicketSummary";
 
 type TicketDetailsProps = { ticket: Ticket };
 
-/** A signed, approved or rejected ticket. */
+/** A signed, approved, rejected or voided ticket. */
 export function TicketDetails({ ticket }: TicketDetailsProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
@@ -31,7 +31,7 @@ export function TicketDetails({ ticket }: TicketDetailsProps) {
           />
         </Card>
       )}
-      <TicketSummary content={ticket} />
+      <TicketSummary ticket={ticket} />
       {pricing && <PricingBreakdown pricing={pricing} />}
       {signature && (
         <>
@@ -55,6 +55,9 @@ function StatusNotice({ ticket }: TicketDetailsProps) {
   const { formatDateTime } = useDateFormatter();
   const { status, decidedAt, decidedByName: name, signerName, rejectionReason = "" } = ticket;
 
+  if (status === "voided") {
+    return <Notice tone="neutral" icon="ban" title={t("voided")} message={t("notBilled")} />;
+  }
   if (status === "rejected") {
     return <Notice tone="danger" title={t("rejectedBy", { name })} message={rejectionReason} />;
   }

@@ -6,16 +6,16 @@ import { PhotoStrip } from "@/components/pages/photos";
 
 import { LineRow } from "../lines/LineRow";
 import { useClockedTime } from "../lines/useClockedTime";
-import { getTotalCents, LINE_KINDS, type TicketContent } from "../ticket";
+import { getTotalCents, LINE_KINDS, type Ticket } from "../ticket";
 import { TotalRow } from "../TotalRow";
 import { WorkDescription } from "./WorkDescription";
 
-type TicketSummaryProps = { content: TicketContent };
+type TicketSummaryProps = { ticket: Ticket };
 
-export function TicketSummary({ content }: TicketSummaryProps) {
+export function TicketSummary({ ticket }: TicketSummaryProps) {
   const { t } = useTranslation();
-  const { isCovered } = useClockedTime(content);
-  const { description, lines, photoIds } = content;
+  const { isCovered } = useClockedTime(ticket);
+  const { description, lines, photoIds } = ticket;
 
   return (
     <>

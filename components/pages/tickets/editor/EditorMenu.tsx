@@ -3,15 +3,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmationSheet, type SheetVisibilityProps } from "@/components/common";
+import { useCloseEditor } from "@/components/pages/fieldRecords";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { enqueueSyncItem } from "@/services/sync";
 
 import type { Ticket } from "../ticket";
 import { type MenuAction, TicketMenu } from "../TicketMenu";
-import { usePdfSharing } from "../usePdfSharing";
+import { useTicketSharing } from "../useTicketSharing";
 
 type EditorMenuProps = SheetVisibilityProps & {
-  /** The saved ticket, if the user may share and delete it. */
+  /** The saved ticket, if the user may share and void it. */
   ticket?: Ticket;
   hasUnsavedChange: boolean;
   discardDraft: () => Promise<unknown>;
@@ -21,17 +22,19 @@ export function EditorMenu({ ticket, hasUnsavedChange, discardDraft, ...sheetPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { createShareAction } = usePdfSharing();
-  const [confirmation, setConfirmation] = useState<"discard" | "delete">();
+  const closeEditor = useCloseEditor();
+  const { shareAction } = useTicketSharing(ticket);
+  const [confirmation, setConfirmation] = useState<"discard" | "void">();
 
   async function discardAndClose() {
     await discardDraft();
     navigation.goBack();
   }
 
-  async function deleteTicket(ticketId: string) {
-    await dispatch(enqueueSyncItem({ type: "ticket_delete", ticketId }));
-    await discardAndClose();
+  async function voidTicket(ticketId: string) {
+    await dispatch(enqueueSyncItem({ type: "ticket_void", ticketId }));
+    await discardDraft();
+    closeEditor(t("tickets.details.voided"));
   }
 
   const actions: MenuAction[] = [];
@@ -42,14 +45,14 @@ export function EditorMenu({ ticket, hasUnsavedChange, discardDraft, ...sheetPro
       onPress: () => setConfirmation("discard"),
     });
   } else if (ticket && !ticket.hasPendingChange) {
-    actions.push(createShareAction(ticket));
+    actions.push(shareAction);
   }
   if (ticket) {
     actions.push({
-      icon: "trash",
+      icon: "ban",
       tone: "danger",
-      label: t("tickets.editor.delete"),
-      onPress: () => setConfirmation("delete"),
+      label: t("tickets.editor.void"),
+      onPress: () => setConfirmation("void"),
     });
   }
 
@@ -68,12 +71,12 @@ export function EditorMenu({ ticket, hasUnsavedChange, discardDraft, ...sheetPro
       />
       {ticket && (
         <ConfirmationSheet
-          isVisible={confirmation === "delete"}
+          isVisible={confirmation === "void"}
           isDestructive
-          title={t("tickets.editor.deleteTitle")}
-          message={t("tickets.editor.deleteMessage")}
-          confirmLabel={t("common.delete")}
-          onConfirm={() => deleteTicket(ticket.id)}
+          title={t("tickets.editor.voidTitle")}
+          message={t("tickets.editor.voidMessage")}
+          confirmLabel={t("tickets.editor.void")}
+          onConfirm={() => voidTicket(ticket.id)}
           onClose={() => setConfirmation(undefined)}
         />
       )}

@@ -10,9 +10,12 @@ import { useNow, useToday } from "@/services/useNow";
 
 import { useClockedTime } from "../lines/useClockedTime";
 import { HOURS_STEP, MAX_HOURS } from "../numberSchemas";
-import { type LaborLine, MAX_LINE_COUNT, type TicketContent, type TicketLine } from "../ticket";
+import type { ClockedTime } from "../services/api";
+import { type LaborLine, MAX_LINE_COUNT, type TicketLine } from "../ticket";
+import type { TicketDraft } from "../ticketDrafts";
 
-type Suggestion = { line: LaborLine; isEstimate: boolean };
+type HoursKey = "clockedHours" | "estimatedHours" | "unbilledHours";
+type Suggestion = { line: LaborLine; hoursKey: HoursKey };
 
 /** Rounding down keeps a filled line within the clocked time. */
 function roundDownToStep(minutes: number): number {
@@ -20,35 +23,45 @@ function roundDownToStep(minutes: number): number {
 }
 
 type FillLaborButtonProps = {
-  content: TicketContent;
+  draft: TicketDraft;
   onChange: (lines: TicketLine[]) => void;
 };
 
-/** Adds a line for everyone who clocked time that day and has none, and lets the foreman deselect people. */
-export function FillLaborButton({ content, onChange }: FillLaborButtonProps) {
+/** Adds a line for everyone who has unbilled time that day and no line, and lets the foreman deselect people. */
+export function FillLaborButton({ draft, onChange }: FillLaborButtonProps) {
   const { t } = useTranslation(undefined, { keyPrefix: "tickets.editor" });
   const authorId = useCurrentUser().id;
   const nowMs = useNow();
-  const isToday = useToday() === content.date;
-  const { currentData: clockedTimes = [], fulfilledTimeStamp = nowMs, isError } = useClockedTime(content).query;
+  const isToday = useToday() === draft.date;
+  const { query, getMinutesOnOtherTickets } = useClockedTime(draft);
+  const { currentData: clockedTimes = [], fulfilledTimeStamp = nowMs, isError } = query;
   const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
-  const { lines } = content;
+  const { lines } = draft;
 
   const elapsedMinutes = isToday ? Math.max(differenceInMinutes(nowMs, fulfilledTimeStamp), 0) : 0;
+
+  function calculateUnbilledLabor(
+    clockedTime: ClockedTime,
+  ): ClockedTime["worker"] & { hours: number; hoursKey: HoursKey } {
+    const { worker, clockedMinutes, isClockedIn } = clockedTime;
+    const billedMinutes = getMinutesOnOtherTickets(clockedTime);
+    const hours = roundDownToStep(clockedMinutes + (isClockedIn ? elapsedMinutes : 0) - billedMinutes);
+    if (isClockedIn && (isError || elapsedMinutes > 0)) {
+      return { ...worker, hours, hoursKey: "estimatedHours" };
+    }
+    return { ...worker, hours, hoursKey: billedMinutes > 0 ? "unbilledHours" : "clockedHours" };
+  }
+
   const missingLabor = clockedTimes
     .filter(({ worker }) => !lines.some((line) => line.kind === "labor" && line.userId === worker.userId))
-    .map(({ worker, clockedMinutes, isClockedIn }) => ({
-      ...worker,
-      hours: roundDownToStep(clockedMinutes + (isClockedIn ? elapsedMinutes : 0)),
-      isEstimate: isClockedIn && (isError || elapsedMinutes > 0),
-    }))
+    .map(calculateUnbilledLabor)
     .filter(({ hours }) => hours > 0)
     .slice(0, Math.max(MAX_LINE_COUNT - lines.length, 0));
 
   function addMissingLabor() {
-    const additions = missingLabor.map<Suggestion>(({ isEstimate, ...labor }) => ({
+    const additions = missingLabor.map<Suggestion>(({ hoursKey, ...labor }) => ({
       line: { ...labor, id: randomUUID(), kind: "labor", rateClass: "", authorId },
-      isEstimate,
+      hoursKey,
     }));
     setSuggestions(additions);
     onChange([...lines, ...additions.map(({ line }) => line)]);
@@ -69,10 +82,10 @@ export function FillLaborButton({ content, onChange }: FillLaborButtonProps) {
         isMultiple
         isVisible={suggestions.length > 0}
         title={t("fillLaborTitle")}
-        options={suggestions.map(({ line: { id, name, hours }, isEstimate }) => ({
+        options={suggestions.map(({ line: { id, name, hours }, hoursKey }) => ({
           value: id,
           label: name,
-          description: t(isEstimate ? "estimatedHours" : "clockedHours", { hours }),
+          description: t(hoursKey, { hours }),
         }))}
         selectedValues={lines.map(({ id }) => id)}
         onSelect={toggleLine}

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
-import { Fragment, useState } from "react";
-import { useController, type UseFormReturn } from "react-hook-form";
+import { Fragment } from "react";
+import { type FieldValues, useController, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FieldFrame, ListCard, SectionHeading, showToast } from "@/components/common";
@@ -14,29 +14,33 @@ import type { LineFields } from "../lines/LineSheet";
 import { MaterialSheet } from "../lines/MaterialSheet";
 import { useClockedTime } from "../lines/useClockedTime";
 import { useGetTicketOptionsQuery } from "../services/api";
-import { LINE_KINDS, type LineKind, MAX_LINE_COUNT, type TicketContent, type TicketLine } from "../ticket";
+import { LINE_KINDS, type LineKind, MAX_LINE_COUNT, type TicketLine } from "../ticket";
 import { upsertLine } from "../ticketChanges";
-import type { TicketDraft } from "../ticketDrafts";
+import type { OpenSheet, TicketDraft } from "../ticketDrafts";
 import { FillLaborButton } from "./FillLaborButton";
 
 type LinesFieldProps = {
   form: UseFormReturn<TicketDraft>;
   /** The form's current values. */
-  content: TicketContent;
+  draft: TicketDraft;
 };
 
-export function LinesField({ form, content }: LinesFieldProps) {
+export function LinesField({ form, draft }: LinesFieldProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const {
     field: { ref, onChange },
     fieldState,
   } = useController({ control: form.control, name: "lines" });
-  const { projectId, lines } = content;
+  const { projectId, lines, openSheet: sheet } = draft;
   const { currentData: options } = useGetTicketOptionsQuery(projectId, { skip: projectId === "" });
-  const { isCovered } = useClockedTime(content);
-  const [sheet, setSheet] = useState<{ kind: LineKind; line?: TicketLine }>();
+  const { isCovered } = useClockedTime(draft);
   const editedLine = sheet?.line;
+
+  // The sheet is one of the form's values, so that its input is stored with the draft.
+  function setSheet(openSheet: OpenSheet | null) {
+    form.setValue("openSheet", openSheet);
+  }
 
   function setLines(nextLines: TicketLine[]) {
     onChange(nextLines);
@@ -57,7 +61,7 @@ export function LinesField({ form, content }: LinesFieldProps) {
 
   function removeLine() {
     setLines(lines.filter(({ id }) => id !== editedLine?.id));
-    setSheet(undefined);
+    setSheet(null);
   }
 
   function renderLine(line: TicketLine) {
@@ -74,9 +78,11 @@ export function LinesField({ form, content }: LinesFieldProps) {
 
   const sheetProps = {
     options,
+    input: sheet?.input,
+    onInput: (input: FieldValues) => setSheet(sheet && { ...sheet, input }),
     onSave: saveLine,
     onRemove: editedLine && removeLine,
-    onClose: () => setSheet(undefined),
+    onClose: () => setSheet(null),
   };
 
   return (
@@ -93,7 +99,7 @@ export function LinesField({ form, content }: LinesFieldProps) {
             }}
           />
           <ListCard>{lines.filter((line) => line.kind === kind).map(renderLine)}</ListCard>
-          {kind === "labor" && <FillLaborButton content={content} onChange={setLines} />}
+          {kind === "labor" && <FillLaborButton draft={draft} onChange={setLines} />}
         </Fragment>
       ))}
       {sheet?.kind === "labor" && (

@@ -27,7 +27,7 @@ export function ProjectField({ form, draft: { projectId, photoIds } }: ProjectFi
       control={form.control}
       name="projectId"
       label={t("tickets.project")}
-      hint={hasPhotos ? t("tickets.editor.projectFixed") : undefined}
+      hint={hasPhotos ? t("reports.projectFixed") : undefined}
       disabled={hasPhotos}
       options={projects.map(({ id, name }) => ({ value: id, label: name }))}
     />

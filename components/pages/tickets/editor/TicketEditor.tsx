@@ -41,7 +41,7 @@ export function TicketEditor(props: TicketEditorProps) {
   const canManage = isForeman && !isClosed;
   const nextAction = isSubmitted
     ? { label: t("tickets.editor.getSignature"), onPress: openSignature }
-    : { label: t("tickets.editor.submit"), onPress: submitTicket };
+    : { label: t("reports.submit"), onPress: submitTicket };
   const managedTicket = canManage ? ticket : undefined;
   const isUnsaved = hasUnsavedChange(draft);
   const menuAction = { icon: "ellipsis", label: t("tickets.details.actions"), onPress: () => setIsMenuVisible(true) };
@@ -53,7 +53,7 @@ export function TicketEditor(props: TicketEditorProps) {
       <ButtonRow>
         <Button
           variant={canManage ? "secondary" : "primary"}
-          label={t(canManage && !isSubmitted ? "tickets.editor.saveDraft" : "common.save")}
+          label={t(canManage && !isSubmitted ? "reports.saveDraft" : "common.save")}
           disabled={isSubmitting}
           onPress={saveTicket}
         />
@@ -81,7 +81,7 @@ export function TicketEditor(props: TicketEditorProps) {
       ) : (
         <WorkDescription description={draft.description} />
       )}
-      <LinesField form={form} content={draft} />
+      <LinesField form={form} draft={draft} />
       {isForeman ? (
         <PhotoField
           control={form.control}

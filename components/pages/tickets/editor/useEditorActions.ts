@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { showToast, useFormSubmission } from "@/components/common";
+import { useFormSubmission } from "@/components/common";
+import { useCloseEditor } from "@/components/pages/fieldRecords";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { enqueueSyncItem } from "@/services/sync";
 
@@ -11,12 +12,8 @@ import type { useTicketForm } from "./useTicketForm";
 export function useEditorActions({ form, draft, enqueueDraft }: ReturnType<typeof useTicketForm>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeEditor = useCloseEditor();
   const dispatch = useAppDispatch();
-
-  function closeEditor(message: string) {
-    showToast(message);
-    navigation.goBack();
-  }
 
   function runIfLinesExist(submitForm: () => Promise<void>) {
     if (draft.lines.length === 0) {

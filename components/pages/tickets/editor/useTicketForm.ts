@@ -10,7 +10,14 @@ import { enqueueSyncItem } from "@/services/sync";
 import { useToday } from "@/services/useNow";
 
 import { pickContent, type Ticket, type TicketContent, type TicketLine } from "../ticket";
-import { DRAFT_KIND, hasUnsavedChange, listDraftItems, rebaseDraft, type TicketDraft } from "../ticketDrafts";
+import {
+  DRAFT_KIND,
+  hasUnsavedChange,
+  listDraftItems,
+  type OpenSheet,
+  rebaseDraft,
+  type TicketDraft,
+} from "../ticketDrafts";
 
 const draftSchema = z.object({
   id: z.string(),
@@ -22,6 +29,7 @@ const draftSchema = z.object({
   lines: z.custom<TicketLine[]>(),
   base: z.custom<TicketContent | null>(),
   sourceTicketId: z.string().optional(),
+  openSheet: z.custom<OpenSheet | null>(),
 });
 
 export type TicketFormOptions = {
@@ -41,7 +49,17 @@ export function useTicketForm({ ticketId, ticket, projectId = "" }: TicketFormOp
     { kind: DRAFT_KIND, id: ticketId },
     {
       resolver: zodResolver(draftSchema),
-      defaultValues: { id: ticketId, projectId, date: today, description: "", photoIds: [], lines: [], ...base, base },
+      defaultValues: {
+        id: ticketId,
+        projectId,
+        date: today,
+        description: "",
+        photoIds: [],
+        lines: [],
+        ...base,
+        base,
+        openSheet: null,
+      },
     },
   );
   const draft = useWatch({ control: form.control }) as TicketDraft;

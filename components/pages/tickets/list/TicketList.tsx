@@ -12,7 +12,7 @@ import type { TicketStatus } from "../ticket";
 import { TicketCard } from "./TicketCard";
 import { useTicketListQuery } from "./useTicketListQuery";
 
-const STATUSES: TicketStatus[] = ["draft", "submitted", "signed", "approved", "rejected"];
+const STATUSES: TicketStatus[] = ["draft", "submitted", "signed", "approved", "rejected", "voided"];
 
 type TicketListProps = {
   /** Omitted for all projects. */
@@ -28,7 +28,7 @@ export function TicketList({ projectId }: TicketListProps) {
   const query = useTicketListQuery({ projectId, status: status ?? undefined });
 
   const statusOptions: Option<TicketStatus | null>[] = [
-    { value: null, label: t("tickets.list.all") },
+    { value: null, label: t("reports.allStatuses") },
     ...STATUSES.map((value) => ({ value, label: t(`tickets.statuses.${value}`) })),
   ];
   const audience = isForeman ? "foreman" : "worker";

@@ -67,7 +67,7 @@ export function SignatureForm(props: SignatureFormProps) {
       onSubmit={(values) => values}
       onSuccess={setSigner}
     >
-      <TicketSummary content={ticket} />
+      <TicketSummary ticket={ticket} />
       <SectionHeading title={t("tickets.signature.signer")} />
       <TextField
         control={form.control}

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
-import { Button, ButtonRow, Notice, Text, useFormSubmission } from "@/components/common";
+import { Button, ButtonRow, Notice, Text, useFormSubmission, useHardwareBack } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
 import { theme } from "@/constants/theme";
 import { useDependencies } from "@/services/dependencies";
@@ -43,6 +43,8 @@ export function SignatureStep({ signerName, lines, statement, onSign, onBack }: 
     t("tickets.laborHours", { count: getLaborHours(lines) }),
     t("tickets.signature.amount", { amount: formatMoney(getTotalCents(lines)) }),
   ];
+
+  useHardwareBack(onBack);
 
   function clearPad() {
     form.reset();

@@ -8,6 +8,6 @@
       <p class="multiline">{{ ticket.rejection_reason }}</p>
     </div>
   </div>
-{% elif not ticket.is_locked %}
+{% elif ticket.status == "draft" or ticket.status == "submitted" %}
   <p class="notice tone-primary">{% icon "circle-info" %}{% translate "You can price and approve this ticket once the customer has signed it in the app." %}</p>
 {% endif %}

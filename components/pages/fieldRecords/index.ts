@@ -1,0 +1,3 @@
+export { RecordCard } from "./RecordCard";
+export { useCloseEditor } from "./useCloseEditor";
+export { usePdfSharing } from "./usePdfSharing";
