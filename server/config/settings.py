@@ -104,6 +104,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # Caps the backoff between connection attempts, which would otherwise outlast an outage by minutes.
+    "reconnect_timeout": 5,
 }
 
 # Redis. Publishing has a short timeout because it runs inside requests.

@@ -37,16 +37,11 @@ class HttpClient:
 
     @contextmanager
     def open_socket(self):
-        """Yield a function that returns the next message of a subscribed WebSocket."""
         subprotocols = ["hourbeam", f"token.{self._token}"]
         url = f"ws://{self._address}/live"
         with connect(url, subprotocols=subprotocols, proxy=None, open_timeout=TIMEOUT_S) as websocket:
-
-            def receive_message():
-                return json.loads(websocket.recv(TIMEOUT_S))
-
-            assert receive_message() == {"type": "subscribed"}
-            yield receive_message
+            assert json.loads(websocket.recv(TIMEOUT_S)) == {"type": "subscribed"}
+            yield websocket
 
 
 class NetworkPhone(Phone):
