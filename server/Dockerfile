@@ -13,4 +13,4 @@ COPY --from=dependencies /app/.venv .venv
 COPY . .
 USER hourbeam
 EXPOSE 8000
-CMD ["uvicorn", "config.asgi:application", "--host", "0.0.0.0", "--lifespan", "off"]
+CMD ["uvicorn", "config.asgi:application", "--host", "0.0.0.0", "--lifespan", "off", "--ws-max-size", "1024"]
