@@ -13,6 +13,12 @@ def acquire_advisory_lock(name: str) -> None:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [name])
 
 
+def count_connection_borrowers() -> int:
+    """Return how many threads of this process hold or wait for a pooled connection. Runs no SQL."""
+    stats = connection.pool.get_stats()  # type: ignore[attr-defined]
+    return stats["pool_size"] - stats["pool_available"] + stats["requests_waiting"]
+
+
 def save_changes(record: models.Model, changes: Mapping[str, object]) -> None:
     """Write only the columns in `changes`, so that a concurrent update of another column is kept."""
     for field_name, value in changes.items():

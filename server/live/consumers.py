@@ -84,6 +84,9 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
             subscription.includes_change(topic, scope_ids) or subscription.is_outdated_by_change(topic, scope_ids)
         )
 
+    def is_access_affected_by_change(self, topic: Topic, scope_ids: set[str]) -> bool:
+        return self._subscription is not None and self._subscription.is_outdated_by_change(topic, scope_ids)
+
     async def handle_change(self, topic: Topic, scope_ids: set[str]) -> bool:
         subscription = self._subscription
         if subscription is None:
