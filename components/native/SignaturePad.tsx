@@ -15,6 +15,10 @@ const WEB_STYLE = `
 export function SignaturePad({ onChange }: SignaturePadProps) {
   const canvasRef = useRef<SignatureViewRef>(null);
 
+  function requestStrokes() {
+    canvasRef.current?.getData();
+  }
+
   function reportStrokes(json: string) {
     const pointGroups: PointGroup[] = JSON.parse(json);
     const strokes = pointGroups.map(({ points }) => points.map(({ x, y }) => [Math.round(x), Math.round(y)]));
@@ -27,9 +31,14 @@ export function SignaturePad({ onChange }: SignaturePadProps) {
       penColor={theme.colors.text}
       minWidth={1}
       webStyle={WEB_STYLE}
-      // The library restarts a killed web view only on iOS.
-      webviewProps={{ overScrollMode: "never", onRenderProcessGone: () => canvasRef.current?.reinitialize() }}
-      onEnd={() => canvasRef.current?.getData()}
+      webviewProps={{
+        overScrollMode: "never",
+        // The library keeps the ink of an interrupted stroke, but does not call `onEnd` for it.
+        onTouchCancel: requestStrokes,
+        // The library restarts a killed web view only on iOS.
+        onRenderProcessGone: () => canvasRef.current?.reinitialize(),
+      }}
+      onEnd={requestStrokes}
       onGetData={reportStrokes}
       // The pad is blank again after the OS has restarted the web view.
       onLoadEnd={() => onChange([])}
