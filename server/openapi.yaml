@@ -739,7 +739,7 @@ paths:
       responses:
         '200':
           content:
-            application/octet-stream:
+            '*/*':
               schema:
                 type: string
                 format: binary
@@ -5951,6 +5951,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 20000
         shiftStart:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
@@ -5964,6 +5965,7 @@ components:
             type: integer
             maximum: 7
             minimum: 1
+          maxItems: 7
         noWorkDates:
           type: array
           items:
@@ -6054,6 +6056,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 20000
     PayRate:
       type: object
       properties:
@@ -6526,6 +6529,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 20000
         shiftStart:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
@@ -6539,6 +6543,7 @@ components:
             type: integer
             maximum: 7
             minimum: 1
+          maxItems: 7
         noWorkDates:
           type: array
           items:
@@ -8426,6 +8431,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 20000
       required:
       - firstName
       - lastName
