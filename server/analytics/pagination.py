@@ -14,7 +14,6 @@ class ListPagination(CursorPagination):
         start = cursor.offset if cursor else 0
         self.end = start + (self.get_page_size(request) or self.page_size)
         self.has_next = self.end < len(queryset)
-        self.base_url = request.build_absolute_uri()
         return queryset[start : self.end]
 
     def get_next_link(self) -> str | None:

@@ -1,5 +1,7 @@
 """Errors that service functions raise. The API and the web platform turn them into responses."""
 
+MAX_DETAIL_LENGTH = 1000
+
 
 class ServiceError(Exception):
     """A refusal with a stable `code` and a technical `detail`.
@@ -12,7 +14,8 @@ class ServiceError(Exception):
     def __init__(self, code: str, detail: str, fields: dict[str, str] | None = None) -> None:
         super().__init__(detail)
         self.code = code
-        self.detail = detail
+        # A detail can quote the input, with characters that PostgreSQL and UTF-8 refuse.
+        self.detail = detail.replace("\0", "\\0").encode(errors="backslashreplace").decode()[:MAX_DETAIL_LENGTH]
         self.fields = fields or {}
 
 

@@ -2,13 +2,14 @@ import logging
 from typing import Any
 
 from botocore.exceptions import BotoCoreError, ClientError
+from django.core.exceptions import SuspiciousOperation
 from django.db import InterfaceError, OperationalError
 from django.http import Http404
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from common.errors import NotFoundError, ServiceError, UnavailableError
+from common.errors import InvalidInputError, NotFoundError, ServiceError, UnavailableError
 from common.validation import convert_validation_error
 
 logger = logging.getLogger(__name__)
@@ -23,6 +24,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
             return _create_response(convert_validation_error(exception))
         case Http404():
             return _create_response(NotFoundError("not_found", str(exception)))
+        case SuspiciousOperation():
+            return _create_response(InvalidInputError("invalid_input", str(exception)))
         case OperationalError() | InterfaceError():
             logger.exception("Database request failed")
             return _create_response(UnavailableError("database_unavailable", "PostgreSQL did not answer"))

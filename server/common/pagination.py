@@ -1,8 +1,11 @@
 from typing import Any
-from urllib.parse import parse_qs, urlsplit
 
+from django.core.signing import BadSignature, Signer
 from rest_framework import pagination
+from rest_framework.request import Request
 from rest_framework.response import Response
+
+from common.errors import InvalidFieldError
 
 
 class CursorPagination(pagination.CursorPagination):
@@ -11,16 +14,24 @@ class CursorPagination(pagination.CursorPagination):
     page_size = 50
     page_size_query_param = "pageSize"
     max_page_size = 200
-    # Rows that tie on the first ordering field are paged by offset, and a whole company can share one clock-in time.
-    offset_cutoff = 100_000
 
     def get_ordering(self, request: Any, queryset: Any, view: Any) -> tuple[str, ...]:
         return tuple(view.ordering)
 
+    def decode_cursor(self, request: Request) -> pagination.Cursor | None:
+        """Accept only a cursor that this list issued, because DRF filters by its position without validating it."""
+        self.signer = Signer(salt=f"cursor:{request.path}")
+        signed_cursor = request.query_params.get(self.cursor_query_param)
+        try:
+            return pagination.Cursor(*self.signer.unsign_object(signed_cursor)) if signed_cursor else None
+        except BadSignature:
+            raise InvalidFieldError("cursor", "invalid", f"cursor was not issued by path={request.path}") from None
+
+    def encode_cursor(self, cursor: pagination.Cursor) -> str:
+        return self.signer.sign_object(cursor)
+
     def get_paginated_response(self, data: Any) -> Response:
-        next_link = self.get_next_link()
-        next_cursor = parse_qs(urlsplit(next_link).query)["cursor"][0] if next_link else None
-        return Response({"results": data, "nextCursor": next_cursor})
+        return Response({"results": data, "nextCursor": self.get_next_link()})
 
     def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
         return {

@@ -50,7 +50,7 @@ class ExportViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     def retry_export(self, request: Request, pk: UUID) -> Response:
         return Response(self.get_serializer(exports.retry_export(actor=get_actor(request), export_id=pk)).data)
 
-    @extend_schema(responses={(200, "application/octet-stream"): OpenApiTypes.BINARY})
+    @extend_schema(responses={(200, "*/*"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="file")
     def download_file(self, request: Request, pk: UUID) -> StreamingHttpResponse:
         return create_file_response(actor=get_actor(request), export_id=pk)

@@ -18,7 +18,7 @@ from nail_reports.models import (
 def create_spacing_field(source: str) -> serializers.DecimalField:
     return serializers.DecimalField(
         source=source,
-        max_digits=None,
+        max_digits=10,
         decimal_places=4,
         min_value=MIN_SPACING_IN,
         max_value=MAX_SPACING_IN,

@@ -16,6 +16,7 @@ from accounts.services.pay_rates import get_hourly_rate_cents
 from faces.serializers import FaceConsentSerializer
 from faces.services import FaceStatus, get_face_status
 from onboarding.services.companies import can_create_company
+from projects.serializers import MAX_ASSIGNMENT_COUNT
 
 
 class FaceStatusField(serializers.ChoiceField):
@@ -104,7 +105,7 @@ class UserInputSerializer(ProfileSerializer):
     trade = serializers.CharField(max_length=60, allow_blank=True, required=False)
     employeeNumber = serializers.CharField(source="employee_number", max_length=30, allow_blank=True, required=False)
     assignedProjectIds = serializers.ListField(
-        source="assigned_project_ids", child=serializers.UUIDField(), required=False
+        source="assigned_project_ids", child=serializers.UUIDField(), max_length=MAX_ASSIGNMENT_COUNT, required=False
     )
 
 

@@ -9,6 +9,8 @@ from accounts.roles import Role
 from accounts.serializers import RoleRestrictedSerializer
 from projects.models import MAX_NO_WORK_DATE_COUNT, MAX_RADIUS_M, MIN_RADIUS_M, Project
 
+MAX_ASSIGNMENT_COUNT = 20_000
+
 
 @extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
 class TimeOfDayField(serializers.TimeField):
@@ -61,10 +63,14 @@ class ProjectInputSerializer(serializers.Serializer):
     radiusM = serializers.IntegerField(
         source="radius_m", min_value=MIN_RADIUS_M, max_value=MAX_RADIUS_M, required=False
     )
-    assignedUserIds = serializers.ListField(source="assigned_user_ids", child=serializers.UUIDField(), required=False)
+    assignedUserIds = serializers.ListField(
+        source="assigned_user_ids", child=serializers.UUIDField(), max_length=MAX_ASSIGNMENT_COUNT, required=False
+    )
     shiftStart = TimeOfDayField(source="shift_start", required=False)
     timeZone = serializers.CharField(source="time_zone", max_length=64, required=False)
-    workdays = serializers.ListField(child=serializers.IntegerField(min_value=1, max_value=7), required=False)
+    workdays = serializers.ListField(
+        child=serializers.IntegerField(min_value=1, max_value=7), max_length=7, required=False
+    )
     noWorkDates = serializers.ListField(
         source="no_work_dates", child=serializers.DateField(), max_length=MAX_NO_WORK_DATE_COUNT, required=False
     )

@@ -25,7 +25,6 @@ from timekeeping.services.punches import NoOpenEntryError
 logger = logging.getLogger(__name__)
 
 DEACTIVATED_UPLOAD_PERIOD = timedelta(days=14)
-MAX_DETAIL_LENGTH = 1000
 MAX_ECHOED_ID_LENGTH = 100
 
 
@@ -102,8 +101,7 @@ def _reject_item(item: SyncItem, payload: Any, code: str, detail: str) -> SyncIt
         return stored_item
 
     item.code = code
-    # Validation messages quote the input, which can hold characters that PostgreSQL refuses.
-    item.detail = detail.encode("unicode_escape").decode()[:MAX_DETAIL_LENGTH]
+    item.detail = detail
     item.payload = json.dumps(payload)
     describe_rejection(item, payload)
     item.save()
