@@ -6,7 +6,7 @@ from analytics.services.daily_logs import build_daily_log
 from analytics.tests.helpers import create_project_activity
 from common.errors import AccessDeniedError
 from nail_reports.tests.factories import create_draft_report
-from tickets.services.drafts import delete_ticket
+from tickets.services.drafts import void_ticket
 from tickets.tests.factories import create_ticket
 from timekeeping.tests.factories import TimeEntryFactory
 from timekeeping.tests.helpers import TUESDAY, create_entry, parse_local_time
@@ -54,9 +54,9 @@ def test_another_days_log_is_empty(pm, project):
     assert build_daily_log(actor=pm, project_id=project.id, day=date(2026, 10, 7)).is_empty
 
 
-def test_a_deleted_draft_ticket_is_omitted(pm, project):
+def test_a_voided_ticket_is_omitted(pm, project):
     ticket = create_ticket(project)
-    delete_ticket(actor=pm, ticket_id=ticket.id)
+    void_ticket(actor=pm, ticket_id=ticket.id)
 
     assert build_daily_log(actor=pm, project_id=project.id, day=ticket.date).tickets == []
 

@@ -2,8 +2,9 @@
 
 {% block scripts %}
   <meta name="htmx-config" content='{"allowEval": false, "allowScriptTags": false, "attributesToSettle": [], "disableInheritance": true, "historyCacheSize": 0, "includeIndicatorStyles": false, "refreshOnHistoryMiss": true, "defaultSettleDelay": 0}'>
-  <script src="{% static 'django_htmx/htmx-2.min.js' %}" defer></script>
-  <script src="{% static 'office/js/main.js' %}" type="module"></script>
+  {# Rendering waits for the scripts, because a button ignores clicks until htmx has processed it. #}
+  <script src="{% static 'django_htmx/htmx-2.min.js' %}" defer blocking="render"></script>
+  <script src="{% static 'office/js/main.js' %}" type="module" blocking="render"></script>
 {% endblock %}
 
 {% block body %}

@@ -2,7 +2,7 @@
 
 {% block head %}
   <link rel="stylesheet" href="{% static 'imports/imports.css' %}">
-  <script src="{% static 'imports/fileInput.js' %}" type="module"></script>
+  <script src="{% static 'imports/fileInput.js' %}" type="module" blocking="render"></script>
 {% endblock %}
 
 {% block subtitle %}{% translate "You see a preview first. Nothing is saved until you confirm it." %}{% endblock %}

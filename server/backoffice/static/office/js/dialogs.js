@@ -2,21 +2,29 @@ const dialog = document.getElementById("dialog");
 const confirmation = document.getElementById("confirmation");
 
 let hasUnsavedInput = false;
+let pendingAction;
 
-function requestConfirmation(question) {
+function requestConfirmation(question, action) {
   document.getElementById("confirmation-question").textContent = question;
-  confirmation.returnValue = "";
+  pendingAction = action;
   confirmation.showModal();
-  return new Promise((resolve) => {
-    confirmation.addEventListener("close", () => resolve(confirmation.returnValue === "confirm"), { once: true });
-  });
 }
 
-async function cancelDialog() {
-  if (!hasUnsavedInput || (await requestConfirmation(document.body.dataset.discardQuestion))) {
+function cancelDialog() {
+  if (hasUnsavedInput) {
+    requestConfirmation(document.body.dataset.discardQuestion, () => dialog.close());
+  } else {
     dialog.close();
   }
 }
+
+// The `close` event is asynchronous, so it can arrive after the next question has opened.
+confirmation.addEventListener("submit", ({ submitter }) => {
+  confirmation.close();
+  if (submitter.value === "confirm") {
+    pendingAction();
+  }
+});
 
 dialog.addEventListener("htmx:afterSwap", ({ target }) => {
   if (target !== dialog) {
@@ -49,12 +57,10 @@ dialog.addEventListener("keydown", (event) => {
 
 document.addEventListener("office:saved", () => dialog.close());
 
-document.addEventListener("htmx:confirm", async (event) => {
+document.addEventListener("htmx:confirm", (event) => {
   const { question, issueRequest } = event.detail;
   if (question) {
     event.preventDefault();
-    if (await requestConfirmation(question)) {
-      issueRequest(true);
-    }
+    requestConfirmation(question, () => issueRequest(true));
   }
 });

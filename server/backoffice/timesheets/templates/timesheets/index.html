@@ -1,6 +1,6 @@
 {% extends "timesheets/layout.html" %}
 
-{% block head %}{{ block.super }}<script src="{% static 'timesheets/selection.js' %}" type="module"></script>{% endblock %}
+{% block head %}{{ block.super }}<script src="{% static 'timesheets/selection.js' %}" type="module" blocking="render"></script>{% endblock %}
 
 {% block title %}{% translate "Timesheets" %}{% endblock %}
 {% block subtitle %}
