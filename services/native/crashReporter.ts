@@ -1,7 +1,7 @@
 import type * as CrashlyticsModule from "@react-native-firebase/crashlytics";
 import Constants from "expo-constants";
 
-import { toApiError } from "@/services/api/errors";
+import { createCrashReport } from "@/services/crashReports";
 import type { CrashReporter } from "@/services/device";
 
 function createCrashlyticsReporter(): CrashReporter {
@@ -11,9 +11,7 @@ function createCrashlyticsReporter(): CrashReporter {
   const crashlytics = getCrashlytics();
   return {
     setUserId: (userId) => void setUserId(crashlytics, userId ?? ""),
-    // An API error is reported by its code, because its detail can quote the user's input.
-    recordError: (error) =>
-      recordError(crashlytics, error instanceof Error ? error : new Error(toApiError(error).code)),
+    recordError: (error) => recordError(crashlytics, createCrashReport(error)),
   };
 }
 
@@ -21,5 +19,5 @@ export function createCrashReporter(): CrashReporter {
   if (Constants.expoConfig?.extra?.isCrashlyticsEnabled) {
     return createCrashlyticsReporter();
   }
-  return { setUserId: () => undefined, recordError: (error) => console.error(toApiError(error).detail) };
+  return { setUserId: () => undefined, recordError: (error) => console.error(createCrashReport(error)) };
 }
