@@ -52,6 +52,8 @@ test("editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(page, t("reports.submit"));
   await saveScreenshot(page, "editor-no-lines");
 
+  await pressButton(page, t("common.choose"));
+  await page.getByRole("radio", { name: "Oak Street" }).click();
   await page.getByLabel(t("tickets.description")).fill("Written twice");
   await pressButton(page, t("reports.saveDraft"));
   await pressButton(page, "Written twice");

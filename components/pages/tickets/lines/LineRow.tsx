@@ -25,7 +25,7 @@ export function LineRow({ line, isCovered, onPress }: LineRowProps) {
             classification
           ) : (
             <>
-              {classification && `${classification} · `}
+              {classification && `${classification} `}
               <CoverageLabel isCovered={isCovered} />
             </>
           )
