@@ -24,7 +24,7 @@ def company(transactional_db, company):
 
 
 @pytest.fixture
-def environment(transactional_db, settings, redis_server, start_smtp_server):
+def process_environment(transactional_db, settings, redis_server, start_smtp_server):
     """Variables that point a process at the test's database, Redis, SMTP port and media directory."""
     url = urlsplit(os.environ["DATABASE_URL"])
     return os.environ | {
@@ -39,7 +39,7 @@ def environment(transactional_db, settings, redis_server, start_smtp_server):
 
 
 @pytest.fixture
-def cleanup(environment):
+def cleanup(process_environment):
     with ExitStack() as stack:
         # A statement of a killed process could otherwise deadlock with the flush of the database.
         stack.callback(terminate_other_connections)
@@ -47,9 +47,9 @@ def cleanup(environment):
 
 
 @pytest.fixture
-def start_server(environment, cleanup):
+def start_server(process_environment, cleanup):
     def start_process():
-        process = ServerProcess(environment, cleanup.enter_context(socket.create_server(("127.0.0.1", 0))))
+        process = ServerProcess(process_environment, cleanup.enter_context(socket.create_server(("127.0.0.1", 0))))
         cleanup.callback(process.kill_process)
         return process
 
@@ -62,8 +62,8 @@ def server(start_server):
 
 
 @pytest.fixture
-def celery_worker(environment, cleanup):
-    process = WorkerProcess(environment)
+def celery_worker(process_environment, cleanup):
+    process = WorkerProcess(process_environment)
     cleanup.callback(process.kill_process)
     return process
 

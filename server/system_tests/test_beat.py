@@ -25,12 +25,12 @@ def forgotten_entry(company, project, worker):
 
 
 def test_beat_drives_auto_close_alerts_and_digests_with_no_request(
-    forgotten_entry, pm, celery_worker, environment, cleanup, start_smtp_server, tmp_path
+    forgotten_entry, pm, celery_worker, process_environment, cleanup, start_smtp_server, tmp_path
 ):
     inbox = start_smtp_server()
 
     arguments = ["celery", "--app", "system_tests.fast_beat", "beat", "--schedule", str(tmp_path / "schedule")]
-    cleanup.callback(PythonProcess(arguments, environment).kill_process)
+    cleanup.callback(PythonProcess(arguments, process_environment).kill_process)
 
     wait_until(lambda: inbox and set(Alert.objects.values_list("type", flat=True)) == TIME_BASED_ALERT_TYPES, TIMEOUT_S)
     forgotten_entry.refresh_from_db()

@@ -6,8 +6,8 @@ import { startSignedInApp, waitUntilIdle } from "@/dev/testing/startApp";
 import { listReceivedItemIds } from "@/dev/testing/syncItems";
 import { enqueueSyncItem, flushSyncQueue, selectQueueRecords } from "@/services/sync";
 
-/** The item's upload and result write, an upload and a record write per file, 2 file removals and the record's. */
-const FLUSH_EFFECT_COUNT = 9;
+/** An upload and a record write for the item and for each file, the refetch, the cache write and 3 removals. */
+const FLUSH_EFFECT_COUNT = 11;
 const photoId = randomUUID();
 const FILES = [
   { name: "original", uploadUrl: `/photos/${photoId}/original` },
