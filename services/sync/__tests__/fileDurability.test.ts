@@ -14,6 +14,9 @@ const FILES = [
   { name: "annotated", uploadUrl: `/photos/${photoId}/annotations/${randomUUID()}` },
 ];
 
+// A killed upload never settles, so a real abort timer would keep Jest from exiting.
+jest.useFakeTimers({ advanceTimers: true });
+
 /** The content of each file is its name. */
 async function startWithQueuedPhoto() {
   const app = await startSignedInApp();
