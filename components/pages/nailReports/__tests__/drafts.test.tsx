@@ -5,12 +5,15 @@ import { fillField, pressButton } from "@/dev/testing/userActions";
 
 test("typed input survives the app being killed while the camera is open", async () => {
   const { imagePicker, restartApp } = await renderReportList();
-  imagePicker.pickImages.mockReturnValue(new Promise(() => undefined));
+  const capture = Promise.withResolvers<[]>();
+  imagePicker.pickImages.mockReturnValue(capture.promise);
   await startReport("5 1/");
   await pressButton("Add photo");
   await pressButton("Take photo");
 
   await restartApp("hourbeam://reports");
+  // Ends the location updates of the killed app, whose timer would keep Jest running.
+  capture.resolve([]);
   await pressButton(/Level 3/);
 
   expect(await screen.findByLabelText("Observed spacing")).toHaveDisplayValue("5 1/");
