@@ -1,8 +1,9 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { type ColorName, theme } from "@/constants/theme";
 
 import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -65,7 +66,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[size], colorStyle, isLoading && styles.loading, style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={theme.colors[content]} />}
+      {isLoading && <Spinner color={content} />}
       {!isLoading && icon !== undefined && <Icon name={icon} size={iconSize} color={content} />}
       <Text variant={textVariant} color={content} align="center">
         {label}

@@ -15,12 +15,15 @@ type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";
+  "aria-live"?: "polite";
 };
 
 export function Text({ variant = "body", color = "text", align, style, ...textProps }: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Unlike View, the native text does not translate aria-live.
+      accessibilityLiveRegion={textProps["aria-live"]}
       style={[styles.text, theme.typography[variant], { color: theme.colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -44,6 +44,7 @@ export { ReasonSheet, reasonTextSchema } from "./sheets/ReasonSheet";
 export { SheetForm } from "./sheets/SheetForm";
 export type { SheetVisibilityProps } from "./sheets/SheetFrame";
 export { Skeleton } from "./Skeleton";
+export { Spinner } from "./Spinner";
 export { type ChartBar, StackedBarChart } from "./StackedBarChart";
 export { StatTile } from "./StatTile";
 export { StatusChip } from "./StatusChip";

@@ -1,7 +1,4 @@
-import { ActivityIndicator } from "react-native";
-
-import { Text } from "@/components/common";
-import { theme } from "@/constants/theme";
+import { Spinner, Text } from "@/components/common";
 
 import { FaceOval } from "./FaceOval";
 
@@ -12,7 +9,7 @@ export function FaceProgress({ label }: FaceProgressProps) {
   return (
     <>
       <FaceOval progress={1}>
-        <ActivityIndicator size="large" color={theme.colors.primary} />
+        <Spinner size="large" />
       </FaceOval>
       <Text aria-live="polite" variant="headline" align="center">
         {label}

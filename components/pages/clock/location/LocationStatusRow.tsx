@@ -1,9 +1,7 @@
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
-import { Icon, ListRow } from "@/components/common";
-import { theme } from "@/constants/theme";
+import { Icon, ListRow, Spinner } from "@/components/common";
 import type { Project } from "@/services/api/types";
 import type { LocationTracker } from "@/services/locationTracker";
 import { formatDistance } from "@/utils/format";
@@ -51,7 +49,7 @@ export function LocationStatusRow({ tracker, project }: LocationStatusRowProps) 
 
   const { icon } = REFUSAL_TYPES[refusal.reason];
   const { title } = describeRefusal(refusal);
-  const spinner = <ActivityIndicator aria-hidden color={theme.colors.textSecondary} />;
+  const spinner = <Spinner color="textSecondary" />;
   switch (refusal.reason) {
     case "no_fix":
       return (

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
-import { Avatar, ListRow, StatusChip } from "@/components/common";
-import { theme } from "@/constants/theme";
+import { Avatar, ListRow, Spinner, StatusChip } from "@/components/common";
 
 import { type CrewMember, type CrewPunchType, isExpectedPunch } from "../crewMembers";
 import { MemberChips } from "../MemberChips";
@@ -34,7 +32,7 @@ export function WorkerRow({ member, punchType, isLocating, onPress }: WorkerRowP
       leading={<Avatar name={member.name} />}
       title={member.name}
       subtitle={isLocating ? t("clock.locatingHint") : member.trade}
-      trailing={isLocating ? <ActivityIndicator aria-hidden color={theme.colors.primary} /> : chips}
+      trailing={isLocating ? <Spinner /> : chips}
       chevron="none"
       onPress={onPress}
     />

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, Touchable } from "@/components/common";
+import { Icon, Spinner, Text, Touchable } from "@/components/common";
 import { theme } from "@/constants/theme";
 
 import { PhotoImage } from "../PhotoImage";
@@ -48,7 +48,7 @@ export function PhotoStrip({ photoIds, isAdding = false, onAdd, onRemove }: Phot
       ))}
       {onAdd && (
         <Touchable aria-busy={isAdding} disabled={isAdding} onPress={onAdd} style={styles.addButton}>
-          {isAdding ? <ActivityIndicator aria-hidden color={theme.colors.primary} /> : <Icon name="camera" size={22} />}
+          {isAdding ? <Spinner /> : <Icon name="camera" size={22} />}
           <Text variant="captionMedium" color="primary" align="center">
             {t("photos.field.add")}
           </Text>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -9,6 +9,7 @@ import { JpegImage } from "../images/JpegImage";
 import { getDisplayFile, getOriginalFile, getThumbnailFile } from "../images/photoFiles";
 import { useImageQuery } from "../images/useImageQuery";
 import type { LocalPhoto } from "../localPhotos";
+import { PhotoSpinner } from "../PhotoSpinner";
 
 type FullImageProps = { photo: LocalPhoto; prefersOriginal: boolean };
 
@@ -28,14 +29,7 @@ export function FullImage({ photo, prefersOriginal }: FullImageProps) {
         <JpegImage base64={thumbnailQuery.currentData} contentFit="contain" />
       )}
       {currentData !== undefined && <JpegImage base64={currentData} contentFit="contain" label={label} />}
-      {isFetching && (
-        <ActivityIndicator
-          aria-label={t("common.loading")}
-          size="large"
-          color={theme.colors.surface}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {isFetching && <PhotoSpinner />}
       {error !== undefined && (
         <Notice
           tone="neutral"
