@@ -85,6 +85,10 @@
 }
 
 @media screen and (width < 900px) {
+  .timesheet-grid tfoot {
+    font-size: 0.75rem;
+  }
+
   .wide-screen-only,
   .timesheet-grid .person small {
     display: none;
