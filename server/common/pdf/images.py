@@ -40,7 +40,7 @@ def create_photo_grid(photos: Iterable[CaptionedPhoto]) -> list[Flowable]:
     if not cells:
         return []
     first_row, *other_rows = (_create_two_columns([row]) for row in split_into_rows(cells, 2))
-    return [KeepTogether([create_heading(_("Photos")), first_row]), *other_rows]
+    return [KeepTogether([create_heading(_("Photos")), first_row]), *map(KeepTogether, other_rows)]
 
 
 def create_signature_block(title: str, signatures: Sequence[Signature], *, statement: str) -> Flowable:
