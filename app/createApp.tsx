@@ -14,7 +14,7 @@ import { Provider as StoreProvider } from "react-redux";
 import { SubmissionErrorContext, ToastHost } from "@/components/common";
 import { ErrorBoundary } from "@/components/layout";
 import { StartupGate } from "@/components/pages/startup";
-import { toApiError } from "@/services/api/errors";
+import { isUnexpectedError } from "@/services/api/errors";
 import { type Dependencies, DependenciesContext } from "@/services/dependencies";
 import { translateFormError } from "@/services/i18n";
 import { useAppSelector } from "@/services/redux/hooks";
@@ -32,7 +32,7 @@ export function createApp(dependencies: Dependencies, store: AppStore): Componen
   const { crashReporter } = dependencies;
 
   function handleSubmissionError(error: unknown) {
-    if (toApiError(error).code === "unexpected_error") {
+    if (isUnexpectedError(error)) {
       crashReporter.recordError(error);
     }
     return translateFormError(error);
@@ -43,7 +43,7 @@ export function createApp(dependencies: Dependencies, store: AppStore): Componen
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <ErrorBoundary onError={(error) => crashReporter.recordError(error)}>
+          <ErrorBoundary onError={crashReporter.recordError}>
             <DependenciesContext value={dependencies}>
               <StoreProvider store={store}>
                 <SubmissionErrorContext value={handleSubmissionError}>

@@ -13,13 +13,13 @@ export function useLanguagePreference(): boolean {
 
   useEffect(() => {
     void restoreLanguage(asyncStorage)
-      .catch((error) => crashReporter.recordError(error))
+      .catch(crashReporter.recordError)
       .finally(() => setIsRestored(true));
   }, [asyncStorage, crashReporter]);
 
   useEffect(() => {
     if (isRestored && userLanguage !== undefined) {
-      saveLanguage(asyncStorage, userLanguage).catch((error) => crashReporter.recordError(error));
+      saveLanguage(asyncStorage, userLanguage).catch(crashReporter.recordError);
     }
   }, [asyncStorage, crashReporter, isRestored, userLanguage]);
 

@@ -36,3 +36,5 @@ export function allowEmptyText<Output>(schema: z.ZodType<Output, string>) {
     .transform((text) => text || null)
     .pipe(schema.nullable());
 }
+
+export const markupSchema = createDecimalSchema({ min: 0, max: 100 });

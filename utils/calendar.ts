@@ -25,6 +25,16 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
 }
 
+/** Returns the API's half-open `from` and `to` filter for `dayCount` days in `timeZone`. */
+export function getInstantRange(
+  startDate: CalendarDate,
+  dayCount: number,
+  timeZone: string,
+): { from: string; to: string } {
+  const formatDayStart = (date: CalendarDate) => new Date(getDayStartMs(date, timeZone)).toISOString();
+  return { from: formatDayStart(startDate), to: formatDayStart(addCalendarDays(startDate, dayCount)) };
+}
+
 export function addCalendarWeeks(date: CalendarDate, weekCount: number): CalendarDate {
   return addCalendarDays(date, weekCount * daysInWeek);
 }

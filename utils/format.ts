@@ -5,6 +5,7 @@ import { enUS } from "date-fns/locale/en-US";
 import { es } from "date-fns/locale/es";
 
 import type { CalendarDate, Instant } from "@/utils/calendar";
+import type { Coordinates } from "@/utils/geofence";
 
 const METERS_PER_KILOMETER = 1000;
 const CENTS_PER_DOLLAR = 100;
@@ -38,6 +39,16 @@ export function formatDistance(distanceM: number): string {
   return roundedM < METERS_PER_KILOMETER
     ? `${roundedM} m`
     : `${kilometerFormat.format(roundedM / METERS_PER_KILOMETER)} km`;
+}
+
+/** "32.77742, -96.79700", which is precise to about one meter. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)},\u00a0${lng.toFixed(5)}`;
+}
+
+/** 0.931 → "0.93" */
+export function formatFaceScore(faceScore: number): string {
+  return faceScore.toFixed(2);
 }
 
 /** 125000 → "$1,250.00" */

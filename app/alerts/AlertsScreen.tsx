@@ -3,8 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FloatingButton, SegmentedControl } from "@/components/common";
-import { ScreenContainer } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { ScreenContainer, SyncBanner } from "@/components/layout";
 import { AlertFeed, RuleList, useMarkAllReadAction } from "@/components/pages/alerts";
 
 type Section = "feed" | "rules";

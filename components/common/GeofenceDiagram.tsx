@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { theme } from "@/constants/theme";
-import { formatDistance } from "@/utils/format";
+import { formatCoordinates, formatDistance } from "@/utils/format";
 import type { Coordinates } from "@/utils/geofence";
 
 import { Icon } from "./Icon";
@@ -37,7 +37,7 @@ export function GeofenceDiagram({ pin, radiusM, children }: GeofenceDiagramProps
             </View>
           </View>
           <View style={styles.coordinates}>
-            <StatusChip label={`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`} tone="neutral" />
+            <StatusChip label={formatCoordinates(pin)} tone="neutral" />
           </View>
         </>
       ) : (

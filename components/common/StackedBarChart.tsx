@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type ColorName, theme } from "@/constants/theme";
+import { sumBy } from "@/utils/sum";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -73,7 +74,7 @@ function Column({ bar: { accessibilityLabel, onPress }, children }: PropsWithChi
 }
 
 function sumSegments(bar: ChartBar): number {
-  return bar.segments.reduce((total, segment) => total + segment.value, 0);
+  return sumBy(bar.segments, ({ value }) => value);
 }
 
 const styles = StyleSheet.create({

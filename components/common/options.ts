@@ -12,6 +12,10 @@ export type SingleChoiceProps<Value extends OptionValue> = {
   onChange: (value: NoInfer<Value>) => void;
 };
 
+export function toOption({ id, name }: { id: string; name: string }): Option {
+  return { value: id, label: name };
+}
+
 /** Matches labels and descriptions, ignoring case and diacritics. */
 export function filterOptions<Value extends OptionValue>(
   options: readonly Option<Value>[],

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OptionSheet } from "@/components/common";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { OptionSheet, toOption } from "@/components/common";
+import { useActiveProjects, useProject } from "@/services/useProjects";
 
 import { ScreenContainer, type ScreenContainerProps } from "./ScreenContainer";
 
@@ -22,17 +22,15 @@ export function ProjectFilterScreen({
   ...screenProps
 }: ProjectFilterScreenProps) {
   const { t } = useTranslation();
-  const { data: projects = [] } = useGetProjectsQuery();
+  const project = useProject(projectId);
+  const projectOptions = useActiveProjects().map(toOption);
   const [isChoosing, setIsChoosing] = useState(false);
-  const projectOptions = projects
-    .filter(({ status }) => status === "active")
-    .map(({ id, name }) => ({ value: id, label: name }));
   const allProjectsOption = { value: null, label: t("common.allProjects") };
 
   return (
     <ScreenContainer
       {...screenProps}
-      subtitle={projectId === undefined ? t("common.allProjects") : projects.find(({ id }) => id === projectId)?.name}
+      subtitle={projectId === undefined ? t("common.allProjects") : project?.name}
       headerAction={{ icon: "chevron-down", label: t("common.filterByProject"), onPress: () => setIsChoosing(true) }}
     >
       {children}

@@ -50,7 +50,6 @@ export function useDraftForm<Values extends FieldValues, Output = Values>(
 
   return {
     form,
-    isRestored: restoredDraft !== undefined,
     // The values are already queued or abandoned, so a failed removal is not the user's error.
     discardDraft: () => dispatch(removeDraft({ kind, id })).catch(crashReporter.recordError),
   };

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { showToast } from "@/components/common";
 import { type ApiFile, shareApiFile } from "@/services/fileSharing";
-import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
+
+import { showErrorToast } from "./showErrorToast";
 
 /** `shareFile` never throws: it shows a failure as a toast. */
 export function useFileSharing(): { shareFile: (file: ApiFile) => Promise<void>; isSharing: boolean } {
@@ -12,7 +12,7 @@ export function useFileSharing(): { shareFile: (file: ApiFile) => Promise<void>;
 
   async function shareFile(file: ApiFile) {
     setIsSharing(true);
-    await dispatch(shareApiFile(file)).catch((error: unknown) => showToast(getErrorMessage(error), "error"));
+    await dispatch(shareApiFile(file)).catch(showErrorToast);
     setIsSharing(false);
   }
 

@@ -1,9 +1,9 @@
 import { createFakeState, type FakeState } from "@/dev/fakes/fakeState";
 import type { LocationPermissionStatus, LocationProvider } from "@/services/location";
+import { offsetCoordinates } from "@/utils/coordinates";
 import type { Coordinates, Geofence } from "@/utils/geofence";
 
 const FIX_INTERVAL_MS = 2_000;
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 export interface FakeFix extends Coordinates {
   accuracyM: number;
@@ -27,7 +27,7 @@ export interface FakeLocation extends LocationProvider {
 
 /** Returns a fix `distanceM` north of the pin of `site`. */
 export function createFixAtDistance(site: Geofence, distanceM: number, accuracyM = 10): FakeFix {
-  return { lat: site.siteLat + distanceM / METERS_PER_LATITUDE_DEGREE, lng: site.siteLng, accuracyM };
+  return { ...offsetCoordinates({ lat: site.siteLat, lng: site.siteLng }, { northM: distanceM, eastM: 0 }), accuracyM };
 }
 
 export function createFakeLocation(initialFix: FakeFix | null, storage?: Storage): FakeLocation {

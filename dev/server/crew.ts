@@ -3,6 +3,7 @@ import { createTimeEntry } from "@/dev/server/factories";
 import { createPage, defineRoute, getRowById } from "@/dev/server/route";
 import type { CrewStatus } from "@/services/api/crewQueries";
 import type { CurrentUser, Project, Schemas, TimeEntry } from "@/services/api/types";
+import { getOccurredAt } from "@/services/sync/itemTypes";
 import type { SyncItem } from "@/services/sync/types";
 import { toCalendarDate } from "@/utils/calendar";
 
@@ -52,7 +53,7 @@ export function createCrewStatus(project: Project, date: string, members: Member
 
 /** Accepts every punch that a foreman's phone sends for a worker, and ignores other items. */
 export function applyCrewPunch({ timeEntries }: Database, item: SyncItem): void {
-  const punchedAt = ("punchedAt" in item && item.punchedAt) || item.deviceCreatedAt;
+  const punchedAt = getOccurredAt(item);
   const openEntry = timeEntries.find(({ userId, outAt }) => "userId" in item && userId === item.userId && !outAt);
   if (item.type === "crew_clock_in" || item.type === "foreman_clock_in") {
     timeEntries.push(

@@ -40,3 +40,8 @@ export function isConnectionError(error: unknown): boolean {
   const { code } = toApiError(error);
   return code === "network_error" || code === "timeout";
 }
+
+/** True for a fault in the app, which is worth a crash report, and false for a failed request. */
+export function isUnexpectedError(error: unknown): boolean {
+  return toApiError(error).code === "unexpected_error";
+}

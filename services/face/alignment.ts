@@ -1,5 +1,6 @@
 import type { FaceCapture } from "@/services/face/camera";
 import { type Point, type SimilarityTransform, transformPoint, warpImage } from "@/services/face/image";
+import { sumBy } from "@/utils/sum";
 
 export const ALIGNED_FACE_SIZE_PX = 112;
 
@@ -20,8 +21,8 @@ interface PointPair {
 
 function getCentroid(points: Point[]): Point {
   return {
-    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
-    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
+    x: sumBy(points, ({ x }) => x) / points.length,
+    y: sumBy(points, ({ y }) => y) / points.length,
   };
 }
 

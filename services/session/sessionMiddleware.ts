@@ -3,7 +3,7 @@ import { createListenerMiddleware, type Middleware } from "@reduxjs/toolkit";
 import { offlineApi } from "@/services/api/offlineQueries";
 import type { AppDispatch, RootState } from "@/services/redux/store";
 import type { ThunkContext } from "@/services/redux/thunkContext";
-import { selectCurrentUser, tokenRejected, userRefreshed } from "@/services/session/sessionSlice";
+import { selectIsSignedInAs, tokenRejected, userRefreshed } from "@/services/session/sessionSlice";
 import { writeSessionUser } from "@/services/session/sessionStorage";
 import { expireSession } from "@/services/session/sessionThunks";
 
@@ -11,7 +11,7 @@ import { expireSession } from "@/services/session/sessionThunks";
 export function createSessionMiddleware(context: ThunkContext): Middleware<object, RootState, AppDispatch> {
   const { getCurrentUser } = offlineApi.endpoints;
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>({
-    onError: (error) => context.crashReporter.recordError(error),
+    onError: context.crashReporter.recordError,
   });
 
   startListening({
@@ -23,7 +23,7 @@ export function createSessionMiddleware(context: ThunkContext): Middleware<objec
     effect: async (_action, { dispatch, getState }) => {
       // Unlike the action's payload, the cached value keeps its identity while the user is unchanged.
       const user = getCurrentUser.select()(getState()).data;
-      if (user !== undefined && user.id === selectCurrentUser(getState())?.id) {
+      if (user !== undefined && selectIsSignedInAs(getState(), user.id)) {
         dispatch(userRefreshed(user));
         await writeSessionUser(context, user);
       }

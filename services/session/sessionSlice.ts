@@ -54,6 +54,11 @@ export const tokenRejected = createAction<string>("session/tokenRejected");
 export const { startFailed, sessionOpened, sessionClosed, userRefreshed } = sessionSlice.actions;
 export const { selectSessionStatus, selectToken, selectCurrentUser, selectSignInNotice } = sessionSlice.selectors;
 
+/** For work that awaits, during which `userId` can sign out and another user can sign in. */
+export function selectIsSignedInAs(state: { session: SessionState }, userId: string): boolean {
+  return selectCurrentUser(state)?.id === userId;
+}
+
 export function requireUserId(state: { session: SessionState }): string {
   const user = selectCurrentUser(state);
   if (user === null) {

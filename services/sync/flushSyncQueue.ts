@@ -1,6 +1,6 @@
-import { type ApiError, toApiError } from "@/services/api/errors";
+import { type ApiError, isUnexpectedError, toApiError } from "@/services/api/errors";
 import type { AppThunk, RootState } from "@/services/redux/store";
-import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { selectCurrentUser, selectIsSignedInAs } from "@/services/session/sessionSlice";
 import { splitIntoBatches } from "@/services/sync/batches";
 import { updateQueueRecords } from "@/services/sync/queueStorage";
 import { releaseSyncedRecords } from "@/services/sync/releaseSyncedRecords";
@@ -18,7 +18,7 @@ const MISSING_RESULT_ERROR: ApiError = {
 
 /** Returns nothing once `userId` has signed out, which ends a flush in progress. */
 function selectRecordsInState(state: RootState, userId: string, syncState: QueueRecord["syncState"]): QueueRecord[] {
-  const isSignedIn = selectCurrentUser(state)?.id === userId;
+  const isSignedIn = selectIsSignedInAs(state, userId);
   return isSignedIn ? selectQueueRecords(state).filter((record) => record.syncState === syncState) : [];
 }
 
@@ -51,11 +51,10 @@ function attemptFlush(): AppThunk<Promise<void>> {
       await dispatch(syncRecords(user.id));
       dispatch(syncActions.flushSucceeded());
     } catch (error) {
-      const apiError = toApiError(error);
-      if (apiError.code === "unexpected_error") {
+      if (isUnexpectedError(error)) {
         crashReporter.recordError(error);
       }
-      dispatch(syncActions.flushFailed(apiError));
+      dispatch(syncActions.flushFailed(toApiError(error)));
     }
   };
 }

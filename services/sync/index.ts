@@ -1,5 +1,6 @@
 export { enqueueSyncItem } from "@/services/sync/enqueueSyncItem";
 export { flushSyncQueue, retryRefusedFile } from "@/services/sync/flushSyncQueue";
+export { getOccurredAt } from "@/services/sync/itemTypes";
 export { removeQueueRecords } from "@/services/sync/queueStorage";
 export { getOverallSyncState } from "@/services/sync/recordStatus";
 export {

@@ -58,3 +58,8 @@ export const SYNC_ITEM_TYPES: Record<SyncItem["type"], SyncItemType> = {
   nail_report_delete: NAIL_REPORT,
   nail_issue_resolve: NAIL_REPORT,
 };
+
+/** Returns the time that a foreman entered, or else the time at which `item` was queued. */
+export function getOccurredAt(item: SyncItem): string {
+  return ("punchedAt" in item && item.punchedAt) || item.deviceCreatedAt;
+}

@@ -1,7 +1,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 
 import type { AppThunk } from "@/services/redux/store";
-import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { selectIsSignedInAs } from "@/services/session/sessionSlice";
 import type { EncryptedCollection, EncryptedStorage } from "@/services/storage/encryptedStorage";
 import { syncActions } from "@/services/sync/syncSlice";
 import type { QueueRecord } from "@/services/sync/types";
@@ -20,7 +20,7 @@ function changeQueue(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { encryptedStorage }) => {
     await writeChange(getQueueCollection(encryptedStorage, userId));
-    if (selectCurrentUser(getState())?.id === userId) {
+    if (selectIsSignedInAs(getState(), userId)) {
       dispatch(action);
     }
   };

@@ -2,7 +2,7 @@ import { baseApi, type Topic } from "@/services/api/baseApi";
 import { isAccessDenied } from "@/services/api/errors";
 import { EMPTY_PHOTO_FILTER, photoListApi } from "@/services/api/photoQueries";
 import type { AppThunk } from "@/services/redux/store";
-import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { selectIsSignedInAs } from "@/services/session/sessionSlice";
 import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
 import { removeQueueRecords } from "@/services/sync/queueStorage";
 import type { QueueRecord } from "@/services/sync/types";
@@ -52,7 +52,7 @@ function copyFilesToCache(userId: string, records: QueueRecord[]): AppThunk<Prom
   return async (_dispatch, getState, { crashReporter, encryptedStorage }) => {
     for (const { name } of records.flatMap(({ files = [] }) => files)) {
       const bytes = await encryptedStorage.getDurableFiles(userId).readBytes(name);
-      if (bytes !== undefined && selectCurrentUser(getState())?.id === userId) {
+      if (bytes !== undefined && selectIsSignedInAs(getState(), userId)) {
         await encryptedStorage.getCachedFiles(userId).writeFile(name, bytes).catch(crashReporter.recordError);
       }
     }

@@ -1,7 +1,7 @@
-import { type ApiError, isAccessDenied, isConnectionError, toApiError } from "@/services/api/errors";
+import { type ApiError, isAccessDenied, isConnectionError, isUnexpectedError, toApiError } from "@/services/api/errors";
 import { uploadJpeg } from "@/services/api/fileTransfers";
 import type { AppThunk, RootState } from "@/services/redux/store";
-import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { selectCurrentUser, selectIsSignedInAs } from "@/services/session/sessionSlice";
 import { updateQueueRecords } from "@/services/sync/queueStorage";
 import { getOverallSyncState } from "@/services/sync/recordStatus";
 import { releaseSyncedRecords } from "@/services/sync/releaseSyncedRecords";
@@ -24,10 +24,6 @@ function getRefusalCode(error: ApiError): string | undefined {
   return isInvalid || isAccessDenied(error) || error.code === UNREADABLE_FILE_ERROR.code ? error.code : undefined;
 }
 
-function isSignedIn(state: RootState, userId: string): boolean {
-  return selectCurrentUser(state)?.id === userId;
-}
-
 function uploadRemainingFiles(userId: string, record: QueueRecord): AppThunk<Promise<void>> {
   return async (dispatch, getState, { encryptedStorage }) => {
     let files = record.files ?? [];
@@ -36,7 +32,7 @@ function uploadRemainingFiles(userId: string, record: QueueRecord): AppThunk<Pro
     for (const [index, { name, uploadUrl }] of uploads.entries()) {
       const bytes = await encryptedStorage.getDurableFiles(userId).readBytes(name);
       // No `await` between this check and the request, which takes the signed-in user's token.
-      if (!isSignedIn(getState(), userId)) {
+      if (!selectIsSignedInAs(getState(), userId)) {
         return;
       }
       if (bytes === undefined) {
@@ -83,7 +79,7 @@ function attemptRecordUpload(userId: string, record: QueueRecord): AppThunk<Prom
 
 /** Returns the accepted records with files, and nothing once `userId` has signed out. */
 function selectFileRecords(state: RootState, userId: string, fileState: "pending" | "synced"): QueueRecord[] {
-  const records = isSignedIn(state, userId) ? selectQueueRecords(state) : [];
+  const records = selectIsSignedInAs(state, userId) ? selectQueueRecords(state) : [];
   return records.filter(
     (record) => record.files && record.syncState === "synced" && getOverallSyncState(record) === fileState,
   );
@@ -99,9 +95,8 @@ export function uploadQueuedFiles(): AppThunk<Promise<void>> {
     const errors: ApiError[] = [];
 
     function handleError(error: unknown) {
-      const apiError = toApiError(error);
-      errors.push(apiError);
-      if (apiError.code === "unexpected_error") {
+      errors.push(toApiError(error));
+      if (isUnexpectedError(error)) {
         crashReporter.recordError(error);
       }
     }
@@ -113,7 +108,7 @@ export function uploadQueuedFiles(): AppThunk<Promise<void>> {
       }
     }
     await dispatch(releaseSyncedRecords(userId, selectFileRecords(getState(), userId, "synced"))).catch(handleError);
-    if (isSignedIn(getState(), userId)) {
+    if (selectIsSignedInAs(getState(), userId)) {
       dispatch(syncActions.fileUploadsEnded(errors[0] ?? null));
     }
   };

@@ -1,6 +1,6 @@
 import { sendApiRequest } from "@/services/api/sendApiRequest";
 import type { AppThunk, RootState } from "@/services/redux/store";
-import { selectCurrentUser } from "@/services/session/sessionSlice";
+import { selectIsSignedInAs } from "@/services/session/sessionSlice";
 import { getOrCreateDeviceId } from "@/services/session/sessionStorage";
 import { SYNC_ITEM_TYPES } from "@/services/sync/itemTypes";
 import { updateQueueRecords } from "@/services/sync/queueStorage";
@@ -44,7 +44,7 @@ export function uploadRecords(userId: string, batch: QueueRecord[]): AppThunk<Pr
     const deviceId = await getOrCreateDeviceId(context);
     // No `await` between this check and the request, which takes the signed-in user's token.
     const state = getState();
-    if (selectCurrentUser(state)?.id !== userId) {
+    if (!selectIsSignedInAs(state, userId)) {
       return;
     }
     const items = batch.map(({ item }) => ({ ...item, isOffline: !isImmediateFirstAttempt(state, item) }));

@@ -5,7 +5,7 @@ import type { TextInputInstance } from "react-native";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { TextBox, type TextBoxProps } from "./TextBox";
 
-type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<TextBoxProps, "ref" | "value" | "onBlur" | "isInvalid">;
 
 export function TextField<Values extends FieldValues, Output>({

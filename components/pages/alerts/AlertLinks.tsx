@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow } from "@/components/common";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { useCompany } from "@/services/session";
+import { useProject } from "@/services/useProjects";
 import { toCalendarDate } from "@/utils/calendar";
 
 import type { Alert } from "./services/api";
@@ -17,7 +17,7 @@ export function AlertLinks({ alert: { userId, userName, projectId, occurredAt } 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const date = toCalendarDate(occurredAt, useCompany().timeZone);
-  const project = useGetProjectsQuery().data?.find(({ id, status }) => id === projectId && status === "active");
+  const project = useProject(projectId);
 
   return (
     <ListCard>
@@ -27,7 +27,7 @@ export function AlertLinks({ alert: { userId, userName, projectId, occurredAt } 
         subtitle={userName}
         onPress={() => navigation.navigate("PersonTimesheet", { userId, userName, date })}
       />
-      {project && (
+      {project?.status === "active" && (
         <ListRow
           icon="users"
           title={t("crew.title")}

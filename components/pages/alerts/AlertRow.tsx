@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ListRow, StatusChip } from "@/components/common";
 import { theme } from "@/constants/theme";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { joinLabels } from "@/utils/labels";
 
 import { ALERT_STYLES } from "./alertTypes";
 import { describeAlert, describeResolution } from "./describeAlert";
@@ -27,7 +28,7 @@ export function AlertRow({ alert, onPress }: AlertRowProps) {
   const timeText = isSameDay ? formatTime(alert.occurredAt) : formatDateTime(alert.occurredAt);
   // A late alert's detail already states the shift's start time.
   const subtitle =
-    alert.type === "late_clock_in" && isSameDay ? detail : `${detail} · ${timeText.replaceAll(" ", NO_BREAK_SPACE)}`;
+    alert.type === "late_clock_in" && isSameDay ? detail : joinLabels(detail, timeText.replaceAll(" ", NO_BREAK_SPACE));
   const rowProps = { icon, title, subtitle, onPress };
 
   if (resolution !== null) {

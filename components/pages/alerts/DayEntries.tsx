@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow, Notice } from "@/components/common";
 import { QueryContent } from "@/components/layout";
+import { formatTimeRange, useGetTimeEntriesQuery } from "@/components/pages/hours";
 import { useCompany } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
-import { addCalendarDays, getDayStartMs, toCalendarDate } from "@/utils/calendar";
+import { getInstantRange, toCalendarDate } from "@/utils/calendar";
 
-import { type Alert, useGetAlertDayEntriesQuery } from "./services/api";
+import { type Alert } from "./services/api";
 
 type DayEntriesProps = {
   alert: Alert;
@@ -18,13 +19,9 @@ export function DayEntries({ alert }: DayEntriesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useCompany();
-  const { formatTime } = useDateFormatter();
+  const formatter = useDateFormatter();
   const date = toCalendarDate(alert.occurredAt, timeZone);
-  const query = useGetAlertDayEntriesQuery({
-    userId: alert.userId,
-    from: new Date(getDayStartMs(date, timeZone)).toISOString(),
-    to: new Date(getDayStartMs(addCalendarDays(date, 1), timeZone)).toISOString(),
-  });
+  const query = useGetTimeEntriesQuery({ userId: alert.userId, ...getInstantRange(date, 1, timeZone) });
 
   return (
     <QueryContent query={query}>
@@ -37,7 +34,7 @@ export function DayEntries({ alert }: DayEntriesProps) {
               <ListRow
                 key={id}
                 icon="clock"
-                title={`${formatTime(inAt)} – ${outAt === null ? t("alerts.details.now") : formatTime(outAt)}`}
+                title={formatTimeRange(inAt, outAt, formatter)}
                 subtitle={projectName}
                 onPress={() => navigation.navigate("TimeEntry", { entryId: id })}
               />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen } from "@/components/layout";
 
 import { RuleForm } from "./RuleForm";
 import { useGetAlertRecipientsQuery, useGetAlertRulesQuery } from "./services/api";
@@ -31,8 +31,10 @@ export function RuleEditor({ ruleId }: RuleEditorProps) {
     return <RuleForm rule={rule} recipients={recipientsQuery.data} />;
   }
   return (
-    <ScreenContainer title={t("alerts.rules.title")} background="surface">
-      <QueryContent<unknown> query={rulesQuery.data ? recipientsQuery : rulesQuery}>{() => null}</QueryContent>
-    </ScreenContainer>
+    <PendingQueryScreen
+      title={t("alerts.rules.title")}
+      background="surface"
+      query={rulesQuery.data ? recipientsQuery : rulesQuery}
+    />
   );
 }

@@ -4,9 +4,17 @@ import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { MultiSelectField, Notice, SelectField, showToast, SwitchField, TextField } from "@/components/common";
+import {
+  MultiSelectField,
+  Notice,
+  SelectField,
+  showToast,
+  SwitchField,
+  TextField,
+  toOption,
+} from "@/components/common";
 import { FormScreen } from "@/components/layout";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { ALERT_STYLES, ALERT_TYPES, hasThreshold, THRESHOLDS } from "./alertTypes";
 import { DeleteRuleButton } from "./DeleteRuleButton";
@@ -27,7 +35,7 @@ type RuleFormProps = {
 export function RuleForm({ rule, recipients }: RuleFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: projects = [] } = useGetProjectsQuery();
+  const projects = useActiveProjects();
   const [createRule] = useCreateAlertRuleMutation();
   const [updateRule] = useUpdateAlertRuleMutation();
   const isNew = rule === undefined;
@@ -66,7 +74,7 @@ export function RuleForm({ rule, recipients }: RuleFormProps) {
     <FormScreen
       form={form}
       title={isNew ? t("alerts.editor.newTitle") : t(`alerts.types.${type}.name`)}
-      subtitle={isNew ? undefined : (rule.projectName ?? t("alerts.rules.allProjects"))}
+      subtitle={isNew ? undefined : (rule.projectName ?? t("common.allProjects"))}
       submitLabel={t("alerts.editor.save")}
       onSubmit={saveRule}
       onSuccess={closeEditor}
@@ -78,9 +86,7 @@ export function RuleForm({ rule, recipients }: RuleFormProps) {
             name="projectId"
             label={t("alerts.project")}
             hint={t("alerts.editor.projectHint")}
-            options={projects
-              .filter(({ status }) => status === "active")
-              .map(({ id, name }) => ({ value: id, label: name }))}
+            options={projects.map(toOption)}
           />
           <SelectField
             control={control}
@@ -107,7 +113,7 @@ export function RuleForm({ rule, recipients }: RuleFormProps) {
         label={t("alerts.editor.recipients")}
         placeholder={t("alerts.editor.everyone")}
         hint={t("alerts.editor.recipientsHint")}
-        options={recipients.map(({ id, name }) => ({ value: id, label: name }))}
+        options={recipients.map(toOption)}
       />
       {!isNew && rule.projectId !== null && <DeleteRuleButton ruleId={rule.id} />}
     </FormScreen>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow, StatusChip } from "@/components/common";
 import { GroupedList, QueryContent } from "@/components/layout";
+import { joinLabels } from "@/utils/labels";
 
 import { ALERT_STYLES, ALERT_TYPES, hasThreshold } from "./alertTypes";
 import { type AlertRule, useGetAlertRecipientsQuery, useGetAlertRulesQuery } from "./services/api";
@@ -18,7 +19,7 @@ export function RuleList() {
       ? t(`alerts.types.${type}.trigger`, { count: thresholdMin })
       : t(`alerts.types.${type}.trigger`);
     const names = recipients?.filter(({ id }) => recipientIds.includes(id)).map(({ name }) => name) ?? [];
-    return names.length === 0 ? trigger : `${trigger} · ${t("alerts.rules.only", { names: names.join(", ") })}`;
+    return names.length === 0 ? trigger : joinLabels(trigger, t("alerts.rules.only", { names: names.join(", ") }));
   }
 
   function renderRule(rule: AlertRule) {
@@ -46,7 +47,7 @@ export function RuleList() {
         <GroupedList
           items={[...rules].sort(compareRules)}
           getKey={(rule) => rule.id}
-          getSectionTitle={(rule) => rule.projectName ?? t("alerts.rules.allProjects")}
+          getSectionTitle={(rule) => rule.projectName ?? t("common.allProjects")}
           renderItem={renderRule}
           onRefresh={query.refetch}
           emptyState={null}

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/common";
-import { getErrorMessage } from "@/services/i18n";
+import { showErrorToast } from "@/components/layout";
 
 import { useGetUnreadAlertsQuery, useMarkAllAlertsReadMutation } from "./services/api";
 
@@ -14,7 +13,7 @@ export function useMarkAllReadAction() {
   async function markAllRead() {
     const { error } = await markAllAlertsRead();
     if (error) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     }
   }
 

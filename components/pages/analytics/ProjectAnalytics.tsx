@@ -3,8 +3,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl, Text } from "@/components/common";
-import { QueryContent } from "@/components/layout";
-import { ProjectFilterScreen } from "@/components/layout/ProjectFilterScreen";
+import { ProjectFilterScreen, QueryContent } from "@/components/layout";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { CostCard } from "./figures/CostCard";

@@ -11,7 +11,7 @@ export function LanguageSwitch({ onSwitch }: LanguageSwitchProps) {
   const otherLanguage = useLanguage() === "en" ? "es" : "en";
 
   function switchLanguage() {
-    saveLanguage(asyncStorage, otherLanguage).catch((error) => crashReporter.recordError(error));
+    saveLanguage(asyncStorage, otherLanguage).catch(crashReporter.recordError);
     onSwitch();
   }
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
-import { Button, Logo, Notice, Text, TextField, useFormSubmission } from "@/components/common";
+import { Button, EmailField, Logo, Notice, Text, useFormSubmission } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
 import { theme } from "@/constants/theme";
 import { useLanguage } from "@/services/i18n";
@@ -59,15 +59,12 @@ export function SignInForm({ notice, onCodeSent, onOfficeCodePress }: SignInForm
       </View>
       <View style={styles.fields}>
         {notice}
-        <TextField
+        <EmailField
           control={form.control}
           name="email"
           label={t("auth.signIn.email")}
           hint={t("auth.signIn.hint")}
-          inputMode="email"
           autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
           enterKeyHint="send"
           onSubmitEditing={submitForm}
         />

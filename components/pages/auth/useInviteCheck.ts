@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { useGetCurrentUserQuery } from "@/services/api/offlineQueries";
-import { getErrorMessage } from "@/services/i18n";
 
 /** An invite adds the user to the company on the server, so refetching the user completes the join. */
 export function useInviteCheck() {
@@ -12,7 +12,7 @@ export function useInviteCheck() {
   async function checkForInvite() {
     const { data: user, error } = await refetch();
     if (error !== undefined) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     } else if (user?.company) {
       showToast(t("auth.invite.joined", { companyName: user.company.name }));
     } else {

@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow, Skeleton } from "@/components/common";
-import { ErrorState, ScreenContainer, StaleDataNotice } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { ErrorState, ScreenContainer, StaleDataNotice, SyncBanner } from "@/components/layout";
 import { usePreloadFaceModel } from "@/components/pages/face";
 import { isCountedEntry, JobRow, useLocalEntries } from "@/components/pages/hours";
 import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";

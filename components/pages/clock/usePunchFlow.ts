@@ -19,8 +19,8 @@ export function usePunchFlow(tracker: LocationTracker, clockStateKey: string) {
   function startPunch(request: PunchRequest): Promise<void> {
     if (firstAttempt === undefined) {
       // Not awaited, since the punch does not depend on it.
-      saveFirstAttempt({ attemptedAt: new Date().toISOString(), isHelpRequested: false }).catch((error: unknown) =>
-        crashReporter.recordError(error),
+      saveFirstAttempt({ attemptedAt: new Date().toISOString(), isHelpRequested: false }).catch(
+        crashReporter.recordError,
       );
     }
     return steps.startPunch(request);

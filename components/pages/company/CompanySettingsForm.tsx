@@ -31,7 +31,7 @@ export function CompanySettingsForm() {
   const isCalendarLocked = calendarLockedAt !== null;
 
   function closeForm() {
-    showToast(t("common.saved"), "success");
+    showToast(t("common.saved"));
     navigation.goBack();
   }
 

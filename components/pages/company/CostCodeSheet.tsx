@@ -30,7 +30,7 @@ export function CostCodeSheet({ costCode, onClose }: CostCodeSheetProps) {
 
   async function submitCostCode(fields: z.output<typeof costCodeSchema>) {
     await saveCostCode({ id: costCode?.id, ...fields }).unwrap();
-    showToast(t("common.saved"), "success");
+    showToast(t("common.saved"));
   }
 
   return (

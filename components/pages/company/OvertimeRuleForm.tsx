@@ -38,7 +38,7 @@ export function OvertimeRuleForm() {
   });
 
   function closeForm() {
-    showToast(t("saved"), "success");
+    showToast(t("saved"));
     navigation.goBack();
   }
 

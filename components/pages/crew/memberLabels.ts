@@ -1,6 +1,7 @@
 import { t } from "i18next";
 
 import { type DateFormatter, formatDistance } from "@/utils/format";
+import { joinLabels } from "@/utils/labels";
 
 import type { CrewMember } from "./crewMembers";
 
@@ -30,5 +31,5 @@ export function describePunches(member: CrewMember, formatter: DateFormatter, no
   }
   const clockIn = inAt && t("crew.inAt", { time: formatter.formatTime(inAt) });
   const clockOut = outAt && t("crew.outAt", { time: formatter.formatTime(outAt) });
-  return [clockIn, clockOut ?? trade].filter(Boolean).join(" · ");
+  return joinLabels(clockIn, clockOut ?? trade);
 }

@@ -53,6 +53,6 @@ export function useSaveCrewProject(projectId: string): void {
   const [, saveProjectId] = useUserRecord<string>(LAST_PROJECT_RECORD_NAME);
 
   useEffect(() => {
-    saveProjectId(projectId).catch((error: unknown) => crashReporter.recordError(error));
+    saveProjectId(projectId).catch(crashReporter.recordError);
   }, [crashReporter, projectId, saveProjectId]);
 }

@@ -1,5 +1,5 @@
 import type { CrewStatus } from "@/services/api/crewQueries";
-import type { QueueRecord, SyncItem } from "@/services/sync";
+import { getOccurredAt, type QueueRecord, type SyncItem } from "@/services/sync";
 import { type CalendarDate, type Instant, toCalendarDate, toEpochMs } from "@/utils/calendar";
 import { getAutoCloseMs } from "@/utils/workedTime";
 
@@ -100,7 +100,7 @@ export function applyQueuedCrewPunches(
 
   for (const { item, syncState } of records) {
     const storedMember = membersById.get(("userId" in item && item.userId) || signedInUserId);
-    const punchedAt = ("punchedAt" in item && item.punchedAt) || item.deviceCreatedAt;
+    const punchedAt = getOccurredAt(item);
     if (storedMember === undefined || syncState === "rejected" || isBeforeLastClockIn(storedMember, punchedAt)) {
       continue;
     }

@@ -1,11 +1,11 @@
 import { useMemo } from "react";
 
 import { useGetCrewStatusQuery } from "@/services/api/crewQueries";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { useAppSelector } from "@/services/redux/hooks";
 import { useCompany, useCurrentUser } from "@/services/session";
 import { selectQueueRecords } from "@/services/sync";
 import { useNow } from "@/services/useNow";
+import { useProject } from "@/services/useProjects";
 
 import { applyQueuedCrewPunches } from "./queuedCrewPunches";
 
@@ -15,7 +15,7 @@ export function useCrew(projectId: string) {
   const company = useCompany();
   const nowMs = useNow();
   const records = useAppSelector(selectQueueRecords);
-  const project = useGetProjectsQuery().data?.find(({ id }) => id === projectId);
+  const project = useProject(projectId);
   const query = useGetCrewStatusQuery(projectId);
   const status = query.currentData;
   const { timeZone } = project ?? company;

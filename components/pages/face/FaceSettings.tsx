@@ -33,7 +33,7 @@ export function FaceSettings({ onEnroll }: FaceSettingsProps) {
 
   async function withdrawConsent(): Promise<void> {
     await withdrawFaceConsent(user.id).unwrap();
-    showToast(t("face.settings.withdrawn"), "success");
+    showToast(t("face.settings.withdrawn"));
   }
 
   const enrollButton = (

@@ -7,6 +7,6 @@ export function usePreloadFaceModel(): void {
   const { crashReporter, faceModel } = useDependencies();
 
   useEffect(() => {
-    faceModel.loadWeights().catch((error: unknown) => crashReporter.recordError(error));
+    faceModel.loadWeights().catch(crashReporter.recordError);
   }, [crashReporter, faceModel]);
 }

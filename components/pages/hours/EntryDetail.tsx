@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Notice } from "@/components/common";
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen, QueryContent, ScreenContainer } from "@/components/layout";
 import { isAccessDenied } from "@/services/api/errors";
 import { useCompany, useCurrentUser } from "@/services/session";
 import { toCalendarDate } from "@/utils/calendar";
@@ -31,11 +31,7 @@ export function EntryDetail({ entryId, renderFooter }: EntryDetailProps) {
   const { query, serverEntry, entry, punches, corrections } = useEntryDetail(entryId);
 
   if (entry === undefined || isAccessDenied(query.error)) {
-    return (
-      <ScreenContainer title={t("hours.entryTitle")}>
-        <QueryContent query={query}>{() => null}</QueryContent>
-      </ScreenContainer>
-    );
+    return <PendingQueryScreen title={t("hours.entryTitle")} query={query} />;
   }
 
   const isOwnEntry = serverEntry === undefined || serverEntry.userId === user.id;

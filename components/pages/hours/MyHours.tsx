@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState } from "@/components/common";
-import { ScreenContainer } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { ScreenContainer, SyncBanner } from "@/components/layout";
 import { useCurrentUser } from "@/services/session";
 import { useToday } from "@/services/useNow";
 

@@ -1,7 +1,9 @@
+import { daysInWeek } from "date-fns/constants";
+
 import { useGetRecentTimeEntriesQuery, RECENT_ENTRY_DAY_COUNT } from "@/services/api/offlineQueries";
 import { useCompany, useCurrentUser } from "@/services/session";
 import { useToday } from "@/services/useNow";
-import { addCalendarDays, addCalendarWeeks, type CalendarDate, getDayStartMs } from "@/utils/calendar";
+import { addCalendarDays, type CalendarDate, getInstantRange } from "@/utils/calendar";
 
 import { useGetTimeEntriesQuery } from "./services/api";
 
@@ -11,10 +13,9 @@ export function useWeekEntriesQuery(userId: string, weekStart: CalendarDate) {
   const { timeZone } = useCompany();
   const isRecentWeek = weekStart > addCalendarDays(useToday(), -RECENT_ENTRY_DAY_COUNT);
   const isInRecentEntries = isOwnWeek && isRecentWeek;
-  const from = new Date(getDayStartMs(weekStart, timeZone)).toISOString();
-  const to = new Date(getDayStartMs(addCalendarWeeks(weekStart, 1), timeZone)).toISOString();
+  const range = getInstantRange(weekStart, daysInWeek, timeZone);
 
   const recentQuery = useGetRecentTimeEntriesQuery();
-  const weekQuery = useGetTimeEntriesQuery({ userId, from, to, includeVoided: true }, { skip: isInRecentEntries });
+  const weekQuery = useGetTimeEntriesQuery({ userId, ...range, includeVoided: true }, { skip: isInRecentEntries });
   return isInRecentEntries ? recentQuery : weekQuery;
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Notice, showToast, Text } from "@/components/common";
+import { Button, Notice, Text } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { theme } from "@/constants/theme";
-import { getErrorMessage } from "@/services/i18n";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { useRetryExportMutation } from "./services/api";
@@ -23,7 +23,7 @@ export function ExportFailure({ exportId, message, nextRetryAt, retryLabel }: Ex
   async function requestRetry() {
     const { error } = await retryExport(exportId);
     if (error) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     }
   }
 

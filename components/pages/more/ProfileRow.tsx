@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar, ListRow } from "@/components/common";
 import { useCompany, useCurrentUser } from "@/services/session";
+import { joinLabels } from "@/utils/labels";
 
 export function ProfileRow() {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function ProfileRow() {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${t(`common.roles.${user.role}`)} · ${company.name}`}
+      subtitle={joinLabels(t(`common.roles.${user.role}`), company.name)}
       onPress={() => navigation.navigate("Profile")}
     />
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Share } from "react-native";
 
-import { Button, Card, ModalSheet, Notice, showToast, Text } from "@/components/common";
+import { Button, Card, ModalSheet, Notice, Text } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { getErrorMessage } from "@/services/i18n";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
@@ -36,7 +37,7 @@ export function OfficeCodeSheet({ user, onClose }: OfficeCodeSheetProps) {
 
   function shareCode() {
     const message = t("people.code.shareMessage", { code, lng: user.language ?? undefined });
-    Share.share({ message }).catch((shareError: unknown) => showToast(getErrorMessage(shareError), "error"));
+    Share.share({ message }).catch(showErrorToast);
   }
 
   return (

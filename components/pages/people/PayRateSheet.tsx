@@ -39,7 +39,7 @@ export function PayRateSheet({ user, onClose }: PayRateSheetProps) {
 
   async function savePayRate(fields: z.output<typeof payRateSchema>) {
     await setPayRate({ userId: user.id, ...fields }).unwrap();
-    showToast(t("common.saved"), "success");
+    showToast(t("common.saved"));
   }
 
   return (

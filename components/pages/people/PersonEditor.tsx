@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen } from "@/components/layout";
 
 import { PersonForm } from "./PersonForm";
 import { useGetUserQuery } from "./services/api";
@@ -16,9 +16,5 @@ export function PersonEditor({ userId }: PersonEditorProps) {
   if (query.currentData) {
     return <PersonForm key={userId} user={query.currentData} />;
   }
-  return (
-    <ScreenContainer title={t("people.edit")}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </ScreenContainer>
-  );
+  return <PendingQueryScreen title={t("people.edit")} query={query} />;
 }

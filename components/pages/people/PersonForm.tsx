@@ -5,13 +5,13 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { MultiSelectField, SelectField, showToast, TextField } from "@/components/common";
+import { EmailField, MultiSelectField, SelectField, showToast, TextField } from "@/components/common";
 import { FormScreen } from "@/components/layout";
 import { NameFields, nameSchema } from "@/components/pages/auth";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { allowEmptyText } from "@/services/formSchemas";
 import { LANGUAGE_NAMES, LANGUAGES } from "@/services/i18n";
 import { ROLES } from "@/services/roles";
+import { useActiveProjects } from "@/services/useProjects";
 import { pickChanges } from "@/utils/changes";
 
 import { type User, useInviteUserMutation, useUpdateUserMutation } from "./services/api";
@@ -48,7 +48,7 @@ type PersonFormProps = {
 export function PersonForm({ user }: PersonFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: projects = [] } = useGetProjectsQuery();
+  const projects = useActiveProjects();
   const [inviteUser] = useInviteUserMutation();
   const [updateUser] = useUpdateUserMutation();
   const [originalUser] = useState(user);
@@ -65,10 +65,10 @@ export function PersonForm({ user }: PersonFormProps) {
 
   function showSavedUser({ id, name, email }: User) {
     if (originalUser) {
-      showToast(t("common.saved"), "success");
+      showToast(t("common.saved"));
       navigation.goBack();
     } else {
-      showToast(t(email ? "people.invited" : "people.added", { name }), "success");
+      showToast(t(email ? "people.invited" : "people.added", { name }));
       navigation.dispatch(StackActions.replace("Person", { userId: id }));
     }
   }
@@ -82,15 +82,7 @@ export function PersonForm({ user }: PersonFormProps) {
       onSuccess={showSavedUser}
     >
       <NameFields control={control} />
-      <TextField
-        control={control}
-        name="email"
-        label={t("people.fields.email")}
-        hint={t("people.form.emailHint")}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" label={t("people.fields.email")} hint={t("people.form.emailHint")} />
       <SelectField
         control={control}
         name="role"
@@ -106,9 +98,7 @@ export function PersonForm({ user }: PersonFormProps) {
         name="assignedProjectIds"
         label={t("people.fields.projects")}
         hint={t("people.form.projectsHint")}
-        options={projects
-          .filter(({ status }) => status === "active")
-          .map(({ id, name, code }) => ({ value: id, label: name, description: code }))}
+        options={projects.map(({ id, name, code }) => ({ value: id, label: name, description: code }))}
       />
       <SelectField
         control={control}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Avatar, DetailRow, ListCard, ListRow } from "@/components/common";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { LastSyncRow } from "./LastSyncRow";
 import type { User } from "./services/api";
@@ -15,11 +15,9 @@ type PersonSummaryProps = {
 
 export function PersonSummary({ user }: PersonSummaryProps) {
   const { t } = useTranslation();
-  const { data: projects = [] } = useGetProjectsQuery();
+  const projects = useActiveProjects();
   const displayName = getDisplayName(user);
-  const projectNames = projects
-    .filter(({ id, status }) => status === "active" && user.assignedProjectIds?.includes(id))
-    .map(({ name }) => name);
+  const projectNames = projects.filter(({ id }) => user.assignedProjectIds?.includes(id)).map(({ name }) => name);
 
   return (
     <ListCard>

@@ -29,7 +29,7 @@ export function UserActionRow({ user, action, children }: UserActionRowProps) {
 
   async function submitAction() {
     await runUserAction({ userId: user.id, action }).unwrap();
-    showToast(t(`people.actions.${action}.done`), "success");
+    showToast(t(`people.actions.${action}.done`));
   }
 
   return (

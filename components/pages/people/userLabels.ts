@@ -1,5 +1,7 @@
 import { t } from "i18next";
 
+import { joinLabels } from "@/utils/labels";
+
 import type { User } from "./services/api";
 
 /** The name is optional for the user who creates a company. */
@@ -9,5 +11,5 @@ export function getDisplayName({ name, email }: User): string {
 
 /** "Foreman · Framer" */
 export function describeJob({ role, trade }: User): string {
-  return [t(`common.roles.${role}`), trade].filter(Boolean).join(" · ");
+  return joinLabels(t(`common.roles.${role}`), trade);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { SectionHeading, TextField } from "@/components/common";
+import { EmailField, SectionHeading, TextField } from "@/components/common";
 
 import type { ProjectFieldsProps } from "./projectSchema";
 
@@ -18,14 +18,7 @@ export function BillingFields({ control }: ProjectFieldsProps) {
         label={t("projects.billing.customerName")}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="customerEmail"
-        label={t("projects.billing.customerEmail")}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="customerEmail" label={t("projects.billing.customerEmail")} />
       {MARKUP_FIELD_NAMES.map((name) => (
         <TextField
           key={name}

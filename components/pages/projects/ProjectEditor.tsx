@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { AccessDeniedState, QueryContent, ScreenContainer } from "@/components/layout";
+import { AccessDeniedState, PendingQueryScreen } from "@/components/layout";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 
 import { ProjectForm } from "./ProjectForm";
@@ -18,8 +18,8 @@ export function ProjectEditor({ projectId }: ProjectEditorProps) {
     return <ProjectForm key={project.id} project={project} />;
   }
   return (
-    <ScreenContainer title={t("projects.edit")}>
-      <QueryContent query={query}>{() => <AccessDeniedState />}</QueryContent>
-    </ScreenContainer>
+    <PendingQueryScreen title={t("projects.edit")} query={query}>
+      <AccessDeniedState />
+    </PendingQueryScreen>
   );
 }

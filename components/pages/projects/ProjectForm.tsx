@@ -42,7 +42,7 @@ export function ProjectForm({ project }: ProjectFormProps) {
   }
 
   function closeForm() {
-    showToast(t("projects.saved"), "success");
+    showToast(t("projects.saved"));
     navigation.goBack();
   }
 

@@ -8,6 +8,7 @@ import type { Project } from "@/services/api/types";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 import { formatTimeOfDay } from "@/utils/format";
+import { joinLabels } from "@/utils/labels";
 
 export function ProjectList() {
   const { t } = useTranslation();
@@ -22,13 +23,16 @@ export function ProjectList() {
   };
 
   function renderProject({ id, name, code, status, assignedUserIds, shiftStart }: Project) {
-    const details = [code, t("projects.crewCount", { count: assignedUserIds.length }), formatTimeOfDay(shiftStart)];
     return (
       <ListRow
         icon={status === "active" ? "helmet-safety" : "lock"}
         tone={status === "active" ? "primary" : "neutral"}
         title={name}
-        subtitle={details.join(" · ")}
+        subtitle={joinLabels(
+          code,
+          t("projects.crewCount", { count: assignedUserIds.length }),
+          formatTimeOfDay(shiftStart),
+        )}
         onPress={() => navigation.navigate("ProjectEditor", { projectId: id })}
       />
     );

@@ -18,7 +18,7 @@ export function ProjectStatusButton({ project, action }: ProjectStatusButtonProp
 
   async function submitChange() {
     await changeProjectStatus({ projectId: project.id, action }).unwrap();
-    showToast(t(`projects.${action}.done`), "success");
+    showToast(t(`projects.${action}.done`));
   }
 
   return (

@@ -3,12 +3,11 @@ import type { Control } from "react-hook-form";
 import { z } from "zod";
 
 import type { Project } from "@/services/api/types";
-import { allowEmptyText, createDecimalSchema, createIntegerSchema } from "@/services/formSchemas";
+import { allowEmptyText, createIntegerSchema, markupSchema } from "@/services/formSchemas";
 
 export const DEFAULT_RADIUS_M = 150;
 
 export const radiusSchema = createIntegerSchema({ min: 50, max: 2000 });
-const markupSchema = createDecimalSchema({ min: 0, max: 100 });
 const pinSchema = z.object({ lat: z.number(), lng: z.number() }, { error: () => t("projects.site.pinRequired") });
 
 export const projectSchema = z

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl } from "@/components/common";
-import { ProjectFilterScreen } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { ProjectFilterScreen, SyncBanner } from "@/components/layout";
 import { NailReportList, NewReportButton } from "@/components/pages/nailReports";
 import { NewTicketButton, TicketList } from "@/components/pages/tickets";
 import type { TabParamList } from "@/constants/routes";

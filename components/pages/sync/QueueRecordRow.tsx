@@ -1,13 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, type IconName, ListRow, ProgressBar, showToast, StatusChip, Text } from "@/components/common";
+import { Button, type IconName, ListRow, ProgressBar, StatusChip, Text } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { theme, type Tone } from "@/constants/theme";
 import { selectCrewMemberName } from "@/services/api/crewQueries";
-import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch, useAppSelector } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
-import { type QueueRecord, removeQueueRecords, selectUploadProgress, type SyncItem } from "@/services/sync";
+import {
+  getOccurredAt,
+  type QueueRecord,
+  removeQueueRecords,
+  selectUploadProgress,
+  type SyncItem,
+} from "@/services/sync";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { RefusedFileActions } from "./RefusedFileActions";
@@ -70,11 +76,11 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
   const workerName = useAppSelector((state) =>
     "userId" in item ? selectCrewMemberName(state, item.userId) : undefined,
   );
-  const occurredAt = ("punchedAt" in item && item.punchedAt) || item.deviceCreatedAt;
+  const occurredAt = getOccurredAt(item);
   const status = getRecordStatus(record);
 
   function removeRecord() {
-    dispatch(removeQueueRecords(user.id, [record])).catch((error) => showToast(getErrorMessage(error), "error"));
+    dispatch(removeQueueRecords(user.id, [record])).catch(showErrorToast);
   }
 
   return (

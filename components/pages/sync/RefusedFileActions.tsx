@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ButtonRow, ConfirmationSheet, showToast, Text } from "@/components/common";
+import { Button, ButtonRow, ConfirmationSheet, Text } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { discardRefusedFiles } from "@/components/pages/photos";
-import { getErrorCodeMessage, getErrorMessage } from "@/services/i18n";
+import { getErrorCodeMessage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
 import { type QueueRecord, retryRefusedFile } from "@/services/sync";
@@ -17,7 +18,7 @@ export function RefusedFileActions({ record, errorCode }: RefusedFileActionsProp
   const [isConfirming, setIsConfirming] = useState(false);
 
   function retryUpload() {
-    dispatch(retryRefusedFile(user.id, record)).catch((error) => showToast(getErrorMessage(error), "error"));
+    dispatch(retryRefusedFile(user.id, record)).catch(showErrorToast);
   }
 
   return (

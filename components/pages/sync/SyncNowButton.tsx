@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, showToast } from "@/components/common";
-import { getErrorMessage } from "@/services/i18n";
+import { Button } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { flushSyncQueue } from "@/services/sync";
 
@@ -16,7 +16,7 @@ export function SyncNowButton() {
     const error = await dispatch(flushSyncQueue());
     setIsSyncing(false);
     if (error !== null) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     }
   }
 

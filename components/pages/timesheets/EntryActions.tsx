@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, ButtonRow, ReasonSheet, showToast } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { formatTimeRange } from "@/components/pages/hours";
 import type { TimeEntry } from "@/services/api/types";
-import { getErrorMessage } from "@/services/i18n";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { useApproveEntryMutation, useVoidEntryMutation } from "./services/api";
@@ -26,7 +26,7 @@ export function EntryActions({ entry: { id, version, userName, inAt, outAt, stat
   async function submitApproval() {
     const { error } = await approveEntry({ id, version });
     if (error) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     } else {
       showToast(t("timesheets.approval.done", { count: 1 }));
     }

@@ -1,6 +1,6 @@
 import { baseApi } from "@/services/api/baseApi";
 import { definePagedQuery, fetchAllPages } from "@/services/api/pagination";
-import type { QueryParams, RequestBody, Schemas, TimeEntry } from "@/services/api/types";
+import type { RequestBody, Schemas } from "@/services/api/types";
 
 export type Alert = Schemas["Alert"];
 export type AlertRecipient = Schemas["AlertRecipient"];
@@ -19,10 +19,6 @@ const alertsApi = baseApi.injectEndpoints({
     getUnreadAlerts: builder.query<Schemas["UnreadAlerts"], void>({
       query: () => ({ url: "/alerts/unread" }),
       providesTags: ["alerts"],
-    }),
-    getAlertDayEntries: builder.query<TimeEntry[], QueryParams<"/time-entries">>({
-      queryFn: (params, _api, _options, baseQuery) => fetchAllPages(baseQuery, { url: "/time-entries", params }),
-      providesTags: ["timeEntries"],
     }),
     markAlertRead: builder.mutation<void, string>({
       query: (alertId) => ({ url: `/alerts/${alertId}/read`, method: "POST" }),
@@ -58,7 +54,6 @@ const alertsApi = baseApi.injectEndpoints({
 export const {
   useCreateAlertRuleMutation,
   useDeleteAlertRuleMutation,
-  useGetAlertDayEntriesQuery,
   useGetAlertQuery,
   useGetAlertRecipientsQuery,
   useGetAlertRulesQuery,

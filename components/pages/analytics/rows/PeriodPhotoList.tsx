@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { PhotoGrid } from "@/components/pages/photos";
 import { useCompany } from "@/services/session";
-import { addCalendarDays, type CalendarDate, getDayStartMs } from "@/utils/calendar";
+import { type CalendarDate, getInstantRange } from "@/utils/calendar";
 
 import { PeriodScreen } from "./PeriodScreen";
 import type { Period } from "../services/api";
@@ -12,12 +12,7 @@ type PeriodPhotoListProps = Period & { startDate: CalendarDate };
 export function PeriodPhotoList({ startDate, ...period }: PeriodPhotoListProps) {
   const { t } = useTranslation();
   const { timeZone } = useCompany();
-  const formatDayStart = (date: CalendarDate) => new Date(getDayStartMs(date, timeZone)).toISOString();
-  const filter = {
-    projectId: period.projectId,
-    from: formatDayStart(startDate),
-    to: formatDayStart(addCalendarDays(startDate, period.days)),
-  };
+  const filter = { projectId: period.projectId, ...getInstantRange(startDate, period.days, timeZone) };
 
   return (
     <PeriodScreen title={t("analytics.photos.title")} period={period}>

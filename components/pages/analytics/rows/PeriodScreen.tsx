@@ -2,7 +2,7 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ScreenContainer } from "@/components/layout";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { useProject } from "@/services/useProjects";
 
 import type { Period } from "../services/api";
 
@@ -13,7 +13,7 @@ type PeriodScreenProps = PropsWithChildren<{
 
 export function PeriodScreen({ title, period: { projectId, days, week }, children }: PeriodScreenProps) {
   const { t } = useTranslation();
-  const projectName = useGetProjectsQuery().data?.find(({ id }) => id === projectId)?.name;
+  const projectName = useProject(projectId)?.name;
   const subtitle = week === undefined ? t("analytics.projectPeriod", { projectName, days }) : projectName;
 
   return (

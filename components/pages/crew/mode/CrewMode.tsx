@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { ListCard, SegmentedControl, Skeleton } from "@/components/common";
-import { AccessDeniedState, QueryContent, ScreenContainer } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { AccessDeniedState, QueryContent, ScreenContainer, SyncBanner } from "@/components/layout";
 import {
   CostCodeRow,
   getCrewWorker,

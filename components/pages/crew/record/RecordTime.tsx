@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { AccessDeniedState, QueryContent, ScreenContainer } from "@/components/layout";
+import { AccessDeniedState, PendingQueryScreen } from "@/components/layout";
 import type { RootStackParamList } from "@/constants/routes";
 
 import { useSaveCrewProject } from "../offlineCrews";
@@ -15,9 +15,9 @@ export function RecordTime(params: RootStackParamList["RecordTime"]) {
 
   if (member === undefined) {
     return (
-      <ScreenContainer title={t("crew.record.title")}>
-        <QueryContent query={query}>{() => <AccessDeniedState />}</QueryContent>
-      </ScreenContainer>
+      <PendingQueryScreen title={t("crew.record.title")} query={query}>
+        <AccessDeniedState />
+      </PendingQueryScreen>
     );
   }
   return <RecordTimeForm {...params} member={member} isStatusCurrent={query.error === undefined} />;

@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, OptionSheet } from "@/components/common";
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { EmptyState, OptionSheet, toOption } from "@/components/common";
+import { PendingQueryScreen } from "@/components/layout";
 import { useAssignedProjects } from "@/components/pages/clock";
 import { useLocalEntries } from "@/components/pages/hours";
 import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { ProjectCrew } from "./ProjectCrew";
 
@@ -21,19 +22,15 @@ export function CrewStatus({ projectId }: CrewStatusProps) {
   const lastEntry = useLocalEntries(useGetRecentTimeEntriesQuery().data).at(-1);
   const [selectedId, setSelectedId] = useState(projectId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const projects = projectsQuery.data?.filter(({ status }) => status === "active") ?? [];
+  const projects = useActiveProjects();
   const project =
     projects.find(({ id }) => id === (selectedId ?? lastEntry?.projectId)) ?? firstAssignedProject ?? projects[0];
 
   if (project === undefined) {
     return (
-      <ScreenContainer title={t("crew.title")}>
-        <QueryContent query={projectsQuery}>
-          {() => (
-            <EmptyState icon="helmet-safety" title={t("crew.noProject.title")} message={t("crew.noProject.message")} />
-          )}
-        </QueryContent>
-      </ScreenContainer>
+      <PendingQueryScreen title={t("crew.title")} query={projectsQuery}>
+        <EmptyState icon="helmet-safety" title={t("crew.noProject.title")} message={t("crew.noProject.message")} />
+      </PendingQueryScreen>
     );
   }
 
@@ -44,7 +41,7 @@ export function CrewStatus({ projectId }: CrewStatusProps) {
       <OptionSheet
         isVisible={isPickerOpen}
         title={t("clock.job.project")}
-        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+        options={projects.map(toOption)}
         selectedValues={[project.id]}
         onSelect={setSelectedId}
         onClose={() => setIsPickerOpen(false)}

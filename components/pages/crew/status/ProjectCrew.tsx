@@ -3,8 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { IconButtonProps } from "@/components/common";
-import { QueryContent, ScreenContainer } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { QueryContent, ScreenContainer, SyncBanner } from "@/components/layout";
 import type { Project } from "@/services/api/types";
 import { useCurrentUser } from "@/services/session";
 import { useNow } from "@/services/useNow";

@@ -1,7 +1,7 @@
 import { offlineApi } from "@/services/api/offlineQueries";
 import type { Schemas } from "@/services/api/types";
 import type { RootState } from "@/services/redux/store";
-import { selectCurrentUser } from "@/services/session";
+import { selectIsSignedInAs } from "@/services/session/sessionSlice";
 
 // Both mutations write the cached template themselves, because the refetch that follows may find no signal.
 const faceApi = offlineApi.injectEndpoints({
@@ -10,7 +10,7 @@ const faceApi = offlineApi.injectEndpoints({
       query: ({ userId, ...data }) => ({ url: `/users/${userId}/face-profile`, method: "PUT", data }),
       async onQueryStarted({ userId, templateVector }, { dispatch, getState, queryFulfilled }) {
         const [result] = await Promise.allSettled([queryFulfilled]);
-        if (result.status === "fulfilled" && userId === selectCurrentUser(getState() as RootState)?.id) {
+        if (result.status === "fulfilled" && selectIsSignedInAs(getState() as RootState, userId)) {
           const profile = { ...result.value.data, templateVector };
           await dispatch(offlineApi.util.upsertQueryData("getOwnFaceProfile", undefined, profile));
         }

@@ -2,13 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { DetailRow, ListCard, SectionHeading } from "@/components/common";
 import { useDateFormatter } from "@/services/useDateFormatter";
-import { formatDistance } from "@/utils/format";
+import { formatCoordinates, formatDistance, formatFaceScore } from "@/utils/format";
 
 import type { PunchEvidence } from "./punchEvidence";
-
-/** About one meter. */
-const COORDINATE_DIGITS = 5;
-const FACE_SCORE_DIGITS = 2;
 
 type PunchSectionProps = {
   type: "clock_in" | "clock_out";
@@ -49,10 +45,7 @@ export function PunchSection({ type, punches }: PunchSectionProps) {
         )}
         {reason !== "" && <DetailRow label={t("common.reason")} value={reason} />}
         {lat !== null && lng !== null && (
-          <DetailRow
-            label={t("hours.punch.position")}
-            value={`${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`}
-          />
+          <DetailRow label={t("hours.punch.position")} value={formatCoordinates({ lat, lng })} />
         )}
         {lat === null && isFixExpected && (
           <DetailRow label={t("hours.punch.position")} value={t("hours.punch.noPosition")} />
@@ -67,9 +60,7 @@ export function PunchSection({ type, punches }: PunchSectionProps) {
             })}
           />
         )}
-        {faceScore !== null && (
-          <DetailRow label={t("hours.punch.faceScore")} value={faceScore.toFixed(FACE_SCORE_DIGITS)} />
-        )}
+        {faceScore !== null && <DetailRow label={t("hours.punch.faceScore")} value={formatFaceScore(faceScore)} />}
         {punch.isOffline && punch.receivedAt !== undefined && (
           <DetailRow label={t("hours.punch.receivedAt")} value={formatDateTime(punch.receivedAt)} />
         )}

@@ -1,6 +1,7 @@
-import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
+import { useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
 import { useAppSelector } from "@/services/redux/hooks";
 import { selectQueueRecords } from "@/services/sync";
+import { useProject } from "@/services/useProjects";
 
 import { getOpenedEntryId, isOpeningPunch } from "../queuedPunches";
 import { useGetCorrectionRequestsQuery, useGetTimeEntryQuery } from "../services/api";
@@ -10,7 +11,6 @@ import { listQueuedEvidence } from "./punchEvidence";
 /** Combines the server's record of an entry with the sync queue. The user's recent entries also open offline. */
 export function useEntryDetail(entryId: string) {
   const records = useAppSelector(selectQueueRecords);
-  const { data: projects } = useGetProjectsQuery();
   const recentEntry = useGetRecentTimeEntriesQuery().data?.find(({ id }) => id === entryId);
   const isOnlyInQueue =
     recentEntry === undefined && records.some(({ item }) => isOpeningPunch(item) && getOpenedEntryId(item) === entryId);
@@ -21,7 +21,7 @@ export function useEntryDetail(entryId: string) {
   // A synced punch leaves the queue as soon as the recent entries hold it, which can be before `detail` does.
   const serverEntry = recentEntry && recentEntry.version >= (detail?.version ?? 0) ? recentEntry : detail;
   const entry = useLocalEntries(serverEntry && [serverEntry]).find(({ id }) => id === entryId);
-  const project = projects?.find(({ id }) => id === entry?.projectId);
+  const project = useProject(entry?.projectId);
   const punches = [...listQueuedEvidence(entryId, records, project), ...(detail?.punches ?? [])];
 
   return { query, serverEntry, entry, punches, corrections };

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { Notice, SelectField } from "@/components/common";
 import { describeJob, getDisplayName, useGetAllUsersQuery } from "@/components/pages/people";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { getErrorMessage } from "@/services/i18n";
 import { useCompany, useCurrentUser } from "@/services/session";
 import { useToday } from "@/services/useNow";
+import { useActiveProjects } from "@/services/useProjects";
 import type { CalendarDate } from "@/utils/calendar";
 
 import { canDecideTime } from "../permissions";
@@ -26,9 +26,8 @@ export function AddEntry({ userId = "", date }: AddEntryProps) {
   const today = useToday();
   const [addEntry] = useAddEntryMutation();
   const { data: users = [], error, isLoading, refetch } = useGetAllUsersQuery({});
-  const { data: projects = [] } = useGetProjectsQuery();
-  const [project, otherProject] = projects.filter(
-    ({ status, assignedUserIds }) => status === "active" && (userId === "" || assignedUserIds.includes(userId)),
+  const [project, otherProject] = useActiveProjects().filter(
+    ({ assignedUserIds }) => userId === "" || assignedUserIds.includes(userId),
   );
 
   const form = useForm({

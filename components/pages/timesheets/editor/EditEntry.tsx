@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen } from "@/components/layout";
 import { useGetTimeEntryQuery } from "@/components/pages/hours";
 
 import { EditEntryForm } from "./EditEntryForm";
@@ -14,11 +14,7 @@ export function EditEntry({ entryId }: EditEntryProps) {
   const query = useGetTimeEntryQuery(entryId);
 
   if (query.currentData === undefined) {
-    return (
-      <ScreenContainer title={t("timesheets.editor.editTitle")}>
-        <QueryContent query={query}>{() => null}</QueryContent>
-      </ScreenContainer>
-    );
+    return <PendingQueryScreen title={t("timesheets.editor.editTitle")} query={query} />;
   }
   return <EditEntryForm initialEntry={query.currentData} fetchLatestEntry={() => query.refetch().unwrap()} />;
 }

@@ -9,6 +9,7 @@ import { toApiError } from "@/services/api/errors";
 import type { TimeEntry } from "@/services/api/types";
 import { useCompany } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { joinLabels } from "@/utils/labels";
 
 import { EntryForm } from "./EntryForm";
 import { createEntrySchema, type EntryInput, toFormValues } from "./entrySchema";
@@ -55,7 +56,7 @@ export function EditEntryForm({ initialEntry, fetchLatestEntry }: EditEntryFormP
     }
   }
 
-  const savedValues = `${formatTimeRange(entry.inAt, entry.outAt, formatter)} · ${entry.projectName}`;
+  const savedValues = joinLabels(formatTimeRange(entry.inAt, entry.outAt, formatter), entry.projectName);
   return (
     <EntryForm
       form={form}

@@ -3,11 +3,11 @@ import type { PropsWithChildren, ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { SelectField, showToast, TextField } from "@/components/common";
+import { SelectField, showToast, TextField, toOption } from "@/components/common";
 import { FormScreen } from "@/components/layout";
 import { useCostCodeOptions } from "@/components/pages/hours";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import type { TimeEntry } from "@/services/api/types";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { BreakFields } from "./BreakFields";
 import type { EntryFormValues, EntryInput } from "./entrySchema";
@@ -29,10 +29,7 @@ export function EntryForm({ form, entry, notice, onSubmit, children }: EntryForm
   const navigation = useNavigation();
   const { control } = form;
   const costCodeOptions = useCostCodeOptions(entry?.costCodeId);
-  const { data: projects = [] } = useGetProjectsQuery();
-  const projectOptions = projects
-    .filter(({ id, status }) => status === "active" || id === entry?.projectId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const projectOptions = useActiveProjects(entry?.projectId).map(toOption);
 
   return (
     <FormScreen

@@ -9,6 +9,7 @@ import { FLAG_APPEARANCES, formatTimeRange } from "@/components/pages/hours";
 import { theme } from "@/constants/theme";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { formatDuration } from "@/utils/format";
+import { joinLabels } from "@/utils/labels";
 
 import { ReviewCard } from "./ReviewCard";
 import { useGetFlaggedEntriesInfiniteQuery } from "../services/api";
@@ -32,7 +33,7 @@ export function FlaggedEntryList({ emptyState }: FlaggedEntryListProps) {
       renderItem={({ id, userName, projectName, inAt, outAt, workedMinutes, flags }) => (
         <ReviewCard
           workerName={userName}
-          subtitle={`${formatter.formatWeekdayDate(inAt)} · ${projectName}`}
+          subtitle={joinLabels(formatter.formatWeekdayDate(inAt), projectName)}
           onPress={() => navigation.navigate("TimeEntry", { entryId: id })}
         >
           <View style={[styles.row, styles.times]}>

@@ -6,7 +6,8 @@ import { getRejectionMessage } from "@/components/pages/sync";
 import { useCompany } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { toCalendarDate } from "@/utils/calendar";
-import { formatDistance } from "@/utils/format";
+import { formatDistance, formatFaceScore } from "@/utils/format";
+import { joinLabels } from "@/utils/labels";
 
 import { ReviewCard } from "./ReviewCard";
 import type { RejectedItem, RejectionDecision } from "../services/api";
@@ -24,16 +25,16 @@ export function RejectionCard({ item, onDecide }: RejectionCardProps) {
   const { workerId, workerName, occurredAt, distanceM, faceScore } = item;
   const typeLabels: Record<string, string> = t("sync.itemTypes", { returnObjects: true });
 
-  const evidence = [
+  const evidence = joinLabels(
     item.userId !== workerId && t("timesheets.rejection.sentBy", { name: item.userName }),
     distanceM !== null && t("timesheets.rejection.distance", { distance: formatDistance(distanceM) }),
-    faceScore !== null && `${t("hours.punch.faceScore")} ${faceScore.toFixed(2)}`,
-  ].filter(Boolean);
+    faceScore !== null && `${t("hours.punch.faceScore")} ${formatFaceScore(faceScore)}`,
+  );
 
   return (
     <ReviewCard
       workerName={workerName}
-      subtitle={[formatWeekdayDate(occurredAt), item.projectName].filter(Boolean).join(" · ")}
+      subtitle={joinLabels(formatWeekdayDate(occurredAt), item.projectName)}
       onPress={() =>
         navigation.navigate("PersonTimesheet", {
           userId: workerId,
@@ -55,11 +56,13 @@ export function RejectionCard({ item, onDecide }: RejectionCardProps) {
         </ButtonRow>
       }
     >
-      <Text variant="bodyMedium">{`${typeLabels[item.type] ?? t("timesheets.rejection.unknownType")} · ${formatTime(occurredAt)}`}</Text>
+      <Text variant="bodyMedium">
+        {joinLabels(typeLabels[item.type] ?? t("timesheets.rejection.unknownType"), formatTime(occurredAt))}
+      </Text>
       <Text color="danger">{getRejectionMessage(item.code)}</Text>
-      {evidence.length > 0 && (
+      {evidence !== "" && (
         <Text variant="caption" color="textSecondary">
-          {evidence.join(" · ")}
+          {evidence}
         </Text>
       )}
     </ReviewCard>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, showToast } from "@/components/common";
-import { getErrorMessage } from "@/services/i18n";
+import { Button } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 
 import { ApprovalSheet } from "./ApprovalSheet";
 import { type TimesheetFilter, useFetchAllTimesheetsMutation } from "../services/api";
@@ -18,7 +18,7 @@ export function ApproveWeekButton({ filter }: ApproveWeekButtonProps) {
   async function openSheet() {
     const { error } = await fetchAllTimesheets(filter);
     if (error) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     }
   }
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Card, IconButton, Notice, OptionSheet, SearchInput } from "@/components/common";
+import { Card, IconButton, Notice, OptionSheet, SearchInput, toOption } from "@/components/common";
 import { WeekNavigator } from "@/components/pages/hours";
 import { theme } from "@/constants/theme";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
@@ -36,17 +36,14 @@ export function WeekFilters({ selection: { weekStart, search, projectId }, onCha
           <SearchInput value={search} onChangeText={(text) => onChange({ search: text })} />
         </View>
         {projects.length > 1 && (
-          <IconButton icon="filter" color="primary" label={t("timesheets.week.filter")} onPress={openPicker} />
+          <IconButton icon="filter" color="primary" label={t("common.filterByProject")} onPress={openPicker} />
         )}
       </View>
       {project && <Notice icon="helmet-safety" actionIcon="chevron-down" message={project.name} onPress={openPicker} />}
       <OptionSheet
         isVisible={isPickerOpen}
-        title={t("timesheets.week.filter")}
-        options={[
-          { value: null, label: t("timesheets.week.allProjects") },
-          ...projects.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        title={t("common.filterByProject")}
+        options={[{ value: null, label: t("common.allProjects") }, ...projects.map(toOption)]}
         selectedValues={[projectId ?? null]}
         onSelect={(selectedId) => onChange({ projectId: selectedId ?? undefined })}
         onClose={() => setIsPickerOpen(false)}
