@@ -50,7 +50,8 @@ def check_late_clock_ins(company: Company, now: datetime) -> None:
 
 def get_late_resolution_condition() -> Q:
     """Match the late alerts for which an on-time clock-in has arrived since."""
-    return Q(_build_on_time_condition(OuterRef("period_start"), OuterRef("occurred_at")), type=AlertType.LATE_CLOCK_IN)
+    is_on_time = _build_on_time_condition(OuterRef("company"), OuterRef("period_start"), OuterRef("occurred_at"))
+    return Q(is_on_time, type=AlertType.LATE_CLOCK_IN)
 
 
 def _iterate_deadlines(project: Project, threshold_min: int, start: datetime, end: datetime) -> Iterator[Deadline]:
@@ -85,7 +86,8 @@ def _find_late_user_ids(day: date, deadlines: dict[Project, Deadline]) -> dict[U
     is_late = Q()
     for deadline in set(deadlines.values()):
         projects = [project for project in deadlines if deadlines[project] == deadline]
-        is_late |= Q(~_build_on_time_condition(deadline.day_start, deadline.late_at), project__in=projects)
+        is_on_time = _build_on_time_condition(projects[0].company_id, deadline.day_start, deadline.late_at)
+        is_late |= Q(~is_on_time, project__in=projects)
 
     existing_alert = Alert.objects.filter(
         user=OuterRef("user"), type=AlertType.LATE_CLOCK_IN, deduplication_key=day.isoformat()
@@ -99,14 +101,17 @@ def _find_late_user_ids(day: date, deadlines: dict[Project, Deadline]) -> dict[U
     return user_ids_by_project_id
 
 
-def _build_on_time_condition(day_start: datetime | OuterRef, late_at: datetime | OuterRef) -> Exists:
+def _build_on_time_condition(
+    company_id: UUID | OuterRef, day_start: datetime | OuterRef, late_at: datetime | OuterRef
+) -> Exists:
     """Match when the outer row's `user` clocked in that day before `late_at`, or was still on the clock then."""
     is_in_progress = Q(Q(out_at=None) | Q(out_at__gte=late_at), in_at__gt=late_at - AUTO_CLOSE_DURATION)
     return Exists(
         TimeEntry.objects.filter_counted().filter(
             Q(in_at__gte=day_start) | is_in_progress,
             user=OuterRef("user"),
-            # The lower bound keeps the index scan independent of the length of the worker's history.
+            # The company and the lower bound keep the index scan independent of the length of the history.
+            company_id=company_id,
             in_at__gt=day_start - AUTO_CLOSE_DURATION,
             in_at__lt=late_at,
         )
