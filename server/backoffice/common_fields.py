@@ -12,6 +12,7 @@ from backoffice.errors import describe_error
 from backoffice.templatetags.office import format_zone_name
 from common.decimals import parse_decimal
 from common.errors import InvalidInputError
+from common.formatting import format_quantity
 
 WEEKDAY_CHOICES = {index + 1: capfirst(name) for index, name in WEEKDAYS.items()}
 US_TIME_ZONES = [
@@ -34,7 +35,7 @@ class TypedDecimalField(forms.DecimalField):
         super().__init__(decimal_places=decimal_places, **kwargs)
 
     def prepare_value(self, value: Any) -> Any:
-        return f"{value.normalize():f}" if isinstance(value, Decimal) else value
+        return format_quantity(value) if isinstance(value, Decimal) else value
 
     def to_python(self, value: Any) -> Any:
         if value is None or not str(value).strip():

@@ -6,10 +6,11 @@ from datetime import date
 from decimal import Decimal
 
 from accounts.models import Company
+from common.formatting import format_quantity
 from exports.models import Export, Target
 from exports.periods import Period
 from tickets.models import Ticket, TicketLine, TicketQuerySet
-from tickets.money import calculate_amount_cents, format_quantity
+from tickets.money import calculate_amount_cents
 from tickets.services.pricing import list_priced_labor
 
 Kind = TicketLine.Kind

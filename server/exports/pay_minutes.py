@@ -1,12 +1,8 @@
 from collections.abc import Iterable
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from typing import NamedTuple
 
-HUNDREDTH = Decimal("0.01")
-
-
-def convert_to_hours(minutes: int) -> Decimal:
-    return (Decimal(minutes) / 60).quantize(HUNDREDTH, ROUND_HALF_UP)
+from common.formatting import convert_to_hours
 
 
 class PayMinutes(NamedTuple):

@@ -3,6 +3,7 @@ from fractions import Fraction
 
 from django.utils.translation import gettext as _
 
+from common.formatting import format_quantity
 from nail_reports.models import NailItem
 
 TAPE_DIVISIONS_PER_INCH = 16
@@ -15,7 +16,7 @@ def format_spacing(spacing_in: Decimal | None) -> str:
     if spacing_in * TAPE_DIVISIONS_PER_INCH % 1 == 0:
         inches = "-".join(str(part) for part in divmod(Fraction(spacing_in), 1) if part)
     else:
-        inches = f"{spacing_in.normalize():f}"
+        inches = format_quantity(spacing_in)
     return _("%(inches)s in") % {"inches": inches}
 
 

@@ -10,12 +10,3 @@ def calculate_amount_cents(quantity: Decimal, unit_cost_cents: int) -> int:
 
 def calculate_markup_cents(subtotal_cents: int, markup_percent: Decimal) -> int:
     return calculate_amount_cents(Decimal(markup_percent) / 100, subtotal_cents)
-
-
-def format_cents(cents: int) -> str:
-    return f"${Decimal(cents) / 100:,.2f}"
-
-
-def format_quantity(quantity: Decimal) -> str:
-    """Return `quantity` with no trailing zeros and no exponent."""
-    return f"{Decimal(quantity).normalize():f}"

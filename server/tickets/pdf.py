@@ -9,10 +9,10 @@ from django.utils.translation import pgettext
 from reportlab.platypus import Flowable
 
 from common import pdf
+from common.formatting import format_money, format_quantity
 from photos.pdf import load_captioned_photo
 from photos.services.records import get_project_photos
 from tickets.models import CANCELED_STATUSES, Ticket, TicketLine
-from tickets.money import format_cents, format_quantity
 from tickets.services.clocked_time import get_covered_line_ids
 from tickets.services.pricing import PricedTicket
 from tickets.strokes import render_signature_png
@@ -73,7 +73,7 @@ def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) ->
             _create_coverage_label(is_covered=line.id in covered_line_ids),
             rate_class_name,
             format_quantity(line.quantity),
-            *(format_cents(cents or 0) for cents in amounts_cents),
+            *(format_money(cents or 0) for cents in amounts_cents),
         ]
 
     if priced_ticket is None:
@@ -109,8 +109,8 @@ def _create_item_section(title: str, lines: list[TicketLine]) -> list[Flowable]:
         [
             line.name,
             f"{format_quantity(line.quantity)} {line.unit if line.kind == TicketLine.Kind.MATERIAL else 'h'}",
-            format_cents(line.unit_cost_cents),
-            format_cents(line.amount_cents),
+            format_money(line.unit_cost_cents),
+            format_money(line.amount_cents),
         ]
         for line in lines
     ]
@@ -123,7 +123,7 @@ def _create_price_columns() -> list[pdf.Column]:
 
 def _create_total(ticket: Ticket) -> Flowable:
     labor_hours = [(_("Labor, priced separately"), f"{format_quantity(ticket.labor_hours)} h")]
-    total = (_("Materials and equipment"), format_cents(ticket.total_cents))
+    total = (_("Materials and equipment"), format_money(ticket.total_cents))
     return pdf.create_totals(labor_hours if ticket.labor_lines else [], total)
 
 
@@ -140,8 +140,8 @@ def _create_grand_total(priced_ticket: PricedTicket) -> Flowable:
         (_("Equipment"), pricing.equipment_cents),
         (label_markup(_("Equipment markup"), pricing.equipment_markup_percent), pricing.equipment_markup_cents),
     ]
-    rows = [(label, format_cents(cents)) for label, cents in subtotals if cents]
-    return pdf.create_totals(rows, (_("Grand total"), format_cents(pricing.grand_total_cents)))
+    rows = [(label, format_money(cents)) for label, cents in subtotals if cents]
+    return pdf.create_totals(rows, (_("Grand total"), format_money(pricing.grand_total_cents)))
 
 
 def _create_signature_section(ticket: Ticket) -> list[Flowable]:

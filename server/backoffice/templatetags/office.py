@@ -1,7 +1,6 @@
 """Shared parts and formats. Settings list this module as a built-in, so templates need no `load`."""
 
 from datetime import date, datetime, time
-from decimal import ROUND_HALF_UP, Decimal
 from typing import Any
 
 from django import template
@@ -16,9 +15,13 @@ from django.utils.translation import pgettext
 from accounts.authentication import get_actor
 from accounts.models import User
 from backoffice.navigation import NAVIGATION_GROUPS
+from common.formatting import format_hours, format_money, format_quantity
 from timekeeping.classification import MinuteTotals
 
 register = template.Library()
+register.filter("hours", format_hours)
+register.filter("money", format_money)
+register.filter("quantity", format_quantity)
 
 
 @register.simple_block_tag(name="capture")
@@ -106,12 +109,6 @@ def format_initials(person: User) -> str:
     return f"{person.first_name[:1]}{person.last_name[:1]}".upper()
 
 
-@register.filter(name="hours")
-def format_hours(minutes: int, decimal_places: int = 2) -> str:
-    """Format 510 as 8.50."""
-    return f"{(Decimal(minutes) / 60).quantize(Decimal(10) ** -decimal_places, ROUND_HALF_UP):,}"
-
-
 @register.filter(name="duration")
 def format_duration(minutes: int) -> str:
     """Format 510 as 8 h 30 min."""
@@ -119,12 +116,6 @@ def format_duration(minutes: int) -> str:
     if hours == 0:
         return f"{remainder} min"
     return f"{hours:,} h {remainder} min" if remainder else f"{hours:,} h"
-
-
-@register.filter(name="money")
-def format_money(cents: int, decimal_places: int = 2) -> str:
-    dollars = (Decimal(abs(cents)) / 100).quantize(Decimal(10) ** -decimal_places, ROUND_HALF_UP)
-    return f"{'-' if cents < 0 else ''}${dollars:,}"
 
 
 @register.filter(name="clock_time")

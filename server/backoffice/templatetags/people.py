@@ -7,7 +7,7 @@ from django_stubs_ext import StrOrPromise
 from accounts.models import Language, User
 from accounts.services.sign_in import OFFICE_CODE_LENGTH
 from backoffice.people.labels import FIELD_LABELS, ROLE_LABELS
-from backoffice.templatetags.office import format_money
+from common.formatting import format_money
 from onboarding.imports.plans import Action, PlannedRow
 
 register = template.Library()

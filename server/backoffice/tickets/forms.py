@@ -11,8 +11,8 @@ from django.utils.translation import gettext_lazy as _
 from accounts.models import User
 from backoffice.common_fields import TypedDecimalField
 from backoffice.forms import FilterForm, OfficeForm, ProjectField
+from common.formatting import format_money, format_quantity
 from tickets.models import MAX_REASON_LENGTH, RateClass, Ticket, TicketQuerySet
-from tickets.money import format_cents, format_quantity
 from tickets.services.pricing import PricedLabor, PricedTicket
 
 MARKUP_FIELD_NAMES = ["labor_markup_percent", "material_markup_percent", "equipment_markup_percent"]
@@ -86,7 +86,7 @@ class EmailForm(OfficeForm):
 
 def _describe_rate_class(rate_class: RateClass) -> str:
     cents = rate_class.hourly_rate_cents
-    rate = gettext("No rate") if cents is None else f"{format_cents(cents)}/h"
+    rate = gettext("No rate") if cents is None else f"{format_money(cents)}/h"
     return f"{rate_class.name} · {rate}"
 
 

@@ -1,9 +1,9 @@
 from collections.abc import Iterable, Iterator
 
+from common.formatting import convert_to_hours
 from exports.formats.base import FileFormat, FormatContext
 from exports.formats.writers import Cells, FileType
 from exports.ledger.rows import Line
-from exports.pay_minutes import convert_to_hours
 
 HEADER = [
     "Date",

@@ -1,5 +1,6 @@
 from collections.abc import Iterable, Iterator
 
+from common.formatting import format_quantity
 from exports.errors import ErrorCode, ExportError
 from exports.formats.base import FormatContext, FormatSetting, order_cells
 from exports.formats.invoice_base import (
@@ -11,7 +12,6 @@ from exports.formats.invoice_base import (
 )
 from exports.formats.writers import Cells, CellValue
 from exports.invoices import Invoice
-from tickets.money import format_quantity
 
 HEADER = [
     "*InvoiceNo",

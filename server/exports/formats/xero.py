@@ -2,6 +2,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import replace
 from decimal import Decimal
 
+from common.formatting import format_money, format_quantity
 from exports.formats.base import FormatContext, FormatSetting, order_cells
 from exports.formats.invoice_base import (
     PAYMENT_DAYS_SETTING,
@@ -12,7 +13,6 @@ from exports.formats.invoice_base import (
 )
 from exports.formats.writers import Cells
 from exports.invoices import Invoice, InvoiceLine
-from tickets.money import format_cents, format_quantity
 
 HEADER = [
     "*ContactName",
@@ -83,5 +83,5 @@ def _remove_fractional_cents(line: InvoiceLine) -> InvoiceLine:
     """The file has no amount column, so a line that Xero would round becomes one unit at the approved amount."""
     if line.quantity * line.unit_price_cents == line.amount_cents:
         return line
-    description = f"{line.description} ({format_quantity(line.quantity)} at {format_cents(line.unit_price_cents)})"
+    description = f"{line.description} ({format_quantity(line.quantity)} at {format_money(line.unit_price_cents)})"
     return replace(line, description=description, quantity=Decimal(1), unit_price_cents=line.amount_cents)

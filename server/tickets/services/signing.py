@@ -10,8 +10,8 @@ from django.db import transaction
 
 from accounts.models import User
 from common.errors import InvalidFieldError
+from common.formatting import format_quantity
 from tickets.models import Ticket, TicketLine, TicketSignature, calculate_snapshot_sha256
-from tickets.money import format_quantity
 from tickets.services.drafts import lock_unsigned_ticket, require_lines, save_ticket, set_photos
 from tickets.services.lines import LineInput, write_line
 from tickets.strokes import Strokes, translate_to_origin, validate_strokes

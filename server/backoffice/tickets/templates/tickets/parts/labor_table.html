@@ -1,4 +1,3 @@
-{% load tickets %}
 <div class="card table-card" tabindex="0" role="group" aria-label="{% translate 'Labor' %}">
   <table>
     <thead>

@@ -1,4 +1,3 @@
-{% load tickets %}
 <dt>{{ label }}</dt>
 <dd>{% if is_unpriced %}{% translate "No rate" %}{% else %}{{ cents|money }}{% endif %}</dd>
 {% if markup_cents and not is_unpriced %}
