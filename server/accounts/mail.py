@@ -5,6 +5,7 @@ from django.utils import translation
 from django.utils.translation import gettext as _
 
 from accounts.models import User
+from common.text import convert_to_single_line
 
 
 class CodePurpose(StrEnum):
@@ -28,8 +29,7 @@ def send_code_mail(*, email: str, language: str, purpose: CodePurpose, code: str
 
 
 def send_invitation_mail(user: User) -> None:
-    # A line break in the company's name must not reach the Subject header.
-    company_name = " ".join(user.get_company().name.split())
+    company_name = convert_to_single_line(user.get_company().name)
     values = {"name": user.first_name, "company": company_name, "email": user.email}
     with translation.override(user.language):
         subject = _("%(company)s invited you to Hourbeam") % values

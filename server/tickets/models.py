@@ -13,6 +13,7 @@ from accounts.models import Company, User
 from accounts.querysets import CompanyQuerySet
 from accounts.roles import Role
 from common.models import BaseModel
+from common.text import MAX_REASON_LENGTH
 from projects.models import Project
 from tickets.money import calculate_amount_cents
 
@@ -21,7 +22,6 @@ MAX_NAME_LENGTH = 200
 MAX_LINE_COUNT = 200
 MAX_PHOTO_COUNT = 20
 MAX_UNIT_COST_CENTS = 100_000_000
-MAX_REASON_LENGTH = 1000
 
 LOCKED_STATUSES = ("signed", "approved", "rejected")
 CANCELED_STATUSES = ("rejected", "voided")

@@ -12,7 +12,8 @@ from accounts.models import User
 from backoffice.common_fields import TypedDecimalField
 from backoffice.forms import FilterForm, OfficeForm, ProjectField
 from common.formatting import format_money, format_quantity
-from tickets.models import MAX_REASON_LENGTH, RateClass, Ticket, TicketQuerySet
+from common.text import MAX_REASON_LENGTH
+from tickets.models import RateClass, Ticket, TicketQuerySet
 from tickets.services.pricing import PricedLabor, PricedTicket
 
 MARKUP_FIELD_NAMES = ["labor_markup_percent", "material_markup_percent", "equipment_markup_percent"]

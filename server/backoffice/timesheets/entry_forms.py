@@ -11,10 +11,10 @@ from accounts.models import User
 from backoffice.forms import CalendarDateField, OfficeForm, PersonField, ProjectField, TimeInput
 from backoffice.timesheets.labels import BREAK_TYPE_LABELS
 from backoffice.timesheets.wall_time import FoldField, WallTimeForm
+from common.text import MAX_REASON_LENGTH
 from projects.models import CostCode
 from timekeeping.models import TimeEntry
 from timekeeping.serializers.entries import MAX_BREAK_COUNT
-from timekeeping.serializers.fields import MAX_REASON_LENGTH
 from timekeeping.worked_time import Break, BreakType
 
 

@@ -7,9 +7,9 @@ from django.utils import translation
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
+from common.text import convert_to_single_line
 from exports.delivery.message import Attachment, Message
 from exports.errors import ErrorCode, ExportError
-from exports.formats.writers import convert_to_single_line
 
 
 def send_by_email(address: str, message: Message) -> None:

@@ -2,7 +2,6 @@
 
 import codecs
 import csv
-import re
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -13,19 +12,15 @@ from typing import IO
 from anyascii import anyascii
 from xlsxwriter import Workbook
 
+from common.text import convert_to_single_line
 from exports.errors import ErrorCode, ExportError
 
 CellValue = str | Decimal | date
 Cells = Sequence[CellValue]
 
-CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\u2028\u2029\ufffe\uffff]+")
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 XLSX_COLUMN_WIDTH = 20
 MAX_XLSX_ROW_COUNT = 1_048_576
-
-
-def convert_to_single_line(text: str) -> str:
-    return CONTROL_CHARACTERS.sub(" ", text).strip()
 
 
 def escape_text(text: str) -> str:

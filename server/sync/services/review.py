@@ -11,11 +11,12 @@ from accounts.permissions import require_role
 from accounts.roles import Role
 from common.errors import ConflictError
 from common.notifications import Topic, publish_change
+from common.text import require_text
 from sync import registry
 from sync.models import SyncItem
 from sync.services import shifts
 from timekeeping.models import CorrectionRequest, TimeEntry
-from timekeeping.services.entry_writes import lock_worker, require_text, require_time_decision_right
+from timekeeping.services.entry_writes import lock_worker, require_time_decision_right
 
 
 @dataclass(frozen=True)

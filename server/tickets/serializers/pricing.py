@@ -3,8 +3,9 @@ from uuid import UUID
 
 from rest_framework import serializers
 
+from common.text import MAX_REASON_LENGTH
 from projects.serializers import MarkupField
-from tickets.models import MAX_LINE_COUNT, MAX_REASON_LENGTH
+from tickets.models import MAX_LINE_COUNT
 from tickets.serializers.lines import create_price_field
 
 

@@ -15,6 +15,7 @@ from accounts.permissions import require_role
 from accounts.roles import Role
 from common.errors import ConflictError, RateLimitError, UnavailableError
 from common.pdf import PdfFile
+from common.text import convert_to_single_line
 from photos.models import Photo
 from photos.services.records import get_project_photos
 from tickets.models import Ticket, TicketEmail
@@ -94,8 +95,7 @@ def _send_email(ticket_email: TicketEmail, priced_ticket: PricedTicket | None = 
         attachment = render_ticket_pdf(ticket, priced_ticket)
 
     message = EmailMessage(
-        # A line break in a name must not reach the Subject header.
-        subject=" ".join(subject.split()),
+        subject=convert_to_single_line(subject),
         body=f"{body}\n\n{sender.full_name}\n{ticket.company.name}",
         to=[ticket_email.email],
         reply_to=[sender.email] if sender.email else [],

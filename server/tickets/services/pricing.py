@@ -13,10 +13,10 @@ from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from common.errors import ConflictError, InvalidFieldError
+from common.text import require_text
 from tickets.models import RateClass, Ticket, TicketLine, TicketPricing, TicketQuerySet
 from tickets.money import calculate_amount_cents, calculate_markup_cents
 from tickets.services.drafts import lock_ticket, save_ticket
-from timekeeping.services.entry_writes import require_text
 
 
 class PricingOptions(TypedDict, total=False):

@@ -11,11 +11,11 @@ from django.db import transaction
 from accounts.models import User
 from common.errors import InvalidFieldError
 from common.formatting import format_quantity
+from common.text import require_text
 from tickets.models import Ticket, TicketLine, TicketSignature, calculate_snapshot_sha256
 from tickets.services.drafts import lock_unsigned_ticket, require_lines, save_ticket, set_photos
 from tickets.services.lines import LineInput, write_line
 from tickets.strokes import Strokes, translate_to_origin, validate_strokes
-from timekeeping.services.entry_writes import require_text
 
 
 @dataclass(frozen=True)

@@ -4,9 +4,8 @@ from typing import Any
 from rest_framework import serializers
 
 from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
+from common.text import MAX_REASON_LENGTH
 from timekeeping.models import Flag
-
-MAX_REASON_LENGTH = 1000
 
 
 class ReasonField(serializers.CharField):

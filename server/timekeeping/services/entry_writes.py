@@ -14,8 +14,9 @@ from psycopg.errors import ExclusionViolation, UniqueViolation
 from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
-from common.errors import AccessDeniedError, ConflictError, InvalidFieldError
+from common.errors import AccessDeniedError, ConflictError
 from common.notifications import Topic, publish_to_scopes
+from common.text import require_text
 from timekeeping.calendar import get_local_date
 from timekeeping.models import TimeEntry, TimeEntryRevision, WeekSignOff
 from timekeeping.models.entries import OVERLAP_CONSTRAINT_NAME
@@ -58,11 +59,6 @@ def lock_entry_for_decision(actor: User, entry_id: UUID, version: int) -> TimeEn
 def require_not_voided(entry: TimeEntry) -> None:
     if entry.voided_at is not None:
         raise ConflictError("entry_voided", f"entry_id={entry.id} is voided")
-
-
-def require_text(field: str, text: str) -> None:
-    if not text.strip():
-        raise InvalidFieldError(field, "blank", f"{field} is blank")
 
 
 def save_entry(entry: TimeEntry) -> None:

@@ -11,9 +11,10 @@ from accounts.permissions import require_role
 from accounts.roles import Role
 from common.errors import AccessDeniedError, ConflictError, InvalidFieldError
 from common.notifications import Topic, publish_change
+from common.text import require_text
 from timekeeping.calendar import get_local_date
 from timekeeping.models import CorrectionRequest, TimeEntry, WeekSignOff
-from timekeeping.services.entry_writes import require_text, require_time_decision_right
+from timekeeping.services.entry_writes import require_time_decision_right
 
 
 def request_correction(
