@@ -1,17 +1,15 @@
-from datetime import date
 from decimal import Decimal
 from typing import Any
 
-from django.core.validators import MaxValueValidator
 from rest_framework import serializers
 
 from accounts.authentication import get_actor
 from accounts.models import Language, Weekday
 from accounts.roles import Role
 from accounts.services.overtime_rules import OVERTIME_PRESETS
+from common.serializer_fields import CalendarDateField
 
 MAX_HOURLY_RATE_CENTS = 1_000_000
-LATEST_EFFECTIVE_DATE = date(2199, 12, 31)
 
 
 class RoleRestrictedSerializer(serializers.Serializer):
@@ -74,9 +72,7 @@ class OvertimeRuleSerializer(OvertimeLimitsSerializer):
 
 
 class OvertimeRuleInputSerializer(OptionalOvertimeLimitsSerializer):
-    effectiveFrom = serializers.DateField(
-        source="effective_from", required=False, validators=[MaxValueValidator(LATEST_EFFECTIVE_DATE)]
-    )
+    effectiveFrom = CalendarDateField(source="effective_from", required=False)
 
 
 class OvertimePresetsSerializer(serializers.Serializer):
@@ -108,5 +104,5 @@ class PayRateSerializer(serializers.Serializer):
 
 
 class PayRateInputSerializer(serializers.Serializer):
-    effectiveFrom = serializers.DateField(source="effective_from", required=False)
+    effectiveFrom = CalendarDateField(source="effective_from", required=False)
     hourlyRateCents = serializers.IntegerField(source="hourly_rate_cents", min_value=1, max_value=MAX_HOURLY_RATE_CENTS)

@@ -2,8 +2,8 @@ from rest_framework import serializers
 
 from analytics.periods import DAY_COUNTS, DEFAULT_DAY_COUNT
 from analytics.services.hours import HoursSubset
+from common.serializer_fields import CalendarDateField
 from projects.serializers import CostCodeSerializer
-from timekeeping.serializers.fields import CalendarDateField
 from timekeeping.serializers.timesheets import MinuteTotalsSerializer
 
 

@@ -12,8 +12,8 @@ from django_stubs_ext import StrOrPromise
 from accounts.models import User
 from accounts.querysets import CompanyQuerySet
 from backoffice.errors import describe_error
+from common.date_limits import is_supported_date
 from common.errors import ServiceError
-from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
 from projects.models import Project
 
 
@@ -81,13 +81,11 @@ class DateInput(forms.DateInput):
 
 
 class CalendarDateField(forms.DateField):
-    """A date in a range where day and week arithmetic cannot overflow."""
-
     widget = DateInput
 
     def validate(self, value: Any) -> None:
         super().validate(value)
-        if value and not EARLIEST_TIMESTAMP.date() <= value < LATEST_TIMESTAMP.date():
+        if value and not is_supported_date(value):
             raise ValidationError(self.error_messages["invalid"], code="invalid")
 
 

@@ -1,9 +1,13 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
+from functools import partial
+from typing import Any
 
 from rest_framework import serializers
 
-EARLIEST_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
-LATEST_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
+from common.date_limits import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP, is_supported_date
+
+create_latitude_field = partial(serializers.FloatField, min_value=-90, max_value=90)
+create_longitude_field = partial(serializers.FloatField, min_value=-180, max_value=180)
 
 
 class TimestampField(serializers.DateTimeField):
@@ -20,3 +24,13 @@ class TimestampField(serializers.DateTimeField):
         if not EARLIEST_TIMESTAMP <= value < LATEST_TIMESTAMP:
             self.fail("out_of_range")
         return value.astimezone(UTC)
+
+
+class CalendarDateField(serializers.DateField):
+    default_error_messages = {"out_of_range": "Date is outside the years 1970 to 2199."}
+
+    def to_internal_value(self, value: Any) -> date:
+        day = super().to_internal_value(value)
+        if not is_supported_date(day):
+            self.fail("out_of_range")
+        return day

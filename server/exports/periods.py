@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import pairwise
 
+from common.date_limits import is_supported_date
 from common.errors import InvalidFieldError
-from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
 
 MAX_PERIOD_DAYS = 366
 ONE_DAY = timedelta(days=1)
@@ -29,7 +29,7 @@ class Period:
 def create_period(period_start: date, period_end: date) -> Period:
     """Return the period, or raise `InvalidFieldError` if it cannot be exported."""
     for field, day in (("periodStart", period_start), ("periodEnd", period_end)):
-        if not EARLIEST_TIMESTAMP.date() <= day < LATEST_TIMESTAMP.date():
+        if not is_supported_date(day):
             raise InvalidFieldError(field, "period_out_of_range", f"{field}={day} is outside the years 1970 to 2199")
     if period_end < period_start:
         detail = f"periodEnd={period_end} is before periodStart={period_start}"

@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from accounts.roles import Role
 from accounts.serializers import RoleRestrictedSerializer
+from common.serializer_fields import create_latitude_field, create_longitude_field
 from projects.models import MAX_NO_WORK_DATE_COUNT, MAX_RADIUS_M, MIN_RADIUS_M, Project
 
 MAX_ASSIGNMENT_COUNT = 20_000
@@ -58,8 +59,8 @@ class ProjectSerializer(RoleRestrictedSerializer):
 class ProjectInputSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=120)
     code = serializers.CharField(max_length=30)
-    siteLat = serializers.FloatField(source="site_lat", min_value=-90, max_value=90)
-    siteLng = serializers.FloatField(source="site_lng", min_value=-180, max_value=180)
+    siteLat = create_latitude_field(source="site_lat")
+    siteLng = create_longitude_field(source="site_lng")
     radiusM = serializers.IntegerField(
         source="radius_m", min_value=MIN_RADIUS_M, max_value=MAX_RADIUS_M, required=False
     )

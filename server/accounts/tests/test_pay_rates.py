@@ -34,3 +34,9 @@ def test_changed_rate_cannot_start_in_an_earlier_week(worker, set_rate):
 
 def test_first_rate_can_cover_earlier_weeks(set_rate):
     assert set_rate(hourlyRateCents=3000, effectiveFrom="2026-01-05").status_code == 201
+
+
+def test_rate_cannot_start_in_a_mistyped_year(set_rate):
+    assert set_rate(hourlyRateCents=3000, effectiveFrom="9026-10-07").json()["fields"] == {
+        "effectiveFrom": "out_of_range"
+    }

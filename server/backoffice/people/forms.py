@@ -2,14 +2,13 @@ from decimal import Decimal
 from typing import Any
 
 from django import forms
-from django.core.validators import MaxValueValidator
 from django.db.models import Q
 from django.utils.translation import gettext_lazy as _
 
 from accounts.models import Language, User, UserQuerySet
-from accounts.serializers import LATEST_EFFECTIVE_DATE, MAX_HOURLY_RATE_CENTS
+from accounts.serializers import MAX_HOURLY_RATE_CENTS
 from backoffice.common_fields import MoneyField
-from backoffice.forms import DateInput, OfficeForm, PeopleField, ProjectField
+from backoffice.forms import CalendarDateField, OfficeForm, PeopleField, ProjectField
 from backoffice.people.filters import CONDITIONS_BY_STATUS, STATUS_LABELS
 from backoffice.people.labels import FIELD_LABELS, ROLE_LABELS
 from projects.models import Project
@@ -65,12 +64,7 @@ class PayRateForm(OfficeForm):
 
 
 class PayRateChangeForm(PayRateForm):
-    effective_from = forms.DateField(
-        label=_("Starts on"),
-        help_text=_("Earlier weeks keep their rate."),
-        validators=[MaxValueValidator(LATEST_EFFECTIVE_DATE)],
-        widget=DateInput,
-    )
+    effective_from = CalendarDateField(label=_("Starts on"), help_text=_("Earlier weeks keep their rate."))
 
 
 class OfficeCodesForm(OfficeForm):

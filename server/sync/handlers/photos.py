@@ -2,12 +2,11 @@ from typing import Any
 
 from rest_framework import serializers
 
-from common.serializer_fields import TimestampField
+from common.serializer_fields import TimestampField, create_latitude_field, create_longitude_field
 from photos.models import MAX_NOTE_LENGTH, Photo
 from photos.serializers import AnnotationSerializer
 from photos.services.files import discard_missing_file
 from photos.services.records import create_photo, update_photo
-from sync.handlers.timekeeping_serializers import create_latitude_field, create_longitude_field
 from sync.item_types import ItemData, ItemHandlers, ItemSerializer
 from sync.models import SyncItem
 

@@ -2,12 +2,12 @@ from typing import Any
 
 from rest_framework import serializers
 
+from common.serializer_fields import CalendarDateField
 from sync.item_types import ItemSerializer
 from tickets.models import MAX_DESCRIPTION_LENGTH, MAX_LINE_COUNT, MAX_PHOTO_COUNT
 from tickets.serializers.lines import LineInputField
 from tickets.serializers.tickets import create_strokes_field
 from tickets.services.signing import SignedContent
-from timekeeping.serializers.fields import CalendarDateField
 
 
 def create_description_field(**kwargs: Any) -> serializers.CharField:

@@ -2,7 +2,7 @@ from functools import partial
 
 from rest_framework import serializers
 
-from common.serializer_fields import TimestampField
+from common.serializer_fields import TimestampField, create_latitude_field, create_longitude_field
 from sync.item_types import ItemSerializer
 from timekeeping.models import HelpRequest
 from timekeeping.serializers.fields import ReasonField
@@ -14,8 +14,6 @@ MAX_FACE_SCORE = 1.0001
 create_face_score_field = partial(
     serializers.FloatField, source="face_score", min_value=-MAX_FACE_SCORE, max_value=MAX_FACE_SCORE
 )
-create_latitude_field = partial(serializers.FloatField, min_value=-90, max_value=90)
-create_longitude_field = partial(serializers.FloatField, min_value=-180, max_value=180)
 create_accuracy_field = partial(serializers.FloatField, source="accuracy_m", min_value=0)
 
 

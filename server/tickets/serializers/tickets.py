@@ -4,11 +4,11 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.authentication import get_actor
+from common.serializer_fields import CalendarDateField
 from tickets.models import Ticket
 from tickets.serializers.lines import EquipmentLineSerializer, LaborLineSerializer, MaterialLineSerializer
 from tickets.serializers.pricing import TicketPricingSerializer
 from tickets.services.pricing import get_frozen_pricing
-from timekeeping.serializers.fields import CalendarDateField
 
 MAX_STROKE_COUNT = 500
 MAX_POINT_COUNT = 10_000

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from timekeeping.serializers.fields import CalendarDateField, ReasonField
+from common.serializer_fields import CalendarDateField
+from timekeeping.serializers.fields import ReasonField
 
 
 class ReviewItemSerializer(serializers.Serializer):

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from timekeeping.serializers.fields import CalendarDateField
+from common.serializer_fields import CalendarDateField
 
 
 class TimesheetQuerySerializer(serializers.Serializer):

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from accounts.models import User
-from common.serializer_fields import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
+from common.date_limits import EARLIEST_TIMESTAMP, LATEST_TIMESTAMP
 from timekeeping.models import TimeEntry
 from timekeeping.models.entries import TimeEntryQuerySet
 
