@@ -29,3 +29,11 @@ def get_day_start(zone: ZoneInfo, day: date) -> datetime:
 def get_day_end(zone: ZoneInfo, day: date) -> datetime:
     """Return the exclusive end of `day`."""
     return get_day_start(zone, day + timedelta(days=1))
+
+
+def get_day_bounds(zone: ZoneInfo, day: date) -> tuple[datetime, datetime]:
+    return get_day_start(zone, day), get_day_end(zone, day)
+
+
+def get_week_bounds(zone: ZoneInfo, week_start: date) -> tuple[datetime, datetime]:
+    return get_day_start(zone, week_start), get_day_end(zone, get_week_end(week_start))

@@ -3,7 +3,7 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from timekeeping.calendar import get_day_end, get_day_start
+from timekeeping.calendar import get_day_bounds
 from timekeeping.models import Flag, TimeEntry
 from timekeeping.worked_time import count_minutes
 
@@ -12,7 +12,7 @@ def get_shift_day_bounds(entry: TimeEntry) -> tuple[datetime, datetime]:
     """Return the start and the exclusive end of the day on which `entry` starts."""
     zone = ZoneInfo(entry.project.time_zone)
     day = entry.in_at.astimezone(zone).date()
-    return get_day_start(zone, day), get_day_end(zone, day)
+    return get_day_bounds(zone, day)
 
 
 def refresh_late_flag(entry: TimeEntry) -> None:

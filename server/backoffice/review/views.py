@@ -20,7 +20,7 @@ from backoffice.review.forms import AnswerForm, DecisionFilterForm, DecisionForm
 from sync.models import SyncItem
 from sync.services import review
 from sync.services.shifts import PUNCH_ITEM_TYPES
-from timekeeping.calendar import get_day_end, get_day_start, get_local_date
+from timekeeping.calendar import get_day_bounds, get_local_date
 from timekeeping.models import CorrectionRequest, TimeEntry
 from timekeeping.services.entry_queries import filter_entries
 from timekeeping.services.worker_requests import resolve_correction_request
@@ -136,7 +136,7 @@ def _load_day_entries(actor: User, user_days: list[UserDay]) -> dict[UserDay, li
     company = actor.get_company()
     condition = Q(pk__in=[])
     for user_id, day in user_days:
-        start, end = get_day_start(company.zone_info, day), get_day_end(company.zone_info, day)
+        start, end = get_day_bounds(company.zone_info, day)
         condition |= Q(user_id=user_id, in_at__gt=start - MAX_ENTRY_DURATION, in_at__lt=end)
 
     entries_by_user_day = defaultdict(list)

@@ -14,7 +14,7 @@ from accounts.permissions import require_role
 from accounts.roles import Role
 from projects.models import Project
 from tickets.models import CANCELED_STATUSES, Ticket, TicketLine
-from timekeeping.calendar import get_day_end, get_day_start
+from timekeeping.calendar import get_day_bounds
 from timekeeping.models import Flag, Punch, TimeEntry, TimeEntryRevision
 from timekeeping.worked_time import get_epoch_minute, get_open_entry_end, get_paid_intervals
 
@@ -73,7 +73,7 @@ def get_covered_line_ids(ticket: Ticket) -> set[UUID]:
 
 def _sum_clocked_time(project: Project, day: date, *entry_conditions: Q) -> list[ClockedTime]:
     zone = project.company.zone_info
-    day_start, day_end = get_day_start(zone, day), get_day_end(zone, day)
+    day_start, day_end = get_day_bounds(zone, day)
     first_minute, now = get_epoch_minute(day_start), timezone.now()
     entries = TimeEntry.objects.filter(*entry_conditions, project=project)
     entries = entries.filter_counted().filter_overlapping(day_start, day_end)

@@ -8,7 +8,7 @@ from django.db.models.functions import Coalesce
 from accounts.models import Company
 from alerts.models import Alert, AlertType
 from alerts.services import RuleSet, fire_alerts
-from timekeeping.calendar import get_day_end, get_day_start, get_local_date, get_week_end
+from timekeeping.calendar import get_local_date, get_week_bounds, get_week_end
 from timekeeping.classification import iterate_classified_minutes
 from timekeeping.models.entries import TimeEntry, TimeEntryQuerySet
 from timekeeping.overtime_limits import load_overtime_schedule
@@ -31,8 +31,7 @@ def check_overtime(company: Company, entries: TimeEntryQuerySet, now: datetime) 
     days = [get_local_date(company, instant) for instant in (now - ENDED_WEEK_LOOKBACK, now)]
     for week_start in {company.get_week_start(day) for day in days}:
         limit_minutes = schedule.get_limits(week_start).weekly_minutes
-        week_start_at = get_day_start(company.zone_info, week_start)
-        week_end_at = get_day_end(company.zone_info, get_week_end(week_start))
+        week_start_at, week_end_at = get_week_bounds(company.zone_info, week_start)
         week_entries = entries.filter_counted().filter_overlapping(week_start_at, week_end_at)
         candidates = _find_candidate_entries(week_entries, week_start, limit_minutes - max_threshold_min, now)
         if not candidates:

@@ -13,7 +13,7 @@ from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from projects.models import Project
-from timekeeping.calendar import get_day_end, get_day_start
+from timekeeping.calendar import get_day_bounds
 from timekeeping.models import BlockedAttempt, Flag, HelpRequest, Punch, TimeEntry
 from timekeeping.models.querysets import group_by_user
 from timekeeping.worked_time import AUTO_CLOSE_DURATION, MAX_ENTRY_DURATION
@@ -83,7 +83,7 @@ def get_crew_status(*, actor: User, project_id: UUID) -> CrewStatus:
     project = Project.objects.get_for_user(actor, project_id)
     zone, now = ZoneInfo(project.time_zone), timezone.now()
     today = now.astimezone(zone).date()
-    day_start, day_end = get_day_start(zone, today), get_day_end(zone, today)
+    day_start, day_end = get_day_bounds(zone, today)
 
     # A refusal on a night shift stays listed after midnight.
     since = min(day_start, now - AUTO_CLOSE_DURATION)

@@ -13,7 +13,7 @@ from accounts.models import Company, User
 from accounts.permissions import require_role
 from accounts.roles import Role
 from projects.models import Project
-from timekeeping.calendar import get_day_end, get_day_start, get_local_date, get_week_end, list_days
+from timekeeping.calendar import get_local_date, get_week_bounds, get_week_end, list_days
 from timekeeping.classification import MinuteTotals, iterate_classified_minutes
 from timekeeping.models import BLOCKING_FLAGS, TimeEntry, WeekSignOff
 from timekeeping.models.entries import TimeEntryQuerySet
@@ -141,7 +141,7 @@ def build_timesheets(*, actor: User, users: Sequence[User], week_start: date) ->
 
 def _filter_week_entries(company: Company, day: date) -> TimeEntryQuerySet:
     week_start = company.get_week_start(day)
-    start, end = get_day_start(company.zone_info, week_start), get_day_end(company.zone_info, get_week_end(week_start))
+    start, end = get_week_bounds(company.zone_info, week_start)
     return TimeEntry.objects.filter(company=company).filter_counted().filter_overlapping(start, end)
 
 

@@ -16,7 +16,7 @@ from backoffice.pagination import get_page
 from backoffice.responses import complete_action
 from backoffice.timesheets.filter_forms import STATUS_FILTERS, SelectionForm, TimesheetFilterForm, WeekForm
 from common.errors import InvalidInputError
-from timekeeping.calendar import get_day_end, get_day_start, get_local_date, get_week_end
+from timekeeping.calendar import get_local_date, get_week_bounds, get_week_end
 from timekeeping.classification import sum_minutes
 from timekeeping.models import TimeEntry
 from timekeeping.services import timesheets
@@ -59,7 +59,7 @@ def show_time_card(request: HttpRequest, user_id: UUID) -> HttpResponse:
     week_start = WeekForm(request.GET).get_week_start(company)
     [timesheet] = timesheets.build_timesheets(actor=actor, users=[user], week_start=week_start)
 
-    start, end = get_day_start(company.zone_info, week_start), get_day_end(company.zone_info, get_week_end(week_start))
+    start, end = get_week_bounds(company.zone_info, week_start)
     entries = filter_entries(actor=actor, user_id=user.id, start=start, end=end, include_voided=True)
     entries_by_date: dict[date, list[TimeEntry]] = {day.date: [] for day in timesheet.days}
     for entry in entries.select_labels().order_by("in_at"):
