@@ -6,8 +6,7 @@ from datetime import date, datetime
 from enum import IntEnum
 from uuid import UUID
 
-from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Value, When
-from django.db.models.functions import Concat
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, When
 
 from accounts.models import Company, User
 from accounts.permissions import require_role
@@ -92,10 +91,7 @@ def filter_timesheet_users(
         project = Project.objects.get_for_user(actor, project_id)
         entries = entries.filter(project=project)
         is_expected &= Q(id__in=project.assigned_users.values("id"))
-    if search:
-        users = users.alias(name=Concat("first_name", Value(" "), "last_name"))
-        users = users.filter(Q(name__icontains=search) | Q(employee_number=search))
-    return users.filter(is_expected | Exists(entries.filter(user=OuterRef("id"))))
+    return users.filter_by_search(actor, search).filter(is_expected | Exists(entries.filter(user=OuterRef("id"))))
 
 
 def annotate_timesheet_status(users: QuerySet[User], company: Company, week_start: date) -> QuerySet[User]:

@@ -129,3 +129,9 @@ def test_an_approval_keeps_the_sign_off(sign_off, pm, worker, project):
     approve_entries(actor=pm, ids=[create_entry(worker, project).id])
 
     assert worker.week_sign_offs.exists()
+
+
+def test_search_ignores_accents_and_word_order(list_timesheets, company, pm):
+    UserFactory(company=company, first_name="José", last_name="Peña")
+
+    assert [row["userName"] for row in list_timesheets(pm, search="pena jose")] == ["José Peña"]

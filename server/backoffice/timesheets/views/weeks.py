@@ -101,8 +101,9 @@ def approve_filtered_timesheets(request: HttpRequest) -> HttpResponse:
 def _filter_users(actor: User, week_start: date, filters: dict[str, Any]) -> QuerySet[Any]:
     """Return the users who match the project and the search text, annotated with `timesheet_status`."""
     project = filters.get("project")
-    users = timesheets.filter_timesheet_users(actor=actor, week_start=week_start, project_id=project and project.id)
-    users &= User.objects.filter_by_search(actor, filters.get("search", ""))
+    users = timesheets.filter_timesheet_users(
+        actor=actor, week_start=week_start, project_id=project and project.id, search=filters.get("search", "")
+    )
     return timesheets.annotate_timesheet_status(users, actor.get_company(), week_start)
 
 
