@@ -10,7 +10,7 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.querysets import CompanyQuerySet
-from accounts.roles import Role
+from accounts.roles import CREW_ROLES, Role
 from common.errors import AccessDeniedError
 from common.models import BaseModel
 
@@ -63,6 +63,10 @@ class Company(BaseModel):
 class UserQuerySet(CompanyQuerySet["User"]):
     def filter_active(self) -> "UserQuerySet":
         return self.filter(deactivated_at=None)
+
+    def filter_crew(self) -> "UserQuerySet":
+        """Keep the users who are expected to clock in."""
+        return self.filter_active().filter(role__in=CREW_ROLES)
 
     def filter_by_search(self, user: "User", query: str) -> "UserQuerySet":
         """Keep rows where each word of `query` is in a field that `user` may read, ignoring case and accents."""

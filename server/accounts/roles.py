@@ -8,3 +8,6 @@ class Role(models.TextChoices):
     FOREMAN = "foreman", "Foreman"
     PM = "pm", "Project manager"
     ADMIN = "admin", "Admin"
+
+
+CREW_ROLES = [Role.WORKER, Role.FOREMAN]

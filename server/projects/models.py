@@ -23,6 +23,9 @@ class ProjectQuerySet(CompanyQuerySet["Project"]):
         projects = super().filter_by_user_access(user)
         return projects if user.has_role(Role.PM) else projects.filter(assigned_users=user)
 
+    def filter_by_status(self, status: str) -> Self:
+        return self.filter(closed_at__isnull=status == Project.Status.ACTIVE)
+
 
 class Project(BaseModel):
     class Status(models.TextChoices):

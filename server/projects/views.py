@@ -12,7 +12,7 @@ from accounts.authentication import get_actor
 from accounts.models import User
 from common.validation import validate_input
 from projects import services
-from projects.models import CostCode, Project
+from projects.models import CostCode, Project, ProjectQuerySet
 from projects.serializers import CostCodeInputSerializer, CostCodeSerializer, ProjectInputSerializer, ProjectSerializer
 
 
@@ -20,8 +20,8 @@ class ProjectFilterSet(filters.FilterSet):
     status = filters.ChoiceFilter(choices=Project.Status.choices, method="filter_by_status")
     assignedUserId = filters.UUIDFilter(field_name="assigned_users")
 
-    def filter_by_status(self, projects: QuerySet[Project], name: str, value: str) -> QuerySet[Project]:
-        return projects.filter(closed_at__isnull=value == Project.Status.ACTIVE)
+    def filter_by_status(self, projects: ProjectQuerySet, name: str, value: str) -> ProjectQuerySet:
+        return projects.filter_by_status(value)
 
 
 class ProjectViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
@@ -31,7 +31,7 @@ class ProjectViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     lookup_value_converter = "uuid"
     ordering = ["name", "id"]
 
-    def get_queryset(self) -> QuerySet[Project]:
+    def get_queryset(self) -> ProjectQuerySet:
         projects = Project.objects.filter_by_user_access(get_actor(self.request))
         return projects.prefetch_related(Prefetch("assigned_users", User.objects.only("id", "deactivated_at")))
 

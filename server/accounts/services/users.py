@@ -104,7 +104,7 @@ def require_another_admin(user: User) -> None:
 
     # Without the lock, two admins could demote each other at the same time.
     acquire_advisory_lock(f"admins:{user.company_id}")
-    admins = user.get_company().users.filter(role=Role.ADMIN, deactivated_at=None)
+    admins = user.get_company().users.filter_active().filter(role=Role.ADMIN)
     if not admins.exclude(id=user.id).exists():
         raise ConflictError("last_admin", f"user_id={user.id} is the only active admin", {"role": "last_admin"})
 

@@ -110,4 +110,4 @@ def _sum_current_week(company: Company) -> CurrentWeek:
 
 
 def _filter_crew(actor: User) -> UserQuerySet:
-    return User.objects.filter_by_user_access(actor).filter_active().filter(role__in=[Role.WORKER, Role.FOREMAN])
+    return User.objects.filter_by_user_access(actor).filter_crew()

@@ -25,7 +25,7 @@ def list_projects(request: HttpRequest) -> HttpResponse:
     form = ProjectFilterForm(request.GET)
     values = form.get_values()
     projects = Project.objects.filter_by_user_access(get_actor(request))
-    matches = projects.filter(closed_at__isnull=values["status"] != Project.Status.CLOSED)
+    matches = projects.filter_by_status(values["status"] or Project.Status.ACTIVE)
     for word in (values["search"] or "").split():
         matches = matches.filter(
             Q(name__unaccent__icontains=word) | Q(code__icontains=word) | Q(customer_name__unaccent__icontains=word)

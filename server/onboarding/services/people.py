@@ -69,7 +69,7 @@ def delete_account(*, actor: User) -> None:
         actor.delete()
         return
 
-    if actor.company.users.filter(deactivated_at=None).exclude(id=actor.id).exists():
+    if actor.company.users.filter_active().exclude(id=actor.id).exists():
         users.require_another_admin(actor)
 
     now = timezone.now()

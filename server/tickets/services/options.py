@@ -25,7 +25,7 @@ def get_ticket_options(*, actor: User, project_id: UUID) -> TicketOptions:
     tickets = Ticket.objects.filter_by_user_access(actor).order_by("-created_at")[:RECENT_TICKET_COUNT]
     recent_lines = list(TicketLine.objects.filter(ticket__in=tickets).order_by("-created_at"))
     return TicketOptions(
-        crew=list(project.assigned_users.filter(deactivated_at=None).order_by("first_name", "last_name")),
+        crew=list(User.objects.filter_active().filter(assigned_projects=project).order_by("first_name", "last_name")),
         rate_class_names=[rate_class.name for rate_class in rate_classes],
         recent_materials=_list_distinct_items(recent_lines, TicketLine.Kind.MATERIAL),
         recent_equipment=_list_distinct_items(recent_lines, TicketLine.Kind.EQUIPMENT),

@@ -94,7 +94,7 @@ def get_crew_status(*, actor: User, project_id: UUID) -> CrewStatus:
     recent_entries = TimeEntry.objects.filter_counted().filter_overlapping(since, day_end)
 
     # A project's creator is assigned to it, so a PM or admin is listed only after using the clock.
-    expected_users = project.assigned_users.filter(deactivated_at=None, role__in=[Role.WORKER, Role.FOREMAN])
+    expected_users = User.objects.filter_crew().filter(assigned_projects=project)
     project_entries = recent_entries.filter(project=project).filter_overlapping(day_start, day_end)
     listed_ids = expected_users.values_list("id", flat=True).union(project_entries.values_list("user_id"))
     user_ids = {*listed_ids, *help_requests, *attempts}
