@@ -18,6 +18,13 @@ class CompanyQuerySet(models.QuerySet[ModelT]):
         """Return the rows that `user` may read. Subclasses narrow this by role."""
         return self.filter(company_id=user.get_company_id())
 
+    def get_for_company(self, company_id: UUID, record_id: UUID) -> ModelT:
+        """Return one row whatever the user's role. The caller checks access."""
+        record = self.filter(pk=record_id, company_id=company_id).first()
+        if record is None:
+            raise NotFoundError("not_found", f"{self.model.__name__} id={record_id} does not exist")
+        return record
+
     def get_for_user(self, user: "User", record_id: UUID) -> ModelT:
         """Return one row; a hidden row of the user's company is a 403, and any other id a 404."""
         record = self.filter_by_user_access(user).filter(pk=record_id).first()

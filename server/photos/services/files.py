@@ -120,10 +120,7 @@ def _read_upload(file: File) -> bytes:
 
 def _lock_photo(actor: User, photo_id: UUID) -> Photo:
     """Ignore project assignment: a file can arrive after its uploader has moved to another project."""
-    photo = Photo.objects.select_for_update().filter(company_id=actor.get_company_id(), id=photo_id).first()
-    if photo is None:
-        raise NotFoundError("not_found", f"Photo id={photo_id} does not exist")
-    return photo
+    return Photo.objects.select_for_update().get_for_company(actor.get_company_id(), photo_id)
 
 
 def _require_uploader(actor: User, photo: Photo, uploader_id: UUID | None) -> None:

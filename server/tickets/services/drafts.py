@@ -10,7 +10,7 @@ from accounts.models import User
 from accounts.permissions import require_active_user, require_role
 from accounts.roles import Role
 from common.database import convert_unique_violation, save_changes
-from common.errors import ConflictError, InvalidFieldError, NotFoundError
+from common.errors import ConflictError, InvalidFieldError
 from common.notifications import Topic, publish_change
 from photos.services.records import get_project_photos
 from projects.models import Project
@@ -100,10 +100,7 @@ def void_ticket(*, actor: User, ticket_id: UUID, reviewer: User | None = None) -
 def lock_ticket(actor: User, ticket_id: UUID) -> Ticket:
     """Lock a ticket of one of the actor's projects, whatever its status, so that a refusal can name the status."""
     require_active_user(actor)
-    tickets = Ticket.objects.select_for_update(no_key=True).filter(company_id=actor.get_company_id())
-    ticket = tickets.filter(id=ticket_id).first()
-    if ticket is None:
-        raise NotFoundError("not_found", f"Ticket id={ticket_id} does not exist")
+    ticket = Ticket.objects.select_for_update(no_key=True).get_for_company(actor.get_company_id(), ticket_id)
     ticket.project = Project.objects.get_for_user(actor, ticket.project_id)
     return ticket
 
