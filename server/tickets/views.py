@@ -13,7 +13,6 @@ from rest_framework.response import Response
 from accounts.authentication import get_actor
 from accounts.permissions import require_role
 from accounts.roles import Role
-from common.errors import NotFoundError
 from common.pdf import create_pdf_response
 from common.validation import validate_input
 from tickets.models import RateClass, Ticket
@@ -35,7 +34,6 @@ from tickets.serializers.tickets import (
 )
 from tickets.services import clocked_time, documents, pricing, rate_classes
 from tickets.services.options import RECENT_TICKET_COUNT, get_ticket_options
-from tickets.strokes import render_signature_svg
 
 
 class TicketFilterSet(filters.FilterSet):
@@ -104,10 +102,8 @@ class TicketViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     @extend_schema(responses={(200, "image/svg+xml"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="signature")
     def download_signature(self, request: Request, pk: UUID) -> HttpResponse:
-        ticket = Ticket.objects.get_for_user(get_actor(request), pk)
-        if not ticket.is_locked:
-            raise NotFoundError("ticket_not_signed", f"ticket_id={pk} has status={ticket.status} and no signature")
-        return HttpResponse(render_signature_svg(ticket.signature.strokes), content_type="image/svg+xml")
+        svg = documents.render_ticket_signature(actor=get_actor(request), ticket_id=pk)
+        return HttpResponse(svg, content_type="image/svg+xml")
 
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="pdf")

@@ -8,7 +8,6 @@ from django.utils.translation import gettext as _
 from django.views.decorators.http import require_POST
 
 from accounts.authentication import get_actor
-from accounts.models import Company
 from backoffice.decorators import admin_view
 from backoffice.integrations.forms import PeriodForm, serialize_period
 from backoffice.pagination import get_page
@@ -16,15 +15,11 @@ from backoffice.responses import complete_action
 from common.errors import InvalidInputError
 from exports.models import Export, Target
 from exports.models.exports import ExportQuerySet
-from exports.periods import Period
 from exports.services.exports import request_export
 from exports.services.integrations import load_integration
 from exports.services.manual_adjustments import filter_manual_adjustments, set_adjustment_entered
 from exports.services.preview import preview_payroll, suggest_period
-from sync.models import SyncItem
-from sync.services.shifts import PUNCH_ITEM_TYPES
-from timekeeping.calendar import get_day_end
-from timekeeping.models import CorrectionRequest
+from sync.services.review import count_undecided_time
 
 
 @admin_view
@@ -39,7 +34,7 @@ def show_preview(request: HttpRequest) -> HttpResponse:
         is_held_list = request.GET.get("list") == "held"
         page = get_page(request, preview.held_weeks if is_held_list else preview.workers)
         context |= {"period": period, "preview": preview, "page": page, "is_held_list": is_held_list}
-        context |= _count_undecided_records(company, period)
+        context["undecided"] = count_undecided_time(actor=actor, last_day=period.end)
     return _render_section(request, "payroll/preview.html", context)
 
 
@@ -71,16 +66,6 @@ def show_manual_adjustments(request: HttpRequest) -> HttpResponse:
 def mark_adjustment(request: HttpRequest, adjustment_id: int, is_entered: bool) -> HttpResponse:
     set_adjustment_entered(actor=get_actor(request), adjustment_id=adjustment_id, is_entered=is_entered)
     return complete_action(request, _("Marked as entered") if is_entered else _("Marked as not entered"))
-
-
-def _count_undecided_records(company: Company, period: Period) -> dict[str, int]:
-    """Count the records up to the end of `period` that can stand for worked time with no entry."""
-    rejections = SyncItem.objects.filter(company=company, type__in=PUNCH_ITEM_TYPES).filter_unresolved()
-    requests = CorrectionRequest.objects.filter(company=company).filter_unresolved()
-    return {
-        "rejected_punch_count": rejections.filter(occurred_at__lt=get_day_end(company.zone_info, period.end)).count(),
-        "correction_request_count": requests.filter(date__lte=period.end).count(),
-    }
 
 
 def _filter_payroll_exports(request: HttpRequest) -> ExportQuerySet:

@@ -15,14 +15,25 @@ from django.utils.text import slugify
 from django.utils.translation import gettext as _
 from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
+from common.errors import InvalidInputError
 from exports.formats.writers import EXCEL_CSV, Cells
-from photos.models import Photo
+from photos.models import Photo, PhotoQuerySet
 from photos.services.files import Variant, read_image
 
 MAX_ARCHIVE_PHOTO_COUNT = 10_000
 CHUNK_BYTES = 1024 * 1024
 EARLIEST_ZIP_TIMESTAMP = datetime(1980, 1, 2, tzinfo=UTC)
 REGULAR_FILE_MODE = S_IFREG | 0o644
+
+
+def list_archive_photos(photos: PhotoQuerySet) -> list[Photo]:
+    uploaded_photos = photos.exclude(original="")
+    photo_count = uploaded_photos.count()
+    if photo_count == 0:
+        raise InvalidInputError("archive_empty", "No matching photo has an uploaded file")
+    if photo_count > MAX_ARCHIVE_PHOTO_COUNT:
+        raise InvalidInputError("archive_too_large", f"photo_count={photo_count} exceeds {MAX_ARCHIVE_PHOTO_COUNT}")
+    return list(uploaded_photos)
 
 
 def stream_archive(photos: list[Photo], zone: ZoneInfo) -> AsyncIterator[bytes]:

@@ -9,9 +9,8 @@ from django.utils.http import content_disposition_header
 from accounts.authentication import get_actor
 from backoffice.decorators import office_view
 from backoffice.pagination import get_page
-from backoffice.photos.archive import MAX_ARCHIVE_PHOTO_COUNT, build_file_stem, stream_archive
+from backoffice.photos.archive import build_file_stem, list_archive_photos, stream_archive
 from backoffice.photos.forms import PhotoFilterForm
-from common.errors import InvalidInputError
 from photos.models import Photo
 from photos.services.files import Variant
 from photos.views import create_image_response
@@ -56,13 +55,8 @@ def download_image(request: HttpRequest, photo_id: UUID, variant: Variant) -> Ht
 def download_archive(request: HttpRequest) -> StreamingHttpResponse:
     actor = get_actor(request)
     company = actor.get_company()
-    photos = PhotoFilterForm(request.GET, actor=actor).filter_photos(actor).exclude(original="")
-    photo_count = photos.count()
-    if photo_count == 0:
-        raise InvalidInputError("archive_empty", "No matching photo has an uploaded file")
-    if photo_count > MAX_ARCHIVE_PHOTO_COUNT:
-        raise InvalidInputError("archive_too_large", f"photo_count={photo_count} exceeds {MAX_ARCHIVE_PHOTO_COUNT}")
+    photos = list_archive_photos(PhotoFilterForm(request.GET, actor=actor).filter_photos(actor))
 
     disposition = content_disposition_header(as_attachment=True, filename=f"photos-{company.get_today()}.zip")
-    chunks = stream_archive(list(photos), company.zone_info)
+    chunks = stream_archive(photos, company.zone_info)
     return StreamingHttpResponse(chunks, content_type="application/zip", headers={"Content-Disposition": disposition})

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.http import Http404, HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils.translation import gettext as _
 
@@ -15,7 +15,6 @@ from common.pdf import create_pdf_response
 from photos.services.records import get_project_photos
 from tickets.models import Ticket
 from tickets.services import clocked_time, documents, pricing
-from tickets.strokes import render_signature_svg
 
 
 @office_view
@@ -98,10 +97,8 @@ def download_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
 
 @office_view
 def download_signature(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
-    ticket = _get_ticket(request, ticket_id)
-    if not ticket.is_locked:
-        raise Http404(f"ticket_id={ticket_id} has status={ticket.status} and no signature")
-    return HttpResponse(render_signature_svg(ticket.signature.strokes), content_type="image/svg+xml")
+    svg = documents.render_ticket_signature(actor=get_actor(request), ticket_id=ticket_id)
+    return HttpResponse(svg, content_type="image/svg+xml")
 
 
 def _get_ticket(request: HttpRequest, ticket_id: UUID) -> Ticket:

@@ -1,4 +1,4 @@
-"""Downloading and emailing a ticket's PDF."""
+"""A ticket's PDF and signature image, downloaded or emailed."""
 
 import logging
 from datetime import timedelta
@@ -13,7 +13,7 @@ from django.utils.translation import gettext as _
 from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
-from common.errors import ConflictError, RateLimitError, UnavailableError
+from common.errors import ConflictError, NotFoundError, RateLimitError, UnavailableError
 from common.pdf import PdfFile
 from common.text import convert_to_single_line
 from photos.models import Photo
@@ -21,6 +21,7 @@ from photos.services.records import get_project_photos
 from tickets.models import Ticket, TicketEmail
 from tickets.pdf import render_ticket_pdf
 from tickets.services.pricing import PricedTicket, get_frozen_pricing
+from tickets.strokes import render_signature_svg
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +35,14 @@ def export_ticket_pdf(*, actor: User, ticket_id: UUID) -> PdfFile:
     ticket = _get_ticket(actor, ticket_id)
     with translation.override(actor.language):
         return render_ticket_pdf(ticket, get_frozen_pricing(actor=actor, ticket=ticket))
+
+
+def render_ticket_signature(*, actor: User, ticket_id: UUID) -> str:
+    """Return the customer's signature as an SVG document."""
+    ticket = Ticket.objects.get_for_user(actor, ticket_id)
+    if not ticket.is_locked:
+        raise NotFoundError("ticket_not_signed", f"ticket_id={ticket_id} has status={ticket.status} and no signature")
+    return render_signature_svg(ticket.signature.strokes)
 
 
 def email_ticket_pdf(*, actor: User, ticket_id: UUID, email: str) -> None:

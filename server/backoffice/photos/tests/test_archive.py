@@ -7,7 +7,7 @@ import pytest
 from asgiref.sync import async_to_sync
 from django.core.files.base import ContentFile
 
-from backoffice.photos import views
+from backoffice.photos import archive
 from backoffice.tests.helpers import get_text
 from photos.tests.factories import PhotoFactory
 from timekeeping.tests.helpers import parse_local_time
@@ -85,7 +85,7 @@ def test_the_first_chunk_is_sent_before_any_image_is_read(pm_browser, project):
 
 
 def test_too_many_photos_are_refused(pm_browser, project, monkeypatch):
-    monkeypatch.setattr(views, "MAX_ARCHIVE_PHOTO_COUNT", 1)
+    monkeypatch.setattr(archive, "MAX_ARCHIVE_PHOTO_COUNT", 1)
     PhotoFactory.create_batch(2, project=project, has_original=True)
 
     assert "too many photos for one ZIP file" in get_text(pm_browser.get(URL))

@@ -13,16 +13,16 @@
     <a href="{% url 'payroll:manual_adjustments' %}">{% blocktranslate count count=unentered_count %}Someone is overpaid until you enter {{ count }} earlier adjustment by hand.{% plural %}People are overpaid until you enter {{ count }} earlier adjustments by hand.{% endblocktranslate %}</a>
   </p>
 {% endif %}
-{% if rejected_punch_count or correction_request_count %}
+{% if undecided.rejected_punch_count or undecided.correction_request_count %}
   <p class="notice tone-warning">
     {% icon "triangle-exclamation" %}
     <span>
       {% translate "Some hours may be missing." %}
-      {% if rejected_punch_count %}
-        <a href="{% url 'review:rejections' %}">{% blocktranslate count count=rejected_punch_count %}{{ count }} punch was not accepted.{% plural %}{{ count }} punches were not accepted.{% endblocktranslate %}</a>
+      {% if undecided.rejected_punch_count %}
+        <a href="{% url 'review:rejections' %}">{% blocktranslate count count=undecided.rejected_punch_count %}{{ count }} punch was not accepted.{% plural %}{{ count }} punches were not accepted.{% endblocktranslate %}</a>
       {% endif %}
-      {% if correction_request_count %}
-        <a href="{% url 'review:requests' %}">{% blocktranslate count count=correction_request_count %}{{ count }} reported problem has no answer.{% plural %}{{ count }} reported problems have no answer.{% endblocktranslate %}</a>
+      {% if undecided.correction_request_count %}
+        <a href="{% url 'review:requests' %}">{% blocktranslate count count=undecided.correction_request_count %}{{ count }} reported problem has no answer.{% plural %}{{ count }} reported problems have no answer.{% endblocktranslate %}</a>
       {% endif %}
     </span>
   </p>
