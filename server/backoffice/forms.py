@@ -13,7 +13,7 @@ from accounts.models import User
 from accounts.querysets import CompanyQuerySet
 from backoffice.errors import describe_error
 from common.date_limits import is_supported_date
-from common.errors import ServiceError
+from common.errors import InvalidInputError, ServiceError
 from projects.models import Project
 
 
@@ -37,6 +37,12 @@ class OfficeForm(forms.Form):
         for field in self.fields.values():
             if isinstance(field, forms.ModelChoiceField) and isinstance(field.queryset, CompanyQuerySet):
                 field.queryset = field.queryset.filter_by_user_access(actor) if actor else field.queryset.none()
+
+    def require_valid_data(self) -> dict[str, Any]:
+        """Return `cleaned_data`, or raise for a form that has no page to show its errors on."""
+        if not self.is_valid():
+            raise InvalidInputError("invalid_input", self.errors.as_text())
+        return self.cleaned_data
 
     @contextmanager
     def capture_service_errors(self) -> Iterator[None]:

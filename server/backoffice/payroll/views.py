@@ -12,7 +12,6 @@ from backoffice.decorators import admin_view
 from backoffice.integrations.forms import PeriodForm, serialize_period
 from backoffice.pagination import get_page
 from backoffice.responses import complete_action
-from common.errors import InvalidInputError
 from exports.models import Export, Target
 from exports.models.exports import ExportQuerySet
 from exports.services.exports import request_export
@@ -41,10 +40,8 @@ def show_preview(request: HttpRequest) -> HttpResponse:
 @admin_view
 @require_POST
 def export_payroll(request: HttpRequest) -> HttpResponse:
-    form = PeriodForm(request.POST)
-    if not form.is_valid():
-        raise InvalidInputError("invalid_input", form.errors.as_text())
-    request_export(actor=get_actor(request), target=Target.PAYROLL, **form.cleaned_data)
+    values = PeriodForm(request.POST).require_valid_data()
+    request_export(actor=get_actor(request), target=Target.PAYROLL, **values)
     return complete_action(request, _("Export started"), url=reverse("payroll:files"))
 
 

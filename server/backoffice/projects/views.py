@@ -13,7 +13,6 @@ from backoffice.forms import OfficeForm
 from backoffice.pagination import get_page
 from backoffice.projects.forms import CrewFilterForm, CrewForm, NoWorkDatesForm, ProjectFilterForm
 from backoffice.responses import complete_action
-from common.errors import InvalidInputError
 from projects import services
 from projects.models import Project
 
@@ -101,8 +100,7 @@ def add_no_work_dates(request: HttpRequest, project_id: UUID) -> HttpResponse:
 @require_POST
 def remove_no_work_dates(request: HttpRequest, project_id: UUID) -> HttpResponse:
     form = NoWorkDatesForm(request.POST)
-    if not form.is_valid():
-        raise InvalidInputError("invalid_input", f"fields={list(form.errors)} are invalid")
+    form.require_valid_data()
     services.change_no_work_dates(actor=get_actor(request), project_id=project_id, removed_dates=form.get_dates())
     return complete_action(request, _("No-work dates saved"))
 

@@ -15,7 +15,6 @@ from backoffice.decorators import office_view
 from backoffice.pagination import get_page
 from backoffice.responses import complete_action
 from backoffice.timesheets.filter_forms import STATUS_FILTERS, SelectionForm, TimesheetFilterForm, WeekForm
-from common.errors import InvalidInputError
 from timekeeping.calendar import get_local_date, get_week_bounds, get_week_end
 from timekeeping.classification import sum_minutes
 from timekeeping.models import TimeEntry
@@ -76,10 +75,8 @@ def show_time_card(request: HttpRequest, user_id: UUID) -> HttpResponse:
 @office_view
 @require_POST
 def approve_selected_entries(request: HttpRequest) -> HttpResponse:
-    form = SelectionForm(request.POST)
-    if not form.is_valid():
-        raise InvalidInputError("invalid_input", form.errors.as_text())
-    result = approve_entries(actor=get_actor(request), ids=form.cleaned_data["entry_ids"])
+    entry_ids = SelectionForm(request.POST).require_valid_data()["entry_ids"]
+    result = approve_entries(actor=get_actor(request), ids=entry_ids)
     return complete_action(request, _describe_approval(result))
 
 
@@ -89,10 +86,9 @@ def approve_filtered_timesheets(request: HttpRequest) -> HttpResponse:
     """Approve each ready timesheet that matches the query string, on every page."""
     actor = get_actor(request)
     form = TimesheetFilterForm(request.GET, actor=actor)
-    if not form.is_valid():
-        raise InvalidInputError("invalid_input", form.errors.as_text())
+    filters = form.require_valid_data()
     week_start = form.get_week_start(actor.get_company())
-    users = _filter_users(actor, week_start, form.cleaned_data)
+    users = _filter_users(actor, week_start, filters)
     ready_users = users.filter(timesheet_status=timesheets.TimesheetStatus.READY)
     entry_ids = timesheets.list_unapproved_entry_ids(actor=actor, users=ready_users, week_start=week_start)
     return complete_action(request, _describe_approval(approve_entries(actor=actor, ids=entry_ids)))
