@@ -61,7 +61,7 @@ class AlertQuerySet(CompanyQuerySet["Alert"]):
     def filter_unread(self, user: User) -> Self:
         return self.filter_by_user_access(user).filter(_get_unread_condition(user))
 
-    def prepare_for_display(self, reader: User) -> Self:
+    def select_details(self, reader: User) -> Self:
         """Load what an alert's text needs, and annotate `is_unread` for `reader`."""
         return self.select_related("user", "project").annotate(is_unread=_get_unread_condition(reader))
 

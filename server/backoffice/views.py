@@ -19,7 +19,7 @@ from backoffice.forms import FilterForm
 from backoffice.responses import is_htmx_request
 from common.errors import AccessDeniedError
 
-MAX_PERSON_OPTIONS = 20
+MAX_OPTION_COUNT = 20
 
 
 class PersonSearchForm(FilterForm):
@@ -34,8 +34,8 @@ def search_people(request: HttpRequest) -> HttpResponse:
     values = PersonSearchForm(request.GET).get_values()
     roles = Role.values[Role.values.index(values["minimum_role"] or Role.WORKER) :]
     users = User.objects.filter_by_user_access(actor).filter_active().filter_by_search(actor, values["query"] or "")
-    people = list(users.filter(role__in=roles).order_by("first_name", "last_name")[: MAX_PERSON_OPTIONS + 1])
-    context = {"people": people[:MAX_PERSON_OPTIONS], "has_more": len(people) > MAX_PERSON_OPTIONS}
+    people = list(users.filter(role__in=roles).order_by("first_name", "last_name")[: MAX_OPTION_COUNT + 1])
+    context = {"people": people[:MAX_OPTION_COUNT], "has_more": len(people) > MAX_OPTION_COUNT}
     return render(request, "office/forms/person_options.html", context)
 
 

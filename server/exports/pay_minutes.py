@@ -25,5 +25,5 @@ class PayMinutes(NamedTuple):
         return PayMinutes(*(min(minutes, 0) for minutes in self))
 
 
-def sum_minutes(addends: Iterable[PayMinutes]) -> PayMinutes:
+def sum_pay_minutes(addends: Iterable[PayMinutes]) -> PayMinutes:
     return PayMinutes(*map(sum, zip(*addends, strict=True)))

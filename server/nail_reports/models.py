@@ -33,7 +33,7 @@ class ProjectRecordQuerySet(CompanyQuerySet[ModelT]):
 
 
 class NailReportQuerySet(ProjectRecordQuerySet["NailReport"]):
-    def prefetch_details(self) -> Self:
+    def select_details(self) -> Self:
         items = NailItem.objects.select_related("issue__resolved_by")
         return self.select_related("company", "project", "author").prefetch_related(models.Prefetch("items", items))
 
@@ -78,7 +78,7 @@ class NailReport(BaseModel):
 
     @property
     def issues(self) -> list["NailIssue"]:
-        """In item order. It makes no query after `prefetch_details`."""
+        """In item order. It makes no query after `select_details`."""
         return [item.issue for item in self.items.all() if hasattr(item, "issue")]
 
     @property
@@ -141,7 +141,7 @@ class NailIssueQuerySet(ProjectRecordQuerySet["NailIssue"]):
     def filter_by_status(self, status: str) -> Self:
         return self.filter(resolved_at__isnull=status == NailIssue.Status.OPEN)
 
-    def prefetch_details(self) -> Self:
+    def select_details(self) -> Self:
         return self.select_related("project", "item__report", "resolved_by")
 
 

@@ -18,7 +18,7 @@ from nail_reports.serializers import NailIssueSerializer, NailReportSerializer
 from nail_reports.services.pdf import render_report_pdf
 
 
-class NailReportFilter(filters.FilterSet):
+class NailReportFilterSet(filters.FilterSet):
     projectId = filters.UUIDFilter("project_id")
     status = filters.ChoiceFilter(choices=NailReport.Status.choices)
 
@@ -26,15 +26,15 @@ class NailReportFilter(filters.FilterSet):
 class NailReportViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     queryset = NailReport.objects.none()
     serializer_class = NailReportSerializer
-    filterset_class = NailReportFilter
+    filterset_class = NailReportFilterSet
     lookup_value_converter = "uuid"
     ordering = ["-updated_at", "-id"]
 
     def get_queryset(self) -> NailReportQuerySet:
-        return NailReport.objects.filter_by_user_access(get_actor(self.request)).prefetch_details()
+        return NailReport.objects.filter_by_user_access(get_actor(self.request)).select_details()
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        report = NailReport.objects.prefetch_details().get_for_user(get_actor(request), pk)
+        report = NailReport.objects.select_details().get_for_user(get_actor(request), pk)
         return Response(self.get_serializer(report).data)
 
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
@@ -43,7 +43,7 @@ class NailReportViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
         return create_pdf_response(render_report_pdf(actor=get_actor(request), report_id=pk))
 
 
-class NailIssueFilter(filters.FilterSet):
+class NailIssueFilterSet(filters.FilterSet):
     projectId = filters.UUIDFilter("project_id")
     status = filters.ChoiceFilter(choices=NailIssue.Status.choices, method="filter_by_status")
 
@@ -54,13 +54,13 @@ class NailIssueFilter(filters.FilterSet):
 class NailIssueViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     queryset = NailIssue.objects.none()
     serializer_class = NailIssueSerializer
-    filterset_class = NailIssueFilter
+    filterset_class = NailIssueFilterSet
     lookup_value_converter = "uuid"
     ordering = ["-opened_at", "-id"]
 
     def get_queryset(self) -> NailIssueQuerySet:
-        return NailIssue.objects.filter_by_user_access(get_actor(self.request)).prefetch_details()
+        return NailIssue.objects.filter_by_user_access(get_actor(self.request)).select_details()
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        issue = NailIssue.objects.prefetch_details().get_for_user(get_actor(request), pk)
+        issue = NailIssue.objects.select_details().get_for_user(get_actor(request), pk)
         return Response(self.get_serializer(issue).data)

@@ -18,7 +18,7 @@ from tickets.services.pricing import PricedTicket
 from tickets.strokes import render_signature_png
 
 
-def render_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None) -> pdf.PdfFile:
+def lay_out_ticket_pdf(ticket: Ticket, priced_ticket: PricedTicket | None) -> pdf.PdfFile:
     """Render in the active language. Labor rates and markups appear only with `priced_ticket`."""
     header = pdf.DocumentHeader(
         company_name=ticket.company.name,
@@ -128,17 +128,17 @@ def _create_total(ticket: Ticket) -> Flowable:
 
 
 def _create_grand_total(priced_ticket: PricedTicket) -> Flowable:
-    def label_markup(label: str, percent: Decimal) -> str:
+    def format_markup_label(label: str, percent: Decimal) -> str:
         return f"{label} ({format_quantity(percent)}%)"
 
     pricing = priced_ticket.pricing
     subtotals = [
         (_("Labor"), pricing.labor_cents),
-        (label_markup(_("Labor markup"), pricing.labor_markup_percent), pricing.labor_markup_cents),
+        (format_markup_label(_("Labor markup"), pricing.labor_markup_percent), pricing.labor_markup_cents),
         (_("Materials"), pricing.material_cents),
-        (label_markup(_("Material markup"), pricing.material_markup_percent), pricing.material_markup_cents),
+        (format_markup_label(_("Material markup"), pricing.material_markup_percent), pricing.material_markup_cents),
         (_("Equipment"), pricing.equipment_cents),
-        (label_markup(_("Equipment markup"), pricing.equipment_markup_percent), pricing.equipment_markup_cents),
+        (format_markup_label(_("Equipment markup"), pricing.equipment_markup_percent), pricing.equipment_markup_cents),
     ]
     rows = [(label, format_money(cents)) for label, cents in subtotals if cents]
     return pdf.create_totals(rows, (_("Grand total"), format_money(pricing.grand_total_cents)))

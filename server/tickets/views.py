@@ -108,7 +108,7 @@ class TicketViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
     @action(detail=True, url_path="pdf")
     def download_pdf(self, request: Request, pk: UUID) -> HttpResponse:
-        return create_pdf_response(documents.export_ticket_pdf(actor=get_actor(request), ticket_id=pk))
+        return create_pdf_response(documents.render_ticket_pdf(actor=get_actor(request), ticket_id=pk))
 
     @extend_schema(request=TicketEmailSerializer, responses={204: None})
     @action(detail=True, methods=["post"], url_path="email")

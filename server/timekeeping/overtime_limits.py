@@ -12,7 +12,7 @@ SEVENTH_DAY_OVERTIME_MINUTES = 8 * 60
 
 
 @dataclass(frozen=True)
-class OvertimeLimits:
+class MinuteLimits:
     weekly_minutes: int
     daily_minutes: int | None
     daily_double_time_minutes: int | None
@@ -24,7 +24,7 @@ class OvertimeSchedule:
         self._effective_dates = [rule.effective_from for rule in rules]
         self._limits = [_convert_rule(rule) for rule in rules]
 
-    def get_limits(self, week_start: date) -> OvertimeLimits:
+    def get_limits(self, week_start: date) -> MinuteLimits:
         """Return the limits in effect on `week_start`. The first rule also covers every earlier week."""
         return self._limits[max(bisect_right(self._effective_dates, week_start) - 1, 0)]
 
@@ -36,7 +36,7 @@ def load_overtime_schedule(company: Company) -> OvertimeSchedule:
 class WeekClassifier:
     """Classifies one worker's minutes in one week. They must be passed in time order."""
 
-    def __init__(self, limits: OvertimeLimits) -> None:
+    def __init__(self, limits: MinuteLimits) -> None:
         self._limits = limits
         self._minutes_by_day: dict[date, int] = {}
         self._regular_minutes = 0
@@ -61,9 +61,9 @@ def _count_within_limit(minutes: int, earlier_minutes: int, limit: int | None) -
     return minutes if limit is None else max(0, min(minutes, limit - earlier_minutes))
 
 
-def _convert_rule(rule: OvertimeRule) -> OvertimeLimits:
+def _convert_rule(rule: OvertimeRule) -> MinuteLimits:
     daily_hours, double_time_hours = rule.daily_ot_hours, rule.daily_double_time_hours
-    return OvertimeLimits(
+    return MinuteLimits(
         weekly_minutes=_convert_to_minutes(rule.weekly_ot_hours),
         daily_minutes=None if daily_hours is None else _convert_to_minutes(daily_hours),
         daily_double_time_minutes=None if double_time_hours is None else _convert_to_minutes(double_time_hours),

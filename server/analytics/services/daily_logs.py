@@ -17,7 +17,7 @@ MAX_PHOTO_COUNT = 60
 
 
 @dataclass(kw_only=True)
-class CrewMember(MinuteTotals):
+class DailyLogWorker(MinuteTotals):
     user: User
     first_in_at: datetime
     # None while the worker is on the clock.
@@ -28,7 +28,7 @@ class CrewMember(MinuteTotals):
 class DailyLog:
     period: ProjectPeriod
     totals: MinuteTotals
-    crew: list[CrewMember]
+    crew: list[DailyLogWorker]
     cost_codes: list[CostCodeHours]
     photo_count: int
     # The day's first MAX_PHOTO_COUNT photos.
@@ -53,18 +53,18 @@ def build_daily_log(*, actor: User, project_id: UUID, day: date | None = None) -
         cost_codes=hours.cost_codes,
         photo_count=photos.count(),
         photos=list(photos[:MAX_PHOTO_COUNT]),
-        reports=list(field_records.filter_submitted_reports(period).prefetch_details().order_by("number")),
-        resolved_issues=list(field_records.filter_resolved_issues(period).prefetch_details().order_by("resolved_at")),
+        reports=list(field_records.filter_submitted_reports(period).select_details().order_by("number")),
+        resolved_issues=list(field_records.filter_resolved_issues(period).select_details().order_by("resolved_at")),
         tickets=list(field_records.filter_tickets(period).select_details().order_by("number")),
     )
 
 
-def _list_crew(period: ProjectPeriod) -> list[CrewMember]:
-    crew: dict[UUID, CrewMember] = {}
+def _list_crew(period: ProjectPeriod) -> list[DailyLogWorker]:
+    crew: dict[UUID, DailyLogWorker] = {}
     for entry in (
         period.filter_entries().select_related("user").order_by("user__first_name", "user__last_name", "in_at")
     ):
-        member = crew.setdefault(entry.user_id, CrewMember(user=entry.user, first_in_at=entry.in_at))
+        member = crew.setdefault(entry.user_id, DailyLogWorker(user=entry.user, first_in_at=entry.in_at))
         member.last_out_at = entry.out_at
     for minutes in period.iterate_minutes():
         # An offline shift can arrive between the two queries.

@@ -25,7 +25,7 @@ def list_alerts(request: HttpRequest) -> HttpResponse:
     actor = get_actor(request)
     form = AlertFilterForm(request.GET, actor=actor)
     filters = {name: value for name, value in form.get_values().items() if value}
-    alerts = Alert.objects.filter_by_user_access(actor).filter(**filters).prepare_for_display(actor)
+    alerts = Alert.objects.filter_by_user_access(actor).filter(**filters).select_details(actor)
     page = get_page(request, alerts.order_by("-created_at", "-id"))
     context = {
         "form": form,

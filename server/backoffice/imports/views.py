@@ -41,8 +41,10 @@ def handle_import_request(
     try:
         return handle_upload(request, form.cleaned_data["file"], form.cleaned_data["is_confirmed"])
     except InvalidFileError as error:
-        params = {name: f"{value:,}" if isinstance(value, int) else value for name, value in error.params.items()}
-        return render(request, "imports/file_error.html", {"message": FILE_ERROR_MESSAGES[error.code] % params})
+        parameters = {
+            name: f"{value:,}" if isinstance(value, int) else value for name, value in error.parameters.items()
+        }
+        return render(request, "imports/file_error.html", {"message": FILE_ERROR_MESSAGES[error.code] % parameters})
     except InvalidRowsError as error:
         return _render_row_errors(request, error.row_errors)
 
@@ -70,4 +72,4 @@ def _render_row_errors(request: HttpRequest, errors: list[RowError]) -> HttpResp
 
 def _describe_row_error(error: RowError) -> str:
     message = ROW_ERROR_MESSAGES.get(error.code)
-    return message % error.params if message else describe_error(error.code)
+    return message % error.parameters if message else describe_error(error.code)

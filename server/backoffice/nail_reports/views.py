@@ -21,7 +21,7 @@ def list_reports(request: HttpRequest) -> HttpResponse:
     filter_form = ReportFilterForm(request.GET, actor=actor)
     filters = {name: value for name, value in filter_form.get_values().items() if value}
     reports = NailReport.objects.filter_by_user_access(actor).filter(**filters)
-    page = get_page(request, reports.prefetch_details().order_by("-updated_at", "-id"))
+    page = get_page(request, reports.select_details().order_by("-updated_at", "-id"))
     return render(request, "nail_reports/index.html", {"filter_form": filter_form, "page": page})
 
 
@@ -34,13 +34,13 @@ def list_issues(request: HttpRequest) -> HttpResponse:
     issues = NailIssue.objects.filter_by_user_access(actor).filter_by_status(status)
     if values["project"]:
         issues = issues.filter(project=values["project"])
-    page = get_page(request, issues.prefetch_details().order_by("-opened_at", "-id"))
+    page = get_page(request, issues.select_details().order_by("-opened_at", "-id"))
     return render(request, "nail_reports/issues.html", {"filter_form": filter_form, "status": status, "page": page})
 
 
 @office_view
 def show_report(request: HttpRequest, report_id: UUID) -> HttpResponse:
-    report = NailReport.objects.prefetch_details().get_for_user(get_actor(request), report_id)
+    report = NailReport.objects.select_details().get_for_user(get_actor(request), report_id)
     return render(request, "nail_reports/detail.html", {"report": report, "photos_by_id": get_report_photos(report)})
 
 
@@ -52,7 +52,7 @@ def download_pdf(request: HttpRequest, report_id: UUID) -> HttpResponse:
 @office_view
 def resolve_issue(request: HttpRequest, issue_id: UUID) -> HttpResponse:
     actor = get_actor(request)
-    issue = NailIssue.objects.prefetch_details().get_for_user(actor, issue_id)
+    issue = NailIssue.objects.select_details().get_for_user(actor, issue_id)
     form = ResolutionForm(request.POST or None, request.FILES or None)
     if form.is_valid():
         with form.capture_service_errors():

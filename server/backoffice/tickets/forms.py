@@ -81,7 +81,7 @@ class RejectionForm(OfficeForm):
     )
 
 
-class EmailForm(OfficeForm):
+class TicketEmailForm(OfficeForm):
     email = forms.EmailField(label=_("Send to"), max_length=254)
 
 

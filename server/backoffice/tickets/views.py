@@ -10,7 +10,7 @@ from accounts.models import User
 from backoffice.decorators import office_view
 from backoffice.pagination import get_page
 from backoffice.responses import complete_action
-from backoffice.tickets.forms import EmailForm, PricingForm, RejectionForm, TicketFilterForm
+from backoffice.tickets.forms import PricingForm, RejectionForm, TicketEmailForm, TicketFilterForm
 from common.pdf import create_pdf_response
 from photos.services.records import get_project_photos
 from tickets.models import Ticket
@@ -82,7 +82,7 @@ def reject_ticket(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
 @office_view
 def email_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
     ticket = _get_ticket(request, ticket_id)
-    form = EmailForm(request.POST or None, initial={"email": ticket.project.customer_email})
+    form = TicketEmailForm(request.POST or None, initial={"email": ticket.project.customer_email})
     if form.is_valid():
         with form.capture_service_errors():
             documents.email_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id, **form.cleaned_data)
@@ -92,7 +92,7 @@ def email_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
 
 @office_view
 def download_pdf(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
-    return create_pdf_response(documents.export_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id))
+    return create_pdf_response(documents.render_ticket_pdf(actor=get_actor(request), ticket_id=ticket_id))
 
 
 @office_view

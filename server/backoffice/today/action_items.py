@@ -44,7 +44,7 @@ def list_action_items(actor: User) -> tuple[list[ActionItem], list[OverflowLink]
     rejections = SyncItem.objects.filter_unresolved().select_related("worker").order_by("created_at")
     requests = CorrectionRequest.objects.filter_unresolved().select_related("user").order_by("created_at")
     tickets = Ticket.objects.filter(status=Ticket.Status.SIGNED).select_related("project").order_by("date", "number")
-    issues = NailIssue.objects.filter_by_status(NailIssue.Status.OPEN).prefetch_details().order_by("opened_at", "id")
+    issues = NailIssue.objects.filter_by_status(NailIssue.Status.OPEN).select_details().order_by("opened_at", "id")
     kinds: list[tuple[CompanyQuerySet[Any], Callable[[Any], ActionItem], str, str]] = [
         (entries, _describe_entry, _("Flagged entries"), reverse("review:index")),
         (rejections, _describe_rejection, pgettext("review list", "Not accepted"), reverse("review:rejections")),

@@ -7,7 +7,7 @@ from exports.formats.worker_checks import require_both_names, require_distinct_n
 from exports.formats.writers import UTF8_CSV, Cells
 from exports.labels import Worker
 from exports.ledger.rows import PayrollRow
-from exports.pay_minutes import sum_minutes
+from exports.pay_minutes import sum_pay_minutes
 
 HEADER = [
     "last_name",
@@ -31,7 +31,7 @@ class GustoFormat(PayrollFormat):
         yield HEADER
         # Gusto takes one row per employee.
         for worker, worker_rows in groupby(rows, lambda row: row.worker):
-            minutes = sum_minutes(row.minutes.positive_part for row in worker_rows)
+            minutes = sum_pay_minutes(row.minutes.positive_part for row in worker_rows)
             if any(minutes):
                 yield [worker.last_name, worker.first_name, "", _get_gusto_id(worker), *minutes.hours]
 

@@ -12,7 +12,7 @@ from django.db.models import Count, Q
 from exports.ledger.rows import Line, get_row_key
 from exports.ledger.scopes import ExportScope, WeekScope
 from exports.models import LedgerLine
-from exports.pay_minutes import PayMinutes, sum_minutes
+from exports.pay_minutes import PayMinutes, sum_pay_minutes
 from timekeeping.calendar import get_day_end, get_day_start
 from timekeeping.classification import iterate_classified_minutes
 from timekeeping.models import TimeEntry
@@ -70,7 +70,7 @@ def reconcile_week(scope: ExportScope, week: WeekScope) -> WeekBalance:
 
     lines = []
     for (user_id, day, project_id, cost_code_id), addends in amounts.items():
-        if any(minutes := sum_minutes(addends)):
+        if any(minutes := sum_pay_minutes(addends)):
             is_adjustment = day not in scope.period or user_id in user_ids_exported_in_period
             lines.append(Line(user_id, week.week_start, is_adjustment, day, project_id, cost_code_id, minutes))
     lines.sort(key=get_row_key)
@@ -107,5 +107,5 @@ def _find_deferred_weeks(scope: ExportScope, lines: list[Line]) -> dict[UUID, He
     return {
         user_id: HeldWeek(user_id, week_start, is_deferred=True)
         for (user_id, week_start, _), row_lines in groupby(lines, get_row_key)
-        if user_id in scope.deferred_user_ids and any(sum_minutes(line.minutes for line in row_lines))
+        if user_id in scope.deferred_user_ids and any(sum_pay_minutes(line.minutes for line in row_lines))
     }

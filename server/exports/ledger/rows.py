@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from exports.labels import Worker
-from exports.pay_minutes import PayMinutes, sum_minutes
+from exports.pay_minutes import PayMinutes, sum_pay_minutes
 
 get_row_key = attrgetter("user_id", "week_start", "is_adjustment")
 
@@ -47,5 +47,5 @@ def group_lines(lines: Iterable[Line], workers: dict[UUID, Worker]) -> Iterator[
     """Sum `lines` into rows, and omit those that sum to zero. Lines that share `get_row_key` must be adjacent."""
     for (user_id, week_start, is_adjustment), group in groupby(lines, get_row_key):
         row_lines = list(group)
-        if any(minutes := sum_minutes(line.minutes for line in row_lines)):
+        if any(minutes := sum_pay_minutes(line.minutes for line in row_lines)):
             yield PayrollRow(workers[user_id], week_start, is_adjustment, minutes, row_lines)

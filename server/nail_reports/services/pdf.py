@@ -17,7 +17,7 @@ from photos.pdf import load_captioned_photo
 
 def render_report_pdf(*, actor: User, report_id: UUID) -> pdf.PdfFile:
     """Render a submitted report, with the current state of its issues, in the language of `actor`."""
-    report = NailReport.objects.prefetch_details().get_for_user(actor, report_id)
+    report = NailReport.objects.select_details().get_for_user(actor, report_id)
     if report.submitted_at is None:
         raise ConflictError("nail_report_not_submitted", f"NailReport id={report_id} has status={report.status}")
 

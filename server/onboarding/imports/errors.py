@@ -5,11 +5,11 @@ from common.errors import InvalidInputError
 
 
 class InvalidFileError(InvalidInputError):
-    """A file that cannot be read as a table. `params` holds the values that the user's message names."""
+    """A file that cannot be read as a table. `parameters` holds the values that the user's message names."""
 
-    def __init__(self, code: str, detail: str, **params: Any) -> None:
+    def __init__(self, code: str, detail: str, **parameters: Any) -> None:
         super().__init__(code, detail, {"file": code})
-        self.params = params
+        self.parameters = parameters
 
 
 @dataclass(frozen=True)
@@ -20,4 +20,4 @@ class RowError:
     code: str
     header: str = ""
     value: str = ""
-    params: dict[str, Any] = field(default_factory=dict)
+    parameters: dict[str, Any] = field(default_factory=dict)

@@ -16,31 +16,31 @@ from tickets.services.lines import delete_line, save_line
 from tickets.services.signing import sign_ticket
 
 
-def handle_create(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_create(item: SyncItem, data: ItemData) -> None:
     create_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_update(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_update(item: SyncItem, data: ItemData) -> None:
     update_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_line_save(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_line_save(item: SyncItem, data: ItemData) -> None:
     save_line(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_line_delete(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_line_delete(item: SyncItem, data: ItemData) -> None:
     delete_line(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_submit(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_submit(item: SyncItem, data: ItemData) -> None:
     submit_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_void(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_void(item: SyncItem, data: ItemData) -> None:
     void_ticket(actor=item.user, reviewer=item.resolved_by, **data["ticket"])
 
 
-def handle_sign(item: SyncItem, data: ItemData) -> None:
+def handle_ticket_sign(item: SyncItem, data: ItemData) -> None:
     signed_at = get_event_time(item, data)
     for line in sign_ticket(actor=item.user, reviewer=item.resolved_by, signed_at=signed_at, **data["ticket"]):
         _reject_unsigned_line(item, line)
@@ -78,11 +78,11 @@ def _reject_unsigned_line(sign_item: SyncItem, line: TicketLine) -> None:
 
 
 HANDLERS: ItemHandlers = {
-    serializers.TicketCreateItemSerializer: handle_create,
-    serializers.TicketUpdateItemSerializer: handle_update,
-    serializers.TicketLineSaveItemSerializer: handle_line_save,
-    serializers.TicketLineDeleteItemSerializer: handle_line_delete,
-    serializers.TicketSubmitItemSerializer: handle_submit,
-    serializers.TicketVoidItemSerializer: handle_void,
-    serializers.TicketSignItemSerializer: handle_sign,
+    serializers.TicketCreateItemSerializer: handle_ticket_create,
+    serializers.TicketUpdateItemSerializer: handle_ticket_update,
+    serializers.TicketLineSaveItemSerializer: handle_ticket_line_save,
+    serializers.TicketLineDeleteItemSerializer: handle_ticket_line_delete,
+    serializers.TicketSubmitItemSerializer: handle_ticket_submit,
+    serializers.TicketVoidItemSerializer: handle_ticket_void,
+    serializers.TicketSignItemSerializer: handle_ticket_sign,
 }

@@ -19,7 +19,7 @@ from common.text import convert_to_single_line
 from photos.models import Photo
 from photos.services.records import get_project_photos
 from tickets.models import Ticket, TicketEmail
-from tickets.pdf import render_ticket_pdf
+from tickets.pdf import lay_out_ticket_pdf
 from tickets.services.pricing import PricedTicket, get_frozen_pricing
 from tickets.strokes import render_signature_svg
 
@@ -30,11 +30,11 @@ PHOTO_UPLOAD_TIMEOUT = timedelta(hours=1)
 RETRY_PERIOD = timedelta(days=1)
 
 
-def export_ticket_pdf(*, actor: User, ticket_id: UUID) -> PdfFile:
+def render_ticket_pdf(*, actor: User, ticket_id: UUID) -> PdfFile:
     """Return the PDF in the actor's language. Only a PM's copy of an approved ticket has labor rates and markups."""
     ticket = _get_ticket(actor, ticket_id)
     with translation.override(actor.language):
-        return render_ticket_pdf(ticket, get_frozen_pricing(actor=actor, ticket=ticket))
+        return lay_out_ticket_pdf(ticket, get_frozen_pricing(actor=actor, ticket=ticket))
 
 
 def render_ticket_signature(*, actor: User, ticket_id: UUID) -> str:
@@ -46,7 +46,7 @@ def render_ticket_signature(*, actor: User, ticket_id: UUID) -> str:
 
 
 def email_ticket_pdf(*, actor: User, ticket_id: UUID, email: str) -> None:
-    """Send the file that `export_ticket_pdf` returns, with the actor's address for replies."""
+    """Send the file that `render_ticket_pdf` returns, with the actor's address for replies."""
     ticket = _get_ticket(actor, ticket_id)
     if not ticket.is_locked:
         raise ConflictError("ticket_not_signed", f"ticket_id={ticket_id} has status={ticket.status} and no signature")
@@ -101,7 +101,7 @@ def _send_email(ticket_email: TicketEmail, priced_ticket: PricedTicket | None = 
         }
         subject = _("T&M ticket %(number)d for %(project)s from %(company)s") % values
         body = _("T&M ticket %(number)d for the work on %(date)s is attached. %(signer)s signed it.") % values
-        attachment = render_ticket_pdf(ticket, priced_ticket)
+        attachment = lay_out_ticket_pdf(ticket, priced_ticket)
 
     message = EmailMessage(
         subject=convert_to_single_line(subject),

@@ -171,7 +171,9 @@ def _resolve_labor_rates(
 ) -> dict[str, Any]:
     if unknown_ids := set(rate_class_ids.values()) - classes_by_id.keys():
         raise InvalidFieldError("rateClassIds", "unknown_rate_class", f"RateClass id={min(unknown_ids)} does not exist")
-    classes_by_name = {entry.name.casefold(): entry for entry in classes_by_id.values() if entry.is_active}
+    classes_by_name = {
+        rate_class.name.casefold(): rate_class for rate_class in classes_by_id.values() if rate_class.is_active
+    }
 
     labor_rates = {}
     for line in ticket.labor_lines:

@@ -17,8 +17,8 @@ from tickets.tests.factories import (
 )
 
 
-def export_pdf(actor, ticket):
-    return documents.export_ticket_pdf(actor=actor, ticket_id=ticket.id).content
+def render_pdf(actor, ticket):
+    return documents.render_ticket_pdf(actor=actor, ticket_id=ticket.id).content
 
 
 def simulate_smtp_outage():
@@ -29,7 +29,7 @@ def test_the_pdf_total_is_the_sum_of_rounded_lines(project, foreman):
     materials = [("2.5", 425), ("1.005", 100), ("0.333", 64500), ("1.15", 1290)]
     lines = [*(build_material("Lumber", *material) for material in materials), build_equipment("Lift", "1.75", 3333)]
 
-    assert "$299.60" in read_text(export_pdf(foreman, create_ticket(project, lines=lines)))
+    assert "$299.60" in read_text(render_pdf(foreman, create_ticket(project, lines=lines)))
 
 
 def test_the_pdf_prints_accents_and_markup_as_typed(project, foreman):
@@ -37,16 +37,16 @@ def test_the_pdf_prints_accents_and_markup_as_typed(project, foreman):
 
     ticket = create_ticket(project, description=text, lines=[build_material(text)])
 
-    assert read_text(export_pdf(foreman, ticket)).count(text) == 2
+    assert read_text(render_pdf(foreman, ticket)).count(text) == 2
 
 
 def test_sixty_lines_continue_over_numbered_pages(project, foreman):
     ticket = create_ticket(project, "signed", lines=[build_material(f"Part {index:02}") for index in range(60)])
 
-    text = read_text(export_pdf(foreman, ticket))
+    text = read_text(render_pdf(foreman, ticket))
 
     assert all(f"Part {index:02}" in text for index in range(60))
-    assert f"Page 2 of {len(read_pages(export_pdf(foreman, ticket)))}" in text
+    assert f"Page 2 of {len(read_pages(render_pdf(foreman, ticket)))}" in text
 
 
 def test_the_pdf_has_the_signature_its_hash_and_the_uploaded_photos(project, foreman):
@@ -54,8 +54,8 @@ def test_the_pdf_has_the_signature_its_hash_and_the_uploaded_photos(project, for
 
     ticket = create_ticket(project, "signed", photo_ids=[photo.id for photo in photos])
 
-    assert sum(len(page.images) for page in read_pages(export_pdf(foreman, ticket))) == 2
-    assert ticket.signature.snapshot_sha256 in read_text(export_pdf(foreman, ticket))
+    assert sum(len(page.images) for page in read_pages(render_pdf(foreman, ticket))) == 2
+    assert ticket.signature.snapshot_sha256 in read_text(render_pdf(foreman, ticket))
 
 
 def test_only_a_pms_pdf_has_labor_rates(project, worker, foreman, pm):
@@ -63,20 +63,20 @@ def test_only_a_pms_pdf_has_labor_rates(project, worker, foreman, pm):
 
     ticket = create_ticket(project, "approved", lines=[build_labor(worker)])
 
-    assert "$238.00" in read_text(export_pdf(pm, ticket))
-    assert "$238.00" not in read_text(export_pdf(foreman, ticket))
+    assert "$238.00" in read_text(render_pdf(pm, ticket))
+    assert "$238.00" not in read_text(render_pdf(foreman, ticket))
 
 
 def test_the_pdf_omits_the_internal_reason_for_a_rejection(project, pm):
     ticket = create_ticket(project, "rejected")
 
-    assert ticket.rejection_reason not in read_text(export_pdf(pm, ticket))
+    assert ticket.rejection_reason not in read_text(render_pdf(pm, ticket))
 
 
 def test_the_pdf_is_in_the_readers_language(project, foreman):
     foreman.language = "es"
 
-    assert "Materiales" in read_text(export_pdf(foreman, create_ticket(project)))
+    assert "Materiales" in read_text(render_pdf(foreman, create_ticket(project)))
 
 
 def test_a_foreman_emails_the_pdf(create_api_client, project, foreman, mailoutbox):

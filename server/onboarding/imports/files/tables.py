@@ -43,8 +43,10 @@ class Table:
     rows: list[Row] = field(default_factory=list)
     errors: list[RowError] = field(default_factory=list)
 
-    def add_error(self, row: Row, key: str, code: str, **params: Any) -> None:
-        self.errors.append(RowError(row.number, code, self.headers_by_key.get(key, ""), row.texts.get(key, ""), params))
+    def add_error(self, row: Row, key: str, code: str, **parameters: Any) -> None:
+        self.errors.append(
+            RowError(row.number, code, self.headers_by_key.get(key, ""), row.texts.get(key, ""), parameters)
+        )
 
     def require_cell(self, row: Row, key: str) -> None:
         if key not in row.texts:

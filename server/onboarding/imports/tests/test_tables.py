@@ -124,7 +124,7 @@ def test_unreadable_file_is_rejected_with_its_cause(content, expected_code):
 def test_unclosed_quote_is_rejected_with_its_row_number():
     error = get_file_error(create_csv_file('Code,Name\n100,Doors\n200,"Trim\n300,Paint\n'))
 
-    assert (error.code, error.params) == ("unbalanced_quote", {"row_number": 3})
+    assert (error.code, error.parameters) == ("unbalanced_quote", {"row_number": 3})
 
 
 def test_workbook_with_two_tables_is_rejected():
