@@ -18,6 +18,7 @@ from backoffice.alerts.labels import ALERT_TYPE_LABELS, describe_trigger
 from backoffice.decorators import office_view
 from backoffice.pagination import get_page
 from backoffice.responses import complete_action, redirect_browser
+from backoffice.templatetags.office import build_time_card_url
 
 
 @office_view
@@ -46,8 +47,7 @@ def open_alert(request: HttpRequest, alert_id: UUID) -> HttpResponse:
     alert = Alert.objects.get_for_user(actor, alert_id)
     if alert.time_entry_id is not None and alert.type != AlertType.APPROACHING_OVERTIME:
         return redirect_browser(request, reverse("timesheets:entry", args=[alert.time_entry_id]))
-    query = {"week": timezone.localdate(alert.occurred_at)}
-    return redirect_browser(request, reverse("timesheets:time_card", args=[alert.user_id], query=query))
+    return redirect_browser(request, build_time_card_url(alert.user_id, timezone.localdate(alert.occurred_at)))
 
 
 @office_view

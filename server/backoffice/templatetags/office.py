@@ -2,10 +2,12 @@
 
 from datetime import date, datetime, time
 from typing import Any
+from uuid import UUID
 
 from django import template
 from django.core.paginator import Page
 from django.template import RequestContext
+from django.urls import reverse
 from django.utils import dateformat, timezone
 from django.utils.html import format_html, format_html_join
 from django.utils.safestring import SafeString
@@ -59,6 +61,11 @@ def render_filter_attributes(context: RequestContext) -> SafeString:
         'hx-swap="outerHTML" hx-replace-url="true" hx-sync="this:replace"',
         context.request.path,
     )
+
+
+@register.simple_tag(name="time_card_url")
+def build_time_card_url(user_id: UUID, day: date) -> str:
+    return reverse("timesheets:time_card", args=[user_id], query={"week": day})
 
 
 @register.simple_tag(name="pay_class_cells")

@@ -20,7 +20,7 @@
             {% if subset == "no_pay_rate" %}
               {% url "people:detail" row.user.id as person_url %}
             {% else %}
-              {% capture as person_url %}{% url "timesheets:time_card" row.user.id %}?week={{ dates.end_date.isoformat }}{% endcapture %}
+              {% time_card_url row.user.id dates.end_date as person_url %}
             {% endif %}
             <tr>
               <th scope="row">{% person row.user url=person_url %}</th>

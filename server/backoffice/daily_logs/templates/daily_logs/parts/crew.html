@@ -11,7 +11,7 @@
     </thead>
     <tbody>
       {% for member in crew_page %}
-        {% capture as time_card_url %}{% url "timesheets:time_card" member.user.id %}?week={{ day.isoformat }}{% endcapture %}
+        {% time_card_url member.user.id day as time_card_url %}
         <tr>
           <th scope="row">{% person member.user url=time_card_url %}</th>
           <td>{% include "daily_logs/parts/punch_time.html" with time=member.first_in_at %}</td>

@@ -13,6 +13,6 @@
     {% if held_week.moved_entry_id %}{% chip _("Moved entry not approved") "warning" %}{% endif %}
     {% if held_week.is_deferred %}{% chip _("In next period's file") "primary" %}{% endif %}
   </span>
-  {% capture as review_url %}{% if held_week.moved_entry_id %}{% url "timesheets:entry" held_week.moved_entry_id %}{% else %}{% url "timesheets:time_card" worker.id %}?week={{ held_week.week_start.isoformat }}{% endif %}{% endcapture %}
+  {% capture as review_url %}{% if held_week.moved_entry_id %}{% url "timesheets:entry" held_week.moved_entry_id %}{% else %}{% time_card_url worker.id held_week.week_start %}{% endif %}{% endcapture %}
   <a class="link-button" href="{{ review_url }}">{% translate "Review" context "verb" %} <span class="visually-hidden">{{ worker.full_name }}</span>{% icon "chevron-right" %}</a>
 </li>

@@ -15,7 +15,7 @@
           {% for week_start, is_adjustment, minutes in rows %}
             <tr>
               {% if forloop.first %}
-                {% capture as time_card_url %}{% url "timesheets:time_card" worker.id %}?week={{ week_start.isoformat }}{% endcapture %}
+                {% time_card_url worker.id week_start as time_card_url %}
                 <th scope="row" rowspan="{{ rows|length }}">{% person worker url=time_card_url detail="" %}</th>
                 <td rowspan="{{ rows|length }}">{{ worker.employee_number|default:"–" }}</td>
               {% endif %}

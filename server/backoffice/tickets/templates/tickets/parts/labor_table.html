@@ -25,7 +25,7 @@
                 {% elif time %}{% chip _("Check the hours") "warning" icon="triangle-exclamation" %}
                 {% else %}{% chip _("No clocked time") "danger" icon="triangle-exclamation" %}{% endif %}
                 {% if time %}
-                  <small><a href="{% url 'timesheets:time_card' time.user.id %}?week={{ ticket.date.isoformat }}">{% blocktranslate with duration=time.clocked_minutes|duration %}{{ duration }} that day{% endblocktranslate %}</a></small>
+                  <small><a href="{% time_card_url time.user.id ticket.date %}">{% blocktranslate with duration=time.clocked_minutes|duration %}{{ duration }} that day{% endblocktranslate %}</a></small>
                   {% if time.verified_minutes != time.clocked_minutes %}
                     <small>{% blocktranslate with duration=time.verified_minutes|duration %}{{ duration }} verified by face and location{% endblocktranslate %}</small>
                   {% endif %}

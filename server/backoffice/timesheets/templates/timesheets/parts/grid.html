@@ -15,7 +15,7 @@
     </thead>
     <tbody>
       {% for timesheet in timesheets %}
-        {% capture as time_card_url %}{% url "timesheets:time_card" timesheet.user.id %}?week={{ week_start.isoformat }}{% endcapture %}
+        {% time_card_url timesheet.user.id week_start as time_card_url %}
         {% capture as status_chips %}{% include "timesheets/parts/timesheet_status.html" %}{% endcapture %}
         <tr>
           <td class="selection screen-only">
