@@ -9,7 +9,9 @@
     <link rel="stylesheet" href="{% static 'office/vendor/fontawesome/fontawesome.min.css' %}">
     <link rel="stylesheet" href="{% static 'office/css/base.css' %}">
     <link rel="stylesheet" href="{% static 'office/css/layout.css' %}">
-    <link rel="stylesheet" href="{% static 'office/css/components.css' %}">
+    <link rel="stylesheet" href="{% static 'office/css/cards.css' %}">
+    <link rel="stylesheet" href="{% static 'office/css/buttons.css' %}">
+    <link rel="stylesheet" href="{% static 'office/css/tables.css' %}">
     <link rel="stylesheet" href="{% static 'office/css/forms.css' %}">
     <link rel="stylesheet" href="{% static 'office/css/overlays.css' %}">
     <link rel="stylesheet" href="{% static 'office/css/print.css' %}" media="print">
