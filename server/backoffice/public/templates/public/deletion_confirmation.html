@@ -3,7 +3,7 @@
 {% block title %}{% translate "Delete your account" %}{% endblock %}
 
 {% block content %}
-  <p class="muted">{% blocktranslate %}To prove that it is you, enter the sign-in code that we sent to {{ email }}.{% endblocktranslate %}</p>
+  <p class="muted">{% blocktranslate %}To prove that it is you, enter the code that we sent to {{ email }}.{% endblocktranslate %}</p>
   <p class="notice tone-warning">{% icon "triangle-exclamation" %}{% translate "If you still have the app, open it and let it sync first. Hours and photos that have not synced will be lost." %}</p>
   <form class="stack" method="post" novalidate>
     {% csrf_token %}
