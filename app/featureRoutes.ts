@@ -29,12 +29,14 @@ export type TabRoute = {
   Badge?: ComponentType;
 };
 
-export type MenuItem = {
-  section: "work" | "company" | "account";
-  minimumRole?: Role;
-  /** Renders one `ListRow` of the More menu. */
-  Row: ComponentType;
-};
+type ParameterlessScreenName = {
+  [Name in keyof RootStackParamList]: undefined extends RootStackParamList[Name] ? Name : never;
+}[keyof RootStackParamList];
+
+/** A row of the More menu: a link to `screen`, or a `Row` that also shows a status. */
+export type MenuItem = { section: "work" | "company" | "account"; minimumRole?: Role } & (
+  { screen: ParameterlessScreenName; icon: IconName; labelKey: ParseKeys } | { Row: ComponentType }
+);
 
 /** What one feature adds to the signed-in app. */
 export type FeatureRoutes = {

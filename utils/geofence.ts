@@ -17,7 +17,7 @@ export interface Geofence {
   radiusM: number;
 }
 
-export interface GeofenceResult {
+interface GeofenceResult {
   status: "inside" | "outside_fence" | "low_accuracy";
   distanceM: number;
 }

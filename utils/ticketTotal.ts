@@ -2,7 +2,7 @@ import Big from "big.js";
 
 import { sumBy } from "@/utils/sum";
 
-export type PricedLine = { qty: number; unitCostCents: number } | { hours: number; rateCents: number };
+type PricedLine = { qty: number; unitCostCents: number } | { hours: number; rateCents: number };
 
 /** Rounds half up in decimal arithmetic: in binary floating point, 1.005 × 100 is below 100.5. */
 export function calculateAmountCents(line: PricedLine): number {

@@ -1,5 +1,5 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
-import { Analytics, AnalyticsMenuRow } from "@/components/pages/analytics";
+import { Analytics } from "@/components/pages/analytics";
 
 import { AnalyticsHoursScreen } from "./AnalyticsHoursScreen";
 import { AnalyticsLateArrivalsScreen } from "./AnalyticsLateArrivalsScreen";
@@ -14,5 +14,7 @@ export const analyticsRoutes: FeatureRoutes = {
     { name: "AnalyticsPhotos", component: AnalyticsPhotosScreen, minimumRole: "pm" },
     { name: "AnalyticsTickets", component: AnalyticsTicketsScreen, minimumRole: "pm" },
   ],
-  menuItems: [{ section: "work", minimumRole: "pm", Row: AnalyticsMenuRow }],
+  menuItems: [
+    { section: "work", minimumRole: "pm", screen: "Analytics", icon: "chart-column", labelKey: "analytics.title" },
+  ],
 };

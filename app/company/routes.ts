@@ -1,7 +1,6 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
 import {
   CompanyMenu,
-  CompanyMenuRow,
   CompanySettingsForm,
   CostCodeList,
   OvertimeRuleForm,
@@ -16,5 +15,7 @@ export const companyRoutes: FeatureRoutes = {
     { name: "OvertimeRuleEditor", component: OvertimeRuleForm, minimumRole: "admin" },
     { name: "CostCodes", component: CostCodeList, path: "company/cost-codes", minimumRole: "pm" },
   ],
-  menuItems: [{ section: "company", minimumRole: "pm", Row: CompanyMenuRow }],
+  menuItems: [
+    { section: "company", minimumRole: "pm", screen: "Company", icon: "building", labelKey: "company.title" },
+  ],
 };

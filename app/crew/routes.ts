@@ -1,5 +1,4 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
-import { CrewMenuRow } from "@/components/pages/crew";
 
 import { CrewModeScreen } from "./CrewModeScreen";
 import { CrewStatusScreen } from "./CrewStatusScreen";
@@ -11,5 +10,5 @@ export const crewRoutes: FeatureRoutes = {
     { name: "CrewMode", component: CrewModeScreen, minimumRole: "foreman" },
     { name: "RecordTime", component: RecordTimeScreen, minimumRole: "foreman" },
   ],
-  menuItems: [{ section: "work", minimumRole: "foreman", Row: CrewMenuRow }],
+  menuItems: [{ section: "work", minimumRole: "foreman", screen: "CrewStatus", icon: "users", labelKey: "crew.title" }],
 };

@@ -1,5 +1,5 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
-import { MyHours, MyHoursMenuRow } from "@/components/pages/hours";
+import { MyHours } from "@/components/pages/hours";
 
 import { ReportProblemScreen } from "./ReportProblemScreen";
 import { TimeEntryScreen } from "./TimeEntryScreen";
@@ -10,5 +10,5 @@ export const hoursRoutes: FeatureRoutes = {
     { name: "TimeEntry", component: TimeEntryScreen, path: "entries/:entryId" },
     { name: "ReportProblem", component: ReportProblemScreen },
   ],
-  menuItems: [{ section: "work", Row: MyHoursMenuRow }],
+  menuItems: [{ section: "work", screen: "MyHours", icon: "calendar-week", labelKey: "hours.title" }],
 };

@@ -1,8 +1,9 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { MenuItem } from "@/app/featureRoutes";
 import { features } from "@/app/features";
-import { ListCard } from "@/components/common";
+import { ListCard, ListRow } from "@/components/common";
 import { ScreenContainer, SyncBanner } from "@/components/layout";
 import { PrivacyPolicyRow, ProfileRow, SignOutRow } from "@/components/pages/more";
 import { hasRole } from "@/services/roles";
@@ -12,12 +13,24 @@ const menuItems = features.flatMap((feature) => feature.menuItems ?? []);
 
 export function MoreScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
 
-  function renderRows(section: MenuItem["section"]) {
-    return menuItems.map(
-      (item, index) => item.section === section && hasRole(user, item.minimumRole) && <item.Row key={index} />,
+  function renderRow(item: MenuItem, index: number) {
+    return "Row" in item ? (
+      <item.Row key={index} />
+    ) : (
+      <ListRow
+        key={index}
+        icon={item.icon}
+        title={t(item.labelKey)}
+        onPress={() => navigation.dispatch(CommonActions.navigate(item.screen))}
+      />
     );
+  }
+
+  function renderRows(section: MenuItem["section"]) {
+    return menuItems.filter((item) => item.section === section && hasRole(user, item.minimumRole)).map(renderRow);
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
-import { PeopleList, PeopleMenuRow } from "@/components/pages/people";
+import { PeopleList } from "@/components/pages/people";
 
 import { PersonEditorScreen } from "./PersonEditorScreen";
 import { PersonScreen } from "./PersonScreen";
@@ -10,5 +10,7 @@ export const peopleRoutes: FeatureRoutes = {
     { name: "Person", component: PersonScreen, path: "people/:userId", minimumRole: "admin" },
     { name: "PersonEditor", component: PersonEditorScreen, minimumRole: "admin" },
   ],
-  menuItems: [{ section: "company", minimumRole: "admin", Row: PeopleMenuRow }],
+  menuItems: [
+    { section: "company", minimumRole: "admin", screen: "People", icon: "user-plus", labelKey: "people.title" },
+  ],
 };

@@ -1,5 +1,5 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
-import { ProjectList, ProjectsMenuRow } from "@/components/pages/projects";
+import { ProjectList } from "@/components/pages/projects";
 
 import { ProjectEditorScreen } from "./ProjectEditorScreen";
 
@@ -8,5 +8,7 @@ export const projectRoutes: FeatureRoutes = {
     { name: "Projects", component: ProjectList, path: "projects", minimumRole: "pm" },
     { name: "ProjectEditor", component: ProjectEditorScreen, path: "projects/:projectId", minimumRole: "pm" },
   ],
-  menuItems: [{ section: "company", minimumRole: "pm", Row: ProjectsMenuRow }],
+  menuItems: [
+    { section: "company", minimumRole: "pm", screen: "Projects", icon: "helmet-safety", labelKey: "projects.title" },
+  ],
 };

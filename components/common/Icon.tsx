@@ -1,9 +1,12 @@
 import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 
-import { type ColorName, theme } from "@/constants/theme";
+import { type ColorName, theme, type Tone } from "@/constants/theme";
 
 /** The name of a free, solid Font Awesome 6 icon. */
 export type IconName = string;
+
+/** How a status or a category is marked. */
+export type Appearance = { icon: IconName; tone: Tone };
 
 type IconProps = {
   name: IconName;

@@ -5,8 +5,8 @@ import { EmptyState } from "@/components/common";
 import { isConnectionError } from "@/services/api/errors";
 import { getErrorMessage } from "@/services/i18n";
 
-const CONNECTION_STYLE = { icon: "wifi", tone: "warning", titleKey: "common.noConnection" } as const;
-const FAILURE_STYLE = { icon: "triangle-exclamation", tone: "danger", titleKey: "common.loadFailed" } as const;
+const CONNECTION_APPEARANCE = { icon: "wifi", tone: "warning", titleKey: "common.noConnection" } as const;
+const FAILURE_APPEARANCE = { icon: "triangle-exclamation", tone: "danger", titleKey: "common.loadFailed" } as const;
 /** In a shorter window, the icon would push Retry beneath a floating button. */
 const MIN_WINDOW_HEIGHT_FOR_ICON = 780;
 
@@ -19,7 +19,7 @@ type ErrorStateProps = {
 export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { icon, tone, titleKey } = isConnectionError(error) ? CONNECTION_STYLE : FAILURE_STYLE;
+  const { icon, tone, titleKey } = isConnectionError(error) ? CONNECTION_APPEARANCE : FAILURE_APPEARANCE;
 
   return (
     <EmptyState

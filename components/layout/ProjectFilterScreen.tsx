@@ -24,23 +24,27 @@ export function ProjectFilterScreen({
   const { t } = useTranslation();
   const project = useProject(projectId);
   const projectOptions = useActiveProjects().map(toOption);
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const allProjectsOption = { value: null, label: t("common.allProjects") };
 
   return (
     <ScreenContainer
       {...screenProps}
       subtitle={projectId === undefined ? t("common.allProjects") : project?.name}
-      headerAction={{ icon: "chevron-down", label: t("common.filterByProject"), onPress: () => setIsChoosing(true) }}
+      headerAction={{
+        icon: "chevron-down",
+        label: t("common.filterByProject"),
+        onPress: () => setIsPickerVisible(true),
+      }}
     >
       {children}
       <OptionSheet<string | null>
-        isVisible={isChoosing}
+        isVisible={isPickerVisible}
         title={t("common.filterByProject")}
         options={hasAllProjectsOption ? [allProjectsOption, ...projectOptions] : projectOptions}
         selectedValues={[projectId ?? null]}
         onSelect={(value) => onProjectChange(value ?? undefined)}
-        onClose={() => setIsChoosing(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </ScreenContainer>
   );

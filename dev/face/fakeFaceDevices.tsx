@@ -63,7 +63,7 @@ function createFakeCamera(state: FakeState<FaceDeviceState>, assets: FaceAssets)
   };
 }
 
-/** Wrap the real model with the fault that `state` selects. */
+/** Wraps the real model with the fault that `state` selects. */
 function createFaultInjectingModel(state: FakeState<FaceDeviceState>, model: FaceModel): FaceModel {
   async function loadWeights(): Promise<void> {
     if (state.getState().modelFault === "load_error") {
@@ -83,7 +83,7 @@ function createFaultInjectingModel(state: FakeState<FaceDeviceState>, model: Fac
   };
 }
 
-/** Return the face check's dependencies, with their controls as `face`. */
+/** Returns the face check's dependencies, with their controls as `face`. */
 export function createFakeFaceDevices(assets: FaceAssets, storage?: Storage): FakeFaceDevices {
   const initialState: FaceDeviceState = {
     person: "collins",

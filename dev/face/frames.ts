@@ -59,7 +59,7 @@ export function createScene(person: Person, condition: CameraCondition, frameInd
   };
 }
 
-/** Map a point of the portrait to the frame, where the face is centered, scaled and rolled. */
+/** Maps a point of the portrait to the frame, where the face is centered, scaled and rolled. */
 export function mapToFrame({ person, faceWidthRatio, rollDegrees }: Scene, point: Point): Point {
   const { x, y, width, height } = PORTRAITS[person].bounds;
   const scale = (faceWidthRatio * FRAME_SIZE.width) / width;
@@ -79,7 +79,7 @@ function getFrameLandmarks(scene: Scene): FaceLandmarks {
   };
 }
 
-/** Return the detector's view of `scene`, without pixels. */
+/** Returns the detector's view of `scene`, without pixels. */
 export function createFrame(scene: Scene): CameraFrame {
   const faceSize = scene.faceWidthRatio * FRAME_SIZE.width;
   const eyeOpenProbability = scene.areEyesOpen ? 0.97 : 0.04;

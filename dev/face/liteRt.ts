@@ -2,7 +2,7 @@ import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from "@lit
 
 import type { RunInference } from "@/services/face/model";
 
-/** Run the real model on LiteRT's WebAssembly build, in place of the phone's fast-tflite. */
+/** Runs the real model on LiteRT's WebAssembly build, in place of the phone's fast-tflite. */
 export async function loadLiteRtRuntime(wasmScriptPath: string, weights: string | Uint8Array): Promise<RunInference> {
   await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmScriptPath));
   const model = await loadAndCompile(weights, { accelerator: "wasm" });

@@ -1,6 +1,6 @@
 import type { EnumerableKeyValueStore, KeyValueStore } from "@/services/device";
 
-export interface MemoryStore extends EnumerableKeyValueStore {
+interface MemoryStore extends EnumerableKeyValueStore {
   values: Map<string, string>;
 }
 

@@ -1,6 +1,6 @@
 import { createMessageEmitter, type PushGateway, type PushMessageHandler } from "@/services/live/pushGateway";
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   getRegisteredToken: () => string | null;
   /** Like the server's, a message is lost while no token is registered. */
   emitMessage: PushMessageHandler;

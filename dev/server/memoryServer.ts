@@ -6,7 +6,7 @@ import { routes } from "@/dev/server/routes";
 import type { ApiPath, CurrentUser, HttpMethod } from "@/services/api/types";
 
 /** With `lost_response` the server handles the request; with the others it does not. */
-export type Failure = HttpError | "network_error" | "timeout" | "lost_response";
+type Failure = HttpError | "network_error" | "timeout" | "lost_response";
 
 /** Wraps a route. `handleRequest` runs it and returns the response body. */
 type Interceptor = (handleRequest: () => Promise<unknown>) => Promise<unknown>;

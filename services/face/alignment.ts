@@ -26,7 +26,7 @@ function getCentroid(points: Point[]): Point {
   };
 }
 
-/** Return the least-squares similarity transform that maps each `from` onto its `to`. */
+/** Returns the least-squares similarity transform that maps each `from` onto its `to`. */
 export function fitSimilarityTransform(pairs: PointPair[]): SimilarityTransform {
   const fromCentroid = getCentroid(pairs.map((pair) => pair.from));
   const toCentroid = getCentroid(pairs.map((pair) => pair.to));
@@ -58,7 +58,7 @@ function pairLeftToRight(
   ];
 }
 
-/** Return the face as 112 x 112 RGB values from 0 to 255, with its landmarks at the reference positions. */
+/** Returns the face as 112 x 112 RGB values from 0 to 255, with its landmarks at the reference positions. */
 export function alignFace({ image, landmarks }: FaceCapture): Float32Array {
   const referenceToImage = fitSimilarityTransform([
     ...pairLeftToRight(REFERENCE_EYES, landmarks.eyes),

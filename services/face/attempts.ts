@@ -12,7 +12,7 @@ export interface AttemptRecord {
 
 export const EMPTY_ATTEMPT_RECORD: AttemptRecord = { mismatchCount: 0, blockedAtMs: null };
 
-/** Count one mismatch. The last allowed one starts a block and a new count. */
+/** Counts one mismatch. The last allowed one starts a block and a new count. */
 export function addMismatch(record: AttemptRecord, nowMs: number): AttemptRecord {
   const mismatchCount = record.mismatchCount + 1;
   return mismatchCount < MAX_ATTEMPT_COUNT
@@ -20,7 +20,7 @@ export function addMismatch(record: AttemptRecord, nowMs: number): AttemptRecord
     : { mismatchCount: 0, blockedAtMs: nowMs };
 }
 
-/** Return the rest of the block, rounded up, or 0 when there is none. */
+/** Returns the rest of the block, rounded up, or 0 when there is none. */
 export function getRemainingBlockMinutes({ blockedAtMs }: AttemptRecord, nowMs: number): number {
   if (blockedAtMs === null) return 0;
 

@@ -20,7 +20,7 @@ function areEyesClosed({ leftEyeOpenProbability = NaN, rightEyeOpenProbability =
   return Math.max(leftEyeOpenProbability, rightEyeOpenProbability) <= MAX_CLOSED_PROBABILITY;
 }
 
-/** Apply one frame's `faces`. Any change of face restarts the blink, so nobody can blink for a photo. */
+/** Applies one frame's `faces`. Any change of face restarts the blink, so nobody can blink for a photo. */
 export function advanceBlinkState(state: BlinkState, faces: DetectedFace[]): BlinkState {
   const [face] = faces;
   if (faces.length !== 1 || face?.trackingId === undefined) return INITIAL_BLINK_STATE;

@@ -15,7 +15,7 @@ export const ENROLLMENT_POSES: readonly Pose[] = ["straight", "left", "right"];
 export type FramingHint = "too_dark" | "no_face" | "multiple_faces" | "too_far" | "too_close" | "off_center";
 export type PoseHint = "face_camera" | "turn_left" | "turn_right" | "turn_less";
 
-/** Return what to correct about light and framing, or null when `frame` shows exactly one usable face. */
+/** Returns what to correct about light and framing, or null when `frame` shows exactly one usable face. */
 export function getFramingHint(frame: CameraFrame): FramingHint | null {
   const [face, ...otherFaces] = frame.faces;
   // Darkness comes first because it is the usual reason that no face is detected.
@@ -32,7 +32,7 @@ export function getFramingHint(frame: CameraFrame): FramingHint | null {
   return offsetRatio <= MAX_CENTER_OFFSET_RATIO ? null : "off_center";
 }
 
-/** Return how to turn the head, or null when `face` is in `pose`. */
+/** Returns how to turn the head, or null when `face` is in `pose`. */
 export function getPoseHint({ yawDegrees, landmarks }: DetectedFace, pose: Pose): PoseHint | null {
   // The detector omits the landmarks that a turned head hides.
   if (landmarks === undefined) return "face_camera";

@@ -12,7 +12,7 @@ const MODEL_OUTPUT_CHANNEL_COUNT = 192;
 const PIXEL_MEAN = 127.5;
 const PIXEL_SCALE = 128;
 
-/** Build the [2, 112, 112, 3] input tensor: `alignedFace`, then its horizontal mirror. */
+/** Builds the [2, 112, 112, 3] input tensor: `alignedFace`, then its horizontal mirror. */
 function createModelInput(alignedFace: Float32Array): Float32Array<ArrayBuffer> {
   const input = new Float32Array(2 * alignedFace.length);
   alignedFace.forEach((value, index) => {
@@ -26,7 +26,7 @@ function createModelInput(alignedFace: Float32Array): Float32Array<ArrayBuffer> 
   return input;
 }
 
-/** Return the uncalibrated unit embedding (127 values) of a 112 x 112 RGB face. */
+/** Returns the uncalibrated unit embedding (127 values) of a 112 x 112 RGB face. */
 export async function embedAlignedFace(model: FaceModel, alignedFace: Float32Array): Promise<number[]> {
   const output = await model.runInference(createModelInput(alignedFace));
   const channels = addVectors(output.slice(0, MODEL_OUTPUT_CHANNEL_COUNT), output.slice(MODEL_OUTPUT_CHANNEL_COUNT));
@@ -38,7 +38,7 @@ export async function embedCapture(model: FaceModel, capture: FaceCapture): Prom
 }
 
 /**
- * Append a constant to a unit `embedding`, giving the 128-value vector that is stored and compared.
+ * Appends a constant to a unit `embedding`, giving the 128-value vector that is stored and compared.
  * The cosine of two results is `scoreOffset + (1 - scoreOffset) * rawCosine`. See docs/face-check.md.
  */
 export function calibrateEmbedding(embedding: Vector): number[] {

@@ -39,7 +39,7 @@ function getRgbOffsets({ pixels, width, height, channelOrder }: RasterImage): nu
 }
 
 /**
- * Resample `image` bilinearly into `outputSize` RGB values from 0 to 255.
+ * Resamples `image` bilinearly into `outputSize` RGB values from 0 to 255.
  * `outputToSource` maps an output pixel to its position in `image`; positions outside `image` are black.
  */
 export function warpImage(
@@ -82,7 +82,7 @@ function interpolateLinear(start: number, end: number, fraction: number): number
   return start + (end - start) * fraction;
 }
 
-/** Average a sparse grid over the central half of a luma plane, where the guide puts the face. */
+/** Averages a sparse grid over the central half of a luma plane, where the guide puts the face. */
 export function measureMeanLuma(
   lumaBytes: Uint8Array,
   plane: { width: number; height: number; bytesPerRow: number },

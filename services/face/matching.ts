@@ -9,7 +9,7 @@ export function isMatchingScore(score: number): boolean {
   return score >= MIN_MATCH_SCORE;
 }
 
-/** Average uncalibrated unit `embeddings` into a 128-value template. */
+/** Averages uncalibrated unit `embeddings` into a 128-value template. */
 export function createTemplate(embeddings: Vector[]): number[] {
   return calibrateEmbedding(normalizeVector(embeddings.reduce(addVectors)));
 }
@@ -22,7 +22,7 @@ export async function scoreCapture(model: FaceModel, capture: FaceCapture, templ
   return scoreEmbedding(await embedCapture(model, capture), templateVector);
 }
 
-/** Return the template of `captures`, or null unless each pair of them matches: a blend would admit two people. */
+/** Returns the template of `captures`, or null unless each pair of them matches: a blend would admit two people. */
 export async function createEnrollmentTemplate(model: FaceModel, captures: FaceCapture[]): Promise<number[] | null> {
   const embeddings = await Promise.all(captures.map((capture) => embedCapture(model, capture)));
   const isOnePerson = embeddings.every((embedding, index) =>

@@ -4,12 +4,12 @@ import { createSerialRunner } from "@/services/taskRunners";
 export type RunInference = (input: Float32Array<ArrayBuffer>) => Promise<Float32Array>;
 
 export interface FaceModel {
-  /** Load the weights now, so that the first inference does not wait for them. */
+  /** Loads the weights now, so that the first inference does not wait for them. */
   loadWeights(): Promise<void>;
   runInference(input: Float32Array<ArrayBuffer>): Promise<number[]>;
 }
 
-/** Wrap a runtime so that it loads once, retries a failed load, and never runs two inferences concurrently. */
+/** Wraps a runtime so that it loads once, retries a failed load, and never runs two inferences concurrently. */
 export function createFaceModel(loadRuntime: () => Promise<RunInference>): FaceModel {
   let runtimePromise: Promise<RunInference> | null = null;
   const runSerially = createSerialRunner();

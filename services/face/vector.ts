@@ -11,7 +11,7 @@ export function addVectors(first: Vector, second: Vector): number[] {
   return zipVectors(first, second).map(([firstValue, secondValue]) => firstValue + secondValue);
 }
 
-/** Scale `vector` to unit length. Throws for zeros, NaN and infinities, which only a faulty model produces. */
+/** Scales `vector` to unit length. Throws for zeros, NaN and infinities, which only a faulty model produces. */
 export function normalizeVector(vector: Vector): number[] {
   const norm = Math.hypot(...vector);
   if (!Number.isFinite(norm) || norm === 0) {

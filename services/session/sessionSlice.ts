@@ -2,7 +2,7 @@ import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
 import type { CurrentUser } from "@/services/api/types";
 
-export type SessionStatus = "starting" | "startFailed" | "signedOut" | "signedIn";
+type SessionStatus = "starting" | "startFailed" | "signedOut" | "signedIn";
 
 /** Why the user was signed out without asking for it. */
 export type SignInNoticeCode = "keyLost" | "sessionExpired";

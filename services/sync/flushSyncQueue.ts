@@ -18,8 +18,8 @@ const MISSING_RESULT_ERROR: ApiError = {
 
 /** Returns nothing once `userId` has signed out, which ends a flush in progress. */
 function selectRecordsInState(state: RootState, userId: string, syncState: QueueRecord["syncState"]): QueueRecord[] {
-  const isSignedIn = selectIsSignedInAs(state, userId);
-  return isSignedIn ? selectQueueRecords(state).filter((record) => record.syncState === syncState) : [];
+  const records = selectIsSignedInAs(state, userId) ? selectQueueRecords(state) : [];
+  return records.filter((record) => record.syncState === syncState);
 }
 
 function syncRecords(userId: string): AppThunk<Promise<void>> {

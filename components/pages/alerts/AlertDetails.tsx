@@ -4,7 +4,7 @@ import { DetailRow, ListCard, ListRow, Notice, SectionHeading } from "@/componen
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { AlertLinks } from "./AlertLinks";
-import { ALERT_STYLES } from "./alertTypes";
+import { ALERT_APPEARANCES } from "./alertTypes";
 import { DayEntries } from "./DayEntries";
 import { describeAlert, describeResolution } from "./describeAlert";
 import type { Alert } from "./services/api";
@@ -25,7 +25,7 @@ export function AlertDetails({ alert }: AlertDetailsProps) {
     <>
       {resolution !== null && <Notice tone="success" title={t("alerts.resolved")} message={resolution} />}
       <ListCard>
-        <ListRow {...ALERT_STYLES[alert.type]} title={title} subtitle={detail} />
+        <ListRow {...ALERT_APPEARANCES[alert.type]} title={title} subtitle={detail} />
         {alert.projectName !== null && <DetailRow label={t("alerts.project")} value={alert.projectName} />}
         <DetailRow label={t("alerts.details.occurredAt")} value={occurredAtText} />
         {createdAtText !== occurredAtText && <DetailRow label={t("alerts.details.createdAt")} value={createdAtText} />}

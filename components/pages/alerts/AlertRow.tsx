@@ -6,7 +6,7 @@ import { theme } from "@/constants/theme";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { joinLabels } from "@/utils/labels";
 
-import { ALERT_STYLES } from "./alertTypes";
+import { ALERT_APPEARANCES } from "./alertTypes";
 import { describeAlert, describeResolution } from "./describeAlert";
 import type { Alert } from "./services/api";
 
@@ -20,7 +20,7 @@ type AlertRowProps = {
 export function AlertRow({ alert, onPress }: AlertRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatTime } = useDateFormatter();
-  const { icon, tone } = ALERT_STYLES[alert.type];
+  const { icon, tone } = ALERT_APPEARANCES[alert.type];
   const { title, detail } = describeAlert(alert, t);
   const resolution = describeResolution(alert, t);
   // The heading is the day of arrival, and an offline attempt can arrive days after it happened.

@@ -16,7 +16,7 @@ import {
 import { FormScreen } from "@/components/layout";
 import { useActiveProjects } from "@/services/useProjects";
 
-import { ALERT_STYLES, ALERT_TYPES, hasThreshold, THRESHOLDS } from "./alertTypes";
+import { ALERT_APPEARANCES, ALERT_TYPES, hasThreshold, THRESHOLDS } from "./alertTypes";
 import { DeleteRuleButton } from "./DeleteRuleButton";
 import { ruleSchema, type RuleSettings } from "./ruleSchema";
 import {
@@ -96,7 +96,7 @@ export function RuleForm({ rule, recipients }: RuleFormProps) {
           />
         </>
       )}
-      {!isNew && <Notice icon={ALERT_STYLES[type].icon} message={t(`alerts.types.${type}.description`)} />}
+      {!isNew && <Notice icon={ALERT_APPEARANCES[type].icon} message={t(`alerts.types.${type}.description`)} />}
       <SwitchField control={control} name="enabled" label={t("alerts.editor.enabled")} />
       {hasThreshold(type) && (
         <TextField

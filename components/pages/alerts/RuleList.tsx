@@ -5,7 +5,7 @@ import { ListRow, StatusChip } from "@/components/common";
 import { GroupedList, QueryContent } from "@/components/layout";
 import { joinLabels } from "@/utils/labels";
 
-import { ALERT_STYLES, ALERT_TYPES, hasThreshold } from "./alertTypes";
+import { ALERT_APPEARANCES, ALERT_TYPES, hasThreshold } from "./alertTypes";
 import { type AlertRule, useGetAlertRecipientsQuery, useGetAlertRulesQuery } from "./services/api";
 
 export function RuleList() {
@@ -23,7 +23,7 @@ export function RuleList() {
   }
 
   function renderRule(rule: AlertRule) {
-    const { icon, tone } = ALERT_STYLES[rule.type];
+    const { icon, tone } = ALERT_APPEARANCES[rule.type];
     return (
       <ListRow
         icon={icon}

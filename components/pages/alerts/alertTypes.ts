@@ -1,9 +1,8 @@
-import type { IconName } from "@/components/common";
-import type { Tone } from "@/constants/theme";
+import type { Appearance } from "@/components/common";
 
 import type { AlertType } from "./services/api";
 
-export const ALERT_STYLES: Record<AlertType, { icon: IconName; tone: Tone }> = {
+export const ALERT_APPEARANCES: Record<AlertType, Appearance> = {
   late_clock_in: { icon: "clock", tone: "warning" },
   approaching_overtime: { icon: "hourglass-half", tone: "warning" },
   outside_fence_attempt: { icon: "location-dot", tone: "danger" },
@@ -12,7 +11,7 @@ export const ALERT_STYLES: Record<AlertType, { icon: IconName; tone: Tone }> = {
 };
 
 /** In display order. */
-export const ALERT_TYPES = Object.keys(ALERT_STYLES) as AlertType[];
+export const ALERT_TYPES = Object.keys(ALERT_APPEARANCES) as AlertType[];
 
 export const THRESHOLDS = {
   late_clock_in: { defaultMinutes: 0, maxMinutes: 240 },

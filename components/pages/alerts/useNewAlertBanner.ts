@@ -6,7 +6,7 @@ import { showNoticeToast } from "@/components/common";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 
-import { ALERT_STYLES } from "./alertTypes";
+import { ALERT_APPEARANCES } from "./alertTypes";
 import { describeAlert } from "./describeAlert";
 import { type Alert, useGetUnreadAlertsQuery } from "./services/api";
 import { useOpenAlert } from "./useOpenAlert";
@@ -25,7 +25,7 @@ export function useNewAlertBanner(): void {
     const state = navigation.getState();
     if (state && findFocusedRoute(state)?.name !== "Alerts") {
       const { title, detail } = describeAlert(alert, t);
-      showNoticeToast({ ...ALERT_STYLES[alert.type], title, message: detail, onPress: () => openAlert(alert) });
+      showNoticeToast({ ...ALERT_APPEARANCES[alert.type], title, message: detail, onPress: () => openAlert(alert) });
     }
   });
 

@@ -1,5 +1,4 @@
 export { Analytics } from "./Analytics";
-export { AnalyticsMenuRow } from "./AnalyticsMenuRow";
 export { BilledTicketList } from "./rows/BilledTicketList";
 export { LateArrivalList } from "./rows/LateArrivalList";
 export { PeriodPhotoList } from "./rows/PeriodPhotoList";

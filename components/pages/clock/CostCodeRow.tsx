@@ -13,7 +13,7 @@ export function CostCodeRow({ costCodeId, onChange }: CostCodeRowProps) {
   const { t } = useTranslation();
   const options = useCostCodeOptions();
   const label = useCostCodeLabel(costCodeId);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   return (
     <>
@@ -22,15 +22,15 @@ export function CostCodeRow({ costCodeId, onChange }: CostCodeRowProps) {
         title={label ?? t("clock.job.noCostCode")}
         subtitle={t("clock.job.costCode")}
         chevron="down"
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => setIsPickerVisible(true)}
       />
       <OptionSheet
-        isVisible={isPickerOpen}
+        isVisible={isPickerVisible}
         title={t("clock.job.costCode")}
         options={options}
         selectedValues={[costCodeId]}
         onSelect={onChange}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

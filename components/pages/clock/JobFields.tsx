@@ -11,7 +11,7 @@ import { useActiveCostCodes } from "./useJobOptions";
 export function JobFields({ job, tracker, onChange }: JobEditorProps) {
   const { t } = useTranslation();
   const hasCostCodes = useActiveCostCodes().length > 0;
-  const [isProjectPickerOpen, setIsProjectPickerOpen] = useState(false);
+  const [isProjectPickerVisible, setIsProjectPickerVisible] = useState(false);
 
   return (
     <>
@@ -21,18 +21,18 @@ export function JobFields({ job, tracker, onChange }: JobEditorProps) {
           title={job.project.name}
           subtitle={t("clock.job.project")}
           chevron="down"
-          onPress={() => setIsProjectPickerOpen(true)}
+          onPress={() => setIsProjectPickerVisible(true)}
         />
         {hasCostCodes && (
           <CostCodeRow costCodeId={job.costCodeId} onChange={(costCodeId) => onChange({ costCodeId })} />
         )}
       </ListCard>
       <ProjectPicker
-        isVisible={isProjectPickerOpen}
+        isVisible={isProjectPickerVisible}
         job={job}
         tracker={tracker}
         onChange={onChange}
-        onClose={() => setIsProjectPickerOpen(false)}
+        onClose={() => setIsProjectPickerVisible(false)}
       />
     </>
   );

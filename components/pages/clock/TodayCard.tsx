@@ -15,7 +15,7 @@ import { formatDuration } from "@/utils/format";
 
 import { describeOpenEntry, describeTimeOff } from "./statusLine";
 
-const STATUS_CHIPS = {
+const STATUS_APPEARANCES = {
   off: { tone: "neutral" },
   working: { tone: "success", icon: "circle-play" },
   onBreak: { tone: "warning", icon: "circle-pause" },
@@ -49,7 +49,7 @@ export function TodayCard({ entries, openEntry, lastEntry, nextProject }: TodayC
     <View style={styles.card}>
       <View style={styles.row}>
         <Text color="onPrimarySecondary">{t("clock.today")}</Text>
-        <StatusChip label={t(`clock.statuses.${status}`)} {...STATUS_CHIPS[status]} />
+        <StatusChip label={t(`clock.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />
       </View>
       <Text variant="display" color="surface" numberOfLines={1} adjustsFontSizeToFit>
         {formatDuration(todayMinutes)}
@@ -86,7 +86,7 @@ export function TodayCard({ entries, openEntry, lastEntry, nextProject }: TodayC
   );
 }
 
-function getClockStatus(openEntry: LocalEntry | undefined): keyof typeof STATUS_CHIPS {
+function getClockStatus(openEntry: LocalEntry | undefined): keyof typeof STATUS_APPEARANCES {
   if (openEntry === undefined) {
     return "off";
   }

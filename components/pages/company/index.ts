@@ -1,5 +1,4 @@
 export { CompanyMenu } from "./CompanyMenu";
-export { CompanyMenuRow } from "./CompanyMenuRow";
 export { CompanySettingsForm } from "./CompanySettingsForm";
 export { CostCodeList } from "./CostCodeList";
 export { OvertimeRuleForm } from "./OvertimeRuleForm";

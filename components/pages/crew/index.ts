@@ -1,4 +1,3 @@
-export { CrewMenuRow } from "./CrewMenuRow";
 export { CrewMode } from "./mode/CrewMode";
 export { useOfflineCrews } from "./offlineCrews";
 export { RecordTime } from "./record/RecordTime";

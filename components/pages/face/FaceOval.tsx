@@ -10,7 +10,7 @@ const RING_WIDTH = 8;
 const PREVIEW_INSET = 14;
 const MAX_WINDOW_HEIGHT_RATIO = 0.45;
 
-/** Return an ellipse that starts at the top and runs clockwise, `inset` inside the view box. */
+/** Returns an ellipse that starts at the top and runs clockwise, `inset` inside the view box. */
 function createEllipsePath(inset: number): string {
   const arc = `A ${WIDTH / 2 - inset} ${HEIGHT / 2 - inset} 0 0 1 ${WIDTH / 2}`;
   return `M ${WIDTH / 2} ${inset} ${arc} ${HEIGHT - inset} ${arc} ${inset}`;

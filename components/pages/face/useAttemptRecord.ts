@@ -10,7 +10,7 @@ export function useAttemptRecord(
   return [record, saveRecord];
 }
 
-/** Return the minutes until `userId` may try the face check again, or 0 when they are not blocked. */
+/** Returns the minutes until `userId` may try the face check again, or 0 when they are not blocked. */
 export function useFaceBlock(userId: string): number {
   const [record] = useAttemptRecord(userId);
   return useTimeSelector((nowMs) => getRemainingBlockMinutes(record, nowMs));

@@ -18,7 +18,7 @@ export interface Enrollee {
   isCurrentUser: boolean;
 }
 
-export type EnrollmentState =
+type EnrollmentState =
   | { status: "capturing" | "saving" | "saved" | "inconsistent" | "different_face" | "technical_error" }
   | { status: "save_failed"; error: ApiError; templateVector: number[] };
 

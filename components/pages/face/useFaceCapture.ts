@@ -12,7 +12,7 @@ interface FaceCaptureState extends CaptureGuidance {
   handleFrame: (frame: CameraFrame) => void;
 }
 
-/** Collect one capture for each of `poses`, in order, then call `onComplete` once. */
+/** Collects one capture for each of `poses`, in order, then call `onComplete` once. */
 export function useFaceCapture(
   poses: readonly Pose[],
   onComplete: (captures: FaceCapture[]) => void,

@@ -6,7 +6,7 @@ export type FaceTemplateState = { refetch: () => unknown } & (
   | { status: "loading" | "not_enrolled" | "unavailable"; templateVector?: undefined }
 );
 
-/** Return the signed-in user's template, from the read cache when offline. `unavailable` means it was never loaded. */
+/** Returns the signed-in user's template, from the read cache when offline. `unavailable` means it was never loaded. */
 export function useOwnFaceTemplate(): FaceTemplateState {
   const { data: profile, isError, refetch } = useGetOwnFaceProfileQuery();
 

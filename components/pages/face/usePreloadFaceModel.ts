@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { useDependencies } from "@/services/dependencies";
 
-/** Load the model ahead of a capture. After a failure, the capture loads it again and shows the error. */
+/** Loads the model ahead of a capture. After a failure, the capture loads it again and shows the error. */
 export function usePreloadFaceModel(): void {
   const { crashReporter, faceModel } = useDependencies();
 

@@ -6,7 +6,6 @@ export { BREAK_ICONS, formatTimeRange } from "./entryLabels";
 export { JobRow } from "./JobRow";
 export { findOpenBreak, isCountedEntry, isProvisionalEntry, type LocalEntry } from "./localEntries";
 export { MyHours } from "./MyHours";
-export { MyHoursMenuRow } from "./MyHoursMenuRow";
 export type { PunchItem } from "./queuedPunches";
 export {
   type CorrectionRequest,

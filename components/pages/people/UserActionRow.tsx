@@ -6,7 +6,7 @@ import { ConfirmationSheet, type IconName, ListRow, showToast } from "@/componen
 import { type User, type UserAction, useRunUserActionMutation } from "./services/api";
 import { getDisplayName } from "./userLabels";
 
-const ACTION_STYLES: Record<UserAction, { icon: IconName; isDestructive: boolean }> = {
+const ACTION_APPEARANCES: Record<UserAction, { icon: IconName; isDestructive: boolean }> = {
   deactivate: { icon: "user-slash", isDestructive: true },
   reactivate: { icon: "user-check", isDestructive: false },
   revokeAccess: { icon: "right-from-bracket", isDestructive: true },
@@ -24,7 +24,7 @@ export function UserActionRow({ user, action, children }: UserActionRowProps) {
   const { t } = useTranslation();
   const [runUserAction] = useRunUserActionMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { icon, isDestructive } = ACTION_STYLES[action];
+  const { icon, isDestructive } = ACTION_APPEARANCES[action];
   const label = t(`people.actions.${action}.label`);
 
   async function submitAction() {

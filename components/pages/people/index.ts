@@ -1,5 +1,4 @@
 export { PeopleList } from "./PeopleList";
-export { PeopleMenuRow } from "./PeopleMenuRow";
 export { PersonDetails } from "./PersonDetails";
 export { PersonEditor } from "./PersonEditor";
 export { PersonForm } from "./PersonForm";

@@ -1,4 +1,3 @@
 export { ProjectEditor } from "./ProjectEditor";
 export { ProjectForm } from "./ProjectForm";
 export { ProjectList } from "./ProjectList";
-export { ProjectsMenuRow } from "./ProjectsMenuRow";

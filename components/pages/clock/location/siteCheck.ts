@@ -17,7 +17,7 @@ export type LocationRefusal =
   | { reason: "low_accuracy"; fix: FixFields }
   | { reason: "outside_fence"; fix: FixFields; project: Project; distanceM: number };
 
-export type SiteCheck = { fix: FixFields; refusal?: undefined } | { fix?: undefined; refusal: LocationRefusal };
+type SiteCheck = { fix: FixFields; refusal?: undefined } | { fix?: undefined; refusal: LocationRefusal };
 
 export function toFixFields({ lat, lng, accuracyM, isMocked }: LocationFix): FixFields {
   return { lat, lng, accuracyM, isMocked };

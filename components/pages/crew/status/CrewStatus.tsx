@@ -21,7 +21,7 @@ export function CrewStatus({ projectId }: CrewStatusProps) {
   const [firstAssignedProject] = useAssignedProjects();
   const lastEntry = useLocalEntries(useGetRecentTimeEntriesQuery().data).at(-1);
   const [selectedId, setSelectedId] = useState(projectId);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const projects = useActiveProjects();
   const project =
     projects.find(({ id }) => id === (selectedId ?? lastEntry?.projectId)) ?? firstAssignedProject ?? projects[0];
@@ -34,17 +34,21 @@ export function CrewStatus({ projectId }: CrewStatusProps) {
     );
   }
 
-  const pickerAction = { icon: "chevron-down", label: t("crew.changeProject"), onPress: () => setIsPickerOpen(true) };
+  const pickerAction = {
+    icon: "chevron-down",
+    label: t("crew.changeProject"),
+    onPress: () => setIsPickerVisible(true),
+  };
   return (
     <>
       <ProjectCrew key={project.id} project={project} headerAction={projects.length > 1 ? pickerAction : undefined} />
       <OptionSheet
-        isVisible={isPickerOpen}
+        isVisible={isPickerVisible}
         title={t("clock.job.project")}
         options={projects.map(toOption)}
         selectedValues={[project.id]}
         onSelect={setSelectedId}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

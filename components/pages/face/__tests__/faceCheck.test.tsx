@@ -3,7 +3,7 @@ import { minutesToMilliseconds } from "date-fns";
 
 import templates from "@/dev/face/templates.json";
 import { type RenderedApp, renderApp } from "@/dev/testing/renderApp";
-import { waitUntilIdle } from "@/dev/testing/startApp";
+import { listUploadedItems } from "@/dev/testing/renderWorkerApp";
 import { pressButton } from "@/dev/testing/userActions";
 import type { AttemptRecord } from "@/services/face/attempts";
 import calibration from "@/services/face/calibration.json";
@@ -15,16 +15,11 @@ async function pressClockButton(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
-async function getUploadedTypes({ server, store }: RenderedApp): Promise<string[]> {
-  await act(() => waitUntilIdle(store));
-  return server.database.syncItems.map(({ item }) => item.type);
-}
-
 function saveAttemptRecord({ store }: RenderedApp, userId: string, record: AttemptRecord): Promise<void> {
   return act(() => store.dispatch(saveUserRecord(`faceAttempts.${userId}.v1`, record)));
 }
 
-/** Return a model output that has exactly `score` against the enrolled template. */
+/** Returns a model output that has exactly `score` against the enrolled template. */
 function createModelOutput(score: number): number[] {
   const { scoreOffset, channelIndices } = calibration;
   const rawCosine = (score - scoreOffset) / (1 - scoreOffset);
@@ -69,8 +64,7 @@ test("closed eyes, then scores of 0.61, 0.72 and 0.79, log one mismatch and no e
   await pressButton("Retry");
 
   expect(await screen.findByText(/try again in 10 minutes/)).toBeOnTheScreen();
-  expect(await getUploadedTypes(app)).toEqual(["face_mismatch"]);
-  expect(app.server.database.syncItems[0]?.item).toMatchObject({ faceScore: expect.closeTo(0.79) });
+  expect(await listUploadedItems(app)).toMatchObject([{ type: "face_mismatch", faceScore: expect.closeTo(0.79) }]);
 });
 
 test.each(["load_error", "zeros", "nan"] as const)(
@@ -85,7 +79,7 @@ test.each(["load_error", "zeros", "nan"] as const)(
     await pressButton("Retry");
 
     expect(await screen.findByText(/^2 tries left/)).toBeOnTheScreen();
-    expect(await getUploadedTypes(app)).toEqual([]);
+    expect(await listUploadedItems(app)).toEqual([]);
   },
 );
 
@@ -147,5 +141,5 @@ test("closing the check while it is scoring saves no entry", async () => {
   await pressButton("Close");
   await act(async () => inference.resolve(createModelOutput(0.95)));
 
-  expect(await getUploadedTypes(app)).toEqual([]);
+  expect(await listUploadedItems(app)).toEqual([]);
 });

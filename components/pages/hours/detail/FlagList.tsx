@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { type IconName, ListCard, ListRow, type Tone } from "@/components/common";
+import { type Appearance, ListCard, ListRow } from "@/components/common";
 import type { TimeEntry } from "@/services/api/types";
 
 /** A flag that blocks bulk approval is a warning; the others only inform. */
-export const FLAG_APPEARANCES: Record<TimeEntry["flags"][number], { icon: IconName; tone: Tone }> = {
+export const FLAG_APPEARANCES: Record<TimeEntry["flags"][number], Appearance> = {
   late_clock_in: { icon: "clock", tone: "neutral" },
   late_sync: { icon: "cloud-arrow-up", tone: "neutral" },
   clock_skew: { icon: "clock-rotate-left", tone: "warning" },

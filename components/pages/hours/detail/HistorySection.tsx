@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { DetailRow, type IconName, ListCard, ListRow, SectionHeading, type Tone } from "@/components/common";
+import { type Appearance, DetailRow, ListCard, ListRow, SectionHeading } from "@/components/common";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
 import { listRevisionChanges, type Revision } from "./revisionChanges";
 
-const ACTION_APPEARANCES: Record<Revision["action"], { icon: IconName; tone: Tone }> = {
+const ACTION_APPEARANCES: Record<Revision["action"], Appearance> = {
   added: { icon: "plus", tone: "primary" },
   edited: { icon: "pen", tone: "primary" },
   voided: { icon: "ban", tone: "danger" },

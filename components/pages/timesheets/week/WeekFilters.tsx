@@ -23,8 +23,8 @@ export function WeekFilters({ selection: { weekStart, search, projectId }, onCha
   const { t } = useTranslation();
   const { data: projects = [] } = useGetProjectsQuery();
   const project = projects.find(({ id }) => id === projectId);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openPicker = () => setIsPickerOpen(true);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = () => setIsPickerVisible(true);
 
   return (
     <>
@@ -41,12 +41,12 @@ export function WeekFilters({ selection: { weekStart, search, projectId }, onCha
       </View>
       {project && <Notice icon="helmet-safety" actionIcon="chevron-down" message={project.name} onPress={openPicker} />}
       <OptionSheet
-        isVisible={isPickerOpen}
+        isVisible={isPickerVisible}
         title={t("common.filterByProject")}
         options={[{ value: null, label: t("common.allProjects") }, ...projects.map(toOption)]}
         selectedValues={[projectId ?? null]}
         onSelect={(selectedId) => onChange({ projectId: selectedId ?? undefined })}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );
