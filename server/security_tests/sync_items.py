@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from nail_reports.tests.sync_client import build_item as build_nail_item
+from nail_reports.tests.phone import build_item as build_nail_item
 from photos.tests.factories import ARROW
 from security_tests.records import TODAY
 from sync.tests.phone import Phone, list_outcomes

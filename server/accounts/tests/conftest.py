@@ -1,6 +1,6 @@
-import re
-
 import pytest
+
+from accounts.tests.helpers import read_email_code
 
 
 @pytest.fixture
@@ -9,7 +9,7 @@ def request_code(create_api_client, mailoutbox):
 
     def request_and_read_code(email):
         create_api_client().post("/auth/code", {"email": email})
-        return re.search(r"\d{6}", mailoutbox[-1].body).group()
+        return read_email_code(mailoutbox[-1].body)
 
     return request_and_read_code
 

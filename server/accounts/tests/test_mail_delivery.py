@@ -1,12 +1,11 @@
 """Sends through Django's SMTP backend to a real listener on loopback."""
 
-import re
-
 import pytest
 
 from accounts.models import User
 from accounts.tasks import send_pending_invitations
 from accounts.tests.factories import UserFactory
+from accounts.tests.helpers import read_email_code
 from common.tests.smtp_server import REFUSED_ADDRESS
 
 pytestmark = pytest.mark.usefixtures("start_smtp_server")
@@ -19,7 +18,7 @@ def test_code_delivered_over_smtp_signs_the_user_in(worker, start_smtp_server, c
 
     [message] = inbox
     assert message["To"] == worker.email
-    assert verify_code(re.search(r"\d{6}", message.get_content()).group(), worker.email).status_code == 200
+    assert verify_code(read_email_code(message.get_content()), worker.email).status_code == 200
 
 
 def test_code_is_mailed_in_the_requested_language(start_smtp_server, create_api_client):

@@ -1,39 +1,18 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from alerts.services import mark_all_alerts_read
 from alerts.tasks import send_digests
 from alerts.tests.factories import AlertFactory
+from common.database import save_changes
+from common.tests.smtp_server import REFUSED_ADDRESS
 
 
 @pytest.fixture(autouse=True)
 def alert(time_machine, pm, worker):
     time_machine.move_to(datetime(2026, 10, 5, 12, 4, tzinfo=UTC), tick=False)
     return AlertFactory(user=worker, project__name="O'Hare & Sons")
-
-
-class RecordingSmtpHandler:
-    def __init__(self):
-        self.refused_address = None
-        self.delivered_addresses = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        if self.refused_address in envelope.rcpt_tos:
-            return "550 Mailbox unavailable"
-        self.delivered_addresses += envelope.rcpt_tos
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_server(settings, unused_tcp_port):
-    """An SMTP server that the test must start."""
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
-    settings.EMAIL_HOST, settings.EMAIL_PORT = "127.0.0.1", unused_tcp_port
-    controller = Controller(RecordingSmtpHandler(), hostname="127.0.0.1", port=unused_tcp_port)
-    yield controller
-    controller.stop()
 
 
 def test_a_digest_lists_the_alert_as_plain_text_in_the_companys_zone(mailoutbox, pm):
@@ -91,20 +70,20 @@ def test_a_long_digest_lists_fifty_alerts_and_counts_the_rest(mailoutbox, alert)
     assert "And 3 more." in mailoutbox[0].body
 
 
-def test_a_digest_is_sent_once_the_smtp_server_is_back(smtp_server, pm):
+def test_a_digest_is_sent_once_the_smtp_server_is_back(start_smtp_server, pm):
     with pytest.raises(ConnectionRefusedError):
         send_digests()
-    smtp_server.start()
+    inbox = start_smtp_server()
 
     send_digests()
 
-    assert smtp_server.handler.delivered_addresses == [pm.email]
+    assert [message["To"] for message in inbox] == [pm.email]
 
 
-def test_a_refused_address_does_not_block_other_recipients(smtp_server, pm, admin):
-    smtp_server.handler.refused_address = pm.email
-    smtp_server.start()
+def test_a_refused_address_does_not_block_other_recipients(start_smtp_server, pm, admin):
+    save_changes(pm, {"email": REFUSED_ADDRESS})
+    inbox = start_smtp_server()
 
     send_digests()
 
-    assert smtp_server.handler.delivered_addresses == [admin.email]
+    assert [message["To"] for message in inbox] == [admin.email]

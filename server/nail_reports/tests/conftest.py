@@ -1,17 +1,17 @@
 import pytest
 
-from nail_reports.tests.sync_client import SyncClient
+from nail_reports.tests.phone import NailReportPhone
 from photos.tests.factories import PhotoFactory
 
 
 @pytest.fixture
-def create_sync_client(create_api_client, project):
-    return lambda user: SyncClient(create_api_client(user), project)
+def create_phone(create_api_client, project):
+    return lambda user: NailReportPhone(create_api_client(user), project)
 
 
 @pytest.fixture
-def sync_client(create_sync_client, foreman):
-    return create_sync_client(foreman)
+def phone(create_phone, foreman):
+    return create_phone(foreman)
 
 
 @pytest.fixture

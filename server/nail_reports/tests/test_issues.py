@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from nail_reports.tests.factories import create_open_issue, create_resolved_issue
-from nail_reports.tests.sync_client import build_item
+from nail_reports.tests.phone import build_item
 
 
 @pytest.fixture
@@ -13,21 +13,21 @@ def issue(project, foreman):
 
 
 @pytest.fixture
-def send_resolution(create_sync_client, foreman, issue, photo_id):
+def send_resolution(create_phone, foreman, issue, photo_id):
     def send_item(user=foreman, **fields):
         resolution = {"issueId": issue.id, "note": "Added nails", "photoIds": [photo_id]} | fields
-        return create_sync_client(user).send_item("nail_issue_resolve", **resolution)
+        return create_phone(user).send_item("nail_issue_resolve", **resolution)
 
     return send_item
 
 
-def test_resolution_is_recorded_and_item_stays_failed(sync_client, send_resolution, pm, photo_id):
+def test_resolution_is_recorded_and_item_stays_failed(phone, send_resolution, pm, photo_id):
     item = build_item(result="fail", photoIds=[photo_id])
-    sync_client.submit_report(items=[item])
+    phone.submit_report(items=[item])
 
     send_resolution(pm, issueId=item["id"])
 
-    stored_item = sync_client.get_report()["items"][0]
+    stored_item = phone.get_report()["items"][0]
     resolution = stored_item.pop("resolution")
     assert stored_item == item
     assert (resolution["note"], resolution["resolvedByName"]) == ("Added nails", "Priya Nair")

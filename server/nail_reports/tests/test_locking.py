@@ -3,22 +3,22 @@ from django.db import ProgrammingError, connection
 
 from nail_reports.models import NailItem, NailReport
 from nail_reports.tests.factories import create_draft_report, create_resolved_issue, create_submitted_report
-from nail_reports.tests.sync_client import build_item
+from nail_reports.tests.phone import build_item
 from sync.models import SyncItem
 
 
 @pytest.mark.parametrize("item_type", ["nail_report_save", "nail_report_submit", "nail_report_delete"])
-def test_sync_cannot_change_submitted_report(sync_client, item_type):
-    sync_client.submit_report()
-    report = sync_client.get_report()
+def test_sync_cannot_change_submitted_report(phone, item_type):
+    phone.submit_report()
+    report = phone.get_report()
 
-    assert sync_client.send_report(item_type, location="Roof") == "nail_report_locked"
-    assert sync_client.get_report() == report
+    assert phone.send_report(item_type, location="Roof") == "nail_report_locked"
+    assert phone.get_report() == report
 
 
-def test_pm_cannot_apply_rejected_change_to_submitted_report(sync_client, create_api_client, pm):
-    sync_client.submit_report()
-    sync_client.save_draft(location="Roof")
+def test_pm_cannot_apply_rejected_change_to_submitted_report(phone, create_api_client, pm):
+    phone.submit_report()
+    phone.save_draft(location="Roof")
     rejection = SyncItem.objects.get(code="nail_report_locked")
 
     response = create_api_client(pm).post(f"/rejected-items/{rejection.id}/apply", {"reason": "Wrong location"})
@@ -26,10 +26,10 @@ def test_pm_cannot_apply_rejected_change_to_submitted_report(sync_client, create
     assert (response.status_code, response.json()["code"]) == (409, "nail_report_locked")
 
 
-def test_new_report_cannot_take_item_of_submitted_report(sync_client, project, foreman):
+def test_new_report_cannot_take_item_of_submitted_report(phone, project, foreman):
     item = create_submitted_report(project, foreman).items.get()
 
-    assert sync_client.save_draft(items=[build_item(id=item.id)]) == "nail_item_exists"
+    assert phone.save_draft(items=[build_item(id=item.id)]) == "nail_item_exists"
 
 
 @pytest.mark.parametrize("method", ["POST", "PUT", "PATCH", "DELETE"])

@@ -7,24 +7,24 @@ from django.utils import timezone
 from common.tests.concurrency import run_concurrently
 from nail_reports.models import NailIssue, NailReport
 from nail_reports.tests.factories import create_draft_report, create_submitted_report
-from nail_reports.tests.sync_client import build_item
+from nail_reports.tests.phone import build_item
 from photos.tests.factories import PhotoFactory
 from projects.tests.factories import ProjectFactory
 from sync.models import SyncItem
 from sync.services.review import apply_rejected_item
 
 
-def test_submission_opens_one_issue_per_failed_item(sync_client, photo_id):
+def test_submission_opens_one_issue_per_failed_item(phone, photo_id):
     failed_items = [build_item(result="fail", photoIds=[photo_id]) for _ in range(2)]
 
-    sync_client.submit_report(items=[build_item(), *failed_items])
+    phone.submit_report(items=[build_item(), *failed_items])
 
     assert {str(issue.id) for issue in NailIssue.objects.all()} == {item["id"] for item in failed_items}
 
 
-def test_author_can_pass_spacing_wider_than_specified(sync_client):
-    assert sync_client.submit_report(items=[build_item(observedSpacingIn=4.0625)]) == "synced"
-    assert sync_client.get_report()["items"][0]["observedSpacingIn"] == 4.0625
+def test_author_can_pass_spacing_wider_than_specified(phone):
+    assert phone.submit_report(items=[build_item(observedSpacingIn=4.0625)]) == "synced"
+    assert phone.get_report()["items"][0]["observedSpacingIn"] == 4.0625
 
 
 @pytest.mark.parametrize(
@@ -45,40 +45,40 @@ def test_author_can_pass_spacing_wider_than_specified(sync_client):
         ({"location": "x" * 121}, "invalid_input"),
     ],
 )
-def test_invalid_report_is_rejected(sync_client, fields, expected_code):
-    assert sync_client.submit_report(**fields) == expected_code
+def test_invalid_report_is_rejected(phone, fields, expected_code):
+    assert phone.submit_report(**fields) == expected_code
     assert not NailReport.objects.exists()
 
 
-def test_rejected_submission_leaves_draft_unchanged(sync_client):
-    sync_client.save_draft()
-    draft = sync_client.get_report()
+def test_rejected_submission_leaves_draft_unchanged(phone):
+    phone.save_draft()
+    draft = phone.get_report()
 
-    sync_client.submit_report(items=[])
+    phone.submit_report(items=[])
 
-    assert sync_client.get_report() == draft
+    assert phone.get_report() == draft
 
 
-def test_photo_of_another_project_is_rejected(sync_client, company):
+def test_photo_of_another_project_is_rejected(phone, company):
     photo = PhotoFactory(project__company=company)
 
-    assert sync_client.submit_report(items=[build_item(photoIds=[photo.id])]) == "photo_not_found"
+    assert phone.submit_report(items=[build_item(photoIds=[photo.id])]) == "photo_not_found"
 
 
-def test_worker_cannot_submit(create_sync_client, worker):
-    assert create_sync_client(worker).submit_report() == "access_denied"
+def test_worker_cannot_submit(create_phone, worker):
+    assert create_phone(worker).submit_report() == "access_denied"
 
 
-def test_closed_project_accepts_report(sync_client, project):
+def test_closed_project_accepts_report(phone, project):
     project.closed_at = timezone.now()
     project.save()
 
-    assert sync_client.submit_report(isOffline=True) == "synced"
+    assert phone.submit_report(isOffline=True) == "synced"
 
 
-def test_pm_applies_report_of_foreman_who_was_unassigned(sync_client, project, foreman, pm):
+def test_pm_applies_report_of_foreman_who_was_unassigned(phone, project, foreman, pm):
     project.assigned_users.remove(foreman)
-    assert sync_client.submit_report() == "access_denied"
+    assert phone.submit_report() == "access_denied"
 
     apply_rejected_item(actor=pm, rejection_id=SyncItem.objects.get().id, reason="Written before the transfer")
 
@@ -87,22 +87,22 @@ def test_pm_applies_report_of_foreman_who_was_unassigned(sync_client, project, f
 
 @pytest.mark.parametrize(("clock_offset_hours", "expected_offset_hours"), [(-5, -5), (5, 0)])
 def test_offline_report_keeps_device_time_unless_in_future(
-    sync_client, time_machine, clock_offset_hours, expected_offset_hours
+    phone, time_machine, clock_offset_hours, expected_offset_hours
 ):
     now = timezone.now().replace(microsecond=0)
     time_machine.move_to(now, tick=False)
 
-    sync_client.submit_report(isOffline=True, deviceCreatedAt=now + timedelta(hours=clock_offset_hours))
+    phone.submit_report(isOffline=True, deviceCreatedAt=now + timedelta(hours=clock_offset_hours))
 
     assert NailReport.objects.get().submitted_at == now + timedelta(hours=expected_offset_hours)
 
 
-def test_replayed_submission_keeps_its_number(sync_client):
+def test_replayed_submission_keeps_its_number(phone):
     item_id = uuid4()
 
-    outcomes = [sync_client.submit_report(id=item_id) for _ in range(2)]
+    outcomes = [phone.submit_report(id=item_id) for _ in range(2)]
 
-    assert (outcomes, sync_client.get_report()["number"]) == (["synced", "synced"], 1)
+    assert (outcomes, phone.get_report()["number"]) == (["synced", "synced"], 1)
 
 
 def test_numbers_ignore_drafts_and_other_projects(project, foreman, pm):

@@ -73,3 +73,9 @@ class Phone:
 
 def list_outcomes(results):
     return [result["code"] if result["syncState"] == "rejected" else "synced" for result in results]
+
+
+def upload_batch(client, items):
+    """Upload `items` at the current time, and return each one's rejection code or `synced`."""
+    response = client.post("/sync", {"deviceId": "phone-1", "deviceSentAt": timezone.now(), "items": items})
+    return list_outcomes(response.json()["results"])

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from django.utils import timezone
 
-from sync.tests.phone import list_outcomes
+from sync.tests.phone import upload_batch
 from tickets.tests.factories import STATEMENT, STROKES, WORK_DATE
 
 
@@ -46,9 +46,7 @@ class TicketPhone:
         return [*self.build_draft(*lines), self.build_signature(lines, 11750, **signature_fields)]
 
     def upload_items(self, *items):
-        """Return each item's rejection code, or `synced`."""
-        response = self.client.post("/sync", {"deviceId": "phone-1", "deviceSentAt": timezone.now(), "items": items})
-        return list_outcomes(response.json()["results"])
+        return upload_batch(self.client, items)
 
     def send_item(self, item_type, **fields):
         return self.upload_items(self.build_item(item_type, **fields))[0]

@@ -1,10 +1,9 @@
-import re
-
 import pytest
 from django.utils import timezone
 
 from accounts.models import User
 from accounts.tests.factories import UserFactory
+from accounts.tests.helpers import read_email_code
 from backoffice.tests.helpers import get_text
 from faces.models import FaceProfile
 from faces.tests.factories import FaceProfileFactory
@@ -12,18 +11,14 @@ from faces.tests.factories import FaceProfileFactory
 pytestmark = pytest.mark.django_db
 
 
-def read_code(mail):
-    return re.search(r"\d{6}", mail.body)[0]
-
-
 @pytest.fixture
 def submit_deletion(client, mailoutbox):
-    def submit(email, **overrides):
+    def submit_forms(email, **overrides):
         client.post("/delete-account", {"email": email})
-        code = read_code(mailoutbox[-1])
+        code = read_email_code(mailoutbox[-1].body)
         return get_text(client.post("/delete-account/confirm", {"code": code, "is_confirmed": "on", **overrides}))
 
-    return submit
+    return submit_forms
 
 
 def test_policy_states_the_retention_period_without_sign_in(client):
@@ -54,7 +49,7 @@ def test_mail_names_the_deletion(client, mailoutbox, worker):
 
 def test_deletion_code_does_not_sign_in(client, mailoutbox, worker):
     client.post("/delete-account", {"email": worker.email})
-    body = {"email": worker.email, "code": read_code(mailoutbox[0])}
+    body = {"email": worker.email, "code": read_email_code(mailoutbox[0].body)}
 
     assert client.post("/auth/verify", body, content_type="application/json").json()["code"] == "invalid_code"
 

@@ -1,10 +1,9 @@
-import re
-
 import pytest
 
 from accounts.roles import Role
 from accounts.services.sign_in import issue_office_code, verify_code
 from accounts.services.users import revoke_access, update_user
+from accounts.tests.helpers import read_email_code
 from backoffice.tests.helpers import get_text
 from onboarding.services.people import deactivate_user
 
@@ -15,7 +14,7 @@ SIGN_IN_URL = "/office/sign-in/?next=%2Foffice%2F"
 def sign_in_by_email(db, client, mailoutbox):
     def submit_forms(email, query=""):
         code_url = client.post(f"/office/sign-in/{query}", {"email": email}).url
-        return client.post(code_url, {"code": re.search(r"\d{6}", mailoutbox[-1].body).group()})
+        return client.post(code_url, {"code": read_email_code(mailoutbox[-1].body)})
 
     return submit_forms
 

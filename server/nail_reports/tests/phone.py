@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from django.utils import timezone
 
-from sync.tests.phone import list_outcomes
+from sync.tests.phone import upload_batch
 
 
 def build_item(**fields):
@@ -19,18 +19,17 @@ def build_item(**fields):
     } | fields
 
 
-class SyncClient:
+class NailReportPhone:
     """Uploads one queue item at a time. Each method returns the item's rejection code, or `synced`."""
 
-    def __init__(self, api_client, project):
-        self.api_client = api_client
+    def __init__(self, client, project):
+        self.client = client
         self.project = project
         self.report_id = str(uuid4())
 
     def send_item(self, item_type, **fields):
         item = {"id": str(uuid4()), "type": item_type, "deviceCreatedAt": timezone.now(), "isOffline": False} | fields
-        batch = {"deviceId": "phone-1", "deviceSentAt": timezone.now(), "items": [item]}
-        return list_outcomes(self.api_client.post("/sync", batch).json()["results"])[0]
+        return upload_batch(self.client, [item])[0]
 
     def send_report(self, item_type, **fields):
         report = {"reportId": self.report_id, "projectId": self.project.id, "location": "Level 2", "notes": ""}
@@ -43,4 +42,4 @@ class SyncClient:
         return self.send_report("nail_report_submit", **fields)
 
     def get_report(self):
-        return self.api_client.get(f"/nail-reports/{self.report_id}").json()
+        return self.client.get(f"/nail-reports/{self.report_id}").json()
