@@ -4,7 +4,7 @@ import type { MemoryServer } from "@/dev/server/memoryServer";
 import { waitUntilIdle } from "@/dev/testing/startApp";
 import { createFixNearSite } from "@/dev/testing/testPhone";
 import type { AppStore } from "@/services/redux/store";
-import { enqueueSyncItem } from "@/services/sync";
+import { enqueueSyncItem, type QueueRecord } from "@/services/sync";
 import type { SyncItem, SyncItemInput, SyncRequest, SyncResult } from "@/services/sync/types";
 
 /** Returns the punches of one shift. */
@@ -15,6 +15,14 @@ export function createShiftInputs(projectId: string = randomUUID()) {
     breakStart: { type: "break_start", entryId, breakType: "meal" },
     clockOut: { type: "clock_out", entryId, faceScore: 0.91 },
   } satisfies Record<string, SyncItemInput>;
+}
+
+export function createQueueRecord(
+  input: SyncItemInput,
+  deviceCreatedAt: string,
+  syncState: QueueRecord["syncState"] = "pending",
+): QueueRecord {
+  return { item: { ...input, id: randomUUID(), deviceCreatedAt, isOffline: true }, sequence: 0, syncState };
 }
 
 /** Enqueues `input` and waits for the flush that it starts. */

@@ -4,6 +4,20 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole("button", { name }));
 }
 
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}
+
+export async function pressCheckbox(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole("checkbox", { name }));
+}
+
+/** Opens the picker behind the button `pickerName` and chooses one option. */
+export async function selectOption(pickerName: string | RegExp, optionName: string | RegExp): Promise<void> {
+  await pressButton(pickerName);
+  await pressRadio(optionName);
+}
+
 /** A sheet renders after the screen, where the button that opened it can have the same name. */
 export async function pressSheetButton(name: string): Promise<void> {
   const buttons = await screen.findAllByRole("button", { name });
@@ -21,6 +35,6 @@ export async function fillTimeField(label: string, time: string): Promise<void> 
   await pressButton(new RegExp(`^${label}:`));
   await fillField("Hour", hours);
   await fillField("Minute", minutes);
-  await userEvent.press(screen.getByRole("radio", { name: period }));
+  await pressRadio(period);
   await pressSheetButton("Done");
 }

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { DateField, MultiSelectField, SelectField, SwitchField, TimeField } from "@/components/common";
 import { renderScreen } from "@/dev/testing/renderScreen";
-import { fillTimeField, pressButton } from "@/dev/testing/userActions";
+import { fillTimeField, pressButton, pressCheckbox, selectOption } from "@/dev/testing/userActions";
 
 const NAMES = ["Ana", "Ben", "Cam", "Dana", "Eli", "Fay", "Gus", "Hal", "José"];
 const options = NAMES.map((name) => ({ value: name, label: name }));
@@ -27,8 +27,7 @@ function TestForm() {
 beforeEach(() => renderScreen(<TestForm />));
 
 test("a select field shows the chosen option", async () => {
-  await pressButton("Foreman: Choose");
-  await userEvent.press(await screen.findByRole("radio", { name: "Ben" }));
+  await selectOption("Foreman: Choose", "Ben");
 
   expect(await screen.findByRole("button", { name: "Foreman: Ben" })).toBeCollapsed();
 });
@@ -43,7 +42,7 @@ test("the search in a long option list ignores case and accents", async () => {
 test("a multi-select field adds and removes options", async () => {
   await pressButton("Crew: Ana");
   for (const name of ["Cam", "Ben", "Ana"]) {
-    await userEvent.press(await screen.findByRole("checkbox", { name }));
+    await pressCheckbox(name);
   }
   await pressButton("Done");
 

@@ -3,7 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { createAlertRule } from "@/dev/server/alerts";
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressCheckbox, pressRadio, selectOption } from "@/dev/testing/userActions";
 
 import type { AlertRule } from "../services/api";
 
@@ -13,7 +13,7 @@ async function renderRules(rule: Partial<AlertRule> = {}) {
     url: "hourbeam://alerts",
     prepare: ({ server }) => server.database.alertRules.push(createAlertRule(rule)),
   });
-  await selectOption("radio", "Rules");
+  await pressRadio("Rules");
   return app;
 }
 
@@ -21,10 +21,6 @@ async function renderRuleEditor(rule: Partial<AlertRule> = {}) {
   const app = await renderRules(rule);
   await pressButton(/Near overtime/);
   return app;
-}
-
-async function selectOption(role: "checkbox" | "radio", name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function saveThreshold(text: string) {
@@ -61,7 +57,7 @@ test("the list names a rule's chosen recipients", async () => {
   await renderRuleEditor();
 
   await pressButton(/^Send to/);
-  await selectOption("checkbox", "Jo Marsh");
+  await pressCheckbox("Jo Marsh");
   await pressButton("Done");
   await pressButton("Save rule");
 
@@ -81,10 +77,8 @@ test("a new project rule starts with its type's default threshold", async () => 
   const { server } = await renderRules();
 
   await pressButton("Project rule");
-  await pressButton(/^Project:/);
-  await selectOption("radio", /Oak Street/);
-  await pressButton(/^Alert type:/);
-  await selectOption("radio", "Near overtime");
+  await selectOption(/^Project:/, /Oak Street/);
+  await selectOption(/^Alert type:/, "Near overtime");
   await pressButton("Save rule");
   await screen.findByText("Rule saved");
 
@@ -110,8 +104,7 @@ test("a duplicate project rule is explained", async () => {
   server.failRequests("post", "/alert-rules", conflict);
 
   await pressButton("Project rule");
-  await pressButton(/^Project:/);
-  await selectOption("radio", /Oak Street/);
+  await selectOption(/^Project:/, /Oak Street/);
   await pressButton("Save rule");
 
   expect(await screen.findByText(/already has a rule of this type/)).toBeOnTheScreen();

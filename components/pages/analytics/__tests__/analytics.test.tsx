@@ -1,11 +1,11 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createMinuteTotals, createProjectSummary } from "@/dev/server/analytics";
 import { createProject } from "@/dev/server/factories";
 import type { MemoryServer } from "@/dev/server/memoryServer";
 import { createPage, defineRoute } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
-import { pressButton } from "@/dev/testing/userActions";
+import { pressButton, pressRadio, selectOption } from "@/dev/testing/userActions";
 
 import type { ProjectSummary } from "../services/api";
 
@@ -78,7 +78,7 @@ test("a foreman is denied", async () => {
 test("selecting a period requests it", async () => {
   const { server } = await renderAnalytics();
 
-  await userEvent.press(await screen.findByRole("radio", { name: "90 days" }));
+  await pressRadio("90 days");
 
   await expectRequest(server, "/analytics", { days: 90 });
 });
@@ -86,8 +86,7 @@ test("selecting a period requests it", async () => {
 test("the selected project survives a restart", async () => {
   const project = createProject({ name: "Mesa Clinic" });
   const { server, restartApp } = await renderAnalytics(SUMMARY, ({ database }) => database.projects.push(project));
-  await pressButton("Filter by project");
-  await userEvent.press(await screen.findByRole("radio", { name: /Mesa Clinic/ }));
+  await selectOption("Filter by project", /Mesa Clinic/);
   await expectRequest(server, `/projects/${project.id}/analytics`);
 
   await restartApp(ANALYTICS_URL);

@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, selectOption } from "@/dev/testing/userActions";
 
 function renderWithoutCompany({ canCreateCompany }: { canCreateCompany: boolean }) {
   return renderApp({ role: "worker", prepare: ({ user }) => Object.assign(user, { company: null, canCreateCompany }) });
@@ -10,8 +10,7 @@ function renderWithoutCompany({ canCreateCompany }: { canCreateCompany: boolean 
 
 async function submitCompany(weeklyHours: string) {
   await fillField("Company name", "Test Build Co");
-  await pressButton(/^Time zone/);
-  await userEvent.press(await screen.findByRole("radio", { name: /Central Time/ }));
+  await selectOption(/^Time zone/, /Central Time/);
   await fillField("Weekly overtime starts after", weeklyHours);
   await pressButton("Create company");
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 
 import { setAppState } from "@/dev/testing/appState";
@@ -12,7 +12,7 @@ import {
 } from "@/dev/testing/renderWorkerApp";
 import { createInstant } from "@/dev/testing/systemTime";
 import { createFixNearSite } from "@/dev/testing/testPhone";
-import { pressButton } from "@/dev/testing/userActions";
+import { pressButton, selectOption } from "@/dev/testing/userActions";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));
 
@@ -118,8 +118,7 @@ describe("the job", () => {
 
   test("stays at the project that the worker picked, even if another is nearer", async () => {
     await renderWorkerApp({ projects: [OAK_STREET, MESA_CLINIC] });
-    await pressButton(/Oak Street/);
-    await userEvent.press(await screen.findByRole("radio", { name: /Mesa Clinic/ }));
+    await selectOption(/Oak Street/, /Mesa Clinic/);
 
     await pressButton("CLOCK IN");
 
@@ -138,8 +137,7 @@ describe("the job", () => {
   test("takes the cost code that the worker picked", async () => {
     const app = await renderWorkerApp({ costCodes: [FRAMING] });
     await pressButton(/Oak Street/);
-    await pressButton(/Cost code/);
-    await userEvent.press(await screen.findByRole("radio", { name: "06-110 Wall framing" }));
+    await selectOption(/Cost code/, "06-110 Wall framing");
     await pressButton("Done");
 
     await clockIn();

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
   FRAMING,
@@ -12,15 +12,14 @@ import {
 } from "@/dev/testing/renderWorkerApp";
 import { createInstant, setSystemTime } from "@/dev/testing/systemTime";
 import type { TestPhone } from "@/dev/testing/testPhone";
-import { pressButton } from "@/dev/testing/userActions";
+import { pressButton, selectOption } from "@/dev/testing/userActions";
 
 const OPEN_ENTRY = { id: randomUUID(), inAt: createInstant(8, "06:58") };
 const OPEN_SHIFT = { now: createInstant(8, "11:10"), entries: [OPEN_ENTRY] };
 
 async function switchJob(fieldName: RegExp, optionName: RegExp): Promise<void> {
   await pressButton("Switch job");
-  await pressButton(fieldName);
-  await userEvent.press(await screen.findByRole("radio", { name: optionName }));
+  await selectOption(fieldName, optionName);
   await pressButton("Switch now");
 }
 

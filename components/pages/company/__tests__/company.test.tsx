@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
 
 async function openOvertimeEditor() {
   const app = await renderApp({ role: "admin", url: "hourbeam://company/overtime" });
@@ -39,7 +39,7 @@ test("disables the time zone and week start after the first payroll export", asy
 test("saves the limits of a preset as a new rule", async () => {
   const { server } = await openOvertimeEditor();
 
-  await userEvent.press(await screen.findByRole("radio", { name: "California" }));
+  await pressRadio("California");
   await pressButton("Save rules");
 
   expect(await screen.findByText("Earlier")).toBeOnTheScreen();
@@ -60,7 +60,7 @@ test("marks the preset that matches the typed limits", async () => {
 
 test("asks before discarding a chosen preset", async () => {
   await openOvertimeEditor();
-  await userEvent.press(await screen.findByRole("radio", { name: "California" }));
+  await pressRadio("California");
 
   await pressButton("Back");
 
@@ -70,7 +70,7 @@ test("asks before discarding a chosen preset", async () => {
 test("removes a scheduled rule", async () => {
   await openOvertimeEditor();
   await pressButton(/First week/);
-  await userEvent.press(screen.getByRole("radio", { name: /Next week/ }));
+  await pressRadio(/Next week/);
   await pressButton("Save rules");
 
   await pressButton("Remove this change");

@@ -1,9 +1,9 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { renderSupervisorApp } from "@/dev/testing/renderSupervisorApp";
 import { listUploadedItems } from "@/dev/testing/renderWorkerApp";
 import { createInstant } from "@/dev/testing/systemTime";
-import { pressButton } from "@/dev/testing/userActions";
+import { pressButton, pressRadio } from "@/dev/testing/userActions";
 
 const url = "hourbeam://crew";
 
@@ -40,7 +40,7 @@ test("one tap starts a worker's meal, with no face check", async () => {
 
 test("a rest is recorded as a rest", async () => {
   const app = await renderBreaks();
-  await userEvent.press(screen.getByRole("radio", { name: "Rest (paid)" }));
+  await pressRadio("Rest (paid)");
 
   await startBreak();
 

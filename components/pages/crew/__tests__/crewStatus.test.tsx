@@ -5,7 +5,7 @@ import { renderApp } from "@/dev/testing/renderApp";
 import { renderSupervisorApp } from "@/dev/testing/renderSupervisorApp";
 import { createInstant } from "@/dev/testing/systemTime";
 import { getUserByRole } from "@/dev/testing/testPhone";
-import { pressButton } from "@/dev/testing/userActions";
+import { pressButton, selectOption } from "@/dev/testing/userActions";
 
 const url = "hourbeam://crew";
 
@@ -85,8 +85,7 @@ test("the picker switches to another project's crew", async () => {
     prepare: ({ server }) => server.database.projects.push(createProject({ name: "Mesa Clinic" })),
   });
 
-  await pressButton("Change project");
-  await userEvent.press(await screen.findByRole("radio", { name: "Mesa Clinic" }));
+  await selectOption("Change project", "Mesa Clinic");
 
   expect(await screen.findByText("No crew yet")).toBeOnTheScreen();
 });

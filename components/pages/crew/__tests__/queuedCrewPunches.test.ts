@@ -1,8 +1,9 @@
 import { createCrewMember, createCrewStatus } from "@/dev/server/crew";
 import { createProject, createTimeEntry, createUser } from "@/dev/server/factories";
+import { createQueueRecord } from "@/dev/testing/syncItems";
 import { createInstant } from "@/dev/testing/systemTime";
 import type { TimeEntry } from "@/services/api/types";
-import type { QueueRecord, SyncItemInput } from "@/services/sync";
+import type { QueueRecord } from "@/services/sync";
 
 import { applyQueuedCrewPunches } from "../queuedCrewPunches";
 
@@ -11,14 +12,6 @@ const PROJECT = createProject();
 const JOB = { userId: WORKER.id, projectId: PROJECT.id };
 const CLOCK_IN = { type: "foreman_clock_in", ...JOB, entryId: "queued-entry", reason: "No phone" } as const;
 const CLOCK_OUT = { type: "crew_clock_out", userId: WORKER.id, faceScore: 0.9 } as const;
-
-function createRecord(
-  input: SyncItemInput,
-  deviceCreatedAt: string,
-  syncState: QueueRecord["syncState"] = "pending",
-): QueueRecord {
-  return { item: { ...input, id: deviceCreatedAt, deviceCreatedAt, isOffline: true }, sequence: 0, syncState };
-}
 
 /** The cached status is that of October 8. */
 function getMember(
@@ -32,7 +25,7 @@ function getMember(
 }
 
 test("a recorded clock-in counts from the time that the foreman entered", () => {
-  const record = createRecord({ ...CLOCK_IN, punchedAt: createInstant(8, "06:57") }, createInstant(8, "07:20"));
+  const record = createQueueRecord({ ...CLOCK_IN, punchedAt: createInstant(8, "06:57") }, createInstant(8, "07:20"));
 
   expect(getMember(null, [record])).toMatchObject({
     state: "working",
@@ -42,23 +35,23 @@ test("a recorded clock-in counts from the time that the foreman entered", () => 
 });
 
 test("a rejected punch changes nothing", () => {
-  expect(getMember(null, [createRecord(CLOCK_IN, createInstant(8, "07:00"), "rejected")])?.state).toBe("not_in");
+  expect(getMember(null, [createQueueRecord(CLOCK_IN, createInstant(8, "07:00"), "rejected")])?.state).toBe("not_in");
 });
 
 test("a clock-in that the status already holds does not reopen its entry", () => {
   const entry = { id: CLOCK_IN.entryId, inAt: createInstant(8, "07:00"), outAt: createInstant(8, "15:00") };
 
-  expect(getMember(entry, [createRecord(CLOCK_IN, entry.inAt, "synced")])?.state).toBe("clocked_out");
+  expect(getMember(entry, [createQueueRecord(CLOCK_IN, entry.inAt, "synced")])?.state).toBe("clocked_out");
 });
 
 test("a clock-out does not close an entry that began after it", () => {
-  const record = createRecord(CLOCK_OUT, createInstant(8, "11:00"));
+  const record = createQueueRecord(CLOCK_OUT, createInstant(8, "11:00"));
 
   expect(getMember({ inAt: createInstant(8, "13:00") }, [record])?.state).toBe("working");
 });
 
 test("a clock-in on another project moves the member there", () => {
-  const record = createRecord({ ...CLOCK_IN, projectId: "another-project" }, createInstant(8, "07:00"));
+  const record = createQueueRecord({ ...CLOCK_IN, projectId: "another-project" }, createInstant(8, "07:00"));
 
   expect(getMember(null, [record])?.state).toBe("other_project");
 });
@@ -78,7 +71,7 @@ test("a night shift is still working after midnight", () => {
 });
 
 test("a clock-in over yesterday's status is the day's first", () => {
-  const record = createRecord(CLOCK_IN, createInstant(9, "06:55"));
+  const record = createQueueRecord(CLOCK_IN, createInstant(9, "06:55"));
 
   const member = getMember({ inAt: createInstant(8, "07:00") }, [record], createInstant(9, "07:00"));
 

@@ -1,9 +1,9 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { renderSupervisorApp, type SupervisorAppOptions } from "@/dev/testing/renderSupervisorApp";
 import { listUploadedItems } from "@/dev/testing/renderWorkerApp";
 import { createInstant } from "@/dev/testing/systemTime";
-import { fillField, fillTimeField, pressButton } from "@/dev/testing/userActions";
+import { fillField, fillTimeField, pressButton, pressRadio } from "@/dev/testing/userActions";
 
 const url = "hourbeam://crew";
 const inAt = createInstant(8, "06:00");
@@ -41,7 +41,7 @@ test("a clock-out recorded offline appears on Crew status as waiting", async () 
   await act(() => network.setConnected(false));
 
   await fillTimeField("Time", "7:15 AM");
-  await userEvent.press(screen.getByRole("radio", { name: "Phone died" }));
+  await pressRadio("Phone died");
   await pressButton("Record clock-out");
 
   expect(await screen.findByRole("button", { name: /Ana Reyes.*Out at 7:15.AM.*Waiting/ })).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createProject, createTimeEntry } from "@/dev/server/factories";
+import { createQueueRecord } from "@/dev/testing/syncItems";
 import { createInstant } from "@/dev/testing/systemTime";
 import type { TimeEntry } from "@/services/api/types";
 import type { QueueRecord, SyncItemInput } from "@/services/sync";
@@ -28,16 +29,8 @@ function toInstant(time: string): string {
   return createInstant(5, time);
 }
 
-function createRecord(
-  input: SyncItemInput,
-  time: string,
-  syncState: QueueRecord["syncState"] = "pending",
-): QueueRecord {
-  return {
-    item: { ...input, id: randomUUID(), deviceCreatedAt: toInstant(time), isOffline: true },
-    sequence: 0,
-    syncState,
-  };
+function createRecord(input: SyncItemInput, time: string, syncState?: QueueRecord["syncState"]): QueueRecord {
+  return createQueueRecord(input, toInstant(time), syncState);
 }
 
 function createServerEntry(fields: Partial<TimeEntry> = {}): TimeEntry {

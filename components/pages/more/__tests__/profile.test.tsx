@@ -1,8 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, selectOption } from "@/dev/testing/userActions";
 
 async function renderEditedProfile() {
   const app = await renderApp({ role: "worker", url: "hourbeam://more" });
@@ -22,8 +22,7 @@ test("More shows the saved name", async () => {
 test("saving a language translates the app", async () => {
   await renderEditedProfile();
 
-  await pressButton(/^Language/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Español" }));
+  await selectOption(/^Language/, "Español");
   await pressButton("Save");
 
   expect(await screen.findByRole("tab", { name: "Más" })).toBeOnTheScreen();

@@ -1,10 +1,10 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { Share } from "react-native";
 
 import { createUser } from "@/dev/server/factories";
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressSheetButton, selectOption } from "@/dev/testing/userActions";
 
 import type { User } from "../services/api";
 
@@ -71,8 +71,7 @@ test("shows a changed role after saving", async () => {
   await openPerson();
   await pressButton("Edit person");
 
-  await pressButton("Role: Worker");
-  await userEvent.press(screen.getByRole("radio", { name: /Foreman/ }));
+  await selectOption("Role: Worker", /Foreman/);
   await pressButton("Save");
 
   expect(await screen.findByText("Foreman · Framer")).toBeOnTheScreen();

@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createProject } from "@/dev/server/factories";
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
 import { createFixNearSite } from "@/dev/testing/testPhone";
-import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressCheckbox, pressSheetButton } from "@/dev/testing/userActions";
 import type { Project, Role } from "@/services/api/types";
 
 function openProjects(projects: Project[], role: Role = "admin") {
@@ -104,7 +104,7 @@ test("sends only the changed fields of an edit", async () => {
   await pressButton(/Oak Street/);
 
   await pressButton(/Who can clock in here/);
-  await userEvent.press(screen.getByRole("checkbox", { name: /Ana Reyes/ }));
+  await pressCheckbox(/Ana Reyes/);
   await pressSheetButton("Done");
   await pressButton("Save project");
 

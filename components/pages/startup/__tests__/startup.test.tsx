@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { setAppState } from "@/dev/testing/appState";
 import { renderApp } from "@/dev/testing/renderApp";
+import { pressButton } from "@/dev/testing/userActions";
 
 test("offers Retry when the keychain read throws, and then opens the session", async () => {
   const { keychain, restartApp } = await renderApp({ role: "worker" });
@@ -9,7 +10,7 @@ test("offers Retry when the keychain read throws, and then opens the session", a
   await restartApp();
 
   expect(await screen.findByText("Hourbeam could not open your saved data")).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByRole("tab", { name: /More/ })).toBeOnTheScreen();
 });

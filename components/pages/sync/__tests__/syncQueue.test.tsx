@@ -5,6 +5,7 @@ import { holdNextResponse } from "@/dev/testing/heldResponse";
 import { renderApp } from "@/dev/testing/renderApp";
 import { createShiftInputs, enqueueAndWait, enqueueShift, resolveRejections } from "@/dev/testing/syncItems";
 import type { TestPhone } from "@/dev/testing/testPhone";
+import { pressButton } from "@/dev/testing/userActions";
 import { enqueueSyncItem } from "@/services/sync";
 import { calculateBackoffMs } from "@/services/sync/backoff";
 
@@ -71,7 +72,7 @@ describe("the list", () => {
   test("says so when Sync now fails", async () => {
     await renderWithPendingShift(SYNC_URL);
 
-    await userEvent.press(await screen.findByRole("button", { name: "Sync now" }));
+    await pressButton("Sync now");
 
     expect(await screen.findByText("Check your signal and try again.")).toBeOnTheScreen();
   });
@@ -84,7 +85,7 @@ describe("the list", () => {
     await setAppState("active");
     await screen.findByText("Your project manager’s reason: Entered by hand");
 
-    await userEvent.press(screen.getByRole("button", { name: "Remove from this list" }));
+    await pressButton("Remove from this list");
 
     expect(await screen.findByText(SYNCED_TITLE)).toBeOnTheScreen();
   });
@@ -95,7 +96,7 @@ describe("the queue drains", () => {
     const { endFailure } = await renderWithPendingShift(SYNC_URL);
     endFailure();
 
-    await userEvent.press(await screen.findByRole("button", { name: "Sync now" }));
+    await pressButton("Sync now");
 
     expect(await screen.findByText(SYNCED_TITLE)).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { HttpError } from "@/dev/server/route";
 import { renderSupervisorApp } from "@/dev/testing/renderSupervisorApp";
 import { waitUntilIdle } from "@/dev/testing/startApp";
 import { createInstant } from "@/dev/testing/systemTime";
-import { fillField, fillTimeField, pressButton } from "@/dev/testing/userActions";
+import { fillField, fillTimeField, pressButton, selectOption } from "@/dev/testing/userActions";
 import type { TimeEntry } from "@/services/api/types";
 
 const REASON = "Stayed to unload";
@@ -32,11 +32,6 @@ async function openEditor(fields: Partial<TimeEntry> = {}) {
 async function saveForm() {
   await pressButton("Save");
   await screen.findByText("Saved");
-}
-
-async function selectOption(field: RegExp, option: string | RegExp) {
-  await pressButton(field);
-  await userEvent.press(await screen.findByRole("radio", { name: option }));
 }
 
 test("an edit saves the new clock-out with its reason", async () => {
