@@ -1,12 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { createUniqueEmail, expect, getData, readMail, readSignInCode, test } from "./support";
-
-async function signInByEmail(page: Page, email: string) {
-  await page.getByLabel("Work email").fill(email);
-  await page.getByRole("button", { name: "Send code" }).click();
-  await page.getByRole("textbox", { name: "6-digit code" }).fill(await readSignInCode(email));
-}
+import { createUniqueEmail, expect, getData, readMail, test } from "./support";
+import { signInByEmail } from "./support/signIn";
 
 async function confirmAction(page: Page, name: string) {
   await page.getByRole("button", { name }).click();

@@ -4,7 +4,7 @@ import { createProjectWithShift, sendFailedReport } from "./support/fieldRecords
 test("the app's figures open their rows", async ({ company, openApp }) => {
   const { project } = await createProjectWithShift(company);
   await sendFailedReport(company.admin, project.id);
-  const { page } = await openApp(await company.createUser({ role: "pm", firstName: "Priya" }), "/analytics");
+  const { page } = await openApp(await company.createProjectManager(), "/analytics");
 
   await expect(page.getByText("8 h 03 m with no pay rate")).toBeVisible();
   await page.getByRole("button", { name: /\d: 8 h 03 m$/ }).click();

@@ -1,14 +1,5 @@
-import type { TimeEntry } from "@/services/api/types";
-
-import { createFixNearSite, expect, getData, test, type TestUser } from "./support";
-import { clockIn, clockOut, createAssignedWorker } from "./support/clock";
-
-const PROJECT_MANAGER = { role: "pm", firstName: "Priya", lastName: "Nair" } as const;
-
-async function listEntries(worker: TestUser): Promise<TimeEntry[]> {
-  const { results } = await getData(worker.api.GET("/time-entries"));
-  return results.sort((first, second) => first.inAt.localeCompare(second.inAt));
-}
+import { createFixNearSite, expect, getData, test } from "./support";
+import { clockIn, clockOut, createAssignedWorker, listEntries } from "./support/clock";
 
 test("acceptance 2: a clock-in 80 m from the site opens an entry with its position and face score", async ({
   company,
@@ -35,7 +26,7 @@ test("acceptance 3: a clock-in 400 m from the site is blocked with the distance 
   openApp,
 }) => {
   const { worker } = await createAssignedWorker(company);
-  const pm = await company.createUser(PROJECT_MANAGER);
+  const pm = await company.createProjectManager();
   const pmApp = await openApp(pm, "/alerts");
   const { page, device } = await openApp(worker);
   await device.setFix(createFixNearSite({ distanceM: 400 }));
@@ -53,7 +44,7 @@ test("acceptance 4: a different person is refused three times and the PM gets a 
   openApp,
 }) => {
   const { worker } = await createAssignedWorker(company);
-  const pm = await company.createUser(PROJECT_MANAGER);
+  const pm = await company.createProjectManager();
   const pmApp = await openApp(pm, "/alerts");
   const { page, device } = await openApp(worker);
   await device.setFacePerson("hopper");

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getData, test, type TestCompany, type TestUser } from "./support";
-import { clockIn } from "./support/clock";
+import { expect, test, type TestCompany } from "./support";
+import { clockIn, listEntries } from "./support/clock";
 
 async function createCrew(company: TestCompany) {
   const foreman = await company.createUser({ role: "foreman", firstName: "Frank", lastName: "Doyle" });
@@ -10,11 +10,6 @@ async function createCrew(company: TestCompany) {
   const unenrolledWorker = await company.createUser({ firstName: "Eli", lastName: "Brandt" });
   await company.createProject({ assignedUserIds: [foreman.id, ana.id, luis.id, unenrolledWorker.id] });
   return { foreman, ana, unenrolledWorker };
-}
-
-/** Oldest first. */
-async function listEntries(user: TestUser) {
-  return (await getData(user.api.GET("/time-entries"))).results.reverse();
 }
 
 async function punchWorker(page: Page, name: string, direction: "in" | "out"): Promise<void> {

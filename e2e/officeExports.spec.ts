@@ -16,30 +16,19 @@ import {
 } from "./support";
 import { createAssignedWorker, getLastWeekInstant, getLastWeekShift, getLastWeekStart } from "./support/clock";
 import { exportLastWeek } from "./support/exports";
+import { sendItems } from "./support/sync";
 
 /** Uploads the queued punches of a 483-minute day in last week. */
 async function uploadPunches({ api }: TestUser, projectId: string, dayIndex: number): Promise<void> {
   const entryId = randomUUID();
   const evidence = { faceScore: 0.9, ...createFixNearSite({ distanceM: 80 }) };
-  const createPunch = (time: string) => ({
-    id: randomUUID(),
-    entryId,
-    isOffline: true,
-    deviceCreatedAt: getLastWeekInstant(dayIndex, time),
-  });
-  await getData(
-    api.POST("/sync", {
-      body: {
-        deviceId: "phone",
-        deviceSentAt: new Date().toISOString(),
-        items: [
-          { ...createPunch("06:58:40"), type: "clock_in", projectId, ...evidence },
-          { ...createPunch("12:00:10"), type: "break_start", breakType: "meal" },
-          { ...createPunch("12:30:50"), type: "break_end" },
-          { ...createPunch("15:31:05"), type: "clock_out", ...evidence },
-        ],
-      },
-    }),
+  const createPunch = (time: string) => ({ entryId, deviceCreatedAt: getLastWeekInstant(dayIndex, time) });
+  await sendItems(
+    api,
+    { ...createPunch("06:58:40"), type: "clock_in", projectId, ...evidence },
+    { ...createPunch("12:00:10"), type: "break_start", breakType: "meal" },
+    { ...createPunch("12:30:50"), type: "break_end" },
+    { ...createPunch("15:31:05"), type: "clock_out", ...evidence },
   );
 }
 

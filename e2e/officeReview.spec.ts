@@ -1,14 +1,18 @@
 import { randomUUID } from "node:crypto";
 
 import { createFixNearSite, expect, expectAccessiblePage, getData, test, type TestUser } from "./support";
-import { createAssignedWorker, getLastWeekInstant, getLastWeekShift, getLastWeekStart } from "./support/clock";
+import {
+  createAssignedWorker,
+  getLastWeekInstant,
+  getLastWeekShift,
+  getLastWeekStart,
+  listEntries,
+} from "./support/clock";
+import { sendItems } from "./support/sync";
 
 async function sendOffSiteClockIn(worker: TestUser, projectId: string) {
-  const now = new Date().toISOString();
-  const { lat, lng, accuracyM } = createFixNearSite({ distanceM: 400 });
-  const punch = { entryId: randomUUID(), projectId, faceScore: 0.9, lat, lng, accuracyM };
-  const items = [{ id: randomUUID(), type: "clock_in" as const, deviceCreatedAt: now, isOffline: false, ...punch }];
-  await getData(worker.api.POST("/sync", { body: { deviceId: "e2e", deviceSentAt: now, items } }));
+  const fix = createFixNearSite({ distanceM: 400 });
+  await sendItems(worker.api, { type: "clock_in", entryId: randomUUID(), projectId, faceScore: 0.9, ...fix });
 }
 
 test("a manager approves a flagged entry", async ({ company, openOffice }) => {
@@ -37,7 +41,7 @@ test("a refused clock-in arrives live, and accepting it opens the entry", async 
   await page.getByRole("dialog").getByRole("button", { name: "Accept" }).click();
 
   await expect(page.getByText("No refused records")).toBeVisible();
-  expect((await getData(worker.api.GET("/time-entries"))).results).toMatchObject([{ status: "open" }]);
+  expect(await listEntries(worker)).toMatchObject([{ status: "open" }]);
 });
 
 test("the answer to a reported problem reaches the worker", async ({ company, openOffice }) => {

@@ -1,5 +1,5 @@
 import { expect, getData, test as baseTest } from "./support";
-import { clockIn, createAssignedWorker } from "./support/clock";
+import { clockIn, createAssignedWorker, listEntries } from "./support/clock";
 import { API_URL } from "./support/environment";
 import type { App } from "./support/preview";
 
@@ -39,7 +39,7 @@ test("a punch whose response is lost is sent again after a restart and stored on
   await launchAt("/sync");
 
   await expect(page.getByText("Everything is synced")).toBeVisible();
-  expect((await getData(worker.api.GET("/time-entries"))).results).toMatchObject([{ status: "open", flags: [] }]);
+  expect(await listEntries(worker)).toMatchObject([{ status: "open", flags: [] }]);
 });
 
 test("a punch survives a revoked token and syncs when its worker signs in again", async ({ company, openApp }) => {
@@ -56,9 +56,7 @@ test("a punch survives a revoked token and syncs when its worker signs in again"
   const { code } = await getData(company.admin.api.POST("/users/{id}/sign-in-code", { params }));
   await device.signInWithToken((await getData(company.admin.api.POST("/auth/verify", { body: { code } }))).token);
 
-  await expect
-    .poll(async () => (await getData(company.admin.api.GET("/time-entries"))).results)
-    .toMatchObject([{ userId: worker.id, status: "open" }]);
+  await expect.poll(() => listEntries(company.admin)).toMatchObject([{ userId: worker.id, status: "open" }]);
 });
 
 test("a rejected punch leaves the worker's list when the PM applies it", async ({ company, rejectedPunch }) => {
@@ -91,7 +89,5 @@ test("an offline punch made with the clock set back is flagged although the cloc
   await page.clock.setSystemTime(Date.now());
   await device.setConnected(true);
 
-  await expect
-    .poll(async () => (await getData(worker.api.GET("/time-entries"))).results)
-    .toMatchObject([{ flags: ["clock_skew"] }]);
+  await expect.poll(() => listEntries(worker)).toMatchObject([{ flags: ["clock_skew"] }]);
 });

@@ -5,27 +5,20 @@ import type { TimeEntry } from "@/services/api/types";
 import { createFixNearSite, expect, getData, test, type TestCompany } from "./support";
 import { createAssignedWorker, getLastWeekInstant, getLastWeekShift } from "./support/clock";
 import { fillTimeField } from "./support/forms";
+import { sendItems } from "./support/sync";
 
 const REASON = "Stayed to unload the truck";
 
 /** Creates a PM, and a worker who punched last Monday from 07:00 to 15:30. */
 async function createPunchedShift(company: TestCompany, { distanceM = 80 } = {}) {
   const { worker, project } = await createAssignedWorker(company);
-  const pm = await company.createUser({ role: "pm", firstName: "Priya", lastName: "Nair" });
+  const pm = await company.createProjectManager();
   const entryId = randomUUID();
-  const punch = { entryId, isOffline: true, faceScore: 0.9, ...createFixNearSite({ distanceM }) };
-  const items = [
-    {
-      ...punch,
-      id: randomUUID(),
-      type: "clock_in",
-      projectId: project.id,
-      deviceCreatedAt: getLastWeekInstant(0, "07:00"),
-    } as const,
-    { ...punch, id: randomUUID(), type: "clock_out", deviceCreatedAt: getLastWeekInstant(0, "15:30") } as const,
-  ];
-  await getData(
-    worker.api.POST("/sync", { body: { deviceId: "phone-1", deviceSentAt: new Date().toISOString(), items } }),
+  const punch = { entryId, faceScore: 0.9, ...createFixNearSite({ distanceM }) };
+  await sendItems(
+    worker.api,
+    { ...punch, type: "clock_in", projectId: project.id, deviceCreatedAt: getLastWeekInstant(0, "07:00") },
+    { ...punch, type: "clock_out", deviceCreatedAt: getLastWeekInstant(0, "15:30") },
   );
 
   const params = { path: { id: entryId } };

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { clickButton } from "../support/forms";
 import { test as baseTest, expect } from "../support/screenshots";
 
 const test = baseTest.extend<{ saveWhenVisible: (page: Page, text: string, name: string) => Promise<void> }>({
@@ -10,10 +11,6 @@ const test = baseTest.extend<{ saveWhenVisible: (page: Page, text: string, name:
     });
   },
 });
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 test("enrollment and settings", async ({ company, language, openApp, saveWhenVisible, t }) => {
   const worker = await company.createUser();

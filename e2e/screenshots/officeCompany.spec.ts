@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { submitInvalidDialog } from "../support/office";
 import { expect, test } from "../support/screenshots";
 
 const PEOPLE_HEADER = "First name,Last name,Employee number,Email,Role,Trade,Pay rate,Shirt size";
@@ -7,11 +8,6 @@ const PEOPLE_HEADER = "First name,Last name,Employee number,Email,Role,Trade,Pay
 async function openDialog(page: Page, pathSuffix: string): Promise<void> {
   await page.locator(`[hx-get$="${pathSuffix}"]`).click();
   await expect(page.getByRole("dialog")).toBeVisible();
-}
-
-async function submitInvalidDialog(page: Page): Promise<void> {
-  await page.locator("#dialog .button.primary").click();
-  await expect(page.locator(".field-error").first()).toBeVisible();
 }
 
 async function uploadPeople(page: Page, rows: string[]): Promise<void> {

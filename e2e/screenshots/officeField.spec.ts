@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { submitInvalidDialog } from "../support/office";
 import { expect, test } from "../support/screenshots";
 
 async function selectOakStreet(page: Page): Promise<void> {
@@ -10,11 +11,6 @@ async function selectOakStreet(page: Page): Promise<void> {
 async function followLink(page: Page, selector: string): Promise<void> {
   const href = await page.locator(selector).first().getAttribute("href");
   await page.goto(new URL(href!, page.url()).href);
-}
-
-async function submitInvalidDialog(page: Page): Promise<void> {
-  await page.locator("#dialog .dialog-footer button").last().click();
-  await expect(page.locator("#dialog .field-error").first()).toBeVisible();
 }
 
 test("analytics", async ({ openDemoOffice, saveScreenshot }) => {

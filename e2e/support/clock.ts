@@ -2,9 +2,10 @@ import { tz } from "@date-fns/tz";
 import { expect, type Page } from "@playwright/test";
 import { parseISO } from "date-fns";
 
-import type { Project } from "@/services/api/types";
+import type { Project, TimeEntry } from "@/services/api/types";
 import { addCalendarDays, addCalendarWeeks, type CalendarDate, getWeekStart, toCalendarDate } from "@/utils/calendar";
 
+import { getData } from "./api";
 import { COMPANY_TIME_ZONE, type TestCompany, type TestUser } from "./company";
 
 const MONDAY = 1;
@@ -23,6 +24,11 @@ export async function clockIn(page: Page): Promise<void> {
 export async function clockOut(page: Page): Promise<void> {
   await page.getByRole("button", { name: "CLOCK OUT" }).click();
   await expect(page.getByText("Off the clock")).toBeVisible();
+}
+
+/** Returns the entries that `user` can read, oldest first. */
+export async function listEntries(user: TestUser): Promise<TimeEntry[]> {
+  return (await getData(user.api.GET("/time-entries"))).results.reverse();
 }
 
 export function getLastWeekStart(): CalendarDate {

@@ -62,6 +62,10 @@ export class TestCompany {
     return user;
   }
 
+  createProjectManager(): Promise<TestUser> {
+    return this.createUser({ role: "pm", firstName: "Priya", lastName: "Nair" });
+  }
+
   async enrollFace(user: TestUser, face: FacePerson): Promise<void> {
     await getData(
       this.admin.api.PUT("/users/{id}/face-profile", {

@@ -14,3 +14,8 @@ export async function fillTimeField(page: Page, label: string, time: string, don
   await sheet.getByRole("button", { name: doneLabel }).click();
   await expect(sheet).toBeHidden();
 }
+
+/** A sheet renders after the screen, where the button that opened it can have the same name. */
+export function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}

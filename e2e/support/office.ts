@@ -49,3 +49,9 @@ export async function expectAccessiblePage(page: Page): Promise<void> {
   }
   await page.setViewportSize(OFFICE_VIEWPORT);
 }
+
+/** Submits the open dialog, in any language, and waits for its first field error. */
+export async function submitInvalidDialog(page: Page): Promise<void> {
+  await page.locator("#dialog .dialog-footer button").last().click();
+  await expect(page.locator("#dialog .field-error").first()).toBeVisible();
+}
