@@ -48,7 +48,8 @@ export class LocationTracker {
     const { permission } = this.provider;
     try {
       let status = await permission.getStatus();
-      if (canPrompt && (status === "undetermined" || status === "denied")) {
+      // Android can prompt for an upgrade from `approximate`, and from `blocked` once "Ask every time" is chosen.
+      if (canPrompt && status !== "granted") {
         status = await permission.requestAccess();
       }
       // iOS reports the permission as denied while the device-wide switch is off, so the switch takes precedence.

@@ -1,30 +1,33 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useDependencies } from "@/services/dependencies";
 import type { Permission } from "@/services/device";
 import { useIsAppActive } from "@/services/useIsAppActive";
 
-interface PermissionState<Status> {
-  /** Null until the first reading. */
-  status: Status | null;
-  requestAccess: () => void;
-}
-
-/** Track `permission`, reading it again whenever the app returns from the system settings. */
-export function usePermission<Status>(permission: Permission<Status>): PermissionState<Status> {
+/**
+ * Returns whether `permission` is granted, or null until that is known. Requests it once per mount, and reads it again
+ * whenever the app returns to the foreground, which on Android also happens when the prompt closes.
+ */
+export function usePermission(permission: Permission): boolean | null {
   const { crashReporter } = useDependencies();
   const isAppActive = useIsAppActive();
-  const [status, setStatus] = useState<Status | null>(null);
-
-  const updateStatus = useCallback(
-    (reading: Promise<Status>) => void reading.then(setStatus, (error: unknown) => crashReporter.recordError(error)),
-    [crashReporter],
-  );
-  const requestAccess = useCallback(() => updateStatus(permission.requestAccess()), [permission, updateStatus]);
+  const [isGranted, setIsGranted] = useState<boolean | null>(null);
+  const canPromptRef = useRef(true);
 
   useEffect(() => {
-    if (isAppActive) updateStatus(permission.getStatus());
-  }, [isAppActive, permission, updateStatus]);
+    async function refreshAccess(): Promise<void> {
+      const canPrompt = canPromptRef.current;
+      canPromptRef.current = false;
+      let status = await permission.getStatus();
+      // Android still reports `blocked` after a dismissed prompt and after "Ask every time" is chosen in Settings.
+      if (canPrompt && status !== "granted") {
+        status = await permission.requestAccess();
+      }
+      setIsGranted(status === "granted");
+    }
 
-  return { status, requestAccess };
+    if (isAppActive) refreshAccess().catch((error: unknown) => crashReporter.recordError(error));
+  }, [crashReporter, isAppActive, permission]);
+
+  return isGranted;
 }

@@ -7,16 +7,12 @@ type PermissionDeniedStateProps = {
   icon: IconName;
   title: string;
   message: string;
-  /** Set while the system can still show its prompt; otherwise the button opens the system settings. */
-  onRequest?: () => void;
 };
 
-export function PermissionDeniedState({ onRequest, ...stateProps }: PermissionDeniedStateProps) {
+export function PermissionDeniedState(stateProps: PermissionDeniedStateProps) {
   const { t } = useTranslation();
   const { system } = useDependencies();
-  const action = onRequest
-    ? { label: t("common.permission.allow"), onPress: onRequest }
-    : { label: t("common.permission.settings"), icon: "gear", onPress: () => system.openSettings() };
+  const action = { label: t("common.permission.settings"), icon: "gear", onPress: () => system.openSettings() };
 
   return <EmptyState {...stateProps} tone="warning" action={action} />;
 }

@@ -108,3 +108,13 @@ test("a provider error is reported and ends with no fix", async () => {
   expect((await result).fix).toBeNull();
   expect(crashReporter.recordError).toHaveBeenCalledWith(error);
 });
+
+test.each(["approximate", "blocked"] as const)("a punch requests access again while it is %s", async (status) => {
+  const { tracker, location } = createTracker();
+  location.setPermission(status);
+  const requestAccess = jest.spyOn(location.permission, "requestAccess");
+
+  await tracker.acquireFix(TIMEOUT_MS);
+
+  expect(requestAccess).toHaveBeenCalledTimes(1);
+});

@@ -7,6 +7,8 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   timeInterval: 2_000,
   // A worker who stands still needs fresh fixes too.
   distanceInterval: 0,
+  // Android's Location Accuracy dialog backgrounds the app, so declining it would restart the watch and reopen it.
+  mayShowUserSettingsDialog: false,
 };
 
 function toPermissionStatus(response: Location.LocationPermissionResponse): LocationPermissionStatus {

@@ -28,13 +28,9 @@ type FaceCaptureViewProps = GuidedCameraProps & { onPermissionDenied?: () => voi
 /** Asks for the camera, then guides the user through `poses` and captures each without a shutter button. */
 export function FaceCaptureView({ onPermissionDenied, ...cameraProps }: FaceCaptureViewProps) {
   const { t } = useTranslation();
-  const { status, requestAccess } = usePermission(useDependencies().cameraPermission);
+  const isGranted = usePermission(useDependencies().cameraPermission);
   const isFocused = useIsFocused();
-  const isDenied = status === "denied" || status === "blocked";
-
-  useEffect(() => {
-    if (status === "undetermined") requestAccess();
-  }, [status, requestAccess]);
+  const isDenied = isGranted === false;
 
   useEffect(() => {
     if (isDenied) onPermissionDenied?.();
@@ -43,7 +39,7 @@ export function FaceCaptureView({ onPermissionDenied, ...cameraProps }: FaceCapt
   if (isDenied) {
     return <PermissionDeniedState icon="camera" title={t("face.camera.title")} message={t("face.camera.message")} />;
   }
-  return status === "granted" && isFocused ? <GuidedCamera {...cameraProps} /> : <FaceOval progress={0} />;
+  return isGranted && isFocused ? <GuidedCamera {...cameraProps} /> : <FaceOval progress={0} />;
 }
 
 function GuidedCamera({ poses, onComplete, onError }: GuidedCameraProps) {

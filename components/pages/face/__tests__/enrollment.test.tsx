@@ -132,7 +132,7 @@ test("a denied camera offers Settings", async () => {
 
   await pressButton("Settings");
 
-  expect(screen.getByText("Camera needed to clock in")).toBeOnTheScreen();
+  expect(screen.getByText("Camera needed for the face check")).toBeOnTheScreen();
   expect(system.openSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -140,11 +140,24 @@ test("enrollment continues after the camera is allowed in Settings", async () =>
   const { face } = await openConsent();
   face.setPermission("blocked");
   await pressButton("I agree");
-  await screen.findByText("Camera needed to clock in");
+  await screen.findByText("Camera needed for the face check");
 
   await setAppState("background");
   face.setPermission("granted");
   await setAppState("active");
 
   expect(await screen.findByText("Face is set up")).toBeOnTheScreen();
+});
+
+test("a camera prompt that is declined on Android does not reopen", async () => {
+  const { cameraPermission, face } = await openConsent();
+  face.setPermission("undetermined");
+  const requestAccess = jest.spyOn(cameraPermission, "requestAccess").mockResolvedValue("denied");
+  await pressButton("I agree");
+  await screen.findByText("Camera needed for the face check");
+
+  await setAppState("background");
+  await setAppState("active");
+
+  expect(requestAccess).toHaveBeenCalledTimes(1);
 });
