@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import {
   Camera,
   CommonResolutions,
@@ -100,23 +100,27 @@ export function FaceCamera({ shouldIncludeImage, onFrame, onError }: FaceCameraP
     onFrameDropped: ignoreDroppedFrame,
   });
 
-  // `mirrorMode` would flip Android's pixels but not its landmarks, so only the view is mirrored.
-  // Android can transform and clip a preview only in the "compatible" mode.
+  // Only the preview may be mirrored. On Android "auto" does that, and Android 12 and older ignore "off".
+  // On iOS "auto" mirrors the frames too, so the view is flipped instead.
+  const isAndroid = Platform.OS === "android";
+
   return (
     <Camera
       device="front"
       isActive={isAppActive}
       outputs={[frameOutput]}
-      mirrorMode="off"
+      mirrorMode={isAndroid ? "auto" : "off"}
       orientationSource="interface"
+      // Android can clip a preview only in this mode.
       implementationMode="compatible"
       resizeMode="cover"
       onError={onError}
-      style={styles.mirroredPreview}
+      style={[styles.preview, !isAndroid && styles.mirrored]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  mirroredPreview: { flex: 1, transform: [{ scaleX: -1 }] },
+  preview: { flex: 1 },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });
