@@ -38,12 +38,18 @@ export function createApp(dependencies: Dependencies, store: AppStore): Componen
     return translateFormError(error);
   }
 
+  function handleRenderError(error: unknown) {
+    crashReporter.recordError(error);
+    // During start-up, the splash screen would cover the error and its Retry button.
+    SplashScreen.hide();
+  }
+
   return function App() {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <ErrorBoundary onError={crashReporter.recordError}>
+          <ErrorBoundary onError={handleRenderError}>
             <DependenciesContext value={dependencies}>
               <StoreProvider store={store}>
                 <SubmissionErrorContext value={handleSubmissionError}>
