@@ -59,6 +59,8 @@ export const theme = {
   annotationColors: { red: "#FF3B30", yellow: "#FFD60A", blue: "#30B0FF", white: "#FFFFFF" },
   fonts,
   typography,
+  /** iOS offers more than 300%, at which one word would not fit a row. */
+  maxFontScale: 2,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24, round: 999 },
   heights: { iconTile: 40, touchTarget: 48, field: 56, button: 64, clockButton: 120, map: 240 },

@@ -1,9 +1,11 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
 
 import { Card } from "./Card";
 import { Text } from "./Text";
+
+const MIN_WIDTH = 80;
 
 type StatTileProps = {
   value: string | number;
@@ -12,9 +14,12 @@ type StatTileProps = {
   onPress?: () => void;
 };
 
+/** Belongs in a wrapping row, since its width grows with the text size. */
 export function StatTile({ value, label, color, onPress }: StatTileProps) {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}>
       <Text variant="headline" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
@@ -26,5 +31,5 @@ export function StatTile({ value, label, color, onPress }: StatTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0 },
+  tile: { flexGrow: 1, gap: 0 },
 });

@@ -21,7 +21,7 @@ type TextProps = NativeTextProps & {
 export function Text({ variant = "body", color = "text", align, style, ...textProps }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? theme.maxFontScale}
       // Unlike View, the native text does not translate aria-live.
       accessibilityLiveRegion={textProps["aria-live"]}
       style={[styles.text, theme.typography[variant], { color: theme.colors[color], textAlign: align }, style]}

@@ -57,7 +57,7 @@ export function ScreenContainer({
       {title !== undefined && <ScreenHeader title={title} isDark={background === "dark"} {...headerProps} />}
       <FillColorContext value={FILL_COLORS[background]}>
         <BottomPaddingContext value={theme.spacing.lg + floatingActionHeight + contentInset}>
-          <View style={styles.fill}>
+          <View style={styles.body}>
             {isScrollable ? (
               <ScreenScrollView onRefresh={onRefresh}>
                 {banner}
@@ -92,6 +92,8 @@ export function ScreenContainer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A tall footer slides under the keyboard instead of squeezing out the focused field.
+  body: { flex: 1, minHeight: 2 * theme.heights.field },
   fixedContent: { flex: 1, gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
   overlay: { pointerEvents: "box-none" },
   footer: { gap: theme.spacing.md, paddingTop: theme.spacing.md, paddingHorizontal: theme.spacing.lg },

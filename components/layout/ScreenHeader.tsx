@@ -56,7 +56,7 @@ export function ScreenHeader({
             variant="caption"
             color={isDark ? "onPrimarySecondary" : "textSecondary"}
             align="center"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.5}
           >
             {subtitle}

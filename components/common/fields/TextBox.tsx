@@ -34,6 +34,9 @@ export function TextBox({ icon, suffix, isInvalid = false, style, onFocus, onBlu
       <TextInput
         placeholderTextColor={theme.colors.textSecondary}
         cursorColor={theme.colors.primary}
+        maxFontSizeMultiplier={theme.maxFontScale}
+        // A multiline input grows instead. While it scrolls by itself, iOS does not move it above the keyboard.
+        scrollEnabled={!inputProps.multiline}
         style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
         onFocus={(event) => {
           setIsFocused(true);

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.lg,
     minHeight: theme.heights.clockButton,
     paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.sm,
     borderWidth: 2,
     borderColor: theme.colors.success,
     borderRadius: theme.radii.summaryCard,

@@ -46,7 +46,7 @@ export function RecordCard({
       <View style={styles.row}>
         <View style={styles.mainColumn}>
           {Boolean(projectName) && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {projectName}
             </Text>
           )}

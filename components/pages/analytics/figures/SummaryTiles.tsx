@@ -45,5 +45,5 @@ export function SummaryTiles({ summary, period }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: theme.spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.md },
 });

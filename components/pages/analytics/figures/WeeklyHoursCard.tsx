@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ComponentRef, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card, type ChartBar, ChartLegend, Icon, StackedBarChart, Text, Touchable } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -14,6 +14,7 @@ import type { FigureProps } from "./figureProps";
 const CHART_HEIGHT = 120;
 /** Fits a date label and a touch target. A chart with more weeks than fit the card scrolls. */
 const MIN_COLUMN_WIDTH = 52;
+const MIN_LARGE_TEXT_COLUMN_WIDTH = 62;
 
 const PAY_CLASSES = [
   { field: "regularMinutes", color: "primary" },
@@ -27,7 +28,8 @@ export function WeeklyHoursCard({ summary: { totals, weeks }, period }: FigurePr
   const { formatDateRange, formatShortDate } = useDateFormatter();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewportWidth, setViewportWidth] = useState(Infinity);
-  const chartWidth = weeks.length * MIN_COLUMN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const chartWidth = weeks.length * (fontScale > 1 ? MIN_LARGE_TEXT_COLUMN_WIDTH : MIN_COLUMN_WIDTH);
   const total = formatDuration(totals.workedMinutes);
 
   const legendItems = PAY_CLASSES.filter(({ field }) => totals[field] > 0).map(({ field, color }) => ({

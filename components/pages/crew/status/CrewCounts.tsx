@@ -37,5 +37,5 @@ export function CrewCounts({ members }: CrewCountsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: theme.spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.md },
 });

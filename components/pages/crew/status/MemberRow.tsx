@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Avatar, ChipButton, ListRow } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -8,6 +8,8 @@ import { useDateFormatter } from "@/services/useDateFormatter";
 import type { CrewMember } from "../crewMembers";
 import { MemberChips } from "../MemberChips";
 import { describePunches, describeRefusal } from "../memberLabels";
+
+const MIN_ROW_WIDTH = 120;
 
 type MemberRowProps = {
   member: CrewMember;
@@ -19,6 +21,7 @@ type MemberRowProps = {
 
 export function MemberRow({ member, nowMs, onPress, onRecord }: MemberRowProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const formatter = useDateFormatter();
   const refusal = describeRefusal(member, formatter);
   const hasRecordButton = refusal !== undefined && onRecord !== undefined;
@@ -26,7 +29,7 @@ export function MemberRow({ member, nowMs, onPress, onRecord }: MemberRowProps) 
   // The button is the row's sibling, because a screen reader cannot reach a button inside another.
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
+      <View style={[styles.row, { flexBasis: MIN_ROW_WIDTH * fontScale }]}>
         <ListRow
           leading={<Avatar name={member.name} />}
           title={member.name}
@@ -49,6 +52,6 @@ export function MemberRow({ member, nowMs, onPress, onRecord }: MemberRowProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
-  row: { flex: 1 },
+  container: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: theme.spacing.sm },
+  row: { flexGrow: 1 },
 });

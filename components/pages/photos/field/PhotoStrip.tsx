@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: theme.spacing.xs,
-    padding: theme.spacing.xs,
+    padding: theme.spacing.sm,
     borderWidth: 2,
     borderStyle: "dashed",
     borderColor: theme.colors.primary,
