@@ -6,6 +6,8 @@ import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-pluralrules/locale-data/es.js";
 import "@formatjs/intl-numberformat/polyfill.js";
 import "@formatjs/intl-numberformat/locale-data/en.js";
+import "@formatjs/intl-numberformat/locale-data/es.js";
 import "@formatjs/intl-datetimeformat/polyfill.js";
 import "@formatjs/intl-datetimeformat/locale-data/en.js";
+import "@formatjs/intl-datetimeformat/locale-data/es.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";
