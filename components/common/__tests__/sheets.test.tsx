@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { renderHook, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
-import { ReasonSheet } from "@/components/common";
+import { ReasonSheet, useHardwareBack } from "@/components/common";
 import { renderScreen } from "@/dev/testing/renderScreen";
 import { fillField, pressButton } from "@/dev/testing/userActions";
 
@@ -64,13 +64,46 @@ test("pressing the backdrop does not discard typed text", async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test("Android's back button closes the sheet instead of the screen", async () => {
-  jest.replaceProperty(Platform, "OS", "android");
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
-  const { onClose } = await renderReasonSheet();
+describe("Android's back button", () => {
+  let listeners: Parameters<typeof BackHandler.addEventListener>[1][];
 
-  const isHandled = addListener.mock.calls.some(([, listener]) => Reflect.apply(listener, undefined, []));
+  /** Like React Native, calls the newest listener first. Returns whether one handled the press. */
+  function pressBackButton() {
+    return listeners.some((listener) => Reflect.apply(listener, undefined, []));
+  }
 
-  expect(isHandled).toBe(true);
-  expect(onClose).toHaveBeenCalledTimes(1);
+  beforeEach(() => {
+    listeners = [];
+    jest.replaceProperty(Platform, "OS", "android");
+    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
+      listeners.unshift(listener);
+      return { remove: () => void (listeners = listeners.filter((other) => other !== listener)) };
+    });
+  });
+
+  test("closes the sheet instead of the screen", async () => {
+    const { onClose } = await renderReasonSheet();
+
+    expect(pressBackButton()).toBe(true);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test("does not discard typed text", async () => {
+    const { onClose } = await renderReasonSheet();
+    await fillField("Reason", "Duplicate");
+
+    expect(pressBackButton()).toBe(true);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test("reaches the upper sheet after the lower one has rendered again", async () => {
+    const closedSheets: string[] = [];
+    const lowerSheet = await renderHook(() => useHardwareBack(() => closedSheets.push("lower")));
+    await renderHook(() => useHardwareBack(() => closedSheets.push("upper")));
+    await lowerSheet.rerender(undefined);
+
+    pressBackButton();
+
+    expect(closedSheets).toEqual(["upper"]);
+  });
 });

@@ -15,7 +15,7 @@ export type SheetVisibilityProps = {
   onClose: () => void;
 };
 
-/** Lets a sheet's content turn off dismissal by backdrop press and swipe. */
+/** Lets a sheet's content turn off dismissal by backdrop press, swipe and Android's back gesture. */
 export const SetDismissibleContext = createContext<((isDismissible: boolean) => void) | null>(null);
 
 type SheetFrameProps = PropsWithChildren<{
@@ -35,7 +35,8 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
     Keyboard.dismiss();
   }, []);
 
-  useHardwareBack(onClose);
+  const requestDismissal = () => (isDismissible ? onClose() : Keyboard.dismiss());
+  useHardwareBack(requestDismissal);
 
   return (
     <Portal>
@@ -48,12 +49,7 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       >
         <View style={styles.fill}>
-          <Pressable
-            role="button"
-            aria-label={t("common.dismiss")}
-            onPress={() => (isDismissible ? onClose() : Keyboard.dismiss())}
-            style={styles.fill}
-          />
+          <Pressable role="button" aria-label={t("common.dismiss")} onPress={requestDismissal} style={styles.fill} />
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
