@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   "standard-navigation",
   "@shopify",
   "@gorhom",
+  "@formatjs",
   "@litertjs",
   "@reduxjs",
   "immer",
@@ -14,14 +15,18 @@ const UNCOMPILED_PACKAGES = [
   "color",
 ];
 
-function createProject(platform, testMatch) {
+/** Tests of pure logic, which imports no platform code and so runs under one preset. */
+const PURE_LOGIC_PATTERNS = ["<rootDir>/(plugins|services/face|utils)/"];
+
+function createProject(platform, ignoredPatterns = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch,
+    testMatch: ["**/__tests__/**/*.test.ts?(x)"],
+    testPathIgnorePatterns: ["/node_modules/", ...ignoredPatterns],
     modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/dist/"],
     resolver: "react-native-reanimated/jest/resolver",
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFiles: ["<rootDir>/dev/testing/disableAnimations.ts", "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
@@ -37,11 +42,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  projects: [
-    createProject("ios", ["**/__tests__/**/*.test.ts?(x)"]),
-    // Tests of the app's own platform branches set `Platform.OS`. This one runs the app on the libraries' Android code.
-    createProject("android", ["**/clock/__tests__/clockIn.test.tsx"]),
-  ],
+  projects: [createProject("ios"), createProject("android", PURE_LOGIC_PATTERNS)],
   // With a cold cache, the first test of a file also waits for Babel to transform React Native's lazy imports.
   testTimeout: 120_000,
 };

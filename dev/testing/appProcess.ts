@@ -1,3 +1,5 @@
+import { AxiosError } from "axios";
+
 import { baseApi } from "@/services/api/baseApi";
 import type { Dependencies } from "@/services/dependencies";
 import type { KeyValueStore } from "@/services/device";
@@ -5,6 +7,7 @@ import type { FileStore } from "@/services/files";
 import { type AppStore, createStore } from "@/services/redux/store";
 
 const startedProcesses = new Set<AppProcess>();
+const teardown = Promise.withResolvers<never>();
 
 /** One run of the app. Once it is killed, its writes and requests have no effect and never settle. */
 export class AppProcess {
@@ -20,7 +23,7 @@ export class AppProcess {
       asyncStorage: { ...this.guardStore(phone.asyncStorage), getAllKeys: () => phone.asyncStorage.getAllKeys() },
       keychain: this.guardStore(phone.keychain),
       documentFiles: this.guardFiles(phone.documentFiles),
-      httpAdapter: (config) => this.runEffect(() => phone.httpAdapter(config)),
+      httpAdapter: (config) => Promise.race([this.runEffect(() => phone.httpAdapter(config)), teardown.promise]),
     };
     this.store = createStore(this.dependencies);
     startedProcesses.add(this);
@@ -53,8 +56,10 @@ export class AppProcess {
   }
 }
 
-afterAll(() => {
-  // Cancels RTK Query's cache timers, which would keep Jest from exiting.
+// The timeouts of unsettled file transfers and RTK Query's cache timers would keep Jest from exiting.
+afterAll(async () => {
+  teardown.reject(new AxiosError("The test file has finished", AxiosError.ERR_NETWORK));
+  await Promise.allSettled([teardown.promise]);
   startedProcesses.forEach(({ store }) => store.dispatch(baseApi.util.resetApiState()));
 });
 
