@@ -7,6 +7,8 @@ import { FacePanel } from "@/dev/face/FacePanel";
 import { AccountPanel } from "@/dev/preview/AccountPanel";
 import { createPreviewControls } from "@/dev/preview/controls";
 import { createPreviewDependencies } from "@/dev/preview/dependencies";
+import { DisplayPanel } from "@/dev/preview/DisplayPanel";
+import { applyFontScale } from "@/dev/preview/fontScale";
 import { LocationPanel } from "@/dev/preview/LocationPanel";
 import { NetworkPanel } from "@/dev/preview/NetworkPanel";
 import { createToolbarContainer } from "@/dev/preview/phoneFrame";
@@ -14,6 +16,7 @@ import { createStore } from "@/services/redux/store";
 import { restoreSession } from "@/services/session";
 
 export async function startPreview(): Promise<void> {
+  applyFontScale();
   const dependencies = createPreviewDependencies();
   const store = createStore(dependencies);
   const controls = createPreviewControls(dependencies, store);
@@ -29,6 +32,7 @@ export async function startPreview(): Promise<void> {
         <LocationPanel location={dependencies.location} />
         <FacePanel face={dependencies.face} />
         <NetworkPanel network={dependencies.network} />
+        <DisplayPanel />
       </Provider>,
     );
   }

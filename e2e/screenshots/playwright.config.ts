@@ -2,6 +2,7 @@ import { defineConfig } from "@playwright/test";
 
 import baseConfig from "@/playwright.config";
 
+import { PREVIEW_URL } from "../support/environment";
 import { defineServers } from "../support/servers";
 
 export default defineConfig({
@@ -12,5 +13,18 @@ export default defineConfig({
   workers: 1,
   webServer: defineServers({ hasDemoCompany: true }),
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
-  projects: [{ name: "en-390" }, { name: "es-320", use: { locale: "es-US", viewport: { width: 320, height: 640 } } }],
+  projects: [
+    { name: "en-390" },
+    { name: "es-320", use: { locale: "es-US", viewport: { width: 320, height: 640 } } },
+    {
+      name: "en-390-large-text",
+      testIgnore: "office*.spec.ts",
+      use: {
+        storageState: {
+          cookies: [],
+          origins: [{ origin: PREVIEW_URL, localStorage: [{ name: "fontScale", value: "2" }] }],
+        },
+      },
+    },
+  ],
 });
