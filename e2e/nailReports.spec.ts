@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 
 import { type App, expect, getData, test as baseTest, type TestUser } from "./support";
+import { clickButton } from "./support/forms";
 
 const test = baseTest.extend<{ foremanApp: App & Pick<TestUser, "api"> }>({
   foremanApp: async ({ company, openApp }, provideFixture) => {
@@ -14,10 +15,6 @@ const test = baseTest.extend<{ foremanApp: App & Pick<TestUser, "api"> }>({
     await provideFixture({ ...app, api: foreman.api });
   },
 });
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function startFailedReport(page: Page) {
   await clickButton(page, "New report");

@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 
 import { createUniqueEmail, expect, getData, readMail, test as baseTest, type TestUser } from "./support";
+import { clickButton } from "./support/forms";
 import { drawSignature } from "./support/tickets";
 
 const LIST_PATH = "/reports?section=tickets";
@@ -16,21 +17,17 @@ const test = baseTest.extend<{ crew: { foreman: TestUser; worker: TestUser } }>(
   },
 });
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
 async function startTicket(page: Page) {
-  await pressButton(page, "New ticket");
+  await clickButton(page, "New ticket");
   await page.getByLabel("Work done").fill("Patch slab at stair 2");
 }
 
 async function addLine(page: Page, buttonName: string, fields: Record<string, string>) {
-  await pressButton(page, buttonName);
+  await clickButton(page, buttonName);
   for (const [label, text] of Object.entries(fields)) {
     await page.getByRole("textbox", { name: label, exact: true }).fill(text);
   }
-  await pressButton(page, "Add");
+  await clickButton(page, "Add");
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }
 
@@ -40,19 +37,19 @@ async function addBagsAndMixer(page: Page) {
 }
 
 async function addLabor(page: Page) {
-  await pressButton(page, "Add labor");
-  await pressButton(page, /^Worker/);
+  await clickButton(page, "Add labor");
+  await clickButton(page, /^Worker/);
   await page.getByRole("radio", { name: "Ana Reyes" }).click();
   await page.getByLabel("Hours").fill("3,5");
-  await pressButton(page, "Add");
+  await clickButton(page, "Add");
 }
 
 async function signTicket(page: Page) {
-  await pressButton(page, /Customer signature/);
+  await clickButton(page, /Customer signature/);
   await page.getByLabel("Full name").fill("Morgan Ellis");
-  await pressButton(page, "Continue to sign");
+  await clickButton(page, "Continue to sign");
   await drawSignature(page);
-  await pressButton(page, "Sign ticket");
+  await clickButton(page, "Sign ticket");
   await expectLockedTicket(page);
 }
 
@@ -69,8 +66,8 @@ async function listTickets(user: TestUser) {
 test("acceptance 8: a ticket totals $117.50 and is read-only after signing", async ({ crew, openApp }) => {
   const { page } = await openApp(crew.foreman, LIST_PATH);
   await startTicket(page);
-  await pressButton(page, "Save draft");
-  await pressButton(page, /Ticket 1/);
+  await clickButton(page, "Save draft");
+  await clickButton(page, /Ticket 1/);
 
   await addBagsAndMixer(page);
   await expect(page.getByText("$117.50").last()).toBeVisible();
@@ -91,14 +88,14 @@ test("acceptance 8: a ticket signed offline stays locked after a restart and syn
   await addLabor(page);
   await addBagsAndMixer(page);
   await expect(page.getByText("$117.50").last()).toBeVisible();
-  await pressButton(page, "Add photo");
-  await pressButton(page, "Take photo");
+  await clickButton(page, "Add photo");
+  await clickButton(page, "Take photo");
   await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
   await signTicket(page);
 
   await launchAt(LIST_PATH);
   await expect(page.getByText("2 items waiting to sync").last()).toBeVisible();
-  await pressButton(page, /Patch slab/);
+  await clickButton(page, /Patch slab/);
   await expectLockedTicket(page);
   await device.setConnected(true);
 
@@ -118,16 +115,16 @@ test("acceptance 8: a ticket signed offline stays locked after a restart and syn
 test("a worker's hours join the foreman's open editor without replacing unsaved lines", async ({ crew, openApp }) => {
   const { page } = await openApp(crew.foreman, LIST_PATH);
   await startTicket(page);
-  await pressButton(page, "Save draft");
-  await pressButton(page, /Ticket 1/);
+  await clickButton(page, "Save draft");
+  await clickButton(page, /Ticket 1/);
   await addBagsAndMixer(page);
 
   const { page: workerPage } = await openApp(crew.worker, LIST_PATH);
-  await pressButton(workerPage, /Ticket 1/);
+  await clickButton(workerPage, /Ticket 1/);
   await addLine(workerPage, "Add labor", { Hours: "3.5" });
-  await pressButton(workerPage, "Save");
+  await clickButton(workerPage, "Save");
   await expect(page.getByRole("button", { name: "Ana Reyes" })).toBeVisible();
-  await pressButton(page, "Submit");
+  await clickButton(page, "Submit");
 
   await expect
     .poll(() => listTickets(crew.foreman))
@@ -136,28 +133,25 @@ test("a worker's hours join the foreman's open editor without replacing unsaved 
 });
 
 test("approval needs a priced rate class and freezes the grand total", async ({ company, crew, openApp }) => {
-  const { page } = await openApp(
-    await company.createUser({ role: "pm", firstName: "Priya", lastName: "Nair" }),
-    LIST_PATH,
-  );
+  const { page } = await openApp(await company.createProjectManager(), LIST_PATH);
   await startTicket(page);
   await addLabor(page);
   await addBagsAndMixer(page);
   await signTicket(page);
-  await pressButton(page, "Approve");
+  await clickButton(page, "Approve");
   await expect(page.getByText("Every labor line needs a rate class with a rate.")).toBeVisible();
   await expect(page.getByRole("button", { name: "Approve ticket" })).toBeDisabled();
 
-  await pressButton(page, "Edit rate classes");
-  await pressButton(page, "Add rate class");
+  await clickButton(page, "Edit rate classes");
+  await clickButton(page, "Add rate class");
   await page.getByLabel("Name").fill("Carpenter");
   await page.getByLabel("Rate per hour").fill("68");
-  await pressButton(page, "Save");
+  await clickButton(page, "Save");
   await expect(page.getByRole("dialog")).toHaveCount(0);
-  await pressButton(page, "Back");
+  await clickButton(page, "Back");
   await page.getByRole("textbox", { name: "Labor markup" }).fill("10");
   await expect(page.getByText("$379.30")).toBeVisible();
-  await pressButton(page, "Approve ticket");
+  await clickButton(page, "Approve ticket");
 
   await expect(page.getByText("Approved by Priya Nair")).toBeVisible();
   expect(await listTickets(company.admin)).toMatchObject([{ pricing: { grandTotalCents: 37930 } }]);
@@ -170,13 +164,13 @@ test("a rejected ticket is copied to a new draft", async ({ company, crew, openA
   await addBagsAndMixer(page);
   await signTicket(page);
 
-  await pressButton(page, "Reject");
+  await clickButton(page, "Reject");
   await page.getByRole("textbox", { name: "Reason" }).fill("The mixer is ours");
-  await pressButton(page, "Reject ticket");
-  await pressButton(page, "Copy to new ticket");
-  await pressButton(page, /Mixer/);
-  await pressButton(page, "Remove line");
-  await pressButton(page, "Save draft");
+  await clickButton(page, "Reject ticket");
+  await clickButton(page, "Copy to new ticket");
+  await clickButton(page, /Mixer/);
+  await clickButton(page, "Remove line");
+  await clickButton(page, "Save draft");
 
   await expect
     .poll(() => listTickets(crew.foreman))
@@ -193,11 +187,11 @@ test("a signed ticket's PDF is shared and emailed", async ({ crew, openApp }) =>
   await addBagsAndMixer(page);
   await signTicket(page);
 
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Share PDF")]);
-  await pressButton(page, "Ticket options");
-  await pressButton(page, "Email PDF");
+  const [download] = await Promise.all([page.waitForEvent("download"), clickButton(page, "Share PDF")]);
+  await clickButton(page, "Ticket options");
+  await clickButton(page, "Email PDF");
   await page.getByLabel("Send to").fill(email);
-  await pressButton(page, "Send");
+  await clickButton(page, "Send");
 
   expect(await readFile(await download.path(), "latin1")).toMatch(/^%PDF/);
   expect((await readMail(email, /Morgan Ellis signed it/)).attachments).toMatchObject([

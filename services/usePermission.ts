@@ -26,7 +26,7 @@ export function usePermission(permission: Permission): boolean | null {
       setIsGranted(status === "granted");
     }
 
-    if (isAppActive) refreshAccess().catch((error: unknown) => crashReporter.recordError(error));
+    if (isAppActive) refreshAccess().catch(crashReporter.recordError);
   }, [crashReporter, isAppActive, permission]);
 
   return isGranted;

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ProjectFilterScreen } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { ProjectFilterScreen, SyncBanner } from "@/components/layout";
 import { NailIssueList } from "@/components/pages/nailReports";
 import type { RootScreenProps } from "@/constants/routes";
 

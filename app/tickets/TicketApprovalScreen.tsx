@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen } from "@/components/layout";
 import { ApprovalForm, useGetPricingPreviewQuery, useTicketQuery } from "@/components/pages/tickets";
 import type { RootScreenProps } from "@/constants/routes";
 
@@ -12,9 +12,5 @@ export function TicketApprovalScreen({ route }: RootScreenProps<"TicketApproval"
   if (ticket !== undefined && pricingQuery.currentData !== undefined) {
     return <ApprovalForm ticket={ticket} defaultPricing={pricingQuery.currentData} />;
   }
-  return (
-    <ScreenContainer title={t("tickets.approval.confirm")}>
-      <QueryContent query={pricingQuery}>{() => null}</QueryContent>
-    </ScreenContainer>
-  );
+  return <PendingQueryScreen title={t("tickets.approval.confirm")} query={pricingQuery} />;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen } from "@/components/layout";
 import { SignatureForm, useTicketQuery } from "@/components/pages/tickets";
 import type { RootScreenProps } from "@/constants/routes";
 
@@ -11,9 +11,5 @@ export function TicketSignatureScreen({ route }: RootScreenProps<"TicketSignatur
   if (query.currentData !== undefined) {
     return <SignatureForm ticket={query.currentData} />;
   }
-  return (
-    <ScreenContainer title={t("tickets.signature.review")}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </ScreenContainer>
-  );
+  return <PendingQueryScreen title={t("tickets.signature.review")} query={query} />;
 }

@@ -15,5 +15,4 @@ export { showErrorToast } from "./showErrorToast";
 export { StaleDataNotice } from "./StaleDataNotice";
 export { SyncBanner } from "./SyncBanner";
 export { useDraftForm } from "./useDraftForm";
-export { useFileSharing } from "./useFileSharing";
 export { usePullToRefresh } from "./usePullToRefresh";

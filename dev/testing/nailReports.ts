@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createNailReport } from "@/dev/server/nailReports";
 import { renderApp, type RenderedApp } from "@/dev/testing/renderApp";
@@ -20,10 +20,6 @@ export async function renderReportList(...reports: Partial<Schemas["NailReport"]
   await screen.findAllByText(reports.length === 0 ? "No nail reports yet" : /Dana Whitt/);
   await act(() => waitUntilIdle(app.store));
   return app;
-}
-
-export async function pressRadio(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole("radio", { name }));
 }
 
 /** Starts a report for "Level 3" whose one item is specified at 6 in. */

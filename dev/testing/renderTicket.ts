@@ -5,6 +5,7 @@ import { screen } from "@testing-library/react-native";
 import type { Database } from "@/dev/server/database";
 import { addTicket } from "@/dev/server/tickets";
 import { renderApp } from "@/dev/testing/renderApp";
+import { listReceivedItems } from "@/dev/testing/syncItems";
 import type { Role } from "@/services/api/types";
 
 /** Opens a stored draft in the ticket editor. */
@@ -20,6 +21,10 @@ export async function renderTicket(role: Role, prepareDatabase?: (database: Data
     },
   });
   await screen.findByText("Concrete mix");
-  const { tickets, syncItems } = app.server.database;
-  return { ...app, url, ticket: tickets[0]!, listUploadedItems: () => syncItems.map(({ item }) => item) };
+  return {
+    ...app,
+    url,
+    ticket: app.server.database.tickets[0]!,
+    listUploadedItems: () => listReceivedItems(app.server),
+  };
 }

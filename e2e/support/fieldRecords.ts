@@ -6,22 +6,16 @@ import { expect } from "@playwright/test";
 import { addHours, addMinutes } from "date-fns";
 import sharp from "sharp";
 
-import type { RequestBody, Schemas } from "@/services/api/types";
+import type { Schemas } from "@/services/api/types";
+import type { SyncItemInput } from "@/services/sync/types";
 import { addCalendarDays, type CalendarDate, getDayStartMs, toCalendarDate } from "@/utils/calendar";
 
-import { getData } from "./api";
 import { COMPANY_TIME_ZONE, type TestCompany, type TestUser } from "./company";
 import { API_URL } from "./environment";
+import { sendItems } from "./sync";
 
-type SyncItem = RequestBody<"/sync", "post">["items"][number];
-type SyncItemFields<Item = SyncItem> = Item extends unknown
-  ? Omit<Item, "id" | "deviceCreatedAt" | "isOffline">
-  : never;
-
-async function sendItems({ api }: TestUser, ...itemFields: SyncItemFields[]): Promise<void> {
-  const now = new Date().toISOString();
-  const items = itemFields.map((fields) => ({ id: randomUUID(), deviceCreatedAt: now, isOffline: false, ...fields }));
-  const { results } = await getData(api.POST("/sync", { body: { deviceId: randomUUID(), deviceSentAt: now, items } }));
+async function sendAcceptedItems({ api }: TestUser, ...inputs: SyncItemInput[]): Promise<void> {
+  const results = await sendItems(api, ...inputs);
   expect(results.filter(({ syncState }) => syncState !== "synced")).toEqual([]);
 }
 
@@ -61,7 +55,7 @@ export async function sendAnnotatedPhoto(
   const shape = { type: "pen" as const, color: "red" as const, points: [{ x: 10, y: 10 }] };
   const annotation = { id: randomUUID(), shapes: [shape] };
   const takenAt = new Date().toISOString();
-  await sendItems(user, { type: "photo_create", photoId, projectId, category, note, takenAt, annotation });
+  await sendAcceptedItems(user, { type: "photo_create", photoId, projectId, category, note, takenAt, annotation });
   await uploadJpeg(user, `/photos/${photoId}/original`, "gray");
   await uploadJpeg(user, `/photos/${photoId}/annotations/${annotation.id}`, "red");
   return photoId;
@@ -70,7 +64,7 @@ export async function sendAnnotatedPhoto(
 export async function sendFailedReport(user: TestUser, projectId: string): Promise<void> {
   const photoIds = [await sendAnnotatedPhoto(user, projectId, "issue", "Wide spacing")];
   const measurement = { assembly: "shear_wall", spacingType: "edge", specSpacingIn: 4, observedSpacingIn: 6 } as const;
-  await sendItems(user, {
+  await sendAcceptedItems(user, {
     type: "nail_report_submit",
     reportId: randomUUID(),
     projectId,
@@ -90,7 +84,7 @@ export async function sendSignedTicket(
   const ticketId = randomUUID();
   const labor = { userId: worker.id, name: worker.name, trade: "Carpenter", rateClass: "Carpenter", hours: 3.5 };
   const material = { item: "Concrete mix", qty: 3, unit: "bags", unitCostCents: 1250 };
-  await sendItems(
+  await sendAcceptedItems(
     user,
     { type: "ticket_create", ticketId, projectId, date },
     {

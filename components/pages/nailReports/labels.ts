@@ -1,12 +1,12 @@
 import { t } from "i18next";
 
-import type { IconName, Tone } from "@/components/common";
+import type { Appearance } from "@/components/common";
 import { joinLabels } from "@/utils/labels";
 
 import type { NailItem, NailResult } from "./services/api";
 import { formatInches } from "./spacing";
 
-export const RESULT_STYLES: Record<NailResult, { icon: IconName; tone: Tone }> = {
+export const RESULT_APPEARANCES: Record<NailResult, Appearance> = {
   pass: { icon: "check", tone: "success" },
   fail: { icon: "xmark", tone: "danger" },
 };

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { FieldFrame, type FieldProps, Icon, Text, Touchable, useFillStyle } from "@/components/common";
 import { theme } from "@/constants/theme";
 
-import { CATEGORIES, CATEGORY_STYLES } from "./categories";
+import { CATEGORIES, CATEGORY_APPEARANCES } from "./categories";
 
 /** Shows every category at once, so that choosing one takes a single tap. */
 export function CategoryField<Values extends FieldValues, Output>({
@@ -24,7 +24,7 @@ export function CategoryField<Values extends FieldValues, Output>({
     <FieldFrame ref={ref} label={label} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label} style={styles.choices}>
         {CATEGORIES.map((category) => {
-          const { icon, tone } = CATEGORY_STYLES[category];
+          const { icon, tone } = CATEGORY_APPEARANCES[category];
           const isSelected = category === value;
           return (
             <Touchable

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FilterChips } from "@/components/common";
-import { ProjectFilterScreen } from "@/components/layout";
-import { SyncBanner } from "@/components/layout/SyncBanner";
+import { ProjectFilterScreen, SyncBanner } from "@/components/layout";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { CameraDeniedSheet } from "./capture/CameraDeniedSheet";
 import { CaptureButtons } from "./capture/CaptureButtons";
@@ -13,7 +13,6 @@ import { usePhotoCapture } from "./capture/usePhotoCapture";
 import { CATEGORIES } from "./categories";
 import { PhotoGrid } from "./grid/PhotoGrid";
 import type { PhotoCategory } from "./services/api";
-import { useActiveProjects } from "./useActiveProjects";
 
 export function PhotoGallery() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
 
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen, QueryContent, ScreenContainer } from "@/components/layout";
 
 import { PhotoSpinner } from "./PhotoSpinner";
 
@@ -9,11 +9,7 @@ type PhotoLoadingScreenProps = { title: string; query: ComponentProps<typeof Que
 /** Stands in for a dark screen until its `query` has data. The error states need the light background. */
 export function PhotoLoadingScreen({ title, query }: PhotoLoadingScreenProps) {
   if (query.error !== undefined) {
-    return (
-      <ScreenContainer title={title}>
-        <QueryContent query={query}>{() => null}</QueryContent>
-      </ScreenContainer>
-    );
+    return <PendingQueryScreen title={title} query={query} />;
   }
   return (
     <ScreenContainer title={title} background="dark" isScrollable={false}>

@@ -4,7 +4,7 @@ import { StatusChip } from "@/components/common";
 import { useAppSelector } from "@/services/redux/hooks";
 import { selectUploadProgress } from "@/services/sync";
 
-import { CATEGORY_STYLES } from "./categories";
+import { CATEGORY_APPEARANCES } from "./categories";
 import type { LocalPhoto } from "./localPhotos";
 
 type PhotoStatusChipProps = { photo: LocalPhoto; hasIcon?: boolean };
@@ -23,5 +23,7 @@ export function PhotoStatusChip({ photo, hasIcon = true }: PhotoStatusChipProps)
     return <StatusChip tone="warning" icon={hasIcon ? "cloud-arrow-up" : undefined} label={label} />;
   }
   const icon = hasIcon && shapes.length > 0 ? "pen" : undefined;
-  return <StatusChip tone={CATEGORY_STYLES[category].tone} icon={icon} label={t(`photos.categories.${category}`)} />;
+  return (
+    <StatusChip tone={CATEGORY_APPEARANCES[category].tone} icon={icon} label={t(`photos.categories.${category}`)} />
+  );
 }

@@ -1,8 +1,8 @@
-import type { IconName, Tone } from "@/components/common";
+import type { Appearance } from "@/components/common";
 
 import type { PhotoCategory } from "./services/api";
 
-export const CATEGORY_STYLES: Record<PhotoCategory, { icon: IconName; tone: Tone }> = {
+export const CATEGORY_APPEARANCES: Record<PhotoCategory, Appearance> = {
   progress: { icon: "trowel-bricks", tone: "primary" },
   issue: { icon: "triangle-exclamation", tone: "danger" },
   safety: { icon: "helmet-safety", tone: "warning" },
@@ -12,4 +12,4 @@ export const CATEGORY_STYLES: Record<PhotoCategory, { icon: IconName; tone: Tone
   other: { icon: "ellipsis", tone: "neutral" },
 };
 
-export const CATEGORIES = Object.keys(CATEGORY_STYLES) as PhotoCategory[];
+export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as PhotoCategory[];

@@ -8,5 +8,4 @@ export { PhotoStrip } from "./field/PhotoStrip";
 export { PhotoGrid } from "./grid/PhotoGrid";
 export { discardRefusedFiles } from "./photoChanges";
 export { PhotoGallery } from "./PhotoGallery";
-export { PhotoImage } from "./PhotoImage";
 export { PhotoViewer } from "./viewer/PhotoViewer";

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/common";
 
-import type { Ticket } from "./ticket";
+import type { LocalTicket } from "./ticket";
 
-type SyncNoticeProps = { ticket: Ticket };
+type SyncNoticeProps = { ticket: LocalTicket };
 
 export function SyncNotice({ ticket }: SyncNoticeProps) {
   const { t } = useTranslation();

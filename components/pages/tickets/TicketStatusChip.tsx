@@ -4,7 +4,7 @@ import { type IconName, StatusChip, type Tone } from "@/components/common";
 
 import type { TicketStatus } from "./ticket";
 
-const STATUS_STYLES: Record<TicketStatus, { tone: Tone; icon?: IconName }> = {
+const STATUS_APPEARANCES: Record<TicketStatus, { tone: Tone; icon?: IconName }> = {
   draft: { tone: "neutral" },
   submitted: { tone: "warning" },
   signed: { tone: "primary", icon: "signature" },
@@ -17,5 +17,5 @@ type TicketStatusChipProps = { status: TicketStatus };
 
 export function TicketStatusChip({ status }: TicketStatusChipProps) {
   const { t } = useTranslation();
-  return <StatusChip label={t(`tickets.statuses.${status}`)} {...STATUS_STYLES[status]} />;
+  return <StatusChip label={t(`tickets.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />;
 }

@@ -1,12 +1,12 @@
 import type { QueueRecord, SyncItem } from "@/services/sync";
 
-import type { ServerTicket } from "./services/api";
-import { convertServerTicket, isLocked, type Ticket } from "./ticket";
+import type { Ticket } from "./services/api";
+import { toLocalTicket, isLocked, type LocalTicket } from "./ticket";
 import { applyChange } from "./ticketChanges";
 
 type TicketItem = Extract<SyncItem, { ticketId: string }>;
 
-function applyItem(ticket: Ticket | undefined, item: TicketItem, userId: string): Ticket | undefined {
+function applyItem(ticket: LocalTicket | undefined, item: TicketItem, userId: string): LocalTicket | undefined {
   if (item.type === "ticket_create") {
     const { ticketId: id, projectId, date, description = "", deviceCreatedAt: createdAt } = item;
     return ticket ?? { id, projectId, date, description, createdAt, status: "draft", photoIds: [], lines: [] };
@@ -31,11 +31,15 @@ function applyItem(ticket: Ticket | undefined, item: TicketItem, userId: string)
 }
 
 /** Returns each ticket as it will be once the queue of `userId` has synced. Of two copies, the later one counts. */
-export function applyQueue(serverTickets: ServerTicket[], records: QueueRecord[], userId: string): Map<string, Ticket> {
+export function applyQueuedTickets(
+  serverTickets: Ticket[],
+  records: QueueRecord[],
+  userId: string,
+): Map<string, LocalTicket> {
   const oldestFirst = [...serverTickets].sort(
     (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
   );
-  const ticketsById = new Map(oldestFirst.map((ticket) => [ticket.id, convertServerTicket(ticket)]));
+  const ticketsById = new Map(oldestFirst.map((ticket) => [ticket.id, toLocalTicket(ticket)]));
 
   for (const { item, syncState, dismissalReason } of records) {
     if (!("ticketId" in item)) {

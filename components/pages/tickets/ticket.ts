@@ -2,32 +2,32 @@ import type { Schemas } from "@/services/api/types";
 import { sumBy } from "@/utils/sum";
 import { calculateTotalCents } from "@/utils/ticketTotal";
 
-import type { ServerTicket } from "./services/api";
+import type { Ticket } from "./services/api";
 
 export type LaborLine = Schemas["LaborLine"];
 export type MaterialLine = Schemas["MaterialLine"];
 export type EquipmentLine = Schemas["EquipmentLine"];
 export type TicketLine = LaborLine | MaterialLine | EquipmentLine;
 export type LineKind = TicketLine["kind"];
-export type TicketStatus = ServerTicket["status"];
+export type TicketStatus = Ticket["status"];
 
 export const LINE_KINDS = ["labor", "material", "equipment"] as const;
 export const MAX_LINE_COUNT = 200;
 
 /** What the editor changes and the signer sees. */
-export type TicketContent = Pick<ServerTicket, "projectId" | "date" | "description" | "photoIds"> & {
+export type TicketContent = Pick<Ticket, "projectId" | "date" | "description" | "photoIds"> & {
   lines: TicketLine[];
 };
 
 /** The server's ticket with this phone's queued changes. Until its first sync, it lacks the optional fields. */
-export type Ticket = TicketContent &
-  Pick<ServerTicket, "id" | "status" | "createdAt"> &
-  Partial<Omit<ServerTicket, "labor" | "materials" | "equipment" | "totalCents">> & {
+export type LocalTicket = TicketContent &
+  Pick<Ticket, "id" | "status" | "createdAt"> &
+  Partial<Omit<Ticket, "labor" | "materials" | "equipment" | "totalCents">> & {
     hasPendingChange?: boolean;
     hasRejectedChange?: boolean;
   };
 
-export function convertServerTicket({ labor, materials, equipment, ...ticket }: ServerTicket): Ticket {
+export function toLocalTicket({ labor, materials, equipment, ...ticket }: Ticket): LocalTicket {
   return { ...ticket, lines: [...labor, ...materials, ...equipment] };
 }
 
@@ -35,11 +35,11 @@ export function pickContent({ projectId, date, description, photoIds, lines }: T
   return { projectId, date, description, photoIds, lines };
 }
 
-export function isLocked({ status }: Ticket): boolean {
+export function isLocked({ status }: LocalTicket): boolean {
   return status === "signed" || status === "approved" || status === "rejected";
 }
 
-export function isEditable({ status }: Ticket): boolean {
+export function isEditable({ status }: LocalTicket): boolean {
   return status === "draft" || status === "submitted";
 }
 

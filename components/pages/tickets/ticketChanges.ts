@@ -3,10 +3,7 @@ import { pickChanges } from "@/utils/changes";
 
 import type { TicketContent, TicketLine } from "./ticket";
 
-export type TicketChange = Extract<
-  SyncItemInput,
-  { type: "ticket_update" | "ticket_line_save" | "ticket_line_delete" }
->;
+type TicketChange = Extract<SyncItemInput, { type: "ticket_update" | "ticket_line_save" | "ticket_line_delete" }>;
 
 /** Replaces the line with the same id, which keeps its author, or appends `line`. */
 export function upsertLine(lines: TicketLine[], line: TicketLine): TicketLine[] {

@@ -5,7 +5,7 @@ import type { AppThunk, RootState } from "@/services/redux/store";
 import { saveDraft, selectDraft, selectDrafts } from "@/services/storage/drafts";
 import type { SyncItemInput } from "@/services/sync";
 
-import { type LineKind, pickContent, type Ticket, type TicketContent, type TicketLine } from "./ticket";
+import { type LineKind, pickContent, type LocalTicket, type TicketContent, type TicketLine } from "./ticket";
 import { applyChange, listChanges } from "./ticketChanges";
 
 export const DRAFT_KIND = "ticket.v1";
@@ -51,7 +51,7 @@ export function rebaseDraft(draft: TicketDraft, content: TicketContent, userId: 
 }
 
 /** Resolves to the id of an unsaved copy of `source`. */
-export function copyToDraft(source: Ticket, authorId: string): AppThunk<Promise<string>> {
+export function copyToDraft(source: LocalTicket, authorId: string): AppThunk<Promise<string>> {
   return async (dispatch) => {
     const id = randomUUID();
     const lines = source.lines.map((line) => ({ ...line, id: randomUUID(), authorId }));

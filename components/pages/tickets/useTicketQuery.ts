@@ -5,7 +5,7 @@ import { useAppSelector } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
 import { selectQueueRecords } from "@/services/sync";
 
-import { applyQueue } from "./queuedTickets";
+import { applyQueuedTickets } from "./queuedTickets";
 import { useGetRecentTicketsQuery, useGetTicketQuery } from "./services/api";
 
 /** The tickets that the phone keeps for offline use, with its queued changes. */
@@ -13,7 +13,10 @@ export function useRecentTickets() {
   const userId = useCurrentUser().id;
   const records = useAppSelector(selectQueueRecords);
   const query = useGetRecentTicketsQuery();
-  const ticketsById = useMemo(() => applyQueue(query.data ?? [], records, userId), [query.data, records, userId]);
+  const ticketsById = useMemo(
+    () => applyQueuedTickets(query.data ?? [], records, userId),
+    [query.data, records, userId],
+  );
   return { query, ticketsById };
 }
 
@@ -28,7 +31,7 @@ export function useTicketQuery(ticketId: string, { isNew = false } = {}) {
   const ticketQuery = useGetTicketQuery(ticketId, { skip: !isRequested });
   const serverTicket = isAccessDenied(ticketQuery.error) ? undefined : ticketQuery.currentData;
   const requestedTicket = useMemo(
-    () => serverTicket && applyQueue([serverTicket], records, userId).get(serverTicket.id),
+    () => serverTicket && applyQueuedTickets([serverTicket], records, userId).get(serverTicket.id),
     [records, serverTicket, userId],
   );
 

@@ -1,8 +1,8 @@
 import { usePdfSharing } from "@/components/pages/fieldRecords";
 
-import type { Ticket } from "./ticket";
-import { getTicketTitle } from "./ticketLabels";
+import type { LocalTicket } from "./ticket";
+import { formatTicketTitle } from "./ticketLabels";
 
-export function useTicketSharing(ticket: Ticket | undefined) {
-  return usePdfSharing({ url: `/tickets/${ticket?.id}/pdf`, title: getTicketTitle(ticket?.number) });
+export function useTicketSharing(ticket: LocalTicket | undefined) {
+  return usePdfSharing({ url: `/tickets/${ticket?.id}/pdf`, title: formatTicketTitle(ticket?.number) });
 }

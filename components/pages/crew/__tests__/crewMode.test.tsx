@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import templates from "@/dev/face/templates.json";
 import type { Database } from "@/dev/server/database";
@@ -7,7 +7,7 @@ import { renderSupervisorApp, type SupervisorAppOptions } from "@/dev/testing/re
 import { FRAMING, listUploadedItems } from "@/dev/testing/renderWorkerApp";
 import { createInstant } from "@/dev/testing/systemTime";
 import { createFixNearSite } from "@/dev/testing/testPhone";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio, selectOption } from "@/dev/testing/userActions";
 import { normalizeVector } from "@/services/face/vector";
 import { MAX_QUERY_JSON_LENGTH } from "@/services/storage/readCache";
 
@@ -46,8 +46,7 @@ test("each worker clocks in with one tap, against their own template", async () 
 
 test("a clock-in carries the chosen cost code", async () => {
   const app = await openCrewMode({ prepare: ({ server }) => server.database.costCodes.push(FRAMING) });
-  await pressButton(/No cost code/);
-  await userEvent.press(await screen.findByRole("radio", { name: /Wall framing/ }));
+  await selectOption(/No cost code/, /Wall framing/);
 
   await pressButton(/Ana Reyes/);
 
@@ -66,7 +65,7 @@ test("once everyone has arrived, a tap clocks the worker out", async () => {
 
 test("a worker whose clock-in has not arrived can clock out after a warning", async () => {
   await openCrewMode();
-  await userEvent.press(screen.getByRole("radio", { name: "Clock out" }));
+  await pressRadio("Clock out");
   await pressButton(/Ana Reyes/);
   await screen.findByText("Ana Reyes is not clocked in");
 

@@ -1,16 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { createProject } from "@/dev/server/factories";
-import {
-  addPhoto,
-  pressRadio,
-  renderReportList,
-  startReport,
-  submitReport,
-  waitForLastSyncItem,
-} from "@/dev/testing/nailReports";
+import { addPhoto, renderReportList, startReport, submitReport, waitForLastSyncItem } from "@/dev/testing/nailReports";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio } from "@/dev/testing/userActions";
 
 test.each([
   ["6", "Pass"],

@@ -2,9 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createNailItem } from "@/dev/server/nailReports";
 import { defineRoute } from "@/dev/server/route";
-import { addPhoto, pressRadio, renderReportList, startReport, submitReport } from "@/dev/testing/nailReports";
+import { addPhoto, renderReportList, startReport, submitReport } from "@/dev/testing/nailReports";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio } from "@/dev/testing/userActions";
 
 async function renderOfflineList(...reports: Parameters<typeof renderReportList>) {
   const app = await renderReportList(...reports);

@@ -3,8 +3,7 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInputInstance, View } from "react-native";
 
-import { FieldFrame, IconButton, OptionSheet } from "@/components/common";
-import { TextBox } from "@/components/common/fields/TextBox";
+import { FieldFrame, IconButton, OptionSheet, TextBox } from "@/components/common";
 import { theme } from "@/constants/theme";
 
 import { MAX_FASTENER_LENGTH } from "../limits";
@@ -24,7 +23,7 @@ export function FastenerField({ control, name, presets }: FastenerFieldProps) {
     fieldState,
   } = useController({ control, name });
   const inputRef = useRef<TextInputInstance>(null);
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const label = t("nailReports.fields.fastener");
 
   return (
@@ -45,17 +44,17 @@ export function FastenerField({ control, name, presets }: FastenerFieldProps) {
             icon="chevron-down"
             color="link"
             label={t("nailReports.editor.chooseFastener")}
-            onPress={() => setIsChoosing(true)}
+            onPress={() => setIsPickerVisible(true)}
           />
         </View>
       </View>
       <OptionSheet
-        isVisible={isChoosing}
+        isVisible={isPickerVisible}
         title={t("nailReports.editor.chooseFastener")}
         options={presets.map((preset) => ({ value: preset, label: preset }))}
         selectedValues={[value]}
         onSelect={onChange}
-        onClose={() => setIsChoosing(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </FieldFrame>
   );

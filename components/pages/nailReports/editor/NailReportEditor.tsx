@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 
 import { EmptyState } from "@/components/common";
-import { QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen } from "@/components/layout";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import type { RootState } from "@/services/redux/store";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { ReportForm } from "./ReportForm";
 import { toReportValues } from "./reportValues";
@@ -24,18 +25,15 @@ export function NailReportEditor({ reportId, projectId }: NailReportEditorProps)
   // Read once, because each keystroke changes the selected report.
   const [report] = useState(() => selectReport(store.getState(), reportId));
   const projectsQuery = useGetProjectsQuery();
-  const projects =
-    projectsQuery.data?.filter(({ id, status }) => status === "active" || id === report?.projectId) ?? [];
+  const projects = useActiveProjects(report?.projectId);
   const defaultProjectId = projects.find(({ id }) => id === projectId || projects.length === 1)?.id ?? "";
   const { createItem } = usePresets(defaultProjectId);
 
   if (report === undefined && projects.length === 0) {
     return (
-      <ScreenContainer title={t("nailReports.title")}>
-        <QueryContent query={projectsQuery}>
-          {() => <EmptyState icon="building" {...t("nailReports.editor.noProject", { returnObjects: true })} />}
-        </QueryContent>
-      </ScreenContainer>
+      <PendingQueryScreen title={t("nailReports.title")} query={projectsQuery}>
+        <EmptyState icon="building" {...t("nailReports.editor.noProject", { returnObjects: true })} />
+      </PendingQueryScreen>
     );
   }
 

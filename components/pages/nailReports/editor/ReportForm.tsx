@@ -4,13 +4,12 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmationSheet, Notice, showToast, TextField } from "@/components/common";
-import { FormScreen, useDraftForm } from "@/components/layout";
+import { ConfirmationSheet, Notice, TextField } from "@/components/common";
+import { FormScreen, showErrorToast, useDraftForm } from "@/components/layout";
 import { useCloseEditor } from "@/components/pages/fieldRecords";
 import { getRejectionMessage } from "@/components/pages/sync";
 import type { Project } from "@/services/api/types";
 import { useDependencies } from "@/services/dependencies";
-import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { enqueueSyncItem } from "@/services/sync";
 
@@ -64,10 +63,7 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
     if (!(await form.trigger("projectId", { shouldFocus: true }))) {
       return;
     }
-    await enqueueReport("nail_report_save").then(
-      () => closeEditor(t("common.saved")),
-      (error: unknown) => showToast(getErrorMessage(error), "error"),
-    );
+    await enqueueReport("nail_report_save").then(() => closeEditor(t("common.saved")), showErrorToast);
   }
 
   async function submitReport() {

@@ -1,7 +1,7 @@
 import { type Control, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { SelectField, TextField } from "@/components/common";
+import { SelectField, TextField, toOption } from "@/components/common";
 import type { Project } from "@/services/api/types";
 
 import { MAX_LOCATION_LENGTH } from "../limits";
@@ -27,7 +27,7 @@ export function ReportHeaderFields({ control, projects }: ReportHeaderFieldsProp
         control={control}
         name="projectId"
         label={t("nailReports.fields.project")}
-        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+        options={projects.map(toOption)}
         disabled={hasPhotos}
         hint={hasPhotos && projects.length > 1 ? t("reports.projectFixed") : undefined}
       />

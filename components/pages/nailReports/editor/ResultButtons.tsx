@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ButtonRow, Icon, Text, Touchable } from "@/components/common";
 import { theme } from "@/constants/theme";
 
-import { RESULT_STYLES } from "../labels";
+import { RESULT_APPEARANCES } from "../labels";
 import type { NailResult } from "../services/api";
 
 type ResultButtonsProps = {
@@ -16,7 +16,7 @@ export function ResultButtons({ value, onChange }: ResultButtonsProps) {
   const { t } = useTranslation();
 
   function renderButton(result: NailResult) {
-    const { icon, tone } = RESULT_STYLES[result];
+    const { icon, tone } = RESULT_APPEARANCES[result];
     const isSelected = result === value;
     const contentColor = isSelected ? "surface" : "textSecondary";
     return (

@@ -24,7 +24,7 @@ const STANDARD_FASTENERS = [
   "16d common (3.5 × 0.162 in)",
   "Framing gun nail (3 × 0.131 in)",
   "RSRS-01 ring shank (2.375 × 0.113 in)",
-];
+] as const;
 
 const STANDARD_SPACINGS_IN: Record<Position["assembly"], Record<Position["spacingType"], number>> = {
   wall: { edge: 6, field: 12 },
@@ -55,7 +55,7 @@ export function usePresets(projectId: string) {
     const position: Position = { assembly: "wall", spacingType: "edge" };
     const specification = previousItem ?? {
       ...position,
-      fastener: fasteners[0]!,
+      fastener: stored.fasteners[0] ?? STANDARD_FASTENERS[0],
       specSpacingIn: getSpacingText(position),
     };
     return {

@@ -10,7 +10,7 @@ import { joinLabels } from "@/utils/labels";
 
 import { listReportIssues, type LocalReport } from "../services/localChanges";
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   draft: { tone: "neutral" },
   submitted: { tone: "primary", icon: "lock" },
 } satisfies Record<string, { tone: Tone; icon?: IconName }>;
@@ -49,7 +49,7 @@ export function ReportCard({ report, showsProject }: ReportCardProps) {
   return (
     <RecordCard
       title={number === null ? location : t("nailReports.list.numberedTitle", { number })}
-      chip={<StatusChip label={t(`nailReports.statuses.${status}`)} {...STATUS_STYLES[status]} />}
+      chip={<StatusChip label={t(`nailReports.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />}
       description={number === null ? joinLabels(...assemblies) : location}
       projectName={showsProject ? report.projectName : undefined}
       caption={joinLabels(formatShortDate(report.updatedAt), report.authorName)}

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { CONVERTED_IMAGE } from "@/dev/photos/testPhotoDevices";
 import { DOWNLOADED_IMAGE } from "@/dev/server/photos";
 import { HttpError } from "@/dev/server/route";
 import { listReceivedItems } from "@/dev/testing/syncItems";
-import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
 import { flushSyncQueue } from "@/services/sync";
 
 import { renderPhotos } from "./renderPhotos";
@@ -16,7 +16,7 @@ const TILE_NAME = /photo by/;
 async function takePhoto() {
   await pressButton("Take photo");
   await screen.findByText("New photo");
-  await userEvent.press(screen.getByRole("radio", { name: "Safety" }));
+  await pressRadio("Safety");
   await pressButton("Save photo");
 }
 
@@ -42,7 +42,7 @@ describe("the grid", () => {
     await takePhoto();
     await screen.findByRole("button", { name: /Waiting$/ });
 
-    await userEvent.press(screen.getByRole("radio", { name: "Issue" }));
+    await pressRadio("Issue");
 
     expect(await screen.findByRole("button", { name: TILE_NAME })).toHaveAccessibleName(/^Issue/);
   });
@@ -146,7 +146,7 @@ describe("offline", () => {
     await act(() => network.setConnected(false));
 
     await restartApp("hourbeam://photos");
-    await userEvent.press(await screen.findByRole("radio", { name: "Safety" }));
+    await pressRadio("Safety");
 
     expect(await screen.findByRole("button", { name: /^Safety photo.*Synced$/ })).toBeOnTheScreen();
   });

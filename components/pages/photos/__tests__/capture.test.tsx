@@ -1,16 +1,16 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { PICKED_IMAGE } from "@/dev/photos/testPhotoDevices";
 import { createProject, createTimeEntry } from "@/dev/server/factories";
 import { listReceivedItems } from "@/dev/testing/syncItems";
 import { createFixNearSite } from "@/dev/testing/testPhone";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio } from "@/dev/testing/userActions";
 
 import { renderPhotos } from "./renderPhotos";
 
 async function saveAsIssue() {
   await screen.findByText("New photo");
-  await userEvent.press(screen.getByRole("radio", { name: "Issue" }));
+  await pressRadio("Issue");
   await pressButton("Save photo");
   await screen.findByRole("button", { name: /^Issue photo by Ana Reyes.*Synced$/ });
 }

@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { PICKED_IMAGE } from "@/dev/photos/testPhotoDevices";
 import { listReceivedItems } from "@/dev/testing/syncItems";
-import { pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
 
 import { renderPhotos } from "./renderPhotos";
 
@@ -21,7 +21,7 @@ test("the photos of one selection share their details and keep their own times",
   const { server } = await renderWithTwoLibraryImages();
   await pressButton("Choose from library");
   await screen.findByText("2 new photos");
-  await userEvent.press(screen.getByRole("radio", { name: "Before" }));
+  await pressRadio("Before");
 
   await pressButton("Save 2 photos");
 

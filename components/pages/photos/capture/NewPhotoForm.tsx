@@ -3,13 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmationSheet, SelectField, showToast, TextField } from "@/components/common";
+import { ConfirmationSheet, SelectField, showToast, TextField, toOption } from "@/components/common";
 import { FormScreen, useDraftForm } from "@/components/layout";
 import { useAppDispatch } from "@/services/redux/hooks";
+import { useActiveProjects } from "@/services/useProjects";
 
 import { CategoryField } from "../CategoryField";
 import { newPhotoSchema } from "../photoSchemas";
-import { useActiveProjects } from "../useActiveProjects";
 import { DraftPreview } from "./DraftPreview";
 import { DraftStrip } from "./DraftStrip";
 import { DETAILS_DRAFT_KIND, discardPhotoDrafts, submitPhotoDrafts } from "./photoDrafts";
@@ -28,7 +28,7 @@ export function NewPhotoForm({ photoIds, projectId }: NewPhotoFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const projectOptions = useActiveProjects().map(({ id, name }) => ({ value: id, label: name }));
+  const projectOptions = useActiveProjects().map(toOption);
   const defaultProjectId = useDefaultProjectId(firstPhotoId, projectId);
   const [isDiscarding, setIsDiscarding] = useState(false);
 

@@ -10,7 +10,7 @@ import { createPhotoDraft, type DraftOrigin, removeFinishedDrafts } from "./phot
 
 const MAX_EDGE_PX = 2048;
 
-export interface CaptureResult {
+interface CaptureResult {
   /** The new drafts. Empty if the user cancels. */
   photoIds: string[];
   undecodableCount: number;

@@ -1,6 +1,6 @@
 import { LocationTracker } from "@/services/locationTracker";
 import type { AppThunk } from "@/services/redux/store";
-import { requireUserId, selectCurrentUser } from "@/services/session/sessionSlice";
+import { requireUserId, selectIsSignedInAs } from "@/services/session/sessionSlice";
 import type { Coordinates } from "@/utils/geofence";
 
 /** A later fix would not be the position at which the photo was taken. */
@@ -14,7 +14,7 @@ export function watchForLateFix(deadlineMs: number, onFix: (position: Coordinate
 
     async function waitForFix() {
       const { fix } = await new LocationTracker(location, crashReporter).acquireFix(timeoutMs);
-      if (fix !== null && selectCurrentUser(getState())?.id === userId) {
+      if (fix !== null && selectIsSignedInAs(getState(), userId)) {
         await onFix({ lat: fix.lat, lng: fix.lng });
       }
     }

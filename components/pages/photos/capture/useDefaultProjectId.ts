@@ -1,9 +1,9 @@
 import { isCountedEntry, useLocalEntries } from "@/components/pages/hours";
 import { useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
 import { useAppSelector } from "@/services/redux/hooks";
+import { useActiveProjects } from "@/services/useProjects";
 import { calculateSiteDistanceM } from "@/utils/geofence";
 
-import { useActiveProjects } from "../useActiveProjects";
 import { selectDraftOrigin } from "./photoDrafts";
 
 /** Returns the first that exists: the project clocked into, the grid's filter, the photo's site, the only project. */

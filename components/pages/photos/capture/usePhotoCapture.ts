@@ -2,9 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/common";
-import { toApiError } from "@/services/api/errors";
+import { showErrorToast } from "@/components/layout";
+import { isUnexpectedError } from "@/services/api/errors";
 import { useDependencies } from "@/services/dependencies";
-import { getErrorCodeMessage, getErrorMessage } from "@/services/i18n";
+import { getErrorCodeMessage } from "@/services/i18n";
 import type { ImageSource } from "@/services/imagePicker";
 import { useAppDispatch } from "@/services/redux/hooks";
 
@@ -48,10 +49,10 @@ export function usePhotoCapture(onCapture: (photoIds: string[]) => unknown, maxC
         await onCapture(photoIds);
       }
     } catch (error) {
-      if (toApiError(error).code === "unexpected_error") {
+      if (isUnexpectedError(error)) {
         crashReporter.recordError(error);
       }
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     } finally {
       setIsCapturing(false);
     }

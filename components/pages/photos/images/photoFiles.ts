@@ -1,7 +1,7 @@
 import { downloadFile } from "@/services/api/fileTransfers";
 import { toJpegDataUri } from "@/services/imagePicker";
 import type { AppThunk } from "@/services/redux/store";
-import { requireUserId, selectCurrentUser } from "@/services/session/sessionSlice";
+import { requireUserId, selectIsSignedInAs } from "@/services/session/sessionSlice";
 import type { EncryptedDirectory } from "@/services/storage/encryptedFiles";
 
 import type { Photo } from "../services/api";
@@ -75,7 +75,7 @@ function readPhotoFile<Content>(
 
     const bytes = await dispatch(downloadFile(url, { signal }));
     // Sign-out empties the cache, so nothing is added after it.
-    if (selectCurrentUser(getState())?.id === userId) {
+    if (selectIsSignedInAs(getState(), userId)) {
       await cachedFiles.writeFile(name, bytes);
     }
     const content = await readContent(cachedFiles);

@@ -7,7 +7,7 @@ export type PhotoCategory = Photo["category"];
 export type Shape = Schemas["Shape"];
 export type { PhotoFilter } from "@/services/api/photoQueries";
 
-export const photoApi = photoListApi.injectEndpoints({
+const photoApi = photoListApi.injectEndpoints({
   endpoints: (builder) => ({
     getPhoto: builder.query<Photo, string>({
       query: (photoId) => ({ url: `/photos/${encodeURIComponent(photoId)}` }),

@@ -3,31 +3,30 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
 import { useDateFormatter } from "@/services/useDateFormatter";
-import { formatDistance } from "@/utils/format";
+import { useProject } from "@/services/useProjects";
+import { formatCoordinates, formatDistance } from "@/utils/format";
 import { calculateSiteDistanceM } from "@/utils/geofence";
+import { joinLabels } from "@/utils/labels";
 
 import type { LocalPhoto } from "../localPhotos";
 import { PhotoStatusChip } from "../PhotoStatusChip";
-
-const COORDINATE_FRACTION_DIGITS = 5;
 
 type PhotoCaptionProps = { photo: LocalPhoto };
 
 export function PhotoCaption({ photo }: PhotoCaptionProps) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useDateFormatter();
-  const project = useGetProjectsQuery().data?.find(({ id }) => id === photo.projectId);
+  const project = useProject(photo.projectId);
   const time = `${formatDate(photo.takenAt)}, ${formatTime(photo.takenAt)}`;
 
   function describePosition({ lat, lng }: LocalPhoto): string {
     if (lat === null || lng === null) {
       return t("photos.noLocation");
     }
-    const coordinates = `${lat.toFixed(COORDINATE_FRACTION_DIGITS)},\u00a0${lng.toFixed(COORDINATE_FRACTION_DIGITS)}`;
+    const coordinates = formatCoordinates({ lat, lng });
     const distance = project && formatDistance(calculateSiteDistanceM({ lat, lng }, project));
-    return distance ? `${t("photos.viewer.siteDistance", { distance })} · ${coordinates}` : coordinates;
+    return joinLabels(distance && t("photos.viewer.siteDistance", { distance }), coordinates);
   }
 
   return (

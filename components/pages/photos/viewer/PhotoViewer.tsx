@@ -2,10 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SegmentedControl, showToast } from "@/components/common";
-import { ScreenContainer } from "@/components/layout";
+import { SegmentedControl } from "@/components/common";
+import { ScreenContainer, showErrorToast } from "@/components/layout";
 import { isAccessDenied } from "@/services/api/errors";
-import { getErrorMessage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { useCompany } from "@/services/session";
 import { toCalendarDate } from "@/utils/calendar";
@@ -40,7 +39,7 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
 
   function sharePhoto() {
     if (file !== null) {
-      dispatch(sharePhotoFile(file, fileName)).catch((error: unknown) => showToast(getErrorMessage(error), "error"));
+      dispatch(sharePhotoFile(file, fileName)).catch(showErrorToast);
     }
   }
 

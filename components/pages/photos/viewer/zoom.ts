@@ -3,7 +3,7 @@ import { clampValue, type Point, type Size } from "../annotation/geometry";
 const MAX_SCALE = 6;
 
 /** A scale about the viewport's center, followed by a translation. */
-export type Zoom = { scale: number; x: number; y: number };
+type Zoom = { scale: number; x: number; y: number };
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 

@@ -1,9 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { Database } from "@/dev/server/database";
 import { renderApp } from "@/dev/testing/renderApp";
 import { renderTicket } from "@/dev/testing/renderTicket";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressCheckbox } from "@/dev/testing/userActions";
 
 function createClockedTime(name: string, clockedMinutes: number, verifiedMinutes: number) {
   const worker = { userId: name, name, trade: "Carpenter" };
@@ -37,7 +37,7 @@ test("leaves a deselected worker off the filled labor", async () => {
   await renderTicket("foreman", addClockedTime);
   await pressButton("Fill from clocked time");
 
-  await userEvent.press(screen.getByRole("checkbox", { name: /Luis Ortega/ }));
+  await pressCheckbox(/Luis Ortega/);
   await pressButton("Done");
 
   expect(screen.queryByText("Luis Ortega")).not.toBeOnTheScreen();

@@ -1,8 +1,8 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
 import { renderTicket } from "@/dev/testing/renderTicket";
-import { fillField, pressButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio } from "@/dev/testing/userActions";
 
 const LIST_URL = "hourbeam://reports?section=tickets";
 
@@ -39,7 +39,7 @@ test("fills the unit and cost of a recent material", async () => {
   await renderTicket("foreman");
   await pressButton("Add material");
 
-  await userEvent.press(await screen.findByRole("radio", { name: "Concrete mix" }));
+  await pressRadio("Concrete mix");
 
   expect(screen.getByLabelText("Unit")).toHaveDisplayValue("bags");
   expect(screen.getByLabelText("Unit cost")).toHaveDisplayValue("12.50");

@@ -15,8 +15,9 @@ import {
   useFormSubmission,
 } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
-import { createDecimalSchema } from "@/services/formSchemas";
+import { markupSchema } from "@/services/formSchemas";
 import { getErrorMessage } from "@/services/i18n";
+import { joinLabels } from "@/utils/labels";
 
 import {
   type TicketPricing,
@@ -24,13 +25,11 @@ import {
   useGetPricingPreviewQuery,
   useGetRateClassesQuery,
 } from "../services/api";
-import { LINE_KINDS, type Ticket } from "../ticket";
+import { LINE_KINDS, type LocalTicket } from "../ticket";
 import { useTicketSubtitle } from "../ticketLabels";
 import { TotalRow } from "../TotalRow";
 import { formatRate } from "./formatRate";
 import { PricingBreakdown } from "./PricingBreakdown";
-
-const markupSchema = createDecimalSchema({ min: 0, max: 100 });
 
 const approvalSchema = z.object({
   // A line with no choice takes the server's default.
@@ -42,7 +41,7 @@ const approvalSchema = z.object({
   equipmentMarkupPercent: markupSchema,
 });
 
-type ApprovalFormProps = { ticket: Ticket; defaultPricing: TicketPricing };
+type ApprovalFormProps = { ticket: LocalTicket; defaultPricing: TicketPricing };
 
 export function ApprovalForm({ ticket, defaultPricing }: ApprovalFormProps) {
   const { t } = useTranslation();
@@ -81,7 +80,7 @@ export function ApprovalForm({ ticket, defaultPricing }: ApprovalFormProps) {
 
   const rateClassOptions = rateClasses
     .filter(({ isActive }) => isActive)
-    .map((rateClass) => ({ value: rateClass.id, label: `${rateClass.name} · ${formatRate(rateClass)}` }));
+    .map((rateClass) => ({ value: rateClass.id, label: joinLabels(rateClass.name, formatRate(rateClass)) }));
 
   const footer = (
     <>

@@ -3,15 +3,15 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { ModalSheet, SheetForm, showToast, TextField } from "@/components/common";
+import { EmailField, ModalSheet, SheetForm, showToast } from "@/components/common";
+import { useProject } from "@/services/useProjects";
 
 import { useEmailTicketMutation } from "../services/api";
-import type { Ticket } from "../ticket";
-import { useProject } from "../ticketLabels";
+import type { LocalTicket } from "../ticket";
 
 const emailSchema = z.object({ email: z.string().trim().pipe(z.email()) });
 
-type EmailSheetProps = { ticket: Ticket; onClose: () => void };
+type EmailSheetProps = { ticket: LocalTicket; onClose: () => void };
 
 export function EmailSheet({ ticket, onClose }: EmailSheetProps) {
   const { t } = useTranslation(undefined, { keyPrefix: "tickets.email" });
@@ -35,14 +35,7 @@ export function EmailSheet({ ticket, onClose }: EmailSheetProps) {
       onClose={onClose}
     >
       <SheetForm form={form} confirmLabel={t("send")} onSubmit={sendEmail} onClose={onClose}>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t("address")}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <EmailField control={form.control} name="email" label={t("address")} />
       </SheetForm>
     </ModalSheet>
   );

@@ -2,20 +2,20 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type Action, Button, ButtonRow, ReasonSheet, showToast } from "@/components/common";
-import { getErrorMessage } from "@/services/i18n";
+import { type Action, Button, ButtonRow, ReasonSheet } from "@/components/common";
+import { showErrorToast } from "@/components/layout";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 
 import { useRejectTicketMutation } from "../services/api";
-import type { Ticket } from "../ticket";
+import type { LocalTicket } from "../ticket";
 import { copyToDraft } from "../ticketDrafts";
 import { TicketMenu } from "../TicketMenu";
 import { useTicketSharing } from "../useTicketSharing";
 import { EmailSheet } from "./EmailSheet";
 
-type TicketActionsProps = { ticket: Ticket; isMenuVisible: boolean; onCloseMenu: () => void };
+type TicketActionsProps = { ticket: LocalTicket; isMenuVisible: boolean; onCloseMenu: () => void };
 
 /** A read-only ticket's main action, and the menu of all its actions. */
 export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActionsProps) {
@@ -35,7 +35,7 @@ export function TicketActions({ ticket, isMenuVisible, onCloseMenu }: TicketActi
         StackActions.replace("Ticket", { ticketId: await dispatch(copyToDraft(ticket, user.id)), isNew: true }),
       );
     } catch (error) {
-      showToast(getErrorMessage(error), "error");
+      showErrorToast(error);
     }
   }
 

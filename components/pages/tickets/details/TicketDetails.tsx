@@ -2,15 +2,16 @@ import { useTranslation } from "react-i18next";
 
 import { Card, Divider, Notice, SectionHeading, Text } from "@/components/common";
 import { useDateFormatter } from "@/services/useDateFormatter";
+import { joinLabels } from "@/utils/labels";
 
 import { PricingBreakdown } from "../approval/PricingBreakdown";
 import { SignatureImage } from "../signature/SignatureImage";
 import { SyncNotice } from "../SyncNotice";
-import type { Ticket } from "../ticket";
+import type { LocalTicket } from "../ticket";
 import { TotalRow } from "../TotalRow";
 import { TicketSummary } from "./TicketSummary";
 
-type TicketDetailsProps = { ticket: Ticket };
+type TicketDetailsProps = { ticket: LocalTicket };
 
 /** A signed, approved, rejected or voided ticket. */
 export function TicketDetails({ ticket }: TicketDetailsProps) {
@@ -39,7 +40,7 @@ export function TicketDetails({ ticket }: TicketDetailsProps) {
           <Card>
             <SignatureImage strokes={signature.strokes} />
             <Divider />
-            <Text variant="bodyMedium">{`${ticket.signerName} · ${formatDateTime(signature.signedAt)}`}</Text>
+            <Text variant="bodyMedium">{joinLabels(ticket.signerName, formatDateTime(signature.signedAt))}</Text>
             <Text variant="caption" color="textSecondary">
               {signature.statement}
             </Text>

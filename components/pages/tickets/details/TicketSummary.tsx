@@ -6,11 +6,11 @@ import { PhotoStrip } from "@/components/pages/photos";
 
 import { LineRow } from "../lines/LineRow";
 import { useClockedTime } from "../lines/useClockedTime";
-import { getTotalCents, LINE_KINDS, type Ticket } from "../ticket";
+import { getTotalCents, LINE_KINDS, type LocalTicket } from "../ticket";
 import { TotalRow } from "../TotalRow";
 import { WorkDescription } from "./WorkDescription";
 
-type TicketSummaryProps = { ticket: Ticket };
+type TicketSummaryProps = { ticket: LocalTicket };
 
 export function TicketSummary({ ticket }: TicketSummaryProps) {
   const { t } = useTranslation();

@@ -7,13 +7,13 @@ import { useCloseEditor } from "@/components/pages/fieldRecords";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { enqueueSyncItem } from "@/services/sync";
 
-import type { Ticket } from "../ticket";
+import type { LocalTicket } from "../ticket";
 import { type MenuAction, TicketMenu } from "../TicketMenu";
 import { useTicketSharing } from "../useTicketSharing";
 
 type EditorMenuProps = SheetVisibilityProps & {
   /** The saved ticket, if the user may share and void it. */
-  ticket?: Ticket;
+  ticket?: LocalTicket;
   hasUnsavedChange: boolean;
   discardDraft: () => Promise<unknown>;
 };

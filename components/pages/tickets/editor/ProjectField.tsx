@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { SelectField } from "@/components/common";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { SelectField, toOption } from "@/components/common";
+import { useActiveProjects } from "@/services/useProjects";
 
 import type { TicketDraft } from "../ticketDrafts";
 
@@ -11,8 +11,7 @@ type ProjectFieldProps = { form: UseFormReturn<TicketDraft>; draft: TicketDraft 
 
 export function ProjectField({ form, draft: { projectId, photoIds } }: ProjectFieldProps) {
   const { t } = useTranslation();
-  const { data = [] } = useGetProjectsQuery();
-  const projects = data.filter(({ id, status }) => status === "active" || id === projectId);
+  const projects = useActiveProjects(projectId);
   const onlyProjectId = projects.length === 1 ? projects[0]?.id : undefined;
   const hasPhotos = photoIds.length > 0;
 
@@ -29,7 +28,7 @@ export function ProjectField({ form, draft: { projectId, photoIds } }: ProjectFi
       label={t("tickets.project")}
       hint={hasPhotos ? t("reports.projectFixed") : undefined}
       disabled={hasPhotos}
-      options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+      options={projects.map(toOption)}
     />
   );
 }

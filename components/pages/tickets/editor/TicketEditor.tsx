@@ -12,7 +12,7 @@ import { WorkDescription } from "../details/WorkDescription";
 import { SyncNotice } from "../SyncNotice";
 import { getTotalCents, isLocked } from "../ticket";
 import { hasUnsavedChange } from "../ticketDrafts";
-import { getTicketTitle, useTicketSubtitle } from "../ticketLabels";
+import { formatTicketTitle, useTicketSubtitle } from "../ticketLabels";
 import { TotalRow } from "../TotalRow";
 import { EditorMenu } from "./EditorMenu";
 import { LinesField } from "./LinesField";
@@ -64,7 +64,7 @@ export function TicketEditor(props: TicketEditorProps) {
 
   return (
     <ScreenContainer
-      title={isClosed ? t("tickets.title") : getTicketTitle(ticket?.number)}
+      title={isClosed ? t("tickets.title") : formatTicketTitle(ticket?.number)}
       subtitle={subtitle}
       background="surface"
       headerAction={isUnsaved || managedTicket ? menuAction : undefined}

@@ -9,7 +9,7 @@ import { useCurrentUser } from "@/services/session";
 import { enqueueSyncItem } from "@/services/sync";
 import { useToday } from "@/services/useNow";
 
-import { pickContent, type Ticket, type TicketContent, type TicketLine } from "../ticket";
+import { pickContent, type LocalTicket, type TicketContent, type TicketLine } from "../ticket";
 import {
   DRAFT_KIND,
   hasUnsavedChange,
@@ -35,7 +35,7 @@ const draftSchema = z.object({
 export type TicketFormOptions = {
   ticketId: string;
   /** Omitted for a new ticket, and for unsaved changes to one that the user can no longer read. */
-  ticket?: Ticket;
+  ticket?: LocalTicket;
   /** The preselected project of a new ticket. */
   projectId?: string;
 };

@@ -23,7 +23,7 @@ export function RecentItems<Line extends { item: string }>({ lines = [], itemTex
         // An empty row would resize the sheet while the user types.
         options={matchingOptions.length > 0 ? matchingOptions : allOptions}
         value={lines.findIndex(({ item }) => item === itemText)}
-        onChange={(index) => onSelect(lines[index]!)}
+        onChange={(index) => lines[index] && onSelect(lines[index])}
       />
     </FieldFrame>
   );

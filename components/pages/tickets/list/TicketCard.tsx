@@ -8,7 +8,7 @@ import { formatMoney } from "@/utils/format";
 import { joinLabels } from "@/utils/labels";
 
 import { getLaborHours, getTotalCents } from "../ticket";
-import { getTicketTitle } from "../ticketLabels";
+import { formatTicketTitle } from "../ticketLabels";
 import { TicketStatusChip } from "../TicketStatusChip";
 import type { ListedTicket } from "./useTicketListQuery";
 
@@ -23,7 +23,7 @@ export function TicketCard({ ticket, isToday, projectName }: TicketCardProps) {
 
   return (
     <RecordCard
-      title={getTicketTitle(ticket.number)}
+      title={formatTicketTitle(ticket.number)}
       chip={<TicketStatusChip status={ticket.status} />}
       description={ticket.description}
       projectName={projectName}

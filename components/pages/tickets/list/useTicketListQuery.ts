@@ -2,12 +2,12 @@ import { useAppSelector } from "@/services/redux/hooks";
 import { useCurrentUser } from "@/services/session";
 import { selectQueueRecords } from "@/services/sync";
 
-import { applyQueue } from "../queuedTickets";
+import { applyQueuedTickets } from "../queuedTickets";
 import { type TicketFilter, useGetRecentTicketsQuery, useGetTicketsInfiniteQuery } from "../services/api";
-import { isLocked, pickContent, type Ticket } from "../ticket";
+import { isLocked, pickContent, type LocalTicket } from "../ticket";
 import { hasUnsavedChange, selectTicketDrafts } from "../ticketDrafts";
 
-export type ListedTicket = Ticket & { isUnsaved?: boolean };
+export type ListedTicket = LocalTicket & { isUnsaved?: boolean };
 
 /** The server's pages, merged with the recent tickets, the queue and the editor's unsaved drafts. Newest first. */
 export function useTicketListQuery(filter: TicketFilter) {
@@ -19,10 +19,10 @@ export function useTicketListQuery(filter: TicketFilter) {
 
   const pagedTickets = query.currentData?.pages.flatMap((page) => page.results) ?? [];
   const serverTickets = [...pagedTickets, ...(recentQuery.data ?? [])];
-  const ticketsById: Map<string, ListedTicket> = applyQueue(serverTickets, records, userId);
+  const ticketsById: Map<string, ListedTicket> = applyQueuedTickets(serverTickets, records, userId);
   for (const { id, values, updatedAt } of drafts.filter((draft) => hasUnsavedChange(draft.values))) {
     const content = pickContent(values);
-    const ticket: Ticket = ticketsById.get(id) ?? { ...content, id, status: "draft", createdAt: updatedAt };
+    const ticket: LocalTicket = ticketsById.get(id) ?? { ...content, id, status: "draft", createdAt: updatedAt };
     ticketsById.set(id, { ...ticket, ...(isLocked(ticket) ? {} : content), isUnsaved: true });
   }
 

@@ -3,9 +3,9 @@ import { definePagedQuery, fetchAllPages } from "@/services/api/pagination";
 import type { QueryParams, RequestBody, Schemas } from "@/services/api/types";
 
 export type ClockedTime = Schemas["ClockedTime"];
-export type PricingOptions = RequestBody<"/tickets/{id}/pricing-preview", "post">;
+type PricingOptions = RequestBody<"/tickets/{id}/pricing-preview", "post">;
 export type RateClass = Schemas["RateClass"];
-export type ServerTicket = Schemas["Ticket"];
+export type Ticket = Schemas["Ticket"];
 export type TicketFilter = Pick<QueryParams<"/tickets">, "projectId" | "status">;
 export type TicketOptions = Schemas["TicketOptions"];
 export type TicketPricing = Schemas["TicketPricing"];
@@ -13,17 +13,17 @@ export type TicketPricing = Schemas["TicketPricing"];
 export const ticketsApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getTickets: builder.infiniteQuery(
-      definePagedQuery<ServerTicket, TicketFilter>({
+      definePagedQuery<Ticket, TicketFilter>({
         getRequest: (params) => ({ url: "/tickets", params }),
         providesTags: ["projects", "tickets"],
       }),
     ),
     /** Takes no argument, so the read cache never evicts it. */
-    getRecentTickets: builder.query<ServerTicket[], void>({
+    getRecentTickets: builder.query<Ticket[], void>({
       query: () => ({ url: "/tickets/recent" }),
       providesTags: ["projects", "tickets"],
     }),
-    getTicket: builder.query<ServerTicket, string>({
+    getTicket: builder.query<Ticket, string>({
       query: (ticketId) => ({ url: `/tickets/${encodeURIComponent(ticketId)}` }),
       providesTags: ["tickets"],
     }),
@@ -39,12 +39,12 @@ export const ticketsApi = baseApi.injectEndpoints({
       query: ({ id, ...data }) => ({ url: `/tickets/${id}/pricing-preview`, method: "POST", data }),
       providesTags: ["company"],
     }),
-    approveTicket: builder.mutation<ServerTicket, RequestBody<"/tickets/{id}/approve", "post"> & { id: string }>({
+    approveTicket: builder.mutation<Ticket, RequestBody<"/tickets/{id}/approve", "post"> & { id: string }>({
       query: ({ id, ...data }) => ({ url: `/tickets/${id}/approve`, method: "POST", data }),
       // A refusal can mean that a rate class has changed.
       invalidatesTags: (_ticket, error) => (error ? ["company", "tickets"] : ["tickets"]),
     }),
-    rejectTicket: builder.mutation<ServerTicket, { id: string; reason: string }>({
+    rejectTicket: builder.mutation<Ticket, { id: string; reason: string }>({
       query: ({ id, ...data }) => ({ url: `/tickets/${id}/reject`, method: "POST", data }),
       invalidatesTags: ["tickets"],
     }),

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { SectionHeading, TextField } from "@/components/common";
+import { EmailField, SectionHeading, TextField } from "@/components/common";
 import { FormScreen } from "@/components/layout";
 import { allowEmptyText } from "@/services/formSchemas";
 import { useAppDispatch } from "@/services/redux/hooks";
@@ -13,7 +13,7 @@ import type { Strokes } from "@/services/signature";
 import { enqueueSyncItem } from "@/services/sync";
 
 import { TicketSummary } from "../details/TicketSummary";
-import { getTotalCents, type Ticket } from "../ticket";
+import { getTotalCents, type LocalTicket } from "../ticket";
 import { useTicketSubtitle } from "../ticketLabels";
 import { SignatureStep } from "./SignatureStep";
 
@@ -24,7 +24,7 @@ const signerSchema = z.object({
 
 type Signer = z.output<typeof signerSchema>;
 
-type SignatureFormProps = { ticket: Ticket };
+type SignatureFormProps = { ticket: LocalTicket };
 
 /** The signer reads the ticket and types a name, then signs on a screen of its own that does not scroll. */
 export function SignatureForm(props: SignatureFormProps) {
@@ -76,14 +76,7 @@ export function SignatureForm(props: SignatureFormProps) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField
-        control={form.control}
-        name="signerEmail"
-        label={t("tickets.signature.email")}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={form.control} name="signerEmail" label={t("tickets.signature.email")} />
     </FormScreen>
   );
 }
