@@ -17,19 +17,23 @@ from timekeeping.services.corrections import edit_entry
 def seed_exports(demo: DemoCompany) -> None:
     """Export the approved weeks, with corrections in between and one failed delivery. Last week is left to export."""
     with time_machine.travel(demo.now):
-        first_week, second_week = (demo.company.get_current_week_start() - timedelta(weeks=age) for age in (3, 2))
+        current_week = demo.company.get_current_week_start()
+    first_week, second_week, third_week = (current_week - timedelta(weeks=age) for age in (4, 3, 2))
     update_integration(actor=demo.admin, target=Target.PAYROLL, format=Format.GUSTO, format_settings={})
 
     with _travel_to_morning_after(demo, first_week):
-        for target in (Target.PAYROLL, Target.PM):
-            _export_week(demo, target, first_week)
-        _correct_clock_out(demo, "Sam", first_week, timedelta(minutes=-45), "Left early for a dentist appointment")
+        _export_week(demo, Target.PAYROLL, first_week)
 
     with _travel_to_morning_after(demo, second_week):
-        for target in (Target.PAYROLL, Target.ACCOUNTING):
+        for target in (Target.PAYROLL, Target.PM):
             _export_week(demo, target, second_week)
-        _correct_clock_out(demo, "Iris", second_week, timedelta(minutes=50), "Stayed to cover the lumber before rain")
-        _fail_job_cost_delivery(demo, second_week)
+        _correct_clock_out(demo, "Sam", second_week, timedelta(minutes=-45), "Left early for a dentist appointment")
+
+    with _travel_to_morning_after(demo, third_week):
+        for target in (Target.PAYROLL, Target.ACCOUNTING):
+            _export_week(demo, target, third_week)
+        _correct_clock_out(demo, "Iris", third_week, timedelta(minutes=50), "Stayed to cover the lumber before rain")
+        _fail_job_cost_delivery(demo, third_week)
 
 
 def _travel_to_morning_after(demo: DemoCompany, week_start: date) -> time_machine.travel:

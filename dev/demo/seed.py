@@ -1,4 +1,5 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
 import time_machine
 from django.db import transaction
@@ -21,6 +22,9 @@ from dev.demo.timesheets import seed_timesheets
 from onboarding.services.companies import create_company
 
 COMPANY_AGE = timedelta(weeks=6)
+WORKING_HOURS = range(9, 16)
+# In order of preference. At any instant, the local hour of at least one is in WORKING_HOURS.
+TIME_ZONES = ["America/Denver", "America/New_York", "Pacific/Honolulu", "Pacific/Guam", "Europe/London", "Asia/Dubai"]
 
 # Each step can use the records of the steps before it.
 STEPS = [
@@ -48,7 +52,7 @@ def seed_demo_company() -> None:
     with time_machine.travel(now - COMPANY_AGE):
         admin = User.objects.create(email="jo@ridgeline.example", first_name="Jo", last_name="Marsh")
         company = create_company(
-            actor=admin, name="Ridgeline Builders", time_zone="America/Denver", limits=OvertimeLimits()
+            actor=admin, name="Ridgeline Builders", time_zone=_choose_time_zone(now), limits=OvertimeLimits()
         )
         demo = DemoCompany(company=company, now=now, users_by_first_name={admin.first_name: admin})
         for run_step in STEPS:
@@ -56,3 +60,8 @@ def seed_demo_company() -> None:
 
     # Nothing is subscribed yet, so the commit skips the thousands of change notifications.
     redis_breaker.open()
+
+
+def _choose_time_zone(now: datetime) -> str:
+    """Return a zone in which the day shift is on site at `now`."""
+    return next(zone for zone in TIME_ZONES if now.astimezone(ZoneInfo(zone)).hour in WORKING_HOURS)

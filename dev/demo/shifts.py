@@ -10,14 +10,11 @@ from dev.demo.company import DemoCompany
 from dev.demo.phone import DemoPhone
 from timekeeping.alert_checks.late import check_late_clock_ins
 from timekeeping.alert_checks.tasks import check_all_alerts
+from timekeeping.calendar import get_local_date
 from timekeeping.services.auto_close import auto_close_overdue_entries
 
-PREVIOUS_WEEK_COUNT = 3
+PREVIOUS_WEEK_COUNT = 4
 SHIFT_START = time(7)
-# Between these times the crew on site is the day shift. At any other time it is a shift that has just begun.
-DAY_SHIFT_ARRIVED = time(7, 30)
-DAY_SHIFT_ENDED = time(18, 30)
-OFF_HOURS_SHIFT_AGE = timedelta(minutes=90)
 
 
 @dataclass(frozen=True)
@@ -73,10 +70,9 @@ def seed_shifts(demo: DemoCompany) -> None:
 
 
 def _list_complete_workdays(demo: DemoCompany) -> list[date]:
-    local_now = demo.now.astimezone(demo.company.zone_info)
-    first_day = demo.company.get_week_start(local_now.date()) - timedelta(weeks=PREVIOUS_WEEK_COUNT)
-    last_day = local_now.date() if local_now.time() >= DAY_SHIFT_ENDED else local_now.date() - timedelta(days=1)
-    days = [first_day + timedelta(days=offset) for offset in range((last_day - first_day).days + 1)]
+    today = get_local_date(demo.company, demo.now)
+    first_day = demo.company.get_week_start(today) - timedelta(weeks=PREVIOUS_WEEK_COUNT)
+    days = [first_day + timedelta(days=offset) for offset in range((today - first_day).days)]
     return [day for day in days if day.isoweekday() <= Weekday.FRIDAY]
 
 
@@ -115,9 +111,7 @@ def _send_shift(demo: DemoCompany, phone: DemoPhone, shift: Shift, start: dateti
 
 
 def _send_current_shift(demo: DemoCompany, phones: dict[str, DemoPhone]) -> None:
-    local_now = demo.now.astimezone(demo.company.zone_info)
-    is_day_shift = DAY_SHIFT_ARRIVED <= local_now.time() < DAY_SHIFT_ENDED
-    start = _get_shift_start(demo, local_now.date()) if is_day_shift else demo.now - OFF_HOURS_SHIFT_AGE
+    start = _get_shift_start(demo, get_local_date(demo.company, demo.now))
     project = demo.projects_by_code["OAK"]
     attempted_at = start - timedelta(minutes=12)
 
