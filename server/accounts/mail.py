@@ -1,10 +1,14 @@
 from enum import StrEnum
+from urllib.parse import urljoin
 
+from django.conf import settings
 from django.core.mail import send_mail
+from django.urls import reverse
 from django.utils import translation
 from django.utils.translation import gettext as _
 
 from accounts.models import User
+from accounts.roles import Role
 from common.text import convert_to_single_line
 
 
@@ -37,5 +41,13 @@ def send_invitation_mail(user: User) -> None:
             _("Hi %(name)s,") % values,
             _("%(company)s uses Hourbeam for clocking in, site photos and field reports.") % values,
             _("Install the Hourbeam app and sign in with %(email)s. You do not need a password.") % values,
+            _describe_next_step(user),
         ]
     send_mail(subject, "\n\n".join(paragraphs), None, [str(user.email)])
+
+
+def _describe_next_step(user: User) -> str:
+    if user.has_role(Role.PM):
+        url = urljoin(settings.PUBLIC_URL, reverse("today:index"))
+        return _("To approve hours and tickets on a computer, sign in with the same address at %(url)s") % {"url": url}
+    return _("Before your first shift, set up your face check in the app. It takes three selfies and needs signal.")

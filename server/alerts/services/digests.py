@@ -1,10 +1,13 @@
 import logging
 from datetime import timedelta
 from smtplib import SMTPDataError, SMTPRecipientsRefused
+from urllib.parse import urljoin
 
+from django.conf import settings
 from django.core.mail import send_mail
 from django.db import transaction
 from django.template.loader import render_to_string
+from django.urls import reverse
 from django.utils import timezone, translation
 
 from accounts.models import User
@@ -63,6 +66,7 @@ def _send_digest_email(recipient: User, listed_alerts: list[Alert], alert_count:
             "company_name": company.name,
             "lines": [(alert.occurred_at, format_alert_message(alert)) for alert in listed_alerts],
             "unlisted_count": alert_count - len(listed_alerts),
+            "alerts_url": urljoin(settings.PUBLIC_URL, reverse("alerts:index")),
         }
         body = render_to_string("alerts/digest.txt", context)
     send_mail(subject % {"count": alert_count}, body, from_email=None, recipient_list=[str(recipient.email)])

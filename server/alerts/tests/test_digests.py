@@ -44,6 +44,14 @@ def test_digests_are_at_least_five_minutes_apart(mailoutbox, time_machine, worke
     assert len(mailoutbox) == expected_count
 
 
+def test_a_digest_links_to_the_alerts_page(mailoutbox, settings):
+    settings.PUBLIC_URL = "https://time.example.com"
+
+    send_digests()
+
+    assert "https://time.example.com/office/alerts/" in mailoutbox[0].body
+
+
 def test_an_alert_is_emailed_once(mailoutbox, time_machine):
     send_digests()
     time_machine.shift(timedelta(minutes=10))

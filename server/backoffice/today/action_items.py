@@ -1,11 +1,12 @@
 """The rows of "Needs you": the oldest few records of each kind that wait for a decision."""
 
 from collections.abc import Callable
+from datetime import timedelta
 from typing import Any, NamedTuple
 
 from django.urls import reverse
 from django.utils.translation import gettext as _
-from django.utils.translation import pgettext
+from django.utils.translation import ngettext, pgettext
 
 from accounts.models import User
 from accounts.querysets import CompanyQuerySet
@@ -19,6 +20,7 @@ from nail_reports.models import NailIssue
 from sync.models import SyncItem
 from tickets.models import Ticket
 from timekeeping.models import BLOCKING_FLAGS, CorrectionRequest, TimeEntry
+from timekeeping.services.timesheets import count_users_awaiting_approval
 
 MAX_ITEMS_PER_KIND = 2
 
@@ -57,13 +59,31 @@ def list_action_items(actor: User) -> tuple[list[ActionItem], list[OverflowLink]
         url = reverse("people:index", query={"status": "duplicate_face"})
         kinds.append((users, _describe_duplicate_face, _("Duplicate faces"), url))
 
-    items, links = [], []
+    items, links = _list_approval_items(actor), []
     for records, describe_record, label, url in kinds:
         company_records = records.filter_by_user_access(actor)
         items += [describe_record(record) for record in company_records[:MAX_ITEMS_PER_KIND]]
         if (record_count := company_records.count()) > MAX_ITEMS_PER_KIND:
             links.append(OverflowLink(label, record_count, url))
     return items, links
+
+
+def _list_approval_items(actor: User) -> list[ActionItem]:
+    """Return one row for the previous week, or none once its closed entries are approved."""
+    week_start = actor.get_company().get_current_week_start() - timedelta(weeks=1)
+    user_count = count_users_awaiting_approval(actor=actor, week_start=week_start)
+    if user_count == 0:
+        return []
+    summary = ngettext("%(count)d timesheet is not approved", "%(count)d timesheets are not approved", user_count)
+    item = ActionItem(
+        icon="calendar-week",
+        tone="primary",
+        title=_("Approve last week's hours for payroll"),
+        details=[summary % {"count": user_count}],
+        url=reverse("timesheets:index", query={"week": week_start}),
+        action=_("Open last week"),
+    )
+    return [item]
 
 
 def _describe_entry(entry: TimeEntry) -> ActionItem:

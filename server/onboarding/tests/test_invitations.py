@@ -21,6 +21,18 @@ def test_invitation_is_mailed_in_the_language_of_the_invited_user(invite_user, m
     assert (message.to, message.subject) == (["luis@example.com"], "Test Build Co te invitó a Hourbeam")
 
 
+@pytest.mark.parametrize(
+    ("role", "expected_text"), [("foreman", "set up your face check"), ("pm", "https://time.example.com/office/")]
+)
+def test_invitation_names_the_next_step_for_the_role(invite_user, mailoutbox, settings, role, expected_text):
+    settings.PUBLIC_URL = "https://time.example.com"
+    invite_user(email="luis@example.com", role=role)
+
+    send_pending_invitations()
+
+    assert expected_text in mailoutbox[0].body
+
+
 def test_several_users_can_have_no_email(invite_user):
     responses = [invite_user(), invite_user(email=""), invite_user(email=None)]
 

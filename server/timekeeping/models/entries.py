@@ -58,6 +58,9 @@ class TimeEntryQuerySet(CrewRecordQuerySet["TimeEntry"]):
     def filter_needing_review(self) -> Self:
         return self.filter(NEEDS_REVIEW_CONDITION)
 
+    def filter_awaiting_approval(self) -> Self:
+        return self.filter(status__in=[TimeEntry.Status.CLOSED, TimeEntry.Status.EDITED])
+
     def select_labels(self) -> Self:
         return self.select_related("user", "project", "cost_code")
 

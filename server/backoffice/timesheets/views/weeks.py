@@ -47,6 +47,10 @@ def show_timesheets(request: HttpRequest) -> HttpResponse:
         "day_totals": [sum_minutes(days) for days in zip(*(row.days for row in rows), strict=True)],
         "has_double_time": totals.double_time_minutes > 0,
     }
+    if week_start == actor.get_company().get_current_week_start():
+        context["last_week_unapproved_count"] = timesheets.count_users_awaiting_approval(
+            actor=actor, week_start=week_start - timedelta(weeks=1)
+        )
     return render(request, "timesheets/index.html", context)
 
 

@@ -39,6 +39,15 @@
   </form>
 
   <div id="results" class="stack" data-live="timeEntries users">
+    {% if last_week_unapproved_count %}
+      <p class="notice tone-warning screen-only">
+        {% icon "calendar-week" %}
+        <span>
+          {% blocktranslate count count=last_week_unapproved_count %}{{ count }} timesheet from last week is not approved.{% plural %}{{ count }} timesheets from last week are not approved.{% endblocktranslate %}
+          <a href="?week={{ previous_week_start.isoformat }}">{% translate "Open last week" %}</a>
+        </span>
+      </p>
+    {% endif %}
     {% if form.cleaned_data.project %}
       <p class="notice tone-primary">{% icon "circle-info" %}{% translate "These are the people on this project. Their hours and approvals cover every project, because overtime does." %}</p>
     {% endif %}
