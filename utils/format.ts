@@ -80,8 +80,9 @@ export function createDateFormatter(language: string, timeZone: string) {
     formatDate: createPatternFormatter(patterns.medium),
     /** "Thu, Oct 8" */
     formatWeekdayDate: createPatternFormatter(patterns.weekday),
-    /** "Thursday, October 8" */
-    formatLongDate: createPatternFormatter(patterns.long),
+    /** "Thursday, October 8". Capitalized in Spanish too, since it starts a line. */
+    formatLongDate: (value: Instant | CalendarDate) =>
+      createPatternFormatter(patterns.long)(value).replace(/^./, (initial) => initial.toUpperCase()),
     /** "Thu" */
     formatWeekday: createPatternFormatter("EEE"),
     /** "T" */

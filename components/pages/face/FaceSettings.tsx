@@ -64,7 +64,7 @@ export function FaceSettings({ onEnroll }: FaceSettingsProps) {
         />
         {isEnrolled && (
           <ListRow
-            icon="trash-can"
+            icon="trash"
             tone="danger"
             title={t("face.settings.withdraw")}
             onPress={() => setIsConfirmingWithdrawal(true)}

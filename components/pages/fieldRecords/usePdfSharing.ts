@@ -19,7 +19,7 @@ export function usePdfSharing({ url, title }: { url: string; title: string }) {
   }
 
   const shareAction: Action = {
-    icon: "share-from-square",
+    icon: "share-nodes",
     label: t("reports.sharePdf"),
     onPress: sharePdf,
   };

@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/common";
 import { PaginatedList, ScreenContainer } from "@/components/layout";
-import { useDateFormatter } from "@/services/useDateFormatter";
+import { useDayHeadingFormatter } from "@/services/useDayHeadingFormatter";
 
 import { ExportRow } from "./ExportRow";
 import { useGetExportsInfiniteQuery } from "./services/api";
 
 export function ExportList() {
   const { t } = useTranslation();
-  const { formatLongDate } = useDateFormatter();
+  const formatDayHeading = useDayHeadingFormatter();
   const query = useGetExportsInfiniteQuery();
 
   return (
@@ -17,7 +17,7 @@ export function ExportList() {
       <PaginatedList
         query={query}
         getKey={({ id }) => id}
-        getSectionTitle={({ createdAt }) => formatLongDate(createdAt)}
+        getSectionTitle={({ createdAt }) => formatDayHeading(createdAt)}
         renderItem={(record) => <ExportRow record={record} />}
         emptyState={
           <EmptyState icon="plug" title={t("integrations.empty.title")} message={t("integrations.empty.message")} />

@@ -43,7 +43,7 @@ const ITEM_ICONS: Partial<Record<SyncItem["type"], IconName>> = {
   ticket_sign: "file-signature",
   nail_report_save: "hammer",
   nail_report_submit: "hammer",
-  nail_report_delete: "trash-can",
+  nail_report_delete: "trash",
   nail_issue_resolve: "clipboard-check",
 };
 

@@ -83,7 +83,7 @@ export function ReportForm({ reportId, defaultValues, projects, rejectionCode }:
       title={t("nailReports.title")}
       subtitle={projects.find(({ id }) => id === projectId)?.name}
       headerAction={{
-        icon: "trash-can",
+        icon: "trash",
         label: t("nailReports.editor.deletion.action"),
         onPress: () => setConfirmation({ type: "delete" }),
       }}

@@ -44,7 +44,7 @@ export function ReviewLists({ counts, onOpenWeek }: ReviewListsProps) {
       <FilterChips
         options={categories.map(({ name, countName }) => ({
           value: name,
-          label: `${t(`timesheets.review.categories.${name}`)} ${counts[countName]}`,
+          label: `${t(`timesheets.review.categories.${name}`)} (${counts[countName]})`,
         }))}
         value={category.name}
         onChange={setSelectedName}
