@@ -24,8 +24,8 @@ test("a bar of the web chart opens its week by keyboard", async ({ company, open
   await expect(bars.nth(12)).toBeVisible();
   await expectAccessiblePage(page);
 
-  await page.getByRole("link", { name: /: 8 h 3 min, with/ }).press("Enter");
-  await expect(page.getByRole("row", { name: "Ana Reyes" })).toContainText("8 h 3 min");
+  await page.getByRole("link", { name: /: 8 h 03 m, with/ }).press("Enter");
+  await expect(page.getByRole("row", { name: "Ana Reyes" })).toContainText("8 h 03 m");
   await expectAccessiblePage(page);
 
   await page.getByRole("main").getByRole("link", { name: "Analytics" }).press("Enter");

@@ -10,7 +10,7 @@ test("each day's log holds that day's records and prints without the navigation"
   await expect(page.getByRole("link", { name: "Wide spacing" })).toBeVisible();
 
   await page.getByRole("link", { name: "Previous day" }).press("Enter");
-  await expect(page.getByRole("row", { name: "Ana Reyes" })).toContainText("8 h 3 min");
+  await expect(page.getByRole("row", { name: "Ana Reyes" })).toContainText("8 h 03 m");
   await expectAccessiblePage(page);
 
   await page.emulateMedia({ media: "print" });

@@ -6,7 +6,7 @@ test("a signed ticket is priced, approved and emailed by keyboard", async ({ com
   await getData(company.admin.api.POST("/rate-classes", { body: { name: "Carpenter", hourlyRateCents: 6800 } }));
   const ticketId = await sendSignedTicket(company.admin, project.id, worker, getPastDate(1));
   const page = await openOffice(company.admin, `/office/tickets/${ticketId}/`);
-  await expect(page.getByRole("row", { name: "Ana Reyes" })).toContainText("8 h 3 min that day");
+  await expect(page.getByRole("row", { name: "Ana Reyes" })).toContainText("8 h 03 m that day");
   await expectAccessiblePage(page);
 
   await page.getByRole("button", { name: "Price and approve" }).press("Enter");

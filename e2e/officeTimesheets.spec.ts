@@ -39,7 +39,7 @@ test("a manager adds a shift with a meal", async ({ company, openOffice }) => {
   await page.keyboard.type("Phone was dead");
   await dialog.getByRole("button", { name: "Save" }).press("Enter");
 
-  await expect(page.getByRole("status")).toHaveText("Added 8 h 30 min for Ana Reyes");
+  await expect(page.getByRole("status")).toHaveText("Added 8 h 30 m for Ana Reyes");
   await expect(page.getByRole("row", { name: worker.name })).toContainText("8.50");
 });
 
@@ -95,7 +95,7 @@ test("removing a break from an entry pays its minutes", async ({ company, openOf
   await page.getByRole("button", { name: "Remove break" }).click();
   await page.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByText("8 h 30 min (was 8 h)")).toBeVisible();
+  await expect(page.getByText("8 h 30 m (was 8 h)")).toBeVisible();
   await expectAccessiblePage(page);
 });
 

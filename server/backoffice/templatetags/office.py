@@ -118,11 +118,11 @@ def format_initials(person: User) -> str:
 
 @register.filter(name="duration")
 def format_duration(minutes: int) -> str:
-    """Format 510 as 8 h 30 min."""
+    """Format 510 as 8 h 30 m."""
     hours, remainder = divmod(minutes, 60)
     if hours == 0:
         return f"{remainder} min"
-    return f"{hours:,} h {remainder} min" if remainder else f"{hours:,} h"
+    return f"{hours:,} h {remainder:02} m" if remainder else f"{hours:,} h"
 
 
 @register.filter(name="clock_time")

@@ -50,7 +50,7 @@ def test_the_filter_selects_the_project_and_the_period(pm_browser, company, work
     other_project = ProjectFactory(company=company, name="Quarry Road")
     create_entry(worker, other_project, "07:00", "09:03", "2026-08-03")
 
-    assert "Hours by week 2 h 3 min" in get_text(pm_browser.get(URL, {"project": other_project.id, "days": 90}))
+    assert "Hours by week 2 h 03 m" in get_text(pm_browser.get(URL, {"project": other_project.id, "days": 90}))
     assert "No hours in this period" in get_text(pm_browser.get(URL, {"project": other_project.id, "days": 30}))
 
 
@@ -77,8 +77,8 @@ def test_a_weeks_rows_add_up_to_its_bar(pm_browser, worker, foreman, project):
 
     text = get_text(pm_browser.get(f"{URL}{project.id}/hours/", {"week": "2026-10-05"}))
 
-    assert "Oct 8: 16 h 3 min" in get_text(pm_browser.get(URL))
-    assert "Everyone 16 h 3 min" in text
+    assert "Oct 8: 16 h 03 m" in get_text(pm_browser.get(URL))
+    assert "Everyone 16 h 03 m" in text
 
 
 def test_a_cost_code_name_stays_text(pm_browser, company, worker, project):

@@ -39,7 +39,7 @@ def test_break_of_an_overnight_shift_can_be_after_midnight(submit_editor):
         in_date="2026-10-04", in_time="22:00", out_date=MONDAY, out_time="06:00", breaks=[("23:45", "00:15")]
     )
 
-    assert get_toast(response) == "Added 7 h 30 min for Ana Reyes"
+    assert get_toast(response) == "Added 7 h 30 m for Ana Reyes"
 
 
 @pytest.mark.parametrize(
@@ -108,7 +108,7 @@ def test_history_shows_an_edit_with_its_reason_as_text(pm_browser, submit_editor
     text = get_text(pm_browser.get(f"{URL}{entry.id}/"))
 
     assert "Edited by Priya Nair Oct 5, 2026, 6:00 PM <b>Stayed late</b>" in text
-    assert "Clock-out Mon, Oct 5, 3:30 PM (was Mon, Oct 5, 3:00 PM) Hours 8 h 30 min (was 8 h)" in text
+    assert "Clock-out Mon, Oct 5, 3:30 PM (was Mon, Oct 5, 3:00 PM) Hours 8 h 30 m (was 8 h)" in text
 
 
 def test_concurrent_edit_shows_the_current_values_and_keeps_the_input(submit_editor, entry):
