@@ -25,6 +25,7 @@ export function ProjectFilterScreen({
   const project = useProject(projectId);
   const projectOptions = useActiveProjects().map(toOption);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = () => setIsPickerVisible(true);
   const allProjectsOption = { value: null, label: t("common.allProjects") };
 
   return (
@@ -34,8 +35,9 @@ export function ProjectFilterScreen({
       headerAction={{
         icon: "chevron-down",
         label: t("common.filterByProject"),
-        onPress: () => setIsPickerVisible(true),
+        onPress: openPicker,
       }}
+      onTitlePress={openPicker}
     >
       {children}
       <OptionSheet<string | null>

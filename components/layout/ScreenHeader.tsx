@@ -1,6 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { IconButton, type IconButtonProps, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -9,6 +9,8 @@ export type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
   headerAction?: IconButtonProps;
+  /** Extends the touch target of `headerAction`; screen readers use that button. */
+  onTitlePress?: () => void;
   backIcon?: "arrow-left" | "xmark";
   /** Replaces the navigator's back action, for a screen that is shown in a modal. */
   onBack?: () => void;
@@ -18,6 +20,7 @@ export function ScreenHeader({
   title,
   subtitle,
   headerAction,
+  onTitlePress,
   backIcon = "arrow-left",
   onBack,
   isDark,
@@ -40,7 +43,7 @@ export function ScreenHeader({
           />
         )}
       </View>
-      <View style={styles.titles}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onTitlePress} style={styles.titles}>
         <Text
           role="heading"
           variant="heading"
@@ -62,7 +65,7 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         )}
-      </View>
+      </Pressable>
       <View style={styles.buttonSlot}>{headerAction && <IconButton color={iconColor} {...headerAction} />}</View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { minutesInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, ProgressBar, StatusChip, Text, Touchable } from "@/components/common";
 import { findOpenBreak, type LocalEntry, useTimesheet } from "@/components/pages/hours";
@@ -14,6 +14,9 @@ import { getWeekStart, toCalendarDate } from "@/utils/calendar";
 import { formatDuration } from "@/utils/format";
 
 import { describeOpenEntry, describeTimeOff } from "./statusLine";
+
+/** Below this window height the card shrinks, to keep the location row above the clock button. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 const STATUS_APPEARANCES = {
   off: { tone: "neutral" },
@@ -34,6 +37,7 @@ export function TodayCard({ entries, openEntry, lastEntry, nextProject }: TodayC
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const { timeZone, weekStartDay } = useCompany();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const nowMs = useNow();
   const today = toCalendarDate(nowMs, timeZone);
   const { days, workedMinutes, weeklyLimitMinutes } = useTimesheet(entries, getWeekStart(today, weekStartDay));
@@ -46,7 +50,7 @@ export function TodayCard({ entries, openEntry, lastEntry, nextProject }: TodayC
   });
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.row}>
         <Text color="onPrimarySecondary">{t("clock.today")}</Text>
         <StatusChip label={t(`clock.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />
@@ -95,6 +99,7 @@ function getClockStatus(openEntry: LocalEntry | undefined): keyof typeof STATUS_
 
 const styles = StyleSheet.create({
   card: { padding: theme.spacing.xl, borderRadius: theme.radii.summaryCard, backgroundColor: theme.colors.primary },
+  compactCard: { paddingVertical: theme.spacing.md },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

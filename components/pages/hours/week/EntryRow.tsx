@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { ListRow, StatusChip } from "@/components/common";
 import { useDateFormatter } from "@/services/useDateFormatter";
@@ -8,6 +9,9 @@ import { calculateWorkedMinutes, countMinutes, getEntryEndMs } from "@/utils/wor
 import { formatTimeRange, getDisplayStatus, getStatusChipProps } from "../entryLabels";
 import type { LocalEntry } from "../localEntries";
 import { WorkedDuration } from "../WorkedDuration";
+
+/** Below this window width the time range does not fit beside the duration. */
+const STACKED_WINDOW_WIDTH = 360;
 
 type EntryRowProps = {
   entry: LocalEntry;
@@ -18,6 +22,7 @@ export function EntryRow({ entry, nowMs }: EntryRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
+  const { width } = useWindowDimensions();
   const { projectName } = entry;
   const status = getDisplayStatus(entry);
   const mealMinutes = countMinutes(entry.inAt, getEntryEndMs(entry, nowMs)) - calculateWorkedMinutes(entry, nowMs);
@@ -32,6 +37,7 @@ export function EntryRow({ entry, nowMs }: EntryRowProps) {
           {status !== "closed" && <StatusChip {...getStatusChipProps(status)} />}
         </>
       }
+      isTrailingStacked={width < STACKED_WINDOW_WIDTH}
       chevron="none"
       onPress={() => navigation.navigate("TimeEntry", { entryId: entry.id })}
     />
