@@ -32,8 +32,7 @@ test("cost codes", async ({ openDemoApp, saveScreenshot }) => {
   await saveScreenshot(page, "cost-code-editor");
 });
 
-test("no cost codes", async ({ company, language, openApp, saveScreenshot, t }) => {
-  await company.admin.api.PATCH("/me", { body: { language } });
+test("no cost codes", async ({ company, openApp, saveScreenshot, t }) => {
   const { page } = await openApp(company.admin, "/company/cost-codes");
   await expect(page.getByText(t("company.costCodes.emptyTitle"))).toBeVisible();
   await saveScreenshot(page, "cost-codes-empty");

@@ -1,4 +1,4 @@
-import { createFixNearSite, getData } from "../support";
+import { createFixNearSite } from "../support";
 import { expect, test } from "../support/screenshots";
 
 test("crew status and Record time", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -66,8 +66,7 @@ test("crew breaks", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "break-end");
 });
 
-test("empty and error states", async ({ company, language, openApp, saveScreenshot, t }) => {
-  await getData(company.admin.api.PATCH("/me", { body: { language } }));
+test("empty and error states", async ({ company, openApp, saveScreenshot, t }) => {
   const { page, launchAt } = await openApp(company.admin, "/crew");
   await expect(page.getByText(t("crew.noProject.title"))).toBeVisible();
   await saveScreenshot(page, "no-project");

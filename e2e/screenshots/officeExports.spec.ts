@@ -1,9 +1,9 @@
 import { expectAccessiblePage } from "../support";
-import { getLastWeekStart } from "../support/clock";
-import { expect, test } from "../support/screenshots";
+import { expect, showPreviousWeek, test } from "../support/screenshots";
 
 test("payroll", async ({ openDemoOffice, saveScreenshot }) => {
-  const page = await openDemoOffice("admin", `/office/timesheets/?week=${getLastWeekStart()}`);
+  const page = await openDemoOffice("admin", "/office/timesheets/");
+  await showPreviousWeek(page);
   for (const checkbox of (await page.locator("[name=entry_ids]").all()).slice(2)) {
     await checkbox.check();
   }

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { getLastWeekStart } from "../support/clock";
-import { expect, test } from "../support/screenshots";
+import { createAssignedWorker, getLastWeekShift } from "../support/clock";
+import { expect, showPreviousWeek, test } from "../support/screenshots";
 
 const PATHS = {
   today: "/office/",
@@ -44,7 +44,8 @@ test("pages of a new company", async ({ company, openOffice, saveScreenshot }) =
 });
 
 test("time card and entry", async ({ openDemoOffice, saveScreenshot }) => {
-  const page = await openDemoOffice("pm", `${PATHS.timesheets}?week=${getLastWeekStart()}`);
+  const page = await openDemoOffice("pm", PATHS.timesheets);
+  await showPreviousWeek(page);
   await page.locator("#select-all").check();
   await saveScreenshot(page, "timesheets-selected");
 
@@ -71,7 +72,7 @@ test("time card and entry", async ({ openDemoOffice, saveScreenshot }) => {
   await saveScreenshot(page, "entry-offline");
 });
 
-test("concurrent edit and repeated time", async ({ openDemoOffice, saveScreenshot }) => {
+test("concurrent edit", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("pm", PATHS.review);
   const otherPage = await openDemoOffice("admin", PATHS.review);
   await page.locator('[hx-get$="/edit/"]').last().click();
@@ -82,7 +83,18 @@ test("concurrent edit and repeated time", async ({ openDemoOffice, saveScreensho
   await page.locator("#id_in_time").press("Enter");
   await expect(page.getByRole("alert")).toBeVisible();
   await saveScreenshot(page, "editor-conflict");
+});
 
+test("repeated time", async ({ company, openOffice, saveScreenshot }) => {
+  const { worker, project } = await createAssignedWorker(company);
+  const entry = await company.createEntry({
+    userId: worker.id,
+    projectId: project.id,
+    ...getLastWeekShift(0, "15:30"),
+  });
+  const page = await openOffice(company.admin, `${PATHS.timesheets}entries/${entry.id}/`);
+  await page.locator('[hx-get$="/edit/"]').click();
+  await page.locator("#id_edit_reason").fill("Worked the night pour");
   await page.locator("#id_in_date").fill("2023-11-05");
   await page.locator("#id_in_time").fill("01:30");
   await submitInvalidDialog(page);

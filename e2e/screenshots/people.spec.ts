@@ -49,8 +49,7 @@ test("person", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "deactivated");
 });
 
-test("duplicate face", async ({ company, language, openApp, saveScreenshot, t }) => {
-  await company.admin.api.PATCH("/me", { body: { language } });
+test("duplicate face", async ({ company, openApp, saveScreenshot, t }) => {
   await company.createUser({ face: "collins" });
   await company.createUser({ face: "collins", firstName: "María de los Ángeles", lastName: "Hernández Villanueva" });
   const { page } = await openApp(company.admin, "/people");

@@ -1,7 +1,6 @@
 import { expect, test } from "../support/screenshots";
 
-test("first project", async ({ company, language, openApp, saveScreenshot, t }) => {
-  await company.admin.api.PATCH("/me", { body: { language } });
+test("first project", async ({ company, openApp, saveScreenshot, t }) => {
   const { page, device } = await openApp(company.admin, "/projects");
   await expect(page.getByText(t("projects.empty.title"))).toBeVisible();
   await saveScreenshot(page, "empty");

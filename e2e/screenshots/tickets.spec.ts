@@ -136,8 +136,7 @@ test("worker", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "details-denied");
 });
 
-test("list without data", async ({ company, openApp, language, saveScreenshot, t }) => {
-  await company.admin.api.PATCH("/me", { body: { language } });
+test("list without data", async ({ company, openApp, saveScreenshot, t }) => {
   const { page } = await openApp(company.admin, LIST_PATH);
   await expect(page.getByText(t("tickets.list.empty.foreman.title"))).toBeVisible();
   await saveScreenshot(page, "list-empty");

@@ -44,7 +44,7 @@ test("people by week", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "week-person");
 });
 
-test("the editor", async ({ company, language, openApp, saveScreenshot, t }) => {
+test("the editor", async ({ company, openApp, saveScreenshot, t }) => {
   const { worker, project } = await createAssignedWorker(company);
   // Daylight saving ends during this shift.
   const entry = await company.createEntry({
@@ -54,7 +54,6 @@ test("the editor", async ({ company, language, openApp, saveScreenshot, t }) => 
     outAt: "2025-11-02T06:00:00-07:00",
     breaks: [{ start: "2025-11-02T03:00:00-07:00", end: "2025-11-02T03:30:00-07:00" }],
   });
-  await getData(company.admin.api.PATCH("/me", { body: { language } }));
   const { page, launchAt } = await openApp(company.admin, "/timesheets");
   const saveButton = page.getByRole("button", { name: t("common.save") });
   await expect(page.getByText(t("timesheets.review.emptyTitle"))).toBeVisible();

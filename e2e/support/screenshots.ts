@@ -11,16 +11,23 @@ import type { Role } from "@/services/api/types";
 import type { Language } from "@/services/i18n";
 
 import { type ApiClient, createApiClient, getData } from "./api";
-import { DATABASE_DUMP_PATH, DATABASE_URL, ROOT_DIRECTORY } from "./environment";
+import { DATABASE_DUMP_PATH, DATABASE_URL, PREVIEW_URL, ROOT_DIRECTORY } from "./environment";
 import { test as baseTest } from "./fixtures";
 import { clearInbox } from "./mail";
 import { MIN_OFFICE_WIDTH, OFFICE_VIEWPORT } from "./office";
 import type { App } from "./preview";
+import { findScreenViolations } from "./screenAudit";
 
 export { expect };
 
 // Reanimated animates from JavaScript, which Playwright can neither disable nor await.
 const ANIMATION_DURATION_MS = 600;
+
+/** Follows the "Previous week" link of the web platform, in any language. */
+export async function showPreviousWeek(page: Page): Promise<void> {
+  await page.locator('.icon-button[href*="week="]').first().click();
+  await page.waitForURL(/week=/);
+}
 
 interface Fixtures {
   demoDatabase: void;
@@ -31,7 +38,7 @@ interface Fixtures {
   openDemoApp: (role: Role, path?: string) => Promise<App & { api: ApiClient }>;
   /** Opens the web platform as the demo login of `role`: 1440 px wide in English, and 768 px in Spanish. */
   openDemoOffice: (role: Role, path?: string) => Promise<Page>;
-  /** Writes screenshots/<project>/<spec file>-<name>.png. */
+  /** Writes screenshots/<project>/<spec file>-<name>.png. An app screen must also pass `findScreenViolations`. */
   saveScreenshot: (page: Page, name: string) => Promise<void>;
 }
 
@@ -55,6 +62,11 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture(
       await createInstance().init({ resources, lng: language, interpolation: { escapeValue: false } }),
     );
+  },
+
+  company: async ({ company, language }, provideFixture) => {
+    await getData(company.admin.api.PATCH("/me", { body: { language } }));
+    await provideFixture(company);
   },
 
   openDemoApp: async ({ openApp, language }, provideFixture) => {
@@ -90,6 +102,9 @@ export const test = baseTest.extend<Fixtures>({
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
       expect(await page.getByText(t("common.crash.message")).count(), `${fileName} shows the error boundary`).toBe(0);
+      if (page.url().startsWith(PREVIEW_URL)) {
+        expect.soft(await findScreenViolations(page), `violations in ${fileName}`).toEqual([]);
+      }
     });
   },
 });
