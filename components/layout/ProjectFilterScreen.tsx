@@ -37,7 +37,6 @@ export function ProjectFilterScreen({
         label: t("common.filterByProject"),
         onPress: openPicker,
       }}
-      onTitlePress={openPicker}
     >
       {children}
       <OptionSheet<string | null>

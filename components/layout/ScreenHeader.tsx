@@ -9,8 +9,6 @@ export type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
   headerAction?: IconButtonProps;
-  /** Extends the touch target of `headerAction`; screen readers use that button. */
-  onTitlePress?: () => void;
   backIcon?: "arrow-left" | "xmark";
   /** Replaces the navigator's back action, for a screen that is shown in a modal. */
   onBack?: () => void;
@@ -20,7 +18,6 @@ export function ScreenHeader({
   title,
   subtitle,
   headerAction,
-  onTitlePress,
   backIcon = "arrow-left",
   onBack,
   isDark,
@@ -30,6 +27,7 @@ export function ScreenHeader({
   const route = useRoute();
   const hasPreviousScreen = useNavigationState((state) => state.type === "stack" && state.routes[0]?.key !== route.key);
   const iconColor = isDark ? "surface" : "primary";
+  const openPicker = headerAction?.icon === "chevron-down" ? headerAction.onPress : undefined;
 
   return (
     <View style={styles.header}>
@@ -43,7 +41,8 @@ export function ScreenHeader({
           />
         )}
       </View>
-      <Pressable accessible={false} tabIndex={-1} onPress={onTitlePress} style={styles.titles}>
+      {/* The titles extend the touch target of a picker; screen readers use its button. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={openPicker} style={styles.titles}>
         <Text
           role="heading"
           variant="heading"
