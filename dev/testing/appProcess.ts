@@ -1,5 +1,3 @@
-import { AxiosError } from "axios";
-
 import { baseApi } from "@/services/api/baseApi";
 import type { Dependencies } from "@/services/dependencies";
 import type { KeyValueStore } from "@/services/device";
@@ -7,7 +5,6 @@ import type { FileStore } from "@/services/files";
 import { type AppStore, createStore } from "@/services/redux/store";
 
 const startedProcesses = new Set<AppProcess>();
-const teardown = Promise.withResolvers<never>();
 
 /** One run of the app. Once it is killed, its writes and requests have no effect and never settle. */
 export class AppProcess {
@@ -23,7 +20,7 @@ export class AppProcess {
       asyncStorage: { ...this.guardStore(phone.asyncStorage), getAllKeys: () => phone.asyncStorage.getAllKeys() },
       keychain: this.guardStore(phone.keychain),
       documentFiles: this.guardFiles(phone.documentFiles),
-      httpAdapter: (config) => Promise.race([this.runEffect(() => phone.httpAdapter(config)), teardown.promise]),
+      httpAdapter: (config) => this.runEffect(() => phone.httpAdapter(config)),
     };
     this.store = createStore(this.dependencies);
     startedProcesses.add(this);
@@ -56,10 +53,8 @@ export class AppProcess {
   }
 }
 
-// The timeouts of unsettled file transfers and RTK Query's cache timers would keep Jest from exiting.
-afterAll(async () => {
-  teardown.reject(new AxiosError("The test file has finished", AxiosError.ERR_NETWORK));
-  await Promise.allSettled([teardown.promise]);
+afterAll(() => {
+  // Cancels RTK Query's cache timers, which would keep Jest from exiting.
   startedProcesses.forEach(({ store }) => store.dispatch(baseApi.util.resetApiState()));
 });
 
