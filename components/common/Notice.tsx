@@ -31,10 +31,13 @@ export function Notice({
   onPress,
   actionIcon = "chevron-right",
 }: NoticeProps) {
+  // The text of an alert does not count toward the accessible name of a button around it.
+  const role = tone === "danger" && !onPress ? "alert" : undefined;
+
   return (
     <Card onPress={onPress} style={[styles.notice, { backgroundColor: theme.colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
-      <View accessible role={tone === "danger" ? "alert" : undefined} aria-live="polite" style={styles.labels}>
+      <View accessible role={role} aria-live="polite" style={styles.labels}>
         <Text variant="bodyMedium" color={tone}>
           {title ?? message}
         </Text>
