@@ -31,7 +31,8 @@ export function usePunchFlow(tracker: LocationTracker, clockStateKey: string) {
     const punchType = request.type === "clock_out" ? "clock_out" : "clock_in";
     return steps.saveUncheckedPunch(
       { type: "help_request", projectId: request.project.id, punchType, cause, firstAttemptAt },
-      () => saveFirstAttempt({ attemptedAt: firstAttemptAt, isHelpRequested: true }),
+      // The request is already queued, so a Retry would queue it twice.
+      () => saveFirstAttempt({ attemptedAt: firstAttemptAt, isHelpRequested: true }).catch(crashReporter.recordError),
     );
   }
 

@@ -21,10 +21,12 @@ type ReportsProps = ReportsFilter & {
   onChange: (changes: ReportsFilter) => void;
 };
 
-export function Reports({ section = "nailReports", projectId, onChange }: ReportsProps) {
+export function Reports({ section: requestedSection, projectId, onChange }: ReportsProps) {
   const { t } = useTranslation();
   const isForeman = hasRole(useCurrentUser(), "foreman");
-  const { List, NewButton } = SECTION_COMPONENTS[isForeman ? section : "tickets"];
+  // A deep link can request any string as the section.
+  const section = isForeman && requestedSection !== "tickets" ? "nailReports" : "tickets";
+  const { List, NewButton } = SECTION_COMPONENTS[section];
 
   return (
     <ProjectFilterScreen

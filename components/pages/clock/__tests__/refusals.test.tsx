@@ -169,3 +169,15 @@ test("with no signal, Ask my foreman says to show the phone and adds nothing to 
   expect(await screen.findByText(/Not sent yet. Show them this/)).toBeOnTheScreen();
   expect(screen.queryByText(/waiting to sync/)).not.toBeOnTheScreen();
 });
+
+test("a queued help request is confirmed even if its first attempt cannot be stored", async () => {
+  const { asyncStorage } = await renderWorkerApp({ prepare: moveOffSite });
+  const { setItem } = asyncStorage;
+  asyncStorage.setItem = (key, value) =>
+    key.includes("firstAttempt") ? Promise.reject(new Error("Disk full")) : setItem(key, value);
+  await pressButton("CLOCK IN");
+
+  await pressButton("Ask my foreman");
+
+  expect(await screen.findByRole("status")).toHaveTextContent(/6:58/);
+});

@@ -19,6 +19,12 @@ test("a worker's Reports tab has only tickets", async () => {
   expect(server.requests.filter(({ url }) => url.startsWith("/nail"))).toEqual([]);
 });
 
+test("a link to an unknown section opens the nail reports", async () => {
+  await renderApp({ role: "foreman", url: "hourbeam://reports?section=unknown" });
+
+  expect(await screen.findByText("No nail reports yet")).toBeOnTheScreen();
+});
+
 test("a failed request does not look like an empty list", async () => {
   await renderApp({
     role: "foreman",

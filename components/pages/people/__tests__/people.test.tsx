@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { Share } from "react-native";
 
-import { createUser } from "@/dev/server/factories";
+import { createFaceTemplate, createUser } from "@/dev/server/factories";
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
 import { fillField, pressButton, pressSheetButton, selectOption } from "@/dev/testing/userActions";
@@ -23,6 +23,18 @@ function openPerson(fields: Partial<User> = {}) {
 
 test("denies the people list to a PM", async () => {
   await renderApp({ role: "pm", url: "hourbeam://people" });
+
+  expect(await screen.findByText("Access denied")).toBeOnTheScreen();
+});
+
+test("denies a link whose id contains a path, instead of requesting that path", async () => {
+  const person = createUser();
+
+  await renderApp({
+    role: "admin",
+    url: `hourbeam://people/${person.id}%2Fface-profile`,
+    prepare: ({ server }) => server.database.faceTemplates.push(createFaceTemplate(person.id)),
+  });
 
   expect(await screen.findByText("Access denied")).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ const peopleApi = baseApi.injectEndpoints({
       providesTags: ["users"],
     }),
     getUser: builder.query<User, string>({
-      query: (userId) => ({ url: `/users/${userId}` }),
+      query: (userId) => ({ url: `/users/${encodeURIComponent(userId)}` }),
       providesTags: ["users"],
     }),
     inviteUser: builder.mutation<User, RequestBody<"/users", "post">>({
