@@ -29,6 +29,7 @@ test("acceptance 1: a new account creates Test Build Co, is its admin and is pro
 test("an invited foreman gets a mail and joins the company by signing in", async ({ company, openApp }) => {
   const email = createUniqueEmail();
   const project = await company.createProject();
+  await company.createProject({ name: "Elm Clinic" });
   const { page: adminPage } = await openApp(company.admin, "/people");
   await adminPage.getByRole("button", { name: "Invite person" }).click();
   await adminPage.getByLabel("First name").fill("Luis");

@@ -1,7 +1,8 @@
 import type { FeatureRoutes } from "@/app/featureRoutes";
-import { Clock } from "@/components/pages/clock";
+
+import { ClockScreen } from "./ClockScreen";
 
 export const clockRoutes: FeatureRoutes = {
   screens: [],
-  tab: { name: "Clock", component: Clock, labelKey: "clock.title", icon: "clock", path: "clock" },
+  tab: { name: "Clock", component: ClockScreen, labelKey: "clock.title", icon: "clock", path: "clock" },
 };

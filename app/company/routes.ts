@@ -6,6 +6,7 @@ import {
   OvertimeRuleForm,
   OvertimeRuleList,
 } from "@/components/pages/company";
+import { WebPlatformRow } from "@/components/pages/more";
 
 export const companyRoutes: FeatureRoutes = {
   screens: [
@@ -17,5 +18,6 @@ export const companyRoutes: FeatureRoutes = {
   ],
   menuItems: [
     { section: "company", minimumRole: "pm", screen: "Company", icon: "building", labelKey: "company.title" },
+    { section: "company", minimumRole: "pm", Row: WebPlatformRow },
   ],
 };

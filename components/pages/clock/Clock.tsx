@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow, Skeleton } from "@/components/common";
@@ -20,7 +21,8 @@ import { TodayCard } from "./TodayCard";
 import { useNextJob } from "./useNextJob";
 import { usePunchFlow } from "./usePunchFlow";
 
-export function Clock() {
+/** `children` appear below the day's total. */
+export function Clock({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -69,6 +71,7 @@ export function Clock() {
       isFooterTransparent
     >
       <TodayCard entries={entries} openEntry={openEntry} lastEntry={lastEntry} nextProject={clockInRequest?.project} />
+      {children}
       <ClockNotices lastEntry={lastEntry} firstAttempt={flow.firstAttempt} />
       {openEntry && (
         <ListCard>

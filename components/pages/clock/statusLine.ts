@@ -1,5 +1,5 @@
 import { tz } from "@date-fns/tz";
-import { getISODay, parseISO } from "date-fns";
+import { parseISO } from "date-fns";
 import { t } from "i18next";
 
 import { findOpenBreak, type LocalEntry } from "@/components/pages/hours";
@@ -8,10 +8,13 @@ import { toCalendarDate } from "@/utils/calendar";
 import { type DateFormatter, formatTimeOfDay } from "@/utils/format";
 import { countMinutes } from "@/utils/workedTime";
 
-function describeSchedule({ timeZone, workdays, noWorkDates, shiftStart }: Project, nowMs: number): string {
+import { isWorkday } from "./workdays";
+
+function describeSchedule(project: Project, nowMs: number): string {
+  const { timeZone, shiftStart } = project;
   const date = toCalendarDate(nowMs, timeZone);
   const shiftStartAt = parseISO(`${date}T${shiftStart}`, { in: tz(timeZone) });
-  if (!workdays.includes(getISODay(shiftStartAt)) || noWorkDates.includes(date)) {
+  if (!isWorkday(project, date)) {
     return t("clock.statusLine.noShift");
   }
   const hasStarted = nowMs > shiftStartAt.getTime();

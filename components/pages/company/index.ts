@@ -3,3 +3,4 @@ export { CompanySettingsForm } from "./CompanySettingsForm";
 export { CostCodeList } from "./CostCodeList";
 export { OvertimeRuleForm } from "./OvertimeRuleForm";
 export { OvertimeRuleList } from "./OvertimeRuleList";
+export { SetupChecklist } from "./SetupChecklist";

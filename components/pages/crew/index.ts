@@ -1,3 +1,4 @@
+export { HelpRequestNotices } from "./HelpRequestNotices";
 export { CrewMode } from "./mode/CrewMode";
 export { useOfflineCrews } from "./offlineCrews";
 export { RecordTime } from "./record/RecordTime";

@@ -13,21 +13,27 @@ const LAST_PROJECT_RECORD_NAME = "lastCrewProjectId.v1";
 /** A PM or admin on more projects than this works in the office, and can be assigned to every crew of the company. */
 const MAX_SITE_MANAGER_PROJECT_COUNT = 5;
 
-/**
- * Keeps the crews of the user's projects and their face templates in the read cache, whichever screens are open. For a
- * manager in the office, that is only the crew that they last punched for.
- */
+function useIsOfficeManager(): boolean {
+  const projectCount = useAssignedProjects().length;
+  return hasRole(useCurrentUser(), "pm") && projectCount > MAX_SITE_MANAGER_PROJECT_COUNT;
+}
+
+/** The projects whose crews the user leads. For a manager in the office, only the one that they last punched for. */
+export function useCrewProjectIds(): string[] {
+  const canLeadCrew = hasRole(useCurrentUser(), "foreman");
+  const isOfficeManager = useIsOfficeManager();
+  const projects = useAssignedProjects();
+  const [lastCrewProjectId] = useUserRecord<string>(LAST_PROJECT_RECORD_NAME);
+  return (canLeadCrew ? projects : []).map(({ id }) => id).filter((id) => !isOfficeManager || id === lastCrewProjectId);
+}
+
+/** Keeps the crews that the user leads and their face templates in the read cache, whichever screens are open. */
 export function useOfflineCrews(): void {
   const dispatch = useAppDispatch();
-  const user = useCurrentUser();
-  const projects = useAssignedProjects();
   const areProjectsLoaded = useGetProjectsQuery().data !== undefined;
-  const [lastCrewProjectId] = useUserRecord<string>(LAST_PROJECT_RECORD_NAME);
-  const canLeadCrew = hasRole(user, "foreman");
-  const isOfficeManager = hasRole(user, "pm") && projects.length > MAX_SITE_MANAGER_PROJECT_COUNT;
-  const projectIds = (canLeadCrew ? projects : [])
-    .map(({ id }) => id)
-    .filter((id) => !isOfficeManager || id === lastCrewProjectId);
+  const canLeadCrew = hasRole(useCurrentUser(), "foreman");
+  const isOfficeManager = useIsOfficeManager();
+  const projectIds = useCrewProjectIds();
   // A primitive, so that the effect runs only when the projects change.
   const projectIdsJson = JSON.stringify(projectIds);
   const needsTemplates = isOfficeManager ? projectIds.length > 0 : canLeadCrew;

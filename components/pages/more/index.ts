@@ -4,3 +4,4 @@ export { PrivacyPolicyRow } from "./PrivacyPolicyRow";
 export { ProfileForm } from "./ProfileForm";
 export { ProfileRow } from "./ProfileRow";
 export { SignOutRow } from "./SignOutRow";
+export { WebPlatformRow } from "./WebPlatformRow";

@@ -6,6 +6,7 @@ import { QueryContent, ScreenContainer } from "@/components/layout";
 
 import { AccessSection } from "./AccessSection";
 import { FaceSection } from "./FaceSection";
+import { OfficeCodeNotice } from "./OfficeCodeNotice";
 import { PayRateCard } from "./PayRateCard";
 import { PersonSummary } from "./PersonSummary";
 import { type User, useGetUserQuery } from "./services/api";
@@ -44,6 +45,7 @@ export function PersonDetails({ userId }: PersonDetailsProps) {
           />
         )}
         <PersonSummary user={user} />
+        <OfficeCodeNotice user={user} />
         {isEditable && <PayRateCard user={user} />}
         {user.active && <FaceSection user={user} />}
         {isEditable && <AccessSection user={user} />}

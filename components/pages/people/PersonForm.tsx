@@ -8,6 +8,7 @@ import { z } from "zod";
 import { EmailField, MultiSelectField, SelectField, showToast, TextField } from "@/components/common";
 import { FormScreen } from "@/components/layout";
 import { NameFields, nameSchema } from "@/components/pages/auth";
+import type { Project } from "@/services/api/types";
 import { allowEmptyText } from "@/services/formSchemas";
 import { LANGUAGE_NAMES, LANGUAGES } from "@/services/i18n";
 import { ROLES } from "@/services/roles";
@@ -26,13 +27,14 @@ const personSchema = nameSchema.extend({
   phone: z.string().trim().max(30),
 });
 
-function getFormValues(user: User | undefined): z.input<typeof personSchema> {
+function getFormValues(user: User | undefined, projects: Project[]): z.input<typeof personSchema> {
+  const defaultProjectIds = projects.length === 1 ? projects.map(({ id }) => id) : [];
   return {
     firstName: user?.firstName ?? "",
     lastName: user?.lastName ?? "",
     email: user?.email ?? "",
     role: user?.role ?? "worker",
-    assignedProjectIds: user?.assignedProjectIds ?? [],
+    assignedProjectIds: user?.assignedProjectIds ?? defaultProjectIds,
     language: user?.language ?? "en",
     trade: user?.trade ?? "",
     employeeNumber: user?.employeeNumber ?? "",
@@ -52,7 +54,7 @@ export function PersonForm({ user }: PersonFormProps) {
   const [inviteUser] = useInviteUserMutation();
   const [updateUser] = useUpdateUserMutation();
   const [originalUser] = useState(user);
-  const form = useForm({ resolver: zodResolver(personSchema), defaultValues: getFormValues(originalUser) });
+  const form = useForm({ resolver: zodResolver(personSchema), defaultValues: getFormValues(originalUser, projects) });
   const { control } = form;
   const hasEmail = useWatch({ control, name: "email" }).trim() !== "";
   const inviteLabel = t(hasEmail ? "people.sendInvite" : "people.addWithoutEmail");
