@@ -36,7 +36,7 @@ test.each<{ title: string; cause: string; prepare: (phone: TestPhone) => unknown
   },
   { title: "Face did not match", cause: "face_mismatch", prepare: ({ face }) => face.setPerson("hopper") },
   { title: "Face check is not working", cause: "other", prepare: ({ face }) => face.setModelFault("zeros") },
-  { title: "Camera needed for the face check", cause: "other", prepare: ({ face }) => face.setPermission("blocked") },
+  { title: "Camera needed to clock in", cause: "other", prepare: ({ face }) => face.setPermission("blocked") },
 ])("the refusal '$title' lets the worker ask the foreman", async ({ title, cause, prepare }) => {
   const app = await renderWorkerApp({ prepare });
   await pressButton("CLOCK IN");

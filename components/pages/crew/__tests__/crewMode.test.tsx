@@ -112,7 +112,7 @@ test.each<{ title: string; reason: string } & SupervisorAppOptions>([
   },
   { title: "Face did not match", reason: "Face check failed", prepare: ({ face }) => face.setPerson("hopper") },
   {
-    title: "Camera needed for the face check",
+    title: "Camera needed to clock in",
     reason: "Face check did not work",
     prepare: ({ face }) => face.setPermission("blocked"),
   },

@@ -132,7 +132,7 @@ test("a denied camera offers Settings", async () => {
 
   await pressButton("Settings");
 
-  expect(screen.getByText("Camera needed for the face check")).toBeOnTheScreen();
+  expect(screen.getByText("Camera needed to clock in")).toBeOnTheScreen();
   expect(system.openSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -140,7 +140,7 @@ test("enrollment continues after the camera is allowed in Settings", async () =>
   const { face } = await openConsent();
   face.setPermission("blocked");
   await pressButton("I agree");
-  await screen.findByText("Camera needed for the face check");
+  await screen.findByText("Camera needed to clock in");
 
   await setAppState("background");
   face.setPermission("granted");
@@ -154,7 +154,7 @@ test("a camera prompt that is declined on Android does not reopen", async () => 
   face.setPermission("undetermined");
   const requestAccess = jest.spyOn(cameraPermission, "requestAccess").mockResolvedValue("denied");
   await pressButton("I agree");
-  await screen.findByText("Camera needed for the face check");
+  await screen.findByText("Camera needed to clock in");
 
   await setAppState("background");
   await setAppState("active");
