@@ -14,6 +14,7 @@ import { useLocationTracker } from "@/services/useLocationTracker";
 import { useToday } from "@/services/useNow";
 
 import { ClockControls } from "./ClockControls";
+import { ClockInHint } from "./ClockInHint";
 import { ClockNotices } from "./ClockNotices";
 import { NextJobCard } from "./NextJobCard";
 import { PunchDialogs } from "./PunchDialogs";
@@ -70,9 +71,9 @@ export function Clock({ children }: PropsWithChildren) {
       footer={<ClockControls openEntry={openEntry} clockInRequest={clockInRequest} tracker={tracker} flow={flow} />}
       isFooterTransparent
     >
+      <ClockNotices lastEntry={lastEntry} firstAttempt={flow.firstAttempt} />
       <TodayCard entries={entries} openEntry={openEntry} lastEntry={lastEntry} nextProject={clockInRequest?.project} />
       {children}
-      <ClockNotices lastEntry={lastEntry} firstAttempt={flow.firstAttempt} />
       {openEntry && (
         <ListCard>
           <JobRow projectName={openEntry.projectName} costCodeId={openEntry.costCodeId} />
@@ -96,6 +97,7 @@ export function Clock({ children }: PropsWithChildren) {
           onRetry={screenProps.onRefresh}
         />
       )}
+      {!openEntry && <ClockInHint isLocating={flow.step.name === "locating"} />}
       <PunchDialogs flow={flow} fallbackLabel={t("face.check.askForeman")} onFallback={flow.askForeman} />
     </ScreenContainer>
   );

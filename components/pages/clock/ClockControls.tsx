@@ -4,7 +4,6 @@ import type { LocalEntry } from "@/components/pages/hours";
 import type { LocationTracker } from "@/services/locationTracker";
 
 import { ClockButton } from "./ClockButton";
-import { ClockInHint } from "./ClockInHint";
 import { NoProjectSheet } from "./NoProjectSheet";
 import type { PunchRequest } from "./punchRequests";
 import { ShiftActions } from "./ShiftActions";
@@ -35,7 +34,6 @@ export function ClockControls({ openEntry, clockInRequest, tracker, flow }: Cloc
   }
   return (
     <>
-      <ClockInHint isLocating={flow.step.name === "locating"} />
       <ClockButton
         direction="clockIn"
         flow={flow}

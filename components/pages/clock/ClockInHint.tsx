@@ -8,6 +8,7 @@ type ClockInHintProps = {
   isLocating: boolean;
 };
 
+/** Ends the scrolling content, so that it takes no height from the cards on a short screen. */
 export function ClockInHint({ isLocating }: ClockInHintProps) {
   const { t } = useTranslation();
 
@@ -22,5 +23,12 @@ export function ClockInHint({ isLocating }: ClockInHintProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: theme.spacing.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: theme.spacing.sm,
+    marginTop: "auto",
+    marginBottom: -theme.spacing.lg,
+  },
 });

@@ -69,7 +69,8 @@ export function ShiftActions({
         />
         {initialProject && hasOtherJob && (
           <Button
-            label={t("clock.switchJob.title")}
+            label={t("clock.switchJob.shortTitle")}
+            accessibilityLabel={t("clock.switchJob.title")}
             icon="right-left"
             variant="secondary"
             disabled={isBusy}
