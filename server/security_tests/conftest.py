@@ -18,7 +18,9 @@ def records(db, time_machine, monkeypatch):
 
 @pytest.fixture(scope="session")
 def api_schema():
-    return schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
+    # Otherwise a third of the invalid requests would only lack the token.
+    config = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+    return schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml", config=config)
 
 
 @pytest.fixture(scope="session")

@@ -3,7 +3,9 @@ from django.test import Client
 
 from common.routes import iterate_routes
 from config.urls import urlpatterns
-from security_tests.access_matrix import API_ACCESS, EVERYONE, LIST_ACCESS, OUTSIDERS, SYNC_ITEM_ACCESS, WEB_ACCESS
+from security_tests.access_matrix.api import API_ACCESS, LIST_ACCESS, SYNC_ITEM_ACCESS
+from security_tests.access_matrix.callers import EVERYONE, OUTSIDERS
+from security_tests.access_matrix.web import WEB_ACCESS
 from security_tests.api_requests import send_valid_request
 from security_tests.records import PRIVATE_TEXT, TODAY
 from security_tests.sync_items import prepare_item, send_item
@@ -33,8 +35,12 @@ def get_expected_outcomes(access_table, caller):
     return {name: "allowed" if caller in callers else "refused" for name, callers in access_table.items()}
 
 
+def has_private_text(response):
+    return not response.streaming and PRIVATE_TEXT.encode() in response.content
+
+
 def classify_response(response, caller):
-    if caller in OUTSIDERS and not response.streaming and PRIVATE_TEXT.encode() in response.content:
+    if caller in OUTSIDERS and has_private_text(response):
         return "disclosed private text"
     if response.status_code == REFUSAL_STATUSES.get(caller, 403):
         return "refused"
@@ -80,6 +86,17 @@ def test_list_access(records, create_api_client, caller):
     routes = {route for route in LIST_ACCESS if str(records.get_path_parameters(route)["pk"]) in client.get(route).text}
 
     assert routes == {route for route, callers in LIST_ACCESS.items() if caller in callers}
+
+
+def test_a_filter_does_not_select_records_of_another_company(records, create_api_client, create_office_client):
+    api_client, browser = (create(records.other_company_admin) for create in (create_api_client, create_office_client))
+    query = dict.fromkeys(["userId", "user", "person"], records.worker.id)
+    query |= dict.fromkeys(["projectId", "project"], records.project.id)
+
+    responses = {route: api_client.get(route, query) for route in LIST_ACCESS}
+    responses |= {route: browser.get(route, query) for route in WEB_ACCESS if "{" not in route}
+
+    assert [route for route, response in responses.items() if has_private_text(response)] == []
 
 
 @for_each_caller

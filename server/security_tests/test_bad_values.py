@@ -5,7 +5,8 @@ from urllib.parse import urlencode
 
 import pytest
 
-from security_tests.access_matrix import SYNC_ITEM_ACCESS, WEB_ACCESS
+from security_tests.access_matrix.api import SYNC_ITEM_ACCESS
+from security_tests.access_matrix.web import WEB_ACCESS
 from security_tests.api_requests import build_valid_inputs, get_valid_actor
 from security_tests.bad_values import iterate_mutations
 from security_tests.page_forms import read_forms

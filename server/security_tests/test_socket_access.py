@@ -9,7 +9,8 @@ from rest_framework.authtoken.models import Token
 from common.routes import iterate_routes
 from config.asgi import websocket_application
 from live.consumers import CloseCode
-from security_tests.access_matrix import EVERYONE, SOCKET_ACCESS
+from security_tests.access_matrix.api import SOCKET_ACCESS
+from security_tests.access_matrix.callers import EVERYONE
 
 
 def build_scope(browser, user):

@@ -1,0 +1,1 @@
+"""Who may use each route. Everyone else must be refused."""
