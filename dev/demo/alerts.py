@@ -27,7 +27,7 @@ def seed_alerts(demo: DemoCompany) -> None:
 
 def _fire_earlier_overtime_alert(demo: DemoCompany) -> None:
     worker = demo.users_by_first_name["Marcus"]
-    week_start = demo.company.get_week_start(get_local_date(demo.company, demo.now))
+    week_start = demo.company.get_week_start(demo.today)
     last_entry = worker.time_entries.filter(in_at__lt=get_day_start(demo.company.zone_info, week_start)).latest("in_at")
     with time_machine.travel(last_entry.in_at + timedelta(hours=3)):
         check_worker_alerts(str(worker.id))

@@ -1,11 +1,12 @@
 import json
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime
 from pathlib import Path
 from typing import Any
 
 from accounts.models import Company, User
 from projects.models import CostCode, Project
+from timekeeping.calendar import get_local_date
 
 DEV_DIRECTORY = Path(__file__).parent.parent
 
@@ -20,6 +21,10 @@ class DemoCompany:
     users_by_first_name: dict[str, User] = field(default_factory=dict)
     projects_by_code: dict[str, Project] = field(default_factory=dict)
     cost_codes_by_name: dict[str, CostCode] = field(default_factory=dict)
+
+    @property
+    def today(self) -> date:
+        return get_local_date(self.company, self.now)
 
     @property
     def admin(self) -> User:

@@ -19,7 +19,7 @@ def seed_nail_reports(demo: DemoCompany) -> None:
 
 def _create_report(demo: DemoCompany, report: dict[str, Any]) -> None:
     author, project = demo.users_by_first_name[report["author"]], demo.projects_by_code[report["project"]]
-    day = demo.now.astimezone(demo.company.zone_info).date() - timedelta(days=report["ageDays"])
+    day = demo.today - timedelta(days=report["ageDays"])
     checked_at = datetime.combine(day, REPORT_TIME, demo.company.zone_info)
 
     def create_photo_ids(category: str, taken_at: datetime) -> list[UUID]:

@@ -140,8 +140,7 @@ def seed_tickets(demo: DemoCompany) -> None:
 
 
 def _get_workday(demo: DemoCompany, age_in_workdays: int) -> date:
-    today = demo.now.astimezone(demo.company.zone_info).date()
-    days = (today - timedelta(days=age) for age in range(1, 30))
+    days = (demo.today - timedelta(days=age) for age in range(1, 30))
     return [day for day in days if day.isoweekday() <= Weekday.FRIDAY][age_in_workdays - 1]
 
 
