@@ -1,9 +1,9 @@
 from datetime import time
 
-from django.utils import dateformat
 from django.utils.translation import gettext
 
 from alerts.models import Alert, AlertType
+from common.formatting import format_time_of_day
 
 
 def format_alert_message(alert: Alert) -> str:
@@ -14,7 +14,7 @@ def format_alert_message(alert: Alert) -> str:
     match AlertType(alert.type):
         case AlertType.LATE_CLOCK_IN:
             template = gettext("%(name)s did not clock in on time at %(project)s (shift start %(start)s).")
-            values["start"] = dateformat.time_format(time.fromisoformat(parameters["shift_start"]), "g:i A")
+            values["start"] = format_time_of_day(time.fromisoformat(parameters["shift_start"]))
         case AlertType.APPROACHING_OVERTIME:
             if parameters["worked_minutes"] > parameters["limit_minutes"]:
                 template = gettext("%(name)s is in overtime: %(worked)s of %(limit)s for the week.")

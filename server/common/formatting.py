@@ -1,6 +1,9 @@
-"""Numbers as the web pages, emails, PDFs and export files write them."""
+"""Numbers and times as the web pages, emails, PDFs and export files write them."""
 
+from datetime import time
 from decimal import ROUND_HALF_UP, Decimal
+
+from django.utils import dateformat
 
 
 def convert_to_hours(minutes: int, decimal_places: int = 2) -> Decimal:
@@ -10,6 +13,10 @@ def convert_to_hours(minutes: int, decimal_places: int = 2) -> Decimal:
 def format_hours(minutes: int, decimal_places: int = 2) -> str:
     """Format 510 as 8.50."""
     return f"{convert_to_hours(minutes, decimal_places):,}"
+
+
+def format_time_of_day(local_time: time) -> str:
+    return dateformat.time_format(local_time, "g:i A")
 
 
 def format_money(cents: int, decimal_places: int = 2) -> str:

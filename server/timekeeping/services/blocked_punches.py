@@ -4,9 +4,10 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import formats, timezone, translation
+from django.utils import timezone, translation
 
 from accounts.models import User
+from common.formatting import format_time_of_day
 from common.notifications import Topic, publish_change, publish_to_scopes
 from projects.models import Project
 from timekeeping.alert_checks import handle_blocked_attempt
@@ -93,7 +94,7 @@ def _has_unpaid_time(request: HelpRequest, entries: list[TimeEntry]) -> bool:
 
 def _build_correction_request(request: HelpRequest) -> CorrectionRequest:
     with translation.override(request.user.language):
-        local_time = formats.time_format(request.first_attempt_at.astimezone(request.company.zone_info))
+        local_time = format_time_of_day(request.first_attempt_at.astimezone(request.company.zone_info).time())
         template = translation.gettext(
             "I could not clock in at %(project)s (%(time)s). I asked my foreman, but that time was not recorded."
         )

@@ -30,7 +30,7 @@ def test_an_unanswered_help_request_goes_to_review_once(run_expiry):
     run_expiry("20:57")
 
     assert run_expiry("21:30") == [
-        "I could not clock in at Oak Street Apartments (6:57 a.m.). I asked my foreman, but that time was not recorded."
+        "I could not clock in at Oak Street Apartments (6:57 AM). I asked my foreman, but that time was not recorded."
     ]
 
 
@@ -38,7 +38,7 @@ def test_the_correction_request_is_in_the_language_of_the_worker(run_expiry, wor
     worker.language = "es"
     worker.save()
 
-    assert run_expiry("20:57")[0].startswith("No pude marcar entrada en Oak Street Apartments (06:57).")
+    assert run_expiry("20:57")[0].startswith("No pude marcar entrada en Oak Street Apartments (6:57 AM).")
 
 
 def test_an_answered_help_request_does_not_go_to_review(run_expiry, worker, project):
