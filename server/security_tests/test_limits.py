@@ -5,9 +5,9 @@ import pytest
 from asgiref.testing import ApplicationCommunicator
 from django.conf import settings
 
+from common.tests.helpers import get_error
 from common.throttling import AddressThrottle, UserThrottle
 from config.asgi import application
-from timekeeping.tests.helpers import get_error
 
 
 def post_over_asgi(headers, body_chunks=()):

@@ -6,6 +6,7 @@ import boto3
 import pytest
 from moto.server import ThreadedMotoServer
 
+from common.tests.helpers import get_error
 from common.tests.pdf_reader import read_pages
 from nail_reports.tests.factories import ItemContentFactory, create_submitted_report
 from photos.tests.factories import PhotoFactory
@@ -74,4 +75,4 @@ def test_an_upload_that_the_bucket_refuses_gets_a_503(office_client, s3_bucket, 
 
     response = office_client.upload_original(PhotoFactory(project=project, user=admin), create_jpeg())
 
-    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+    assert get_error(response) == (503, "storage_unavailable")

@@ -1,5 +1,6 @@
 import pytest
 
+from common.tests.helpers import get_error
 from photos.tests.factories import PhotoFactory
 from photos.tests.images import create_jpeg
 from system_tests.assertions import assert_shift_is_stored_once
@@ -24,7 +25,7 @@ def test_punches_succeed_while_the_storage_fails(phone):
 def test_a_photo_upload_gets_a_503_and_its_retry_succeeds(phone, worker, project, repair_storage):
     photo = PhotoFactory(project=project, user=worker)
     response = phone.client.upload_original(photo, create_jpeg())
-    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+    assert get_error(response) == (503, "storage_unavailable")
 
     repair_storage()
     phone.client.upload_original(photo, create_jpeg()).raise_for_status()

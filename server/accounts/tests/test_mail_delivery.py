@@ -6,6 +6,7 @@ from accounts.models import User
 from accounts.tasks import send_pending_invitations
 from accounts.tests.factories import UserFactory
 from accounts.tests.helpers import read_email_code
+from common.tests.helpers import get_error
 from common.tests.smtp_server import REFUSED_ADDRESS
 
 pytestmark = pytest.mark.usefixtures("start_smtp_server")
@@ -32,7 +33,7 @@ def test_code_is_mailed_in_the_requested_language(start_smtp_server, create_api_
 def test_smtp_outage_is_reported(create_api_client):
     response = create_api_client().post("/auth/code", {"email": "ana@example.com"})
 
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 def test_undelivered_codes_do_not_count_toward_the_send_limit(start_smtp_server, create_api_client):

@@ -6,20 +6,15 @@ from django.utils import timezone
 from alerts.tests.factories import AlertFactory
 
 
-@pytest.fixture
-def client(create_api_client, pm):
-    return create_api_client(pm)
-
-
 def get_unread_count(client):
     return client.get("/alerts/unread").json()["unreadCount"]
 
 
-def test_the_feed_lists_the_companys_alerts_newest_first(client, worker):
+def test_the_feed_lists_the_companys_alerts_newest_first(pm_client, worker):
     older_alert, newer_alert = AlertFactory.create_batch(2, user=worker)
     AlertFactory()
 
-    alerts = client.get("/alerts").json()["results"]
+    alerts = pm_client.get("/alerts").json()["results"]
 
     assert [alert["id"] for alert in alerts] == [str(newer_alert.id), str(older_alert.id)]
 
@@ -43,80 +38,80 @@ def test_the_feed_lists_the_companys_alerts_newest_first(client, worker):
         ("missed_clock_out", {}, "did not clock out at Oak Street. The entry was closed after 14 h."),
     ],
 )
-def test_each_type_has_a_message(client, worker, alert_type, parameters, expected_message):
+def test_each_type_has_a_message(pm_client, worker, alert_type, parameters, expected_message):
     alert = AlertFactory(user=worker, project__name="Oak Street", type=alert_type, parameters=parameters)
 
-    assert client.get(f"/alerts/{alert.id}").json()["message"] == f"Ana Reyes {expected_message}"
+    assert pm_client.get(f"/alerts/{alert.id}").json()["message"] == f"Ana Reyes {expected_message}"
 
 
-def test_the_message_is_in_the_readers_language(client, pm, worker):
+def test_the_message_is_in_the_readers_language(pm_client, pm, worker):
     pm.language = "es"
     pm.save()
     AlertFactory(user=worker, project__name="Oak Street")
 
-    [alert] = client.get("/alerts").json()["results"]
+    [alert] = pm_client.get("/alerts").json()["results"]
 
     assert alert["message"] == "Ana Reyes intentó marcar entrada a 400 m de Oak Street."
 
 
-def test_an_alert_carries_only_its_own_parameters(client, worker):
+def test_an_alert_carries_only_its_own_parameters(pm_client, worker):
     AlertFactory(user=worker)
 
-    assert client.get("/alerts").json()["results"][0]["parameters"] == {"distanceM": 400}
+    assert pm_client.get("/alerts").json()["results"][0]["parameters"] == {"distanceM": 400}
 
 
-def test_a_face_mismatch_can_have_no_project(client, worker):
+def test_a_face_mismatch_can_have_no_project(pm_client, worker):
     AlertFactory(user=worker, type="face_mismatch", project=None)
 
-    assert client.get("/alerts").json()["results"][0]["projectName"] is None
+    assert pm_client.get("/alerts").json()["results"][0]["projectName"] is None
 
 
-def test_the_unread_summary_names_the_latest_alert(client, worker):
+def test_the_unread_summary_names_the_latest_alert(pm_client, worker):
     _, latest_alert = AlertFactory.create_batch(2, user=worker)
 
-    summary = client.get("/alerts/unread").json()
+    summary = pm_client.get("/alerts/unread").json()
 
     assert (summary["unreadCount"], summary["latestAlert"]["id"]) == (2, str(latest_alert.id))
 
 
-def test_reading_an_alert_twice_records_the_reader_once(client, pm, worker):
+def test_reading_an_alert_twice_records_the_reader_once(pm_client, pm, worker):
     alert = AlertFactory(user=worker)
 
-    client.post(f"/alerts/{alert.id}/read")
-    client.post(f"/alerts/{alert.id}/read")
+    pm_client.post(f"/alerts/{alert.id}/read")
+    pm_client.post(f"/alerts/{alert.id}/read")
 
-    body = client.get(f"/alerts/{alert.id}").json()
+    body = pm_client.get(f"/alerts/{alert.id}").json()
     assert (body["readBy"], body["isUnread"]) == ([str(pm.id)], False)
 
 
-def test_marking_all_read_affects_only_the_reader(client, create_api_client, admin, worker):
+def test_marking_all_read_affects_only_the_reader(pm_client, create_api_client, admin, worker):
     AlertFactory.create_batch(2, user=worker)
 
-    client.post("/alerts/read-all")
+    pm_client.post("/alerts/read-all")
 
-    assert (get_unread_count(client), get_unread_count(create_api_client(admin))) == (0, 2)
+    assert (get_unread_count(pm_client), get_unread_count(create_api_client(admin))) == (0, 2)
 
 
-def test_a_resolved_alert_is_not_unread(client, worker):
+def test_a_resolved_alert_is_not_unread(pm_client, worker):
     AlertFactory(user=worker, resolved_at=timezone.now())
 
-    assert get_unread_count(client) == 0
+    assert get_unread_count(pm_client) == 0
 
 
-def test_an_alert_older_than_30_days_is_not_unread(client, worker):
+def test_an_alert_older_than_30_days_is_not_unread(pm_client, worker):
     AlertFactory(user=worker, created_at=timezone.now() - timedelta(days=31))
 
-    assert get_unread_count(client) == 0
+    assert get_unread_count(pm_client) == 0
 
 
-def test_an_alert_for_other_recipients_is_denied(client, admin, worker):
+def test_an_alert_for_other_recipients_is_denied(pm_client, admin, worker):
     alert = AlertFactory(user=worker, recipient_ids=[admin.id])
 
-    assert client.get(f"/alerts/{alert.id}").status_code == 403
+    assert pm_client.get(f"/alerts/{alert.id}").status_code == 403
 
 
-def test_a_feed_page_takes_one_query_after_authentication(client, company, django_assert_num_queries):
+def test_a_feed_page_takes_one_query_after_authentication(pm_client, company, django_assert_num_queries):
     AlertFactory.create_batch(20, user__company=company)
 
     with django_assert_num_queries(2):
-        client.get("/alerts")
+        pm_client.get("/alerts")

@@ -1,11 +1,10 @@
 from datetime import date
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from accounts.tests.factories import PayRateFactory
 from analytics.tests.helpers import create_project_activity, create_punched_entry
+from common.tests.helpers import count_queries
 from nail_reports.tests.factories import create_open_issue, create_resolved_issue
 from photos.tests.factories import PhotoFactory
 from projects.tests.factories import ProjectFactory
@@ -131,14 +130,11 @@ def test_worker_rows_are_paginated(get_analytics, pm, worker, foreman, project):
 
 
 @pytest.mark.parametrize("path", PATHS)
-def test_the_query_count_is_constant(create_api_client, django_assert_num_queries, pm, project, path):
+def test_the_query_count_is_constant(create_api_client, pm, project, path):
     client, url = create_api_client(pm), f"/projects/{project.id}/analytics{path}"
     create_project_activity(project, pm)
-    with CaptureQueriesContext(connection) as queries:
-        client.get(url)
-    query_count = len(queries)
+    query_count = count_queries(client, url)
     for _ in range(3):
         create_project_activity(project, pm)
 
-    with django_assert_num_queries(query_count):
-        assert client.get(url).status_code == 200
+    assert count_queries(client, url) == query_count

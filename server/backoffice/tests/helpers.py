@@ -2,9 +2,6 @@ import html
 import json
 import re
 
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
-
 
 def get_text(response):
     """Return the response's text without tags, with single spaces between words."""
@@ -14,9 +11,3 @@ def get_text(response):
 def get_toast(response):
     """Return the message of `complete_action` in a response to htmx."""
     return json.loads(response["HX-Trigger"])["office:saved"]["message"]
-
-
-def count_queries(client, url):
-    with CaptureQueriesContext(connection) as queries:
-        assert client.get(url).status_code == 200
-    return len(queries)

@@ -4,6 +4,7 @@ import pytest
 from django.db import OperationalError, connection
 
 from common.tasks import record_heartbeat
+from common.tests.helpers import get_error
 
 pytestmark = pytest.mark.usefixtures("redis_server")
 
@@ -53,4 +54,4 @@ def test_a_database_outage_is_a_503(create_api_client):
     with connection.execute_wrapper(fail_query):
         response = create_api_client().get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")

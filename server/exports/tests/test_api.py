@@ -4,9 +4,9 @@ import pytest
 from asgiref.sync import async_to_sync
 
 from common.database import save_changes
+from common.tests.helpers import get_error
 from exports.services.processing import advance_export
 from exports.tests.helpers import create_shift, export_week, queue_export, select_format
-from timekeeping.tests.helpers import get_error
 
 REQUEST_BODY = {"target": "payroll", "periodStart": "2026-10-05", "periodEnd": "2026-10-11"}
 

@@ -1,6 +1,7 @@
 import pytest
 from django.db import ProgrammingError, connection
 
+from common.tests.helpers import get_error
 from nail_reports.models import NailItem, NailReport
 from nail_reports.tests.factories import create_draft_report, create_resolved_issue, create_submitted_report
 from nail_reports.tests.phone import build_item
@@ -23,7 +24,7 @@ def test_pm_cannot_apply_rejected_change_to_submitted_report(phone, create_api_c
 
     response = create_api_client(pm).post(f"/rejected-items/{rejection.id}/apply", {"reason": "Wrong location"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "nail_report_locked")
+    assert get_error(response) == (409, "nail_report_locked")
 
 
 def test_new_report_cannot_take_item_of_submitted_report(phone, project, foreman):

@@ -6,6 +6,7 @@ from accounts.roles import Role
 from accounts.services.sign_in import issue_office_code
 from accounts.tests.factories import UserFactory
 from common.tests.concurrency import run_concurrently
+from common.tests.helpers import get_error
 from faces.models import FaceProfile
 from faces.tests.factories import FaceProfileFactory
 
@@ -31,7 +32,7 @@ def test_deactivated_user_keeps_the_token_but_is_denied(worker, run_action, crea
     run_action(worker, "deactivate")
 
     response = api_client.get(path)
-    assert (response.status_code, response.json()["code"]) == (403, "user_deactivated")
+    assert get_error(response) == (403, "user_deactivated")
 
 
 def test_deactivated_user_can_sign_out(worker, run_action, create_api_client):

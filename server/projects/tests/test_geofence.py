@@ -1,8 +1,8 @@
 import pytest
 
+from common.tests.helpers import load_fixture
 from projects.geofence import LocationFix, calculate_distance_m, evaluate_geofence
 from projects.models import Project
-from timekeeping.tests.helpers import load_fixture
 
 FIXTURE = load_fixture("geofence_cases.json")
 

@@ -7,10 +7,10 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from accounts.models import User
+from common.tests.helpers import get_error
 from sync.models import SyncItem
 from sync.tests.phone import list_outcomes
 from timekeeping.models import TimeEntry
-from timekeeping.tests.helpers import get_error
 
 NUL = "\x00"
 LONE_SURROGATE = "\ud83d"

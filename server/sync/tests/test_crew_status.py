@@ -1,8 +1,9 @@
 import pytest
 
 from accounts.tests.factories import UserFactory
+from common.tests.helpers import get_error
 from projects.tests.factories import ProjectFactory
-from timekeeping.tests.helpers import TUESDAY, build_break, create_entry, format_local_time, get_error
+from timekeeping.tests.helpers import TUESDAY, build_break, create_entry, format_local_time
 
 
 @pytest.fixture

@@ -2,11 +2,12 @@ import pytest
 from django.utils import timezone
 
 from accounts.models import User
+from common.tests.helpers import get_error
 from sync.models import SyncItem
 from sync.tests.phone import OFF_SITE_LAT, list_outcomes
 from timekeeping.models import TimeEntry
 from timekeeping.services.auto_close import auto_close_overdue_entries
-from timekeeping.tests.helpers import MONDAY, TUESDAY, create_entry, format_local_time, get_error, parse_local_time
+from timekeeping.tests.helpers import MONDAY, TUESDAY, create_entry, format_local_time, parse_local_time
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
+from common.tests.helpers import count_queries
 from projects.tests.factories import ProjectFactory
 from tickets.tests.factories import RateClassFactory, build_labor, build_material, create_ticket
 
@@ -30,18 +29,15 @@ def test_the_list_filters_by_project_and_status(create_api_client, project, pm):
 
 
 @pytest.mark.parametrize("url", ["/tickets", "/tickets/recent"])
-def test_a_list_makes_a_constant_number_of_queries(create_api_client, project, pm, django_assert_num_queries, url):
+def test_a_list_makes_a_constant_number_of_queries(create_api_client, project, pm, url):
     client = create_api_client(pm)
     RateClassFactory(company=project.company)
     create_ticket(project)
-    with CaptureQueriesContext(connection) as queries:
-        client.get(url)
-    query_count = len(queries)
+    query_count = count_queries(client, url)
     for status in STATUSES:
         create_ticket(project, status, lines=[build_labor(pm)])
 
-    with django_assert_num_queries(query_count):
-        assert client.get(url).status_code == 200
+    assert count_queries(client, url) == query_count
 
 
 def test_approval_applies_the_chosen_rate_class_and_markup(create_api_client, project, worker, pm):

@@ -4,6 +4,7 @@ from unittest.mock import patch
 import pytest
 from django.utils import timezone
 
+from common.tests.helpers import get_error
 from common.tests.pdf_reader import read_pages, read_text
 from photos.tests.factories import PhotoFactory
 from tickets.services import documents
@@ -98,7 +99,7 @@ def test_an_smtp_outage_is_reported(create_api_client, project, foreman):
     with simulate_smtp_outage():
         response = create_api_client(foreman).post(f"/tickets/{ticket.id}/email", {"email": "gc@example.com"})
 
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 def test_emails_are_rate_limited_per_sender(create_api_client, project, foreman, monkeypatch):

@@ -1,10 +1,9 @@
-import json
 from decimal import Decimal
 
 import pytest
-from django.conf import settings
 
 from common.errors import ServiceError
+from common.tests.helpers import load_fixture
 from tickets.models import Ticket, TicketPricing
 from tickets.services.pricing import (
     approve_ticket,
@@ -16,7 +15,7 @@ from tickets.services.pricing import (
 from tickets.services.rate_classes import update_rate_class
 from tickets.tests.factories import RateClassFactory, build_equipment, build_labor, build_material, create_ticket
 
-TOTAL_CASES = json.loads((settings.BASE_DIR.parent / "fixtures/ticket_total_cases.json").read_text(), parse_float=str)
+TOTAL_CASES = load_fixture("ticket_total_cases.json", parse_float=str)
 
 
 @pytest.fixture

@@ -1,8 +1,5 @@
-import json
 from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
-
-from django.conf import settings
 
 from timekeeping.tests.factories import TimeEntryFactory
 from timekeeping.worked_time import Break
@@ -28,11 +25,3 @@ def build_break(start, end, **fields):
 def create_entry(user, project, start="07:00", end="15:00", day=MONDAY, **fields):
     out_at = end and parse_local_time(end, day)
     return TimeEntryFactory(user=user, project=project, in_at=parse_local_time(start, day), out_at=out_at, **fields)
-
-
-def load_fixture(name):
-    return json.loads((settings.BASE_DIR.parent / "fixtures" / name).read_text())
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -3,10 +3,11 @@ from uuid import UUID
 import pytest
 from django.utils import timezone
 
+from common.tests.helpers import get_error
 from timekeeping.models import TimeEntry
 from timekeeping.services import approval
 from timekeeping.tests.factories import TimeEntryFactory
-from timekeeping.tests.helpers import create_entry, get_error, parse_local_time
+from timekeeping.tests.helpers import create_entry, parse_local_time
 
 
 @pytest.fixture

@@ -5,10 +5,11 @@ import pytest
 from django.utils import timezone
 
 from accounts.tests.factories import OvertimeRuleFactory, UserFactory
+from common.tests.helpers import load_fixture
 from projects.tests.factories import CostCodeFactory, ProjectFactory
 from timekeeping.classification import MinuteTotals, iterate_classified_minutes
 from timekeeping.tests.factories import TimeEntryFactory
-from timekeeping.tests.helpers import create_entry, load_fixture, parse_local_time
+from timekeeping.tests.helpers import create_entry, parse_local_time
 from timekeeping.worked_time import Break
 
 OVERTIME_FIXTURE = load_fixture("overtime_cases.json")

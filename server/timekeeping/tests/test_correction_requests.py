@@ -1,6 +1,7 @@
 import pytest
 
-from timekeeping.tests.helpers import MONDAY, TUESDAY, create_entry, get_error
+from common.tests.helpers import get_error
+from timekeeping.tests.helpers import MONDAY, TUESDAY, create_entry
 
 
 @pytest.fixture

@@ -4,10 +4,11 @@ from zoneinfo import ZoneInfo
 import pytest
 from django.db import DatabaseError
 
+from common.tests.helpers import get_error
 from projects.tests.factories import CostCodeFactory, ProjectFactory
 from timekeeping.models import TimeEntry, TimeEntryRevision
 from timekeeping.services.corrections import add_entry
-from timekeeping.tests.helpers import TUESDAY, build_break, create_entry, format_local_time, get_error
+from timekeeping.tests.helpers import TUESDAY, build_break, create_entry, format_local_time
 
 SUNDAY = "2026-10-04"
 

@@ -4,9 +4,10 @@ import pytest
 from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
+from common.tests.helpers import get_error
 from timekeeping.services.approval import approve_entries
 from timekeeping.services.corrections import edit_entry
-from timekeeping.tests.helpers import MONDAY, create_entry, format_local_time, get_error, parse_local_time
+from timekeeping.tests.helpers import MONDAY, create_entry, format_local_time, parse_local_time
 
 PREVIOUS_MONDAY = "2026-09-28"
 

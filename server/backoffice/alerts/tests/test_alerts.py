@@ -3,7 +3,8 @@ import pytest
 from alerts.models import AlertRule, AlertType
 from alerts.services import create_rule
 from alerts.tests.factories import AlertFactory
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from timekeeping.tests.helpers import create_entry
 
 FEED_URL = "/office/alerts/"

@@ -2,23 +2,17 @@ from datetime import date
 from html import unescape
 from re import findall
 
-import pytest
-
 from accounts.tests.factories import PayRateFactory
 from analytics.services.hours import WeekHours
 from analytics.tests.helpers import create_project_activity
 from backoffice.analytics.charts import MAX_BAR_HEIGHT_PX, build_week_chart
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from projects.tests.factories import CostCodeFactory, ProjectFactory
-from timekeeping.tests.helpers import create_entry, parse_local_time
+from timekeeping.tests.helpers import create_entry
 
 URL = "/office/analytics/"
 ROW_PATHS = ["hours/", "late-arrivals/", "billed-tickets/"]
-
-
-@pytest.fixture(autouse=True)
-def freeze_time_on_thursday_evening(time_machine):
-    time_machine.move_to(parse_local_time("18:00", "2026-10-08"), tick=False)
 
 
 def test_the_page_shows_every_figure(pm_browser, pm, project):

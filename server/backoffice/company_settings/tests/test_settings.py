@@ -4,7 +4,8 @@ import pytest
 from django.utils import timezone
 
 from accounts.tests.factories import OvertimeRuleFactory
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 
 URL = "/office/settings/"
 RULE_URL = f"{URL}overtime-rules/new/"

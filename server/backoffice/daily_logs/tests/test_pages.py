@@ -4,7 +4,8 @@ from accounts.tests.factories import UserFactory
 from analytics.services import daily_logs
 from analytics.tests.helpers import create_project_activity
 from backoffice.pagination import PAGE_SIZE
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from photos.tests.factories import PhotoFactory
 from timekeeping.tests.factories import TimeEntryFactory
 from timekeeping.tests.helpers import TUESDAY, create_entry, parse_local_time

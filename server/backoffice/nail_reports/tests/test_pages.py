@@ -1,10 +1,9 @@
-from io import BytesIO
-
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
-from backoffice.tests.helpers import count_queries, get_text, get_toast
+from backoffice.tests.helpers import get_text, get_toast
+from common.tests.helpers import count_queries
 from nail_reports.tests.factories import (
     ItemContentFactory,
     create_draft_report,
@@ -14,6 +13,7 @@ from nail_reports.tests.factories import (
     create_submitted_report,
 )
 from photos.models import Photo
+from photos.tests.images import encode_image
 from projects.tests.factories import ProjectFactory
 
 URL = "/office/nail-reports/"
@@ -25,9 +25,7 @@ def issue(project, foreman):
 
 
 def create_upload():
-    output = BytesIO()
-    Image.new("RGB", (64, 48)).save(output, "PNG")
-    return SimpleUploadedFile("correction.png", output.getvalue())
+    return SimpleUploadedFile("correction.png", encode_image(Image.new("RGB", (64, 48)), "PNG"))
 
 
 def post_resolution(client, issue, **fields):

@@ -2,7 +2,8 @@ import pytest
 from django.utils import timezone
 
 from accounts.tests.factories import PayRateFactory, UserFactory
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from faces.services import enroll_face
 from faces.tests.factories import FaceProfileFactory, create_template
 

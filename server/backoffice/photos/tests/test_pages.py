@@ -1,7 +1,8 @@
 from django.core.files.base import ContentFile
 from django.utils import timezone
 
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from photos.tests.factories import PhotoFactory
 from timekeeping.tests.helpers import MONDAY, TUESDAY, parse_local_time
 

@@ -5,7 +5,8 @@ import pytest
 from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from projects.tests.factories import ProjectFactory
 
 URL = "/office/projects/"
@@ -16,12 +17,12 @@ BILLING_FIELDS = {"labor_markup_percent": "12,5", "material_markup_percent": "0"
 
 @pytest.fixture
 def submit_form(pm_browser, project):
-    def submit(path, fields=None):
+    def post_form(path, fields=None):
         response = pm_browser.post(f"{URL}{project.id}/{path}/", fields)
         project.refresh_from_db()
         return response
 
-    return submit
+    return post_form
 
 
 @pytest.mark.parametrize(

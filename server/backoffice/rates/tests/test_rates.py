@@ -1,6 +1,7 @@
 import pytest
 
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from onboarding.imports.tests.files import create_csv_file
 from projects.tests.factories import CostCodeFactory
 from tickets.models import RateClass

@@ -3,7 +3,8 @@ from datetime import date
 import pytest
 
 from backoffice.review.labels import ITEM_TYPE_LABELS
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from sync.models import SyncItem
 from sync.registry import SERIALIZERS_BY_TYPE
 from sync.tests.phone import OFF_SITE_LAT

@@ -4,7 +4,8 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from analytics.tests.helpers import create_punched_entry
-from backoffice.tests.helpers import count_queries, get_text, get_toast
+from backoffice.tests.helpers import get_text, get_toast
+from common.tests.helpers import count_queries
 from tickets.models import Ticket
 from tickets.tests.factories import build_labor, create_ticket
 

@@ -1,6 +1,7 @@
 import pytest
 
-from backoffice.tests.helpers import count_queries, get_text, get_toast
+from backoffice.tests.helpers import get_text, get_toast
+from common.tests.helpers import count_queries
 from timekeeping.models import TimeEntry
 from timekeeping.tests.helpers import MONDAY, create_entry, parse_local_time
 

@@ -3,7 +3,9 @@ from datetime import date
 import pytest
 
 from accounts.tests.factories import UserFactory
-from backoffice.tests.helpers import count_queries, get_text, get_toast
+from backoffice.pagination import PAGE_SIZE
+from backoffice.tests.helpers import get_text, get_toast
+from common.tests.helpers import count_queries
 from projects.tests.factories import ProjectFactory
 from timekeeping.models import TimeEntry
 from timekeeping.services.worker_requests import sign_off_week
@@ -43,6 +45,12 @@ def test_footer_sums_the_rows(pm_browser, worker, foreman, project):
     text = get_text(pm_browser.get(URL)).replace("\N{EN DASH}", "-")
 
     assert "Total 10.50 - - - - - - 10.50 - 10.50" in text
+
+
+def test_footer_of_a_paginated_week_says_that_it_sums_one_page(pm_browser, company):
+    UserFactory.create_batch(PAGE_SIZE, company=company)
+
+    assert '<th scope="row">This page</th>' in pm_browser.get(URL).text
 
 
 def test_row_shows_the_sign_off(pm_browser, worker):

@@ -3,7 +3,8 @@ import pytest
 from accounts.tests.factories import UserFactory
 from alerts.models import AlertRule
 from alerts.services import create_default_rules
-from backoffice.tests.helpers import count_queries, get_text
+from backoffice.tests.helpers import get_text
+from common.tests.helpers import count_queries
 from faces.tests.factories import FaceProfileFactory
 from nail_reports.tests.factories import create_open_issue
 from projects.tests.factories import ProjectFactory
