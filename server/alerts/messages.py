@@ -3,7 +3,7 @@ from datetime import time
 from django.utils.translation import gettext
 
 from alerts.models import Alert, AlertType
-from common.formatting import format_time_of_day
+from common.formatting import convert_to_hours, format_duration, format_quantity, format_time_of_day
 
 
 def format_alert_message(alert: Alert) -> str:
@@ -20,8 +20,8 @@ def format_alert_message(alert: Alert) -> str:
                 template = gettext("%(name)s is in overtime: %(worked)s of %(limit)s for the week.")
             else:
                 template = gettext("%(name)s is near overtime: %(worked)s of %(limit)s for the week.")
-            values["worked"] = _format_duration(parameters["worked_minutes"])
-            values["limit"] = _format_duration(parameters["limit_minutes"])
+            values["worked"] = format_duration(parameters["worked_minutes"])
+            values["limit"] = f"{format_quantity(convert_to_hours(parameters['limit_minutes']))} h"
         case AlertType.OUTSIDE_FENCE_ATTEMPT:
             template = gettext("%(name)s tried to clock in %(distance)s m from %(project)s.")
             values["distance"] = str(parameters["distance_m"])
@@ -30,8 +30,3 @@ def format_alert_message(alert: Alert) -> str:
         case AlertType.MISSED_CLOCK_OUT:
             template = gettext("%(name)s did not clock out at %(project)s. The entry was closed after 14 h.")
     return template % values
-
-
-def _format_duration(total_minutes: int) -> str:
-    hours, minutes = divmod(total_minutes, 60)
-    return f"{hours} h {minutes:02} m" if minutes else f"{hours} h"

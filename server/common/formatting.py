@@ -19,6 +19,12 @@ def format_time_of_day(local_time: time) -> str:
     return dateformat.time_format(local_time, "g:i A")
 
 
+def format_duration(total_minutes: int) -> str:
+    """Format 485 as 8 h 05 m."""
+    hours, minutes = divmod(total_minutes, 60)
+    return f"{hours:,} h {minutes:02} m"
+
+
 def format_money(cents: int, decimal_places: int = 2) -> str:
     dollars = _round_half_up(Decimal(abs(cents)) / 100, decimal_places)
     return f"{'-' if cents < 0 else ''}${dollars:,}"

@@ -31,7 +31,7 @@ def test_the_feed_lists_the_companys_alerts_newest_first(pm_client, worker):
         (
             "approaching_overtime",
             {"worked_minutes": 2460, "limit_minutes": 2400},
-            "is in overtime: 41 h of 40 h for the week.",
+            "is in overtime: 41 h 00 m of 40 h for the week.",
         ),
         ("outside_fence_attempt", {"distance_m": 400}, "tried to clock in 400 m from Oak Street."),
         ("face_mismatch", {}, "failed the face check 3 times."),

@@ -4,7 +4,6 @@ from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from alerts.models import AlertRule, AlertType
-from backoffice.templatetags.office import format_duration
 
 
 class AlertTypeLabel(NamedTuple):
@@ -67,4 +66,4 @@ def describe_trigger(rule: AlertRule) -> str:
     label = ALERT_TYPE_LABELS[rule.type]
     if rule.threshold_min == 0:
         return str(label.trigger)
-    return label.threshold_trigger % {"duration": format_duration(rule.threshold_min)}
+    return label.threshold_trigger % {"duration": f"{rule.threshold_min} min"}

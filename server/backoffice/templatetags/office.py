@@ -17,10 +17,11 @@ from django.utils.translation import pgettext
 from accounts.authentication import get_actor
 from accounts.models import User
 from backoffice.navigation import NAVIGATION_GROUPS
-from common.formatting import format_hours, format_money, format_quantity
+from common.formatting import format_duration, format_hours, format_money, format_quantity
 from timekeeping.classification import MinuteTotals
 
 register = template.Library()
+register.filter("duration", format_duration)
 register.filter("hours", format_hours)
 register.filter("money", format_money)
 register.filter("quantity", format_quantity)
@@ -114,15 +115,6 @@ def render_navigation(context: RequestContext) -> dict[str, Any]:
 @register.filter(name="initials")
 def format_initials(person: User) -> str:
     return f"{person.first_name[:1]}{person.last_name[:1]}".upper()
-
-
-@register.filter(name="duration")
-def format_duration(minutes: int) -> str:
-    """Format 510 as 8 h 30 m."""
-    hours, remainder = divmod(minutes, 60)
-    if hours == 0:
-        return f"{remainder} min"
-    return f"{hours:,} h {remainder:02} m" if remainder else f"{hours:,} h"
 
 
 @register.filter(name="clock_time")

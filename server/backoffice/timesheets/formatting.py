@@ -4,9 +4,10 @@ from typing import NamedTuple
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
-from backoffice.templatetags.office import format_clock_time, format_duration, format_weekday_date
+from backoffice.templatetags.office import format_clock_time, format_weekday_date
 from backoffice.timesheets.labels import BREAK_TYPE_LABELS
 from backoffice.timesheets.wall_time import is_repeated_time
+from common.formatting import format_duration
 from timekeeping.models import TimeEntryRevision
 from timekeeping.services.entry_writes import Snapshot
 

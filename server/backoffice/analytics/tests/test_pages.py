@@ -21,11 +21,11 @@ def test_the_page_shows_every_figure(pm_browser, pm, project):
 
     text = get_text(pm_browser.get(URL))
 
-    assert "0% Overtime share 0 min 0% On-time rate Arrivals on time: 0 of 2 6 Photos" in text
+    assert "0% Overtime share 0 h 00 m 0% On-time rate Arrivals on time: 0 of 2 6 Photos" in text
     assert "2 Open issues" in text
-    assert "Hours by week 16 h" in text
+    assert "Hours by week 16 h 00 m" in text
     assert "Labor cost $480.00 T&M billed $235.00" in text
-    assert "Wall framing 8 h" in text
+    assert "Wall framing 8 h 00 m" in text
 
 
 def test_every_figure_links_to_a_page_that_loads(pm_browser, pm, worker, project):
@@ -54,7 +54,7 @@ def test_hours_without_a_rate_are_not_shown_as_free(pm_browser, worker, project)
     text = get_text(pm_browser.get(URL))
 
     assert "Labor cost No pay rates" in text
-    assert "8 h with no pay rate" in text
+    assert "8 h 00 m with no pay rate" in text
 
 
 def test_a_pm_does_not_see_one_workers_pay(pm_browser, worker, project):

@@ -24,7 +24,14 @@ def test_todays_log_lists_the_crew_and_the_field_records(pm_browser, pm, project
     text = get_text(pm_browser.get(URL))
 
     assert "Oak Street Apartments · Thursday, Oct 8, 2026" in text
-    for expected_text in ["7:00 AM 3:00 PM 8 h", "Wall framing 8 h", "3 Photos", "Report 2", "Added nails", "Ticket 1"]:
+    for expected_text in [
+        "7:00 AM 3:00 PM 8 h 00 m",
+        "Wall framing 8 h 00 m",
+        "3 Photos",
+        "Report 2",
+        "Added nails",
+        "Ticket 1",
+    ]:
         assert expected_text in text
 
 
@@ -32,7 +39,7 @@ def test_a_punch_from_another_day_shows_its_date(pm_browser, worker, project):
     in_at, out_at = parse_local_time("22:00"), parse_local_time("06:00", TUESDAY)
     TimeEntryFactory(user=worker, project=project, in_at=in_at, out_at=out_at)
 
-    assert "10:00 PM Oct 5 6:00 AM 6 h" in get_text(pm_browser.get(URL, {"date": TUESDAY}))
+    assert "10:00 PM Oct 5 6:00 AM 6 h 00 m" in get_text(pm_browser.get(URL, {"date": TUESDAY}))
 
 
 def test_a_large_crew_is_paginated_except_in_print(pm_browser, company, project):

@@ -52,9 +52,9 @@ def test_only_a_signed_ticket_offers_a_decision(pm_browser, project, status):
 @pytest.mark.parametrize(
     ("entry_fields", "expected_text"),
     [
-        ({}, "Clocked on site 8 h that day 3.5 h"),
-        ({"end": "09:00"}, "Check the hours 2 h that day 3.5 h"),
-        ({"flags": ["recorded_by_foreman"]}, "Check the hours 8 h that day 0 min verified"),
+        ({}, "Clocked on site 8 h 00 m that day 3.5 h"),
+        ({"end": "09:00"}, "Check the hours 2 h 00 m that day 3.5 h"),
+        ({"flags": ["recorded_by_foreman"]}, "Check the hours 8 h 00 m that day 0 h 00 m verified"),
         ({"day": "2026-10-06"}, "No clocked time 3.5 h"),
     ],
 )

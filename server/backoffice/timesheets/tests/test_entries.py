@@ -31,7 +31,7 @@ def entry(worker, project):
 def test_adds_an_entry_with_a_meal(submit_editor):
     response = submit_editor(breaks=[("12:00", "12:30")])
 
-    assert get_toast(response) == "Added 8 h for Ana Reyes"
+    assert get_toast(response) == "Added 8 h 00 m for Ana Reyes"
     assert TimeEntry.objects.get().in_at == parse_local_time("07:00")
 
 
@@ -109,7 +109,7 @@ def test_history_shows_an_edit_with_its_reason_as_text(pm_browser, submit_editor
     text = get_text(pm_browser.get(f"{URL}{entry.id}/"))
 
     assert "Edited by Priya Nair Oct 5, 2026, 6:00 PM <b>Stayed late</b>" in text
-    assert "Clock-out Mon, Oct 5, 3:30 PM (was Mon, Oct 5, 3:00 PM) Hours 8 h 30 m (was 8 h)" in text
+    assert "Clock-out Mon, Oct 5, 3:30 PM (was Mon, Oct 5, 3:00 PM) Hours 8 h 30 m (was 8 h 00 m)" in text
 
 
 def test_concurrent_edit_shows_the_current_values_and_keeps_the_input(submit_editor, entry):
@@ -118,7 +118,7 @@ def test_concurrent_edit_shows_the_current_values_and_keeps_the_input(submit_edi
     response = submit_editor(entry, out_time="17:00")
 
     assert TimeEntry.objects.get().out_at == parse_local_time("16:00")
-    assert "4:00 PM Hours 9 h" in get_text(response)
+    assert "4:00 PM Hours 9 h 00 m" in get_text(response)
     assert 'value="17:00"' in response.text
     assert 'name="version" value="2"' in response.text
 
@@ -126,7 +126,7 @@ def test_concurrent_edit_shows_the_current_values_and_keeps_the_input(submit_edi
 def test_voids_an_entry(pm_browser, entry):
     response = pm_browser.post(f"{URL}{entry.id}/void/", {"version": 1, "edit_reason": "Duplicate"})
 
-    assert get_toast(response) == "Voided 8 h for Ana Reyes"
+    assert get_toast(response) == "Voided 8 h 00 m for Ana Reyes"
     assert not TimeEntry.objects.filter_counted().exists()
 
 

@@ -8,8 +8,8 @@ from django.views.decorators.http import require_POST
 from accounts.authentication import get_actor
 from backoffice.decorators import office_view
 from backoffice.responses import complete_action
-from backoffice.templatetags.office import format_duration
 from backoffice.timesheets.entry_forms import AddEntryForm, EditEntryForm, VoidEntryForm
+from common.formatting import format_duration
 from timekeeping.models import TimeEntry
 from timekeeping.services import approval, corrections
 from timekeeping.services.entry_queries import get_entry_with_history

@@ -21,7 +21,7 @@
               <th scope="row">{% person entry.user url=entry_url %}</th>
               <td>{{ entry.in_at|weekday_date }}</td>
               <td>{{ entry.in_at|clock_time }}</td>
-              <td class="numeric">{% chip entry.late_minutes|duration "warning" %}</td>
+              <td class="numeric">{% chip entry.late_minutes|stringformat:"d min" "warning" %}</td>
             </tr>
           {% endfor %}
         </tbody>
