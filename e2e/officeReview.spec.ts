@@ -25,7 +25,7 @@ test("a manager approves a flagged entry", async ({ company, openOffice }) => {
 
   await page.getByRole("button", { name: "Approve" }).press("Enter");
 
-  await expect(page.getByRole("status")).toHaveText("Approved 8 h for Ana Reyes");
+  await expect(page.getByRole("status")).toHaveText("Approved 8 h 00 m for Ana Reyes");
   await expect(page.getByText("No flagged entries")).toBeVisible();
 });
 

@@ -59,7 +59,7 @@ test("the editor asks which of two repeated times is meant", async ({ company, o
   await dialog.getByLabel("The first time (MDT)").check();
   await dialog.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByRole("status")).toHaveText("Added 5 h for Ana Reyes");
+  await expect(page.getByRole("status")).toHaveText("Added 5 h 00 m for Ana Reyes");
 });
 
 test("a manager finds a person and approves the selection", async ({ company, openOffice }) => {
@@ -95,7 +95,7 @@ test("removing a break from an entry pays its minutes", async ({ company, openOf
   await page.getByRole("button", { name: "Remove break" }).click();
   await page.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByText("8 h 30 m (was 8 h)")).toBeVisible();
+  await expect(page.getByText("8 h 30 m (was 8 h 00 m)")).toBeVisible();
   await expectAccessiblePage(page);
 });
 
@@ -106,13 +106,13 @@ test("the second of two concurrent edits shows the first before it saves", async
   await enterClockOut(firstPage, "16:30");
   await enterClockOut(secondPage, "17:30");
   await firstPage.getByRole("button", { name: "Save" }).click();
-  await expect(firstPage.getByRole("status")).toHaveText("Saved 9 h for Ana Reyes");
+  await expect(firstPage.getByRole("status")).toHaveText("Saved 9 h 00 m for Ana Reyes");
 
   await secondPage.getByRole("button", { name: "Save" }).click();
   await expect(secondPage.getByRole("alert")).toContainText("4:30 PM");
   await secondPage.getByRole("button", { name: "Save" }).click();
 
-  await expect(secondPage.getByText("10 h (was 9 h)")).toBeVisible();
+  await expect(secondPage.getByText("10 h 00 m (was 9 h 00 m)")).toBeVisible();
 });
 
 test("a voided entry leaves the time card's total", async ({ company, openOffice }) => {
