@@ -51,4 +51,7 @@ export async function expectAccessiblePage(page: Page): Promise<void> {
 }
 
 /** Submits the open dialog, in any language, and waits for its first field error. */
-export 
+export async function submitInvalidDialog(page: Page): Promise<void> {
+  await page.locator("#dialog .dialog-footer button").last().click();
+  await expect(page.locator("#dialog .field-error").first()).toBeVisible();
+}
