@@ -92,6 +92,9 @@ export function createDateFormatter(language: string, timeZone: string) {
 
     /** "Oct 5 – 11", or "Sep 28 – Oct 4" across months. */
     formatDateRange(start: CalendarDate, end: CalendarDate): string {
+      if (start === end) {
+        return formatShortDate(start);
+      }
       const formatMonth = createPatternFormatter("yyyy-MM");
       const isSameMonth = formatMonth(start) === formatMonth(end);
       const formatStart = isSameMonth && isSpanish ? formatDayOfMonth : formatShortDate;

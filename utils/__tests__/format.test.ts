@@ -53,6 +53,7 @@ test("puts the day before the month in Spanish", () => {
 
 test.each([
   ["Oct 5 – 11", english, "2026-10-05", "2026-10-11"],
+  ["Oct 5", english, "2026-10-05", "2026-10-05"],
   ["Sep 28 – Oct 4", english, "2026-09-28", "2026-10-04"],
   ["5 – 11 oct", spanish, "2026-10-05", "2026-10-11"],
   ["28 sep – 4 oct", spanish, "2026-09-28", "2026-10-04"],
