@@ -16,8 +16,8 @@ test("an admin invites a person with the keyboard alone", async ({ company, open
 
   await page.getByRole("button", { name: "Invite person" }).press("Enter");
   await expect(page.getByLabel("First name")).toBeFocused();
-  // In tab order: names, email, role, language, trade, employee number, phone, and the project's checkbox.
-  for (const text of ["Luz", "Peña", email, "F", "", "Carpenter", "007", "", " "]) {
+  // In tab order: names, email, role, language, trade, employee number. The only project is preselected.
+  for (const text of ["Luz", "Peña", email, "F", "", "Carpenter", "007"]) {
     await page.keyboard.type(text);
     await page.keyboard.press("Tab");
   }

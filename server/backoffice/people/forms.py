@@ -54,7 +54,11 @@ class AssignmentForm(OfficeForm):
 
 
 class InvitationForm(PersonForm, AssignmentForm):
-    pass
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        projects_field: Any = self.fields["projects"]
+        if projects_field.queryset.count() == 1:
+            self.initial["projects"] = projects_field.queryset
 
 
 class PayRateForm(OfficeForm):

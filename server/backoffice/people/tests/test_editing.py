@@ -17,6 +17,18 @@ def test_invitation_adds_the_person_to_their_projects(admin_browser, project):
     assert response["HX-Redirect"] == f"{URL}{person.id}/"
 
 
+def test_invitation_preselects_the_only_active_project(admin_browser, project):
+    ProjectFactory(company=project.company, closed_at=timezone.now())
+
+    assert admin_browser.get(f"{URL}invite/").context["form"]["projects"].value() == [project.id]
+
+
+def test_invitation_preselects_none_of_several_projects(admin_browser, project):
+    ProjectFactory(company=project.company)
+
+    assert admin_browser.get(f"{URL}invite/").context["form"]["projects"].value() == []
+
+
 def test_used_employee_number_is_a_field_error(admin_browser, worker):
     admin_browser.post(f"{URL}invite/", FIELDS)
 
