@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from django.db.models import Exists, OuterRef, Q
 
 from accounts.models import Company
-from accounts.roles import Role
+from accounts.roles import CREW_ROLES
 from alerts.models import Alert, AlertType, LateCheckState
 from alerts.services import RuleSet, fire_alerts
 from projects.models import Project
@@ -93,7 +93,7 @@ def _find_late_user_ids(day: date, deadlines: dict[Project, Deadline]) -> dict[U
         user=OuterRef("user"), type=AlertType.LATE_CLOCK_IN, deduplication_key=day.isoformat()
     )
     assignments = Project.assigned_users.through.objects.filter(
-        is_late, ~Exists(existing_alert), user__deactivated_at=None, user__role__in=[Role.WORKER, Role.FOREMAN]
+        is_late, ~Exists(existing_alert), user__deactivated_at=None, user__role__in=CREW_ROLES
     )
     user_ids_by_project_id = defaultdict(set)
     for project_id, user_id in assignments.values_list("project_id", "user_id"):
