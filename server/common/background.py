@@ -7,9 +7,11 @@ from kombu import Producer
 from common.redis_breaker import call_redis_on_commit
 
 
-def enqueue_task(task: Task, *args: str) -> None:
+def enqueue_task(task: Task, *args: str, delay_s: float | None = None) -> None:
     """Start `task` soon after the commit. The message can be lost, so a periodic task must also find the work."""
-    call_redis_on_commit(lambda: task.apply_async(args, producer=_get_producer(settings.CELERY_BROKER_URL)))
+    call_redis_on_commit(
+        lambda: task.apply_async(args, countdown=delay_s, producer=_get_producer(settings.CELERY_BROKER_URL))
+    )
 
 
 @cache

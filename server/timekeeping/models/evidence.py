@@ -69,6 +69,7 @@ class Punch(Evidence):
 
     class Meta:
         ordering = ["punched_at", "created_at"]
+        indexes = [models.Index(name="punches_by_age", fields=["company", "created_at"])]
         triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
 
 
