@@ -1,19 +1,24 @@
+from functools import cache
 from typing import Any
 
 from rest_framework.exceptions import ValidationError
-from rest_framework.serializers import BaseSerializer
+from rest_framework.serializers import BaseSerializer, as_serializer_error
 
 from common.errors import InvalidInputError
 
 
 def validate_input(serializer_class: type[BaseSerializer], data: Any, *, partial: bool = False) -> dict[str, Any]:
     """Return the validated form of `data`, or raise `InvalidInputError` with a code per field."""
-    serializer = serializer_class(data=data, partial=partial)
     try:
-        serializer.is_valid(raise_exception=True)
+        return get_shared_serializer(serializer_class, partial=partial).run_validation(data)
     except ValidationError as error:
-        raise convert_validation_error(error) from error
-    return serializer.validated_data
+        raise convert_validation_error(ValidationError(as_serializer_error(error))) from error
+
+
+@cache
+def get_shared_serializer(serializer_class: type[BaseSerializer], *, partial: bool = False) -> BaseSerializer:
+    """Return the process's instance, which holds no data. A new instance would deep-copy every declared field."""
+    return serializer_class(partial=partial)
 
 
 def convert_validation_error(error: ValidationError) -> InvalidInputError:

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_actor
-from common.validation import validate_input
+from common.validation import get_shared_serializer, validate_input
 from sync.models import SyncItem
 from sync.parsers import SyncJSONParser
 from sync.serializers import RejectedItemSerializer, ReviewCountSerializer, SyncBatchSerializer, SyncResponseSerializer
@@ -28,7 +28,7 @@ class SyncView(APIView):
     def post(self, request: Request) -> Response:
         batch = validate_input(SyncBatchSerializer, request.data)
         results = batches.process_batch(actor=get_actor(request), **batch)
-        return Response(SyncResponseSerializer({"results": results}).data)
+        return Response(get_shared_serializer(SyncResponseSerializer).to_representation({"results": results}))
 
 
 class RejectedItemViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):

@@ -4,26 +4,20 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
 from django.db import connection, transaction
-from django.utils import timezone
 
 from common.tests.polling import wait_until
-from sync.models import SyncItem
 from system_tests.processes import TIMEOUT_S
+from timekeeping.models import Punch
 
 
 @contextmanager
-def pause_batch(phone, user, items, item_index):
-    """Yield the future response of a batch whose item at `item_index` is applied but not committed."""
-    now = timezone.now()
-    with ThreadPoolExecutor(1) as executor, transaction.atomic():
-        # The server's insert of the same key waits for this transaction.
-        SyncItem.objects.create(
-            company=user.company, user=user, item_id=items[item_index]["id"], device_sent_at=now, received_at=now
-        )
+def pause_batch(phone, items, item_index):
+    """Yield the future response of a batch whose item at `item_index` has written its entry but not its punch."""
+    phone.upload_items(*items[:item_index])
+    with ThreadPoolExecutor(1) as executor, lock_table(Punch):
         response = executor.submit(phone.post_batch, items)
         wait_for_blocked_connections(1)
         yield response
-        transaction.set_rollback(True)
 
 
 @contextmanager

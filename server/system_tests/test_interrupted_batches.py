@@ -17,11 +17,11 @@ from system_tests.database_locks import (
 IDLE_CONNECTION_COUNT = 6
 
 
-def test_a_shift_is_stored_once_although_the_server_is_killed_during_each_item(server, phone, worker):
+def test_a_shift_is_stored_once_although_the_server_is_killed_during_each_item(server, phone):
     items = phone.build_recent_shift()
 
     for item_index in range(len(items)):
-        with pause_batch(phone, worker, items, item_index) as response:
+        with pause_batch(phone, items, item_index) as response:
             server.kill_process()
         with pytest.raises(requests.ConnectionError):
             response.result()
@@ -32,11 +32,11 @@ def test_a_shift_is_stored_once_although_the_server_is_killed_during_each_item(s
     assert_shift_is_stored_once(phone.client, items)
 
 
-def test_a_shift_is_stored_once_although_the_database_connections_end_during_each_item(phone, worker):
+def test_a_shift_is_stored_once_although_the_database_connections_end_during_each_item(phone):
     items = phone.build_recent_shift()
 
     for item_index in range(len(items)):
-        with pause_batch(phone, worker, items, item_index) as response:
+        with pause_batch(phone, items, item_index) as response:
             terminate_other_connections()
         assert (response.result().status_code, response.result().json()["code"]) == (503, "database_unavailable")
         assert SyncItem.objects.count() == item_index

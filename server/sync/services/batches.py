@@ -7,8 +7,9 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import NAMESPACE_OID, uuid5
 
-from django.db import InterfaceError, OperationalError, transaction
+from django.db import IntegrityError, InterfaceError, OperationalError, transaction
 from django.utils import timezone
+from psycopg.errors import UniqueViolation
 from rest_framework import serializers
 
 from accounts.models import User
@@ -25,7 +26,14 @@ from timekeeping.services.punches import NoOpenEntryError
 logger = logging.getLogger(__name__)
 
 DEACTIVATED_UPLOAD_PERIOD = timedelta(days=14)
-MAX_ECHOED_ID_LENGTH = 100
+
+ID_FIELD = ItemIdField()
+ECHOED_ID_FIELD = serializers.CharField(max_length=100)
+TYPE_FIELD = serializers.ChoiceField(list(registry.SERIALIZERS_BY_TYPE))
+
+
+class DuplicateItemError(Exception):
+    """The uploader already has a stored result for the item's id."""
 
 
 @dataclass(frozen=True)
@@ -52,8 +60,8 @@ def process_batch(*, actor: User, device_id: str, device_sent_at: datetime, item
         item = SyncItem(
             company_id=company_id,
             user=actor,
-            item_id=read_field(payload, "id", ItemIdField()) or uuid5(NAMESPACE_OID, json.dumps(payload)),
-            type=read_field(payload, "type", serializers.ChoiceField(list(registry.SERIALIZERS_BY_TYPE))) or "",
+            item_id=read_field(payload, "id", ID_FIELD) or uuid5(NAMESPACE_OID, json.dumps(payload)),
+            type=read_field(payload, "type", TYPE_FIELD) or "",
             device_id=device_id,
             device_sent_at=device_sent_at,
             received_at=received_at,
@@ -61,59 +69,63 @@ def process_batch(*, actor: User, device_id: str, device_sent_at: datetime, item
         stored_item = _process_item(item, payload)
         if stored_item.superseded_ids:
             _refresh_superseded_results(results, stored_item)
-        echoed_id = read_field(payload, "id", serializers.CharField(max_length=MAX_ECHOED_ID_LENGTH))
-        results.append(ItemResult(echoed_id, stored_item))
+        results.append(ItemResult(read_field(payload, "id", ECHOED_ID_FIELD), stored_item))
     return results
 
 
 def _process_item(item: SyncItem, payload: Any) -> SyncItem:
     try:
-        return _apply_item(item, payload)
-    except (OperationalError, InterfaceError):
+        _apply_or_reject_item(item, payload)
+    except DuplicateItemError:
+        # The rollback undid the sync time.
+        _lock_uploader(item.user)
+        return SyncItem.objects.get(user=item.user, item_id=item.item_id)
+    return item
+
+
+def _apply_or_reject_item(item: SyncItem, payload: Any) -> None:
+    try:
+        _apply_item(item, payload)
+    except (DuplicateItemError, OperationalError, InterfaceError):
         raise
     except ServiceError as error:
-        return _reject_item(item, payload, error.code, error.detail)
+        _reject_item(item, payload, error.code, error.detail)
     except Exception as error:
         # A 500 would recur on every retry and block the queue. A PM can apply the item once the defect is fixed.
         logger.exception("Sync item item_id=%s of type=%s failed", item.item_id, item.type)
-        return _reject_item(item, payload, "processing_failed", f"The handler raised {type(error).__name__}")
+        _reject_item(item, payload, "processing_failed", f"The handler raised {type(error).__name__}")
 
 
 @transaction.atomic
-def _apply_item(item: SyncItem, payload: Any) -> SyncItem:
-    if stored_item := _lock_and_find_stored_item(item):
-        return stored_item
-
+def _apply_item(item: SyncItem, payload: Any) -> None:
+    _insert_item(item)
     data = registry.validate_payload(item, payload)
     try:
         registry.run_handler(item, data)
     except NoOpenEntryError:
         if not supersede_rejections(item, data):
             raise
-    item.save()
-    return item
 
 
 @transaction.atomic
-def _reject_item(item: SyncItem, payload: Any, code: str, detail: str) -> SyncItem:
-    # The rollback released the lock, so a concurrent copy of the item can have finished since.
-    if stored_item := _lock_and_find_stored_item(item):
-        return stored_item
-
+def _reject_item(item: SyncItem, payload: Any, code: str, detail: str) -> None:
     item.code = code
     item.detail = detail
     item.payload = json.dumps(payload)
     describe_rejection(item, payload)
-    item.save()
+    _insert_item(item)
     publish_change(Topic.TIME_ENTRIES, company_id=item.company_id, user_id=item.user_id)
-    return item
 
 
-def _lock_and_find_stored_item(item: SyncItem) -> SyncItem | None:
+def _insert_item(item: SyncItem) -> None:
+    """Lock the uploader and store `item`. The unique constraint detects a replay, so a new item needs no lookup."""
     _lock_uploader(item.user)
-    stored_items = SyncItem.objects.filter(user=item.user, item_id=item.item_id)
-    # Replays are rare, and the ORM compiles `exists` much faster than a SELECT of every column.
-    return stored_items.get() if stored_items.exists() else None
+    try:
+        item.save(force_insert=True)
+    except IntegrityError as error:
+        if isinstance(error.__cause__, UniqueViolation):
+            raise DuplicateItemError from error
+        raise
 
 
 def _lock_uploader(user: User) -> None:

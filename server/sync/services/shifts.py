@@ -38,6 +38,7 @@ def supersede_rejections(clock_out: SyncItem, data: ItemData) -> bool:
         rejection.set_resolution(SyncItem.Resolution.SUPERSEDED)
         rejection.save()
     clock_out.superseded_ids = [rejection.item_id for rejection in rejections]
+    clock_out.save(update_fields=["superseded_ids"])
     return True
 
 

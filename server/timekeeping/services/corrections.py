@@ -13,10 +13,10 @@ from accounts.models import User
 from common.errors import ConflictError, InvalidFieldError
 from projects.models import Project
 from timekeeping import lateness, transitions
-from timekeeping.alert_checks import handle_punch
+from timekeeping.alert_checks import handle_correction
 from timekeeping.models import TimeEntry, TimeEntryRevision
 from timekeeping.services import entry_writes
-from timekeeping.services.punch_checks import get_cost_code
+from timekeeping.services.punch_checks import check_cost_code
 from timekeeping.worked_time import MAX_ENTRY_DURATION, Break, count_minutes
 
 
@@ -37,8 +37,9 @@ def add_entry(
         company=actor.get_company(),
         user=entry_writes.lock_worker(actor, user_id),
         project=Project.objects.get_for_user(actor, project_id),
-        cost_code=get_cost_code(actor, cost_code_id),
+        cost_code_id=cost_code_id,
     )
+    check_cost_code(entry.company_id, cost_code_id)
     _set_times(entry, in_at, out_at, breaks)
     _validate_no_overlap(entry, entry.in_at)
 
@@ -67,7 +68,8 @@ def edit_entry(
 
     original = copy(entry)
     entry.project = Project.objects.get_for_user(actor, project_id)
-    entry.cost_code = get_cost_code(actor, cost_code_id)
+    check_cost_code(entry.company_id, cost_code_id)
+    entry.cost_code_id = cost_code_id
     _set_times(entry, _keep_seconds(in_at, entry.in_at), out_at and _keep_seconds(out_at, entry.out_at), breaks)
     _validate_no_overlap(entry, max(entry.in_at, original.in_at))
     if entry.late_minutes:
@@ -101,7 +103,7 @@ def _finish_correction(versions: list[TimeEntry]) -> None:
     lateness.clear_later_late_flags(entry, list(same_day_entries.lock_rows()))
     entry_writes.clear_sign_offs(versions)
     entry_writes.publish_entry_changes(versions)
-    handle_punch(entry=entry)
+    handle_correction(entry=entry)
 
 
 def _keep_seconds(submitted: datetime, stored: datetime | None) -> datetime:

@@ -1,5 +1,6 @@
 """The checks that the server repeats after the phone. A failure rejects the punch, which sends it to review."""
 
+from functools import lru_cache
 from uuid import UUID
 
 from accounts.models import User
@@ -55,9 +56,14 @@ def get_punch_project(actor: User, worker: User, project_id: UUID, punch: PunchI
     return project
 
 
-def get_cost_code(actor: User, cost_code_id: UUID | None) -> CostCode | None:
-    """An inactive code is accepted, since an offline phone can still offer it."""
-    return CostCode.objects.get_for_user(actor, cost_code_id) if cost_code_id else None
+@lru_cache(maxsize=10_000)
+def check_cost_code(company_id: UUID, cost_code_id: UUID | None) -> None:
+    """An inactive code is accepted, since an offline phone can still offer it.
+
+    A code is never deleted or moved to another company, so a success is cached. An exception is not.
+    """
+    if cost_code_id is not None:
+        CostCode.objects.get_for_company(company_id, cost_code_id)
 
 
 def check_geofence(project: Project, punch: PunchInput) -> None:
