@@ -1,6 +1,5 @@
-import type { Page } from "@playwright/test";
-
 import { createAssignedWorker, getLastWeekShift } from "../support/clock";
+import { submitInvalidDialog } from "../support/office";
 import { expect, showPreviousWeek, test } from "../support/screenshots";
 
 const PATHS = {
@@ -13,11 +12,6 @@ const PATHS = {
   alerts: "/office/alerts/",
   rules: "/office/alerts/rules/",
 };
-
-async function submitInvalidDialog(page: Page) {
-  await page.locator("#dialog .dialog-footer .button").last().click();
-  await expect(page.locator(".field-error").first()).toBeVisible();
-}
 
 test("pages with data", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("admin");
