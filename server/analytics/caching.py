@@ -7,6 +7,7 @@ from typing import TypeVar, cast
 from django.core.cache import cache
 
 from accounts.models import Company
+from common.database import release_connection
 
 ValueT = TypeVar("ValueT")
 
@@ -24,6 +25,7 @@ def get_or_calculate(company: Company, name: str, week_count: int, calculate_val
     key = f"{name}:{company.id}:{company.get_current_week_start()}:{week_count}"
     if (value := cache.get(key)) is not None:
         return value
-    # Concurrent misses wait for one calculation.
+    # Concurrent misses wait for one calculation. Holding their connections would exhaust the pool and delay punches.
+    release_connection()
     with _calculation_lock:
         return cast(ValueT, cache.get_or_set(key, calculate_value, timeout_s))

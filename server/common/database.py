@@ -19,6 +19,12 @@ def count_connection_borrowers() -> int:
     return stats["pool_size"] - stats["pool_available"] + stats["requests_waiting"]
 
 
+def release_connection() -> None:
+    """Return this thread's connection to the pool, unless a transaction needs it. The next query borrows another."""
+    if not connection.in_atomic_block:
+        connection.close()
+
+
 def save_changes(record: models.Model, changes: Mapping[str, object]) -> None:
     """Write only the columns in `changes`, so that a concurrent update of another column is kept."""
     for field_name, value in changes.items():
