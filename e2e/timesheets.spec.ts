@@ -117,9 +117,9 @@ test("applying a rejected clock-in restores its whole shift", async ({ company, 
   const { page } = await openApp(pm, "/timesheets");
   await expect(page.getByText("It was made outside the site.")).toBeVisible();
 
-  await page.getByRole("button", { name: "Apply" }).last().click();
+  await page.getByRole("button", { name: "Accept", exact: true }).last().click();
   await page.getByLabel("Reason").fill("Parked at the far gate");
-  await page.getByRole("dialog").getByRole("button", { name: "Apply" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Accept", exact: true }).click();
 
   await expect(page.getByRole("radio", { name: "Not accepted" })).toBeHidden();
   expect(await getEntry()).toMatchObject({ workedMinutes: 510 });

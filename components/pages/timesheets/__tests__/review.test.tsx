@@ -37,7 +37,7 @@ async function renderRejection(fields: Partial<RejectedItem> = {}) {
     faceScore: 0.91,
     occurredAt: SHIFT.inAt,
     deviceCreatedAt: SHIFT.inAt,
-    canApply: true,
+    canAccept: true,
     resolution: null,
     ...fields,
   };
@@ -108,7 +108,7 @@ test("a rejected punch shows its cause and evidence", async () => {
 });
 
 test.each([
-  ["Apply", "applied"],
+  ["Accept", "applied"],
   ["Dismiss", "dismissed"],
 ])("%s resolves a rejected punch with a reason", async (label, resolution) => {
   const { item } = await renderRejection();
@@ -121,23 +121,23 @@ test.each([
   expect(item).toMatchObject({ resolution, resolutionReason: "Asked the foreman" });
 });
 
-test("an Apply that would overlap shows the error and keeps the reason", async () => {
+test("an Accept that would overlap shows the error and keeps the reason", async () => {
   const { server } = await renderRejection();
   server.failRequests("post", "/rejected-items/{id}/apply", new HttpError(409, "overlap", { inAt: "overlap" }));
-  await pressButton("Apply");
+  await pressButton("Accept");
   await fillField("Reason", "Asked the foreman");
 
-  await pressSheetButton("Apply");
+  await pressSheetButton("Accept");
 
   expect(await screen.findByText("This overlaps other hours of this person.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Asked the foreman");
 });
 
 test("a malformed item can only be dismissed", async () => {
-  await renderRejection({ type: "", code: "unknown_item_type", canApply: false });
+  await renderRejection({ type: "", code: "unknown_item_type", canAccept: false });
 
   expect(await screen.findByRole("button", { name: "Dismiss" })).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Apply" })).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Accept" })).not.toBeOnTheScreen();
 });
 
 test("a request about missing time opens Add time for that worker and day", async () => {
