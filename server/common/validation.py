@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from functools import cache
 from typing import Any
 
@@ -7,7 +8,9 @@ from rest_framework.serializers import BaseSerializer, as_serializer_error
 from common.errors import InvalidInputError
 
 
-def validate_input(serializer_class: type[BaseSerializer], data: Any, *, partial: bool = False) -> dict[str, Any]:
+def validate_input(
+    serializer_class: Callable[..., BaseSerializer], data: Any, *, partial: bool = False
+) -> dict[str, Any]:
     """Return the validated form of `data`, or raise `InvalidInputError` with a code per field."""
     try:
         return get_shared_serializer(serializer_class, partial=partial).run_validation(data)
@@ -16,7 +19,7 @@ def validate_input(serializer_class: type[BaseSerializer], data: Any, *, partial
 
 
 @cache
-def get_shared_serializer(serializer_class: type[BaseSerializer], *, partial: bool = False) -> BaseSerializer:
+def get_shared_serializer(serializer_class: Callable[..., BaseSerializer], *, partial: bool = False) -> BaseSerializer:
     """Return the process's instance, which holds no data. A new instance would deep-copy every declared field."""
     return serializer_class(partial=partial)
 
