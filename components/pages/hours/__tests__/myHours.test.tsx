@@ -25,6 +25,17 @@ test("an entry shows its times, project, meal and worked hours", async () => {
   expect(row).toHaveTextContent(/Oak Street Apartments, 30 min meal.*8 h 00 m/);
 });
 
+test("the week total is also shown in decimal hours, as in payroll", async () => {
+  const breaks = [{ type: "meal" as const, start: "2026-10-05T12:00:10-05:00", end: "2026-10-05T12:30:50-05:00" }];
+  await renderWorkerApp({
+    ...MY_HOURS,
+    entries: [{ inAt: "2026-10-05T06:58:40-05:00", outAt: "2026-10-05T15:31:05-05:00", breaks }],
+  });
+
+  expect(screen.getByLabelText("Week total: 8 h 03 m")).toBeOnTheScreen();
+  expect(screen.getByText("8.05 hours")).toBeOnTheScreen();
+});
+
 test("a week over the limit shows its total and an overtime badge", async () => {
   await renderWorkerApp({ ...MY_HOURS, entries: [5, 6, 7, 8, 9].map((day) => createShift(day, "16:00")) });
 

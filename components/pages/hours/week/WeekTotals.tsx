@@ -33,9 +33,14 @@ export function WeekTotals({
   return (
     <>
       <View style={styles.row}>
-        <Text role="heading" variant="headline" aria-label={t("hours.weekTotal", { duration: total })}>
-          {total}
-        </Text>
+        <View>
+          <Text role="heading" variant="headline" aria-label={t("hours.weekTotal", { duration: total })}>
+            {total}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t("hours.decimalHours", { hours: formatDecimalHours(workedMinutes) })}
+          </Text>
+        </View>
         <View style={styles.badges}>
           {overtimeMinutes > 0 && (
             <StatusChip tone="warning" label={t("hours.overtime", { duration: formatDuration(overtimeMinutes) })} />
