@@ -45,6 +45,13 @@ def test_the_fourteen_hours_are_elapsed_time_across_daylight_saving(phone):
     assert entry.out_at == datetime.fromisoformat("2026-11-01T11:00:00-06:00")
 
 
+def test_an_entry_is_auto_closed_while_the_alert_rule_is_off(phone, company):
+    company.alert_rules.update(enabled=False)
+    phone.send_online("clock_in", "07:00")
+
+    assert run_auto_close(phone).flags == ["auto_closed"]
+
+
 def test_a_second_run_changes_nothing(phone, auto_closed_entry):
     assert run_auto_close(phone, "07:00", TUESDAY).version == auto_closed_entry.version
 

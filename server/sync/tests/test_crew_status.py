@@ -40,6 +40,14 @@ def test_exceptions_are_listed_first(get_status, worker, foreman, project):
     assert rows == [("Frank Doyle", 22, True), ("Ana Reyes", 0, False)]
 
 
+def test_an_off_site_clock_out_needs_attention(get_worker_row, worker, project):
+    create_entry(worker, project, flags=["outside_fence_clock_out"])
+
+    row = get_worker_row()
+
+    assert (row["flags"], row["needsAttention"]) == (["outside_fence_clock_out"], True)
+
+
 def test_a_worker_with_no_punch_today_shows_the_last_sync_time(get_worker_row, phone):
     phone.upload_items(*phone.build_shift())
     phone.set_time("05:00", TUESDAY)

@@ -123,3 +123,17 @@ def test_a_break_cannot_end_twice(phone_at_lunch):
     phone_at_lunch.send_online("break_end", "12:30")
 
     assert phone_at_lunch.send_online("break_end", "13:00") == "no_open_break"
+
+
+def test_a_meal_in_the_hour_that_daylight_saving_repeats_lasts_its_elapsed_time(phone):
+    phone.send_online("clock_in", "22:00", "2026-10-31")
+    phone.set_time("06:00", "2026-11-01")
+
+    phone.upload_items(
+        phone.build_item("break_start", "01:45", deviceCreatedAt="2026-11-01T01:45:00-05:00"),
+        phone.build_item("break_end", "01:15", deviceCreatedAt="2026-11-01T01:15:00-06:00"),
+        phone.build_item("clock_out", "06:00", "2026-11-01"),
+    )
+
+    entry = phone.get_entry()
+    assert (entry.worked_minutes, entry.needs_review) == (510, False)

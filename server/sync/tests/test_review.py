@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from common.tests.helpers import get_error
+from onboarding.services.people import deactivate_user
 from sync.models import SyncItem
 from sync.tests.phone import OFF_SITE_LAT, list_outcomes
 from timekeeping.models import TimeEntry
@@ -177,3 +178,13 @@ def test_a_pm_cannot_apply_their_own_punch(decide_item, create_phone, pm):
     pm_phone.upload_items(item)
 
     assert get_error(decide_item("apply", item)) == (403, "own_time")
+
+
+def test_a_pm_applies_the_last_shift_of_a_deactivated_worker(decide_item, phone, admin, worker):
+    items = phone.build_shift()
+    deactivate_user(actor=admin, user_id=worker.id)
+    phone.upload_items(*items)
+
+    decide_item("apply", items[0])
+
+    assert phone.get_entry().worked_minutes == 480

@@ -47,6 +47,17 @@ test("a late worker is listed before everyone else", async () => {
   expect(screen.getByRole("heading", { name: "Needs attention" })).toBeOnTheScreen();
 });
 
+test("a clock-out outside the geofence is flagged", async () => {
+  await renderSupervisorApp({
+    url,
+    entries: [
+      { inAt: createInstant(8, "05:00"), outAt: createInstant(8, "07:00"), flags: ["outside_fence_clock_out"] },
+    ],
+  });
+
+  expect(await screen.findByRole("button", { name: /Ana Reyes/ })).toHaveTextContent(/Out off site/);
+});
+
 test("a worker with no punch shows the last sync time", async () => {
   await renderSupervisorApp({
     url,

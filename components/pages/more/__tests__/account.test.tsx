@@ -33,6 +33,12 @@ test("signing out tells a user without an email that they will need an office co
   expect(await screen.findByText(/a new code from your office/)).toBeOnTheScreen();
 });
 
+test("the deletion screen says that time records are retained by law", async () => {
+  await renderApp({ role: "worker", url: "hourbeam://delete-account" });
+
+  expect(await screen.findByText(/The law requires .* to keep them/)).toBeOnTheScreen();
+});
+
 test("deleting the account signs out", async () => {
   const { server, user } = await renderApp({ role: "worker", url: "hourbeam://delete-account" });
 

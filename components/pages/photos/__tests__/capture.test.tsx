@@ -43,6 +43,23 @@ test("a user who is not clocked in gets the project at the photo's position", as
   expect(listReceivedItems(server)).toMatchObject([{ projectId: server.database.projects[1]!.id }]);
 });
 
+test("the project picker omits a closed project", async () => {
+  await renderPhotos({
+    prepare: ({ server: { database } }) =>
+      database.projects.push(
+        createProject({ name: "Mesa Clinic" }),
+        createProject({ name: "Elm School", status: "closed" }),
+      ),
+  });
+  await pressButton("Take photo");
+  await screen.findByText("New photo");
+
+  await pressButton(/^Project/);
+
+  expect(await screen.findByRole("radio", { name: /Mesa Clinic/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("radio", { name: /Elm School/ })).not.toBeOnTheScreen();
+});
+
 test("a category is required", async () => {
   await renderPhotos();
   await pressButton("Take photo");
@@ -88,6 +105,14 @@ test("a library photo without EXIF data does not get the phone's position", asyn
   await saveAsIssue();
 
   expect(listReceivedItems(server)).toMatchObject([{ isImported: true, lat: null }]);
+});
+
+test("a library photo without EXIF data is labeled as imported", async () => {
+  await renderPhotos();
+
+  await pressButton("Choose from library");
+
+  expect(await screen.findByText("Imported")).toBeOnTheScreen();
 });
 
 test("the picker's unencrypted file is deleted even if it cannot be decoded", async () => {

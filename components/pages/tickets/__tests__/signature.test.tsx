@@ -28,6 +28,12 @@ test("asks for the signer's name before the pad", async () => {
   expect(await screen.findByText("This is required.")).toBeOnTheScreen();
 });
 
+test("states on the pad what signing confirms", async () => {
+  await openPad();
+
+  expect(await screen.findByText(/confirms the hours, materials and equipment on this ticket only/)).toBeOnTheScreen();
+});
+
 test("refuses a dot", async () => {
   const { listUploadedItems } = await openPad();
   await drawStroke(2);

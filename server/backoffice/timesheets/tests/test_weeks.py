@@ -38,6 +38,14 @@ def test_row_shows_the_days_and_each_pay_class(pm_browser, company, worker, proj
     assert "13.50 - - - - - - 8.00 4.00 1.50 13.50 - Ready" in text
 
 
+def test_row_shows_483_minutes_as_decimal_hours(pm_browser, worker, project):
+    create_entry(worker, project, "06:58:40", "15:31:05", breaks=[build_break("12:00:10", "12:30:50")])
+
+    text = get_text(pm_browser.get(URL)).replace("\N{EN DASH}", "-")
+
+    assert "8.05 - - - - - - 8.05 - 8.05 - Ready" in text
+
+
 def test_footer_sums_the_rows(pm_browser, worker, foreman, project):
     create_entry(worker, project)
     create_entry(foreman, project, "07:00", "09:30")
