@@ -29,6 +29,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: theme.spacing.sm,
     marginTop: "auto",
+    // Cancels the bottom padding of the scrolling content.
     marginBottom: -theme.spacing.lg,
+    paddingTop: theme.spacing.sm,
   },
 });

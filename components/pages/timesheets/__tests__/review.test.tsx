@@ -37,7 +37,7 @@ async function renderRejection(fields: Partial<RejectedItem> = {}) {
     faceScore: 0.91,
     occurredAt: SHIFT.inAt,
     deviceCreatedAt: SHIFT.inAt,
-    canAccept: true,
+    canApply: true,
     resolution: null,
     ...fields,
   };
@@ -134,7 +134,7 @@ test("an Accept that would overlap shows the error and keeps the reason", async 
 });
 
 test("a malformed item can only be dismissed", async () => {
-  await renderRejection({ type: "", code: "unknown_item_type", canAccept: false });
+  await renderRejection({ type: "", code: "unknown_item_type", canApply: false });
 
   expect(await screen.findByRole("button", { name: "Dismiss" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Accept" })).not.toBeOnTheScreen();
