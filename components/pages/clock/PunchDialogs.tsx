@@ -35,6 +35,7 @@ export function PunchDialogs({
         <FaceCheckModal
           userId={worker?.userId ?? user.id}
           workerName={worker?.name}
+          isClockOut={step.request.type === "clock_out" || step.request.type === "crew_clock_out"}
           templateVector={step.templateVector}
           onMatch={(faceScore) => completePunch(step, faceScore)}
           onAttemptsExhausted={(faceScore) =>

@@ -23,10 +23,10 @@ type GuidedCameraProps = {
   onError: (error: unknown) => void;
 };
 
-type FaceCaptureViewProps = GuidedCameraProps & { onPermissionDenied?: () => void };
+type FaceCaptureViewProps = GuidedCameraProps & { isClockOut?: boolean; onPermissionDenied?: () => void };
 
 /** Asks for the camera, then guides the user through `poses` and captures each without a shutter button. */
-export function FaceCaptureView({ onPermissionDenied, ...cameraProps }: FaceCaptureViewProps) {
+export function FaceCaptureView({ isClockOut = false, onPermissionDenied, ...cameraProps }: FaceCaptureViewProps) {
   const { t } = useTranslation();
   const isGranted = usePermission(useDependencies().cameraPermission);
   const isFocused = useIsFocused();
@@ -37,7 +37,8 @@ export function FaceCaptureView({ onPermissionDenied, ...cameraProps }: FaceCapt
   }, [isDenied, onPermissionDenied]);
 
   if (isDenied) {
-    return <PermissionDeniedState icon="camera" title={t("face.camera.title")} message={t("face.camera.message")} />;
+    const title = t(isClockOut ? "face.camera.clockOutTitle" : "face.camera.title");
+    return <PermissionDeniedState icon="camera" title={title} message={t("face.camera.message")} />;
   }
   return isGranted && isFocused ? <GuidedCamera {...cameraProps} /> : <FaceOval progress={0} />;
 }

@@ -18,6 +18,7 @@ const CAPTURE_TIMEOUT_MS = 15_000;
 type FaceCheckModalProps = FaceCheckOptions & {
   /** Shown when the worker is not the phone's owner. */
   workerName?: string;
+  isClockOut: boolean;
   onClose: () => void;
   /** Names the action that gets the time recorded without a face check. */
   fallbackLabel: string;
@@ -26,7 +27,14 @@ type FaceCheckModalProps = FaceCheckOptions & {
 };
 
 /** Open while it is mounted. After `onMatch` it shows progress until the caller has saved the punch and unmounts it. */
-export function FaceCheckModal({ workerName, onClose, fallbackLabel, onFallback, ...options }: FaceCheckModalProps) {
+export function FaceCheckModal({
+  workerName,
+  isClockOut,
+  onClose,
+  fallbackLabel,
+  onFallback,
+  ...options
+}: FaceCheckModalProps) {
   const { t } = useTranslation();
   const { status, remainingAttemptCount, checkCapture, reportError, restartCapture } = useFaceCheck(options);
   const blockMinutes = useFaceBlock(options.userId);
@@ -46,6 +54,7 @@ export function FaceCheckModal({ workerName, onClose, fallbackLabel, onFallback,
       case "capturing":
         return (
           <FaceCaptureView
+            isClockOut={isClockOut}
             poses={["any"]}
             onComplete={([capture]) => capture && checkCapture(capture)}
             onError={reportError}

@@ -45,6 +45,14 @@ test("an offline phone offers CLOCK IN again after 14 hours", async () => {
   expect(await screen.findByText("In since 6:55 AM")).toBeOnTheScreen();
 });
 
+test("a denied camera names the clock-out that needs it", async () => {
+  await renderWorkerApp({ ...OPEN_SHIFT, prepare: ({ face }) => face.setPermission("blocked") });
+
+  await pressButton("CLOCK OUT");
+
+  expect(await screen.findByText("Camera needed to clock out")).toBeOnTheScreen();
+});
+
 describe("breaks", () => {
   test.each([
     ["Meal", "4 h 12 m"],
