@@ -3,7 +3,7 @@ import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper
 
 import { theme } from "@/constants/theme";
 
-const { colors, fonts } = theme;
+const { colors, fonts, typography } = theme;
 
 export const navigationTheme: NavigationTheme = {
   dark: false,
@@ -24,9 +24,18 @@ export const navigationTheme: NavigationTheme = {
   },
 };
 
+const paperFonts = configureFonts({ config: { fontFamily: fonts.regular, fontWeight: "normal", letterSpacing: 0 } });
+
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: "normal" } }),
+  // The date picker's days, month, label and buttons default to 12 or 14 points, too small for outdoor use.
+  fonts: {
+    ...paperFonts,
+    bodySmall: { ...paperFonts.bodySmall, ...typography.body },
+    titleSmall: { ...paperFonts.titleSmall, ...typography.heading },
+    labelMedium: { ...paperFonts.labelMedium, ...typography.bodyMedium },
+    labelLarge: { ...paperFonts.labelLarge, ...typography.heading, lineHeight: 30 },
+  },
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.primary,
@@ -43,7 +52,7 @@ export const paperTheme: MD3Theme = {
     surface: colors.surface,
     onSurface: colors.text,
     surfaceVariant: colors.neutralTint,
-    onSurfaceVariant: colors.neutral,
+    onSurfaceVariant: colors.text,
     outline: colors.inputBorder,
     outlineVariant: colors.divider,
     error: colors.danger,

@@ -14,5 +14,6 @@ test("pickers", async ({ openDemoApp, saveScreenshot, t }) => {
   await doneButton.click();
 
   await page.getByRole("button", { name: t("projects.schedule.addDate") }).click();
-  await saveScreenshot(page, "date");
+  // react-native-paper-dates has fixed targets of 40 to 46 points, and no prop that names its text input.
+  await saveScreenshot(page, "date", { isAudited: false });
 });

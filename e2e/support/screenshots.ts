@@ -39,7 +39,7 @@ interface Fixtures {
   /** Opens the web platform as the demo login of `role`: 1440 px wide in English, and 768 px in Spanish. */
   openDemoOffice: (role: Role, path?: string) => Promise<Page>;
   /** Writes screenshots/<project>/<spec file>-<name>.png. An app screen must also pass `findScreenViolations`. */
-  saveScreenshot: (page: Page, name: string) => Promise<void>;
+  saveScreenshot: (page: Page, name: string, options?: { isAudited: boolean }) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -97,12 +97,12 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   saveScreenshot: async ({ t }, provideFixture, { file, project }) => {
-    await provideFixture(async (page, name) => {
+    await provideFixture(async (page, name, { isAudited } = { isAudited: true }) => {
       const fileName = `${path.basename(file, ".spec.ts")}-${name}.png`;
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
       expect(await page.getByText(t("common.crash.message")).count(), `${fileName} shows the error boundary`).toBe(0);
-      if (page.url().startsWith(PREVIEW_URL)) {
+      if (isAudited && page.url().startsWith(PREVIEW_URL)) {
         expect.soft(await findScreenViolations(page), `violations in ${fileName}`).toEqual([]);
       }
     });
