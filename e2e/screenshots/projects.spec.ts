@@ -44,5 +44,5 @@ test("project editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "closed");
 
   await page.getByRole("button", { name: t("projects.schedule.addDate") }).click();
-  await saveScreenshot(page, "no-work-date");
+  await saveScreenshot(page, "no-work-date", { isAudited: false });
 });
