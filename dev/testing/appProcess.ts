@@ -3,6 +3,7 @@ import type { Dependencies } from "@/services/dependencies";
 import type { KeyValueStore } from "@/services/device";
 import type { FileStore } from "@/services/files";
 import { type AppStore, createStore } from "@/services/redux/store";
+import type { EncryptedStorage } from "@/services/storage/encryptedStorage";
 
 const startedProcesses = new Set<AppProcess>();
 
@@ -13,6 +14,7 @@ export class AppProcess {
   /** The number of writes and requests that succeed before the process is killed. */
   remainingEffectCount = Infinity;
   isKilled = false;
+  private readonly getCollectionSpy: jest.SpiedFunction<EncryptedStorage["getCollection"]>;
 
   constructor(phone: Dependencies) {
     this.dependencies = {
@@ -23,7 +25,15 @@ export class AppProcess {
       httpAdapter: (config) => this.runEffect(() => phone.httpAdapter(config)),
     };
     this.store = createStore(this.dependencies);
+    this.getCollectionSpy = this.store.dispatch((_dispatch, _getState, { encryptedStorage }) =>
+      jest.spyOn(encryptedStorage, "getCollection"),
+    );
     startedProcesses.add(this);
+  }
+
+  /** A collection runs its operations in call order, so a read settles after every write that has started. */
+  async waitForWrites(): Promise<void> {
+    await Promise.all(this.getCollectionSpy.mock.results.map(({ value: collection }) => collection.readValue("")));
   }
 
   killProcess(): void {

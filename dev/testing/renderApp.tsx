@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { createApp } from "@/app/createApp";
@@ -20,7 +20,7 @@ interface RenderOptions {
 export interface RenderedApp extends TestPhone {
   user: CurrentUser;
   store: AppStore;
-  /** Kills the app, launches it over the same storage and returns the new store. */
+  /** Kills the app once its started writes have finished, launches it over the same storage and returns the new store. */
   restartApp: (url?: string) => Promise<AppStore>;
 }
 
@@ -44,6 +44,7 @@ export async function renderApp({ role, prepare, url }: RenderOptions): Promise<
   let appProcess = await launchApp(phone, url);
 
   async function restartApp(restartUrl?: string): Promise<AppStore> {
+    await act(() => appProcess.waitForWrites());
     appProcess.killProcess();
     await screen.unmount();
     appProcess = await launchApp(phone, restartUrl);
