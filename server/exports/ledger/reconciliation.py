@@ -7,7 +7,7 @@ from itertools import groupby
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Count, Q
+from django.db.models import Count, Exists, OuterRef, Q
 
 from exports.ledger.rows import Line, get_row_key
 from exports.ledger.scopes import ExportScope, WeekScope
@@ -18,7 +18,10 @@ from timekeeping.classification import iterate_classified_minutes
 from timekeeping.models import TimeEntry
 
 # Matches the change markers of an edit that nobody has approved yet.
-UNAPPROVED_EDIT_CONDITION = Q(entry__status=TimeEntry.Status.EDITED, entry__voided_at=None)
+# The `entry__isnull` test keeps PostgreSQL from planning the negated condition as a join against every entry.
+UNAPPROVED_EDIT_CONDITION = Q(entry__isnull=False) & Exists(
+    TimeEntry.objects.filter(id=OuterRef("entry_id"), status=TimeEntry.Status.EDITED, voided_at=None)
+)
 
 
 class HeldWeek(NamedTuple):
