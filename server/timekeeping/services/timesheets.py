@@ -6,7 +6,7 @@ from datetime import date, datetime
 from enum import IntEnum
 from uuid import UUID
 
-from django.db.models import Case, Exists, OuterRef, Q, QuerySet, When
+from django.db.models import Case, Q, QuerySet, When
 
 from accounts.models import Company, User
 from accounts.permissions import require_role
@@ -91,7 +91,8 @@ def filter_timesheet_users(
         project = Project.objects.get_for_user(actor, project_id)
         entries = entries.filter(project=project)
         is_expected &= Q(id__in=project.assigned_users.values("id"))
-    return users.filter_by_search(actor, search).filter(is_expected | Exists(entries.filter(user=OuterRef("id"))))
+    # PostgreSQL estimates `Exists` once per user, and that cost triggers a JIT compilation slower than the query.
+    return users.filter_by_search(actor, search).filter(is_expected | Q(id__in=entries.values("user_id")))
 
 
 def annotate_timesheet_status(users: QuerySet[User], company: Company, week_start: date) -> QuerySet[User]:
