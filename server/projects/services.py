@@ -171,12 +171,12 @@ def _clean_project_fields(fields: ProjectFields) -> ProjectFields:
 
 
 def _set_crew(project: Project, user_ids: set[UUID]) -> None:
-    users = _resolve_ids(
-        User.objects.filter(company_id=project.company_id), user_ids, "assignedUserIds", "unknown_user"
-    )
-    changed_user_ids = user_ids ^ set(project.assigned_users.values_list("id", flat=True))
-    project.assigned_users.set(users)
-    _publish_assignment_changes(project.company_id, changed_user_ids)
+    current_user_ids = set(project.assigned_users.values_list("id", flat=True))
+    company_users = User.objects.filter(company_id=project.company_id)
+    added_users = _resolve_ids(company_users, user_ids - current_user_ids, "assignedUserIds", "unknown_user")
+    project.assigned_users.remove(*company_users.filter(id__in=current_user_ids - user_ids))
+    project.assigned_users.add(*added_users)
+    _publish_assignment_changes(project.company_id, user_ids ^ current_user_ids)
 
 
 def _resolve_ids(queryset: QuerySet[ModelT], ids: Collection[UUID], field: str, code: str) -> Iterable[ModelT]:
