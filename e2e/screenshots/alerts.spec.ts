@@ -1,18 +1,30 @@
+import type { Page } from "@playwright/test";
+
 import { API_URL } from "../support";
 import { sendOffSiteAttempt } from "../support/alerts";
 import { getData } from "../support/api";
 import { expect, test } from "../support/screenshots";
 
+/** The feed is virtualized, so a row exists only after it has been scrolled near the viewport. */
+async function openAlert(page: Page, name: string): Promise<void> {
+  const row = page.getByRole("button", { name }).first();
+  await page.mouse.move(160, 320);
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    expect(await row.count()).toBe(1);
+  }).toPass();
+  await row.click();
+}
+
 test("feed", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page, device } = await openDemoApp("pm", "/alerts");
-  const openAlert = (name: string) => page.getByRole("button", { name }).first().click();
-  await expect(page.getByText(t("alerts.resolved"))).toBeAttached();
+  await expect(page.getByLabel(t("alerts.unread")).first()).toBeVisible();
   await saveScreenshot(page, "feed");
 
-  await openAlert(t("alerts.types.outside_fence_attempt.title", { name: "Dana Whitt" }));
+  await openAlert(page, t("alerts.types.outside_fence_attempt.title", { name: "Dana Whitt" }));
   await saveScreenshot(page, "details");
   await page.getByRole("button", { name: t("common.back") }).click();
-  await openAlert("Guadalupe");
+  await openAlert(page, "Guadalupe");
   await saveScreenshot(page, "details-resolved");
   await page.getByRole("button", { name: t("common.back") }).click();
 
@@ -22,7 +34,7 @@ test("feed", async ({ openDemoApp, saveScreenshot, t }) => {
 
   await device.setConnected(false);
   await page.reload();
-  await expect(page.getByText("Dana Whitt").first()).toBeVisible();
+  await expect(page.getByRole("heading", { name: t("common.today") })).toBeVisible();
   await saveScreenshot(page, "feed-offline");
 });
 
