@@ -87,6 +87,7 @@ CORS_EXPOSE_HEADERS = ["Date"]
 
 MAX_BODY_BYTES = DATA_UPLOAD_MAX_MEMORY_SIZE = 4 * 1024 * 1024
 MAX_FILE_BODY_BYTES = 11 * 1024 * 1024
+ANONYMOUS_RATE_LIMIT = env.int("ANONYMOUS_RATE_LIMIT", default=300)
 
 CACHES = {
     "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
@@ -220,7 +221,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PAGINATION_CLASS": "common.pagination.CursorPagination",
     "DEFAULT_SCHEMA_CLASS": "common.schema.ErrorResponseSchema",
     "DEFAULT_THROTTLE_CLASSES": ["common.throttling.AddressThrottle", "common.throttling.UserThrottle"],
-    "DEFAULT_THROTTLE_RATES": {"anon": "300/min", "user": "3000/min"},
+    "DEFAULT_THROTTLE_RATES": {"anon": f"{ANONYMOUS_RATE_LIMIT}/min", "user": "3000/min"},
     # DRF ignores X-Forwarded-For. uvicorn applies that header, and only from FORWARDED_ALLOW_IPS.
     "NUM_PROXIES": 0,
     "EXCEPTION_HANDLER": "common.exception_handler.handle_api_exception",
