@@ -16,12 +16,13 @@ import { test as baseTest } from "./fixtures";
 import { clearInbox } from "./mail";
 import { MIN_OFFICE_WIDTH, OFFICE_VIEWPORT } from "./office";
 import type { App } from "./preview";
-import { findScreenViolations } from "./screenAudit";
+import { findAppViolations, findOfficeViolations } from "./screenAudit";
 
 export { expect };
 
 // Reanimated animates from JavaScript, which Playwright can neither disable nor await.
 const ANIMATION_DURATION_MS = 600;
+const LONG_NAMES_PATH = path.join(ROOT_DIRECTORY, "e2e/screenshots/longNames.sql");
 
 /** Follows the "Previous week" link of the web platform, in any language. */
 export async function showPreviousWeek(page: Page): Promise<void> {
@@ -29,7 +30,12 @@ export async function showPreviousWeek(page: Page): Promise<void> {
   await page.waitForURL(/week=/);
 }
 
-interface Fixtures {
+export interface ScreenshotOptions {
+  /** Lengthens the demo company's name and those of its users, projects, customers and cost codes. */
+  hasLongNames: boolean;
+}
+
+interface Fixtures extends ScreenshotOptions {
   demoDatabase: void;
   language: Language;
   /** Translates into the language of the running project, for use in locators. */
@@ -38,14 +44,19 @@ interface Fixtures {
   openDemoApp: (role: Role, path?: string) => Promise<App & { api: ApiClient }>;
   /** Opens the web platform as the demo login of `role`: 1440 px wide in English, and 768 px in Spanish. */
   openDemoOffice: (role: Role, path?: string) => Promise<Page>;
-  /** Writes screenshots/<project>/<spec file>-<name>.png. An app screen must also pass `findScreenViolations`. */
+  /** Writes screenshots/<project>/<spec file>-<name>.png. The page must also pass the checks in screenAudit.ts. */
   saveScreenshot: (page: Page, name: string, options?: { isAudited: boolean }) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
+  hasLongNames: [false, { option: true }],
+
   demoDatabase: [
-    async ({}, provideFixture) => {
+    async ({ hasLongNames }, provideFixture) => {
       execFileSync("pg_restore", ["--clean", "--single-transaction", "--dbname", DATABASE_URL, DATABASE_DUMP_PATH]);
+      if (hasLongNames) {
+        execFileSync("psql", ["--set", "ON_ERROR_STOP=1", "--file", LONG_NAMES_PATH, DATABASE_URL]);
+      }
       // A new worker process would take an earlier test's sign-in code for the same demo login as unread.
       await clearInbox();
       await provideFixture();
@@ -102,8 +113,9 @@ export const test = baseTest.extend<Fixtures>({
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
       expect(await page.getByText(t("common.crash.message")).count(), `${fileName} shows the error boundary`).toBe(0);
-      if (isAudited && page.url().startsWith(PREVIEW_URL)) {
-        expect.soft(await findScreenViolations(page), `violations in ${fileName}`).toEqual([]);
+      if (isAudited) {
+        const findViolations = page.url().startsWith(PREVIEW_URL) ? findAppViolations : findOfficeViolations;
+        expect.soft(await findViolations(page), `violations in ${fileName}`).toEqual([]);
       }
     });
   },
