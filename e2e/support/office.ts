@@ -50,8 +50,24 @@ export async function expectAccessiblePage(page: Page): Promise<void> {
   await page.setViewportSize(OFFICE_VIEWPORT);
 }
 
-/** Submits the open dialog, in any language, and waits for its first field error. */
-export async function submitInvalidDialog(page: Page): Promise<void> {
+/** Submits the open dialog, in any language. */
+export async function submitDialog(page: Page): Promise<void> {
   await page.locator("#dialog .dialog-footer button").last().click();
+}
+
+/** Submits the open dialog, and waits for its first field error. */
+export async function submitInvalidDialog(page: Page): Promise<void> {
+  await submitDialog(page);
   await expect(page.locator("#dialog .field-error").first()).toBeVisible();
+}
+
+/** Clicks the first button whose dialog URL contains `urlPart`, and waits for the dialog. */
+export async function openDialog(page: Page, urlPart: string): Promise<void> {
+  await page.locator(`[aria-haspopup=dialog]:is([hx-get*="${urlPart}"], [hx-post*="${urlPart}"])`).first().click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+}
+
+/** Accepts the open confirmation, in any language. */
+export async function confirmAction(page: Page): Promise<void> {
+  await page.locator("#confirmation [value=confirm]").click();
 }
