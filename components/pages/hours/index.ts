@@ -10,6 +10,7 @@ export type { PunchItem } from "./queuedPunches";
 export {
   type CorrectionRequest,
   type TimeEntryDetail,
+  useGetCorrectionRequestsQuery,
   useGetSignedOffAtQuery,
   useGetTimeEntriesQuery,
   useGetTimeEntryQuery,
