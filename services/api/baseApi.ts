@@ -26,9 +26,16 @@ export const TOPICS = [
   "users",
 ] as const;
 
+/**
+ * Replaces `timeEntries` in a query that can return another person's time. Invalidating `timeEntries` includes it, but
+ * a colleague's punch invalidates only this tag.
+ */
+export const OTHERS_TIME_TAG = { type: "timeEntries", id: "others" } as const;
+
 const REFETCH_ON_MOUNT_AGE_SECONDS = 30;
 
 export type Topic = (typeof TOPICS)[number];
+export type CacheTag = Topic | typeof OTHERS_TIME_TAG;
 export type BaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError>;
 type ApiState = CombinedState<EndpointDefinitions, Topic, "api">;
 

@@ -1,4 +1,4 @@
-import { baseApi } from "@/services/api/baseApi";
+import { baseApi, OTHERS_TIME_TAG } from "@/services/api/baseApi";
 import { fetchAllPages } from "@/services/api/pagination";
 import type { FaceTemplate, Schemas } from "@/services/api/types";
 import { FACE_MODEL_VERSION } from "@/services/face/embedding";
@@ -27,7 +27,7 @@ export const crewApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getCrewStatus: builder.query<CrewStatus, string>({
       query: (projectId) => ({ url: `/projects/${projectId}/crew-status` }),
-      providesTags: ["projects", "timeEntries", "users"],
+      providesTags: ["projects", OTHERS_TIME_TAG, "users"],
     }),
     getCrewTemplates: builder.query<TemplateVectorsByUserId, void>({
       async queryFn(_arg, _api, _options, baseQuery) {

@@ -1,4 +1,4 @@
-import type { BaseQuery, Topic } from "@/services/api/baseApi";
+import type { BaseQuery, CacheTag } from "@/services/api/baseApi";
 import type { ApiRequest } from "@/services/api/client";
 import type { ApiError } from "@/services/api/errors";
 
@@ -13,13 +13,13 @@ export interface Page<Row> {
 
 interface PagedQueryOptions<Arg> {
   getRequest: (arg: Arg) => ApiRequest;
-  providesTags: Topic[];
+  providesTags: CacheTag[];
 }
 
 interface PagedQueryDefinition<Row, Arg> {
   infiniteQueryOptions: { initialPageParam: Cursor; getNextPageParam: (lastPage: Page<Row>) => Cursor };
   query: (page: { queryArg: Arg; pageParam: Cursor }) => ApiRequest;
-  providesTags: Topic[];
+  providesTags: CacheTag[];
 }
 
 function addParams(request: ApiRequest, params: object): ApiRequest {
