@@ -12,7 +12,7 @@ import type { CalendarDate } from "@/utils/calendar";
 
 import { canDecideTime } from "../permissions";
 import { EntryForm } from "./EntryForm";
-import { createEmptyValues, createEntrySchema, type EntryInput } from "./entrySchema";
+import { createEmptyValues, createNewEntrySchema } from "./entrySchema";
 import { useAddEntryMutation } from "../services/api";
 
 type AddEntryProps = {
@@ -31,7 +31,7 @@ export function AddEntry({ userId = "", date }: AddEntryProps) {
   );
 
   const form = useForm({
-    resolver: zodResolver(createEntrySchema(useCompany().timeZone, false)),
+    resolver: zodResolver(createNewEntrySchema(useCompany().timeZone)),
     defaultValues: createEmptyValues({
       userId,
       projectId: project && !otherProject ? project.id : "",
@@ -42,11 +42,8 @@ export function AddEntry({ userId = "", date }: AddEntryProps) {
     .filter(({ id, active }) => (active || id === userId) && canDecideTime(currentUser, id))
     .map((user) => ({ value: user.id, label: getDisplayName(user), description: describeJob(user) }));
 
-  // The schema of a closed entry requires `outAt`.
-  const saveEntry = (input: EntryInput) => addEntry({ ...input, outAt: input.outAt! }).unwrap();
-
   return (
-    <EntryForm form={form} onSubmit={saveEntry}>
+    <EntryForm form={form} onSubmit={(input) => addEntry(input).unwrap()}>
       {error && <Notice tone="danger" actionIcon="rotate-right" message={getErrorMessage(error)} onPress={refetch} />}
       <SelectField
         control={form.control}

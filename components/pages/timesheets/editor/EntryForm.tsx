@@ -14,17 +14,23 @@ import type { EntryFormValues, EntryInput } from "./entrySchema";
 import { PaidHoursRow } from "./PaidHoursRow";
 import { ShiftFields } from "./ShiftFields";
 
-type EntryFormProps = PropsWithChildren<{
-  form: UseFormReturn<EntryFormValues, unknown, EntryInput>;
+type EntryFormProps<Input> = PropsWithChildren<{
+  form: UseFormReturn<EntryFormValues, unknown, Input>;
   /** Omitted for a new entry. */
   entry?: TimeEntry;
   /** Pinned above the total. */
   notice?: ReactNode;
-  onSubmit: (input: EntryInput) => Promise<unknown>;
+  onSubmit: (input: Input) => Promise<unknown>;
 }>;
 
 /** `children` precede the fields. */
-export function EntryForm({ form, entry, notice, onSubmit, children }: EntryFormProps) {
+export function EntryForm<Input extends EntryInput>({
+  form,
+  entry,
+  notice,
+  onSubmit,
+  children,
+}: EntryFormProps<Input>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;

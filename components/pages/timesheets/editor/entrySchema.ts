@@ -44,6 +44,7 @@ type ShiftFields = Pick<TimeFields, "date" | "inAt" | "outAt" | "endsNextDay">;
 
 export type EntryFormValues = z.input<typeof detailsSchema> & TimeFields;
 export type EntryInput = z.output<typeof detailsSchema> & Pick<TimeEntry, keyof EntryTimes>;
+type ClosedEntryInput = EntryInput & { outAt: string };
 
 export function getClockOutDate({ date, endsNextDay }: ShiftFields): CalendarDate {
   return endsNextDay ? addCalendarDays(date, 1) : date;
@@ -75,6 +76,11 @@ export function createEntryTimesSchema(timeZone: string, isOpen: boolean) {
 /** With `isOpen`, the clock-out and the end of a break may stay empty. */
 export function createEntrySchema(timeZone: string, isOpen: boolean): z.ZodType<EntryInput, EntryFormValues> {
   return detailsSchema.and(createEntryTimesSchema(timeZone, isOpen));
+}
+
+/** A new entry always has a clock-out. */
+export function createNewEntrySchema(timeZone: string): z.ZodType<ClosedEntryInput, EntryFormValues> {
+  return createEntrySchema(timeZone, false).refine((input): input is ClosedEntryInput => input.outAt !== null);
 }
 
 export function createEmptyValues(fields: Pick<EntryFormValues, "userId" | "projectId" | "date">): EntryFormValues {
