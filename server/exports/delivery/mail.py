@@ -4,6 +4,7 @@ from urllib.parse import urlsplit
 from django.conf import settings
 from django.core.mail import EmailMessage
 from django.utils import translation
+from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
@@ -40,7 +41,12 @@ def _describe_test() -> tuple[str, list[str]]:
 
 def _describe_export(attachment: Attachment) -> tuple[str, list[str]]:
     export = attachment.export
-    values = {"target": export.get_target_display(), "start": export.period_start, "end": export.period_end}
+    values = {
+        "target": export.get_target_display(),
+        "start": date_format(export.period_start),
+        "end": date_format(export.period_end),
+        "hash": export.sha256,
+    }
     paragraphs = [_("The file from Hourbeam is attached. Import it only once.")]
     if count := export.held_worker_count:
         template = ngettext(
@@ -53,4 +59,5 @@ def _describe_export(attachment: Attachment) -> tuple[str, list[str]]:
         paragraphs.append(
             _("Some negative adjustments are not in the file. Hourbeam's Payroll page lists them for entry by hand.")
         )
-    return _("%(target)s, %(start)s to %(end)s") % values, [*paragraphs, f"SHA-256: {export.sha256}"]
+    paragraphs.append(_("File checksum (SHA-256): %(hash)s") % values)
+    return _("%(target)s, %(start)s to %(end)s") % values, paragraphs

@@ -43,7 +43,7 @@ def test_subject_is_one_line_in_the_requesters_language(admin, company, start_sm
 
     export_week(admin)
 
-    assert inbox[0]["Subject"].strip() == "Test Build Co: Nómina, del 2026-10-05 al 2026-10-11"
+    assert inbox[0]["Subject"].strip() == "Test Build Co: Nómina, del 5 de octubre de 2026 al 11 de octubre de 2026"
 
 
 def test_message_counts_the_workers_held_back(admin, worker, project, start_smtp_server):
