@@ -41,9 +41,18 @@ def send_invitation_mail(user: User) -> None:
             _("Hi %(name)s,") % values,
             _("%(company)s uses Hourbeam for clocking in, site photos and field reports.") % values,
             _("Install the Hourbeam app and sign in with %(email)s. You do not need a password.") % values,
+            *_list_store_links(),
             _describe_next_step(user),
         ]
     send_mail(subject, "\n\n".join(paragraphs), None, [str(user.email)])
+
+
+def _list_store_links() -> list[str]:
+    links = [
+        (_("For iPhone, on the App Store:"), settings.APP_STORE_URL),
+        (_("For Android, on Google Play:"), settings.GOOGLE_PLAY_URL),
+    ]
+    return [f"{label}\n{url}" for label, url in links if url]
 
 
 def _describe_next_step(user: User) -> str:

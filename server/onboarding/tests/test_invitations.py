@@ -33,6 +33,28 @@ def test_invitation_names_the_next_step_for_the_role(invite_user, mailoutbox, se
     assert expected_text in mailoutbox[0].body
 
 
+@pytest.mark.parametrize(
+    ("setting_name", "expected_label"), [("APP_STORE_URL", "App Store:"), ("GOOGLE_PLAY_URL", "Google Play:")]
+)
+def test_invitation_links_to_a_configured_store(invite_user, mailoutbox, settings, setting_name, expected_label):
+    setattr(settings, setting_name, "https://store.example.com/hourbeam")
+    invite_user(email="luis@example.com")
+
+    send_pending_invitations()
+
+    assert f"{expected_label}\nhttps://store.example.com/hourbeam" in mailoutbox[0].body
+
+
+def test_invitation_omits_a_store_without_a_url(invite_user, mailoutbox, settings):
+    settings.APP_STORE_URL = "https://store.example.com/hourbeam"
+    settings.GOOGLE_PLAY_URL = ""
+    invite_user(email="luis@example.com")
+
+    send_pending_invitations()
+
+    assert "Google Play" not in mailoutbox[0].body
+
+
 def test_several_users_can_have_no_email(invite_user):
     responses = [invite_user(), invite_user(email=""), invite_user(email=None)]
 
