@@ -61,10 +61,10 @@ def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) ->
         return []
     covered_line_ids = get_covered_line_ids(ticket)
     columns = [
-        pdf.Column(_("Worker"), 2.1),
-        pdf.Column(_("Time clock"), 1.5),
-        pdf.Column(_("Rate class"), 1.4),
-        pdf.Column(_("Hours"), 1, is_right_aligned=True),
+        pdf.Column(_("Worker"), 1.9),
+        pdf.Column(_("Time clock"), 1.6),
+        pdf.Column(_("Rate class"), 1.7),
+        pdf.Column(_("Hours"), 0.8, is_right_aligned=True),
     ]
 
     def create_row(line: TicketLine, rate_class_name: str, *amounts_cents: int | None) -> list[pdf.Cell]:
@@ -79,7 +79,7 @@ def _create_labor_section(ticket: Ticket, priced_ticket: PricedTicket | None) ->
     if priced_ticket is None:
         rows = [create_row(line, line.rate_class_name or line.trade) for line in ticket.labor_lines]
     else:
-        columns += _create_price_columns()
+        columns += _create_price_columns(_("Rate"))
         rows = [
             create_row(labor.line, labor.rate_class_name, labor.hourly_rate_cents, labor.amount_cents)
             for labor in priced_ticket.labor
@@ -103,7 +103,7 @@ def _create_item_section(title: str, lines: list[TicketLine]) -> list[Flowable]:
     columns = [
         pdf.Column(pgettext("ticket line", "Item"), 4.5),
         pdf.Column(_("Quantity"), 1.5, is_right_aligned=True),
-        *_create_price_columns(),
+        *_create_price_columns(_("Unit price")),
     ]
     rows = [
         [
@@ -117,8 +117,8 @@ def _create_item_section(title: str, lines: list[TicketLine]) -> list[Flowable]:
     return pdf.create_section(title, pdf.create_table(columns, rows))
 
 
-def _create_price_columns() -> list[pdf.Column]:
-    return [pdf.Column(title, 1.3, is_right_aligned=True) for title in (_("Unit price"), _("Amount"))]
+def _create_price_columns(price_title: str) -> list[pdf.Column]:
+    return [pdf.Column(title, 1.3, is_right_aligned=True) for title in (price_title, _("Amount"))]
 
 
 def _create_total(ticket: Ticket) -> Flowable:

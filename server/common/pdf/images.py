@@ -11,8 +11,9 @@ from common.pdf.tables import split_into_rows
 from common.pdf.text import create_caption, create_heading, create_text
 
 HALF_WIDTH = (CONTENT_WIDTH - GAP) / 2
-PHOTO_HEIGHT = HALF_WIDTH * 2 / 3
-SIGNATURE_HEIGHT = 56
+# The aspect ratio of a phone camera, so that a landscape photo fills its frame.
+PHOTO_HEIGHT = HALF_WIDTH * 3 / 4
+SIGNATURE_HEIGHT = 44
 # Over 200 dpi in print. Full-size photos would make the file too large to email.
 PHOTO_EDGE_PX = 800
 
@@ -58,7 +59,7 @@ def create_signature_block(title: str, signatures: Sequence[Signature], *, state
         for signature in signatures
     ]
     table = _create_two_columns([*split_into_rows(images, 2), *split_into_rows(labels, 2)])
-    return KeepTogether([create_heading(title), create_text(statement), table])
+    return KeepTogether([create_heading(title), create_text(statement), Spacer(0, GAP / 2), table])
 
 
 def _create_two_columns(rows: list[list[Flowable]]) -> Table:

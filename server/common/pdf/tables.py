@@ -39,8 +39,8 @@ def create_table(columns: Sequence[Column], rows: Sequence[Sequence[Cell]]) -> T
             ("BACKGROUND", (0, 0), (-1, 0), PRIMARY_COLOR),
             ("LINEBELOW", *ALL_CELLS, 0.5, DIVIDER_COLOR),
             ("VALIGN", *ALL_CELLS, "TOP"),
-            ("TOPPADDING", *ALL_CELLS, 5),
-            ("BOTTOMPADDING", *ALL_CELLS, 5),
+            ("TOPPADDING", *ALL_CELLS, 4),
+            ("BOTTOMPADDING", *ALL_CELLS, 4),
         ],
     )
 

@@ -41,7 +41,7 @@ def create_caption(text: str, *, color: TextColor = TextColor.SECONDARY, is_righ
 
 def create_heading(title: str) -> Paragraph:
     heading = create_text(title, size=12, color=TextColor.PRIMARY, is_bold=True)
-    heading.spaceBefore, heading.spaceAfter = GAP * 1.5, GAP / 2
+    heading.spaceBefore, heading.spaceAfter = GAP * 1.25, GAP / 2
     return heading
 
 
