@@ -10,6 +10,7 @@ import { selectQueueRecords } from "@/services/sync";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { AUTO_CLOSE_HOURS } from "@/utils/workedTime";
 
+import { ReportAnswerNotice } from "./ReportAnswerNotice";
 import { SignOffNotice } from "./SignOffNotice";
 import type { FirstAttempt } from "./useFirstAttempt";
 
@@ -59,6 +60,7 @@ export function ClockNotices({ lastEntry, firstAttempt }: ClockNoticesProps) {
           onPress={() => navigation.navigate("TimeEntry", { entryId: lastEntry.id })}
         />
       )}
+      <ReportAnswerNotice />
       {lastEntry && lastEntry.outAt !== null && !isProvisionalEntry(lastEntry) && <SignOffNotice entry={lastEntry} />}
     </>
   );

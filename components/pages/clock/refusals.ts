@@ -8,7 +8,7 @@ import type { LocationRefusal } from "./location/siteCheck";
 
 export type Refusal =
   | LocationRefusal
-  | { reason: "not_enrolled" | "template_unavailable" }
+  | { reason: "not_enrolled" | "reset_required" | "template_unavailable" }
   | { reason: "worker_not_enrolled"; workerName: string };
 export type HelpCause = Extract<SyncItem, { type: "help_request" }>["cause"];
 
@@ -27,6 +27,7 @@ export const REFUSAL_TYPES: Record<Refusal["reason"], RefusalType> = {
   low_accuracy: { icon: "satellite-dish", helpCause: "no_fix" },
   outside_fence: { icon: "location-dot", helpCause: "outside_fence" },
   not_enrolled: { icon: "face-smile", helpCause: "not_enrolled", remedy: "enrollment" },
+  reset_required: { icon: "user-lock", helpCause: "not_enrolled", remedy: "fallback" },
   worker_not_enrolled: { icon: "face-smile", helpCause: "not_enrolled", remedy: "fallback" },
   template_unavailable: { icon: "cloud-arrow-down", helpCause: "other" },
 };

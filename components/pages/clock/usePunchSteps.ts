@@ -32,9 +32,12 @@ type PunchStep =
 
 export type PunchSteps = ReturnType<typeof usePunchSteps>;
 
-function createEnrollmentRefusal(request: PunchRequest): Refusal {
+function createTemplateRefusal(request: PunchRequest, { status }: FaceTemplateState): Refusal {
+  if (status !== "not_enrolled" && status !== "reset_required") {
+    return { reason: "template_unavailable" };
+  }
   const worker = getCrewWorker(request);
-  return worker ? { reason: "worker_not_enrolled", workerName: worker.name } : { reason: "not_enrolled" };
+  return worker ? { reason: "worker_not_enrolled", workerName: worker.name } : { reason: status };
 }
 
 /** Takes a punch, the user's own or a crew member's, through the geofence and the face check into the sync queue. */
@@ -74,11 +77,7 @@ export function usePunchSteps(tracker: LocationTracker, getFaceTemplate: (reques
     const faceTemplate = getFaceTemplate(punchRequest);
     if (faceTemplate.status !== "enrolled") {
       faceTemplate.refetch();
-      const refusal: Refusal =
-        faceTemplate.status === "not_enrolled"
-          ? createEnrollmentRefusal(punchRequest)
-          : { reason: "template_unavailable" };
-      return { name: "refused", request: punchRequest, refusal };
+      return { name: "refused", request: punchRequest, refusal: createTemplateRefusal(punchRequest, faceTemplate) };
     }
     const { request, refusal } = await dispatch(locatePunch(tracker, punchRequest));
     return refusal

@@ -1,13 +1,10 @@
 import { useMemo, useState } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/common";
-import { ScreenContainer } from "@/components/layout";
 import { useLanguage } from "@/services/i18n";
 import { useCurrentUser } from "@/services/session";
 
 import { ConsentStep } from "./ConsentStep";
-import { needsAdminReset } from "./faceStatus";
 import { SelfieStep } from "./SelfieStep";
 import { usePreloadFaceModel } from "./usePreloadFaceModel";
 
@@ -19,25 +16,13 @@ type FaceEnrollmentProps = {
 };
 
 export function FaceEnrollment({ userId, userName, onClose }: FaceEnrollmentProps) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const currentUser = useCurrentUser();
   const [hasConsented, setHasConsented] = useState(false);
   // A worker on an admin's phone picks a language for this flow without changing the admin's.
   const [language, setLanguage] = useState(useLanguage());
   const enrolleeI18n = useMemo(() => i18n.cloneInstance({ lng: language }), [i18n, language]);
   usePreloadFaceModel();
-
-  if (needsAdminReset(currentUser)) {
-    return (
-      <ScreenContainer title={t("face.enrollment.title")}>
-        <EmptyState
-          icon="user-lock"
-          title={t("face.enrollment.resetRequiredTitle")}
-          message={t("face.enrollment.resetRequiredMessage")}
-        />
-      </ScreenContainer>
-    );
-  }
 
   const id = userId ?? currentUser.id;
   const enrollee = { id, name: userName ?? currentUser.name, isCurrentUser: id === currentUser.id };

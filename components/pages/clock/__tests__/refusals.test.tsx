@@ -2,7 +2,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { listUploadedItems, OAK_STREET, renderWorkerApp } from "@/dev/testing/renderWorkerApp";
 import { createInstant, setSystemTime } from "@/dev/testing/systemTime";
-import { createFixNearSite, type TestPhone } from "@/dev/testing/testPhone";
+import { createFixNearSite, getUserByRole, type TestPhone } from "@/dev/testing/testPhone";
 import { pressButton } from "@/dev/testing/userActions";
 
 const OFF_SITE_FIX = createFixNearSite({ distanceM: 400 });
@@ -131,6 +131,29 @@ test("a worker who is not enrolled is led to the consent screen", async () => {
   await pressButton("Set up face check");
 
   expect(await screen.findByRole("button", { name: "I agree" })).toBeOnTheScreen();
+});
+
+describe("a worker who withdrew consent", () => {
+  function withdrawConsent(phone: TestPhone) {
+    getUserByRole(phone, "worker").faceStatus = "reset_required";
+    phone.server.database.faceTemplates = [];
+  }
+
+  test("is not prompted to enroll", async () => {
+    await renderWorkerApp({ prepare: withdrawConsent });
+
+    expect(screen.queryByText("Set up your face check")).toBeNull();
+  });
+
+  test("can ask the foreman", async () => {
+    const app = await renderWorkerApp({ prepare: withdrawConsent });
+    await pressButton("CLOCK IN");
+    await screen.findByRole("heading", { name: "Your foreman records your time" });
+
+    await pressButton("Ask my foreman");
+
+    expect(await listUploadedItems(app)).toMatchObject([{ type: "help_request", cause: "not_enrolled" }]);
+  });
 });
 
 test("a worker with no project can report their hours to the office", async () => {
