@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryContent, ScreenContainer } from "@/components/layout";
+import { NoProjectScreen } from "@/components/pages/fieldRecords";
 import {
   isEditable,
   selectHasUnsavedChange,
@@ -14,6 +15,7 @@ import {
 import type { RootScreenProps } from "@/constants/routes";
 import { isAccessDenied } from "@/services/api/errors";
 import { useAppSelector } from "@/services/redux/hooks";
+import { useActiveProjects } from "@/services/useProjects";
 
 export function TicketScreen({ route }: RootScreenProps<"Ticket">) {
   const { ticketId, isNew, projectId } = route.params;
@@ -22,8 +24,12 @@ export function TicketScreen({ route }: RootScreenProps<"Ticket">) {
   const ticket = query.currentData;
   const subtitle = useTicketSubtitle(ticket);
   const hasUnsavedChange = useAppSelector((state) => selectHasUnsavedChange(state, ticketId));
+  const hasActiveProject = useActiveProjects().length > 0;
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
+  if (isNew && !ticket && !hasUnsavedChange && !hasActiveProject) {
+    return <NoProjectScreen title={t("tickets.new")} />;
+  }
   // Unsaved input stays reachable even after another phone has signed the ticket.
   if (hasUnsavedChange || (ticket ? isEditable(ticket) : isNew)) {
     return (

@@ -2,9 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 
-import { EmptyState } from "@/components/common";
-import { PendingQueryScreen } from "@/components/layout";
-import { useGetProjectsQuery } from "@/services/api/offlineQueries";
+import { NoProjectScreen } from "@/components/pages/fieldRecords";
 import type { RootState } from "@/services/redux/store";
 import { useActiveProjects } from "@/services/useProjects";
 
@@ -24,17 +22,12 @@ export function NailReportEditor({ reportId, projectId }: NailReportEditorProps)
   const store = useStore<RootState>();
   // Read once, because each keystroke changes the selected report.
   const [report] = useState(() => selectReport(store.getState(), reportId));
-  const projectsQuery = useGetProjectsQuery();
   const projects = useActiveProjects(report?.projectId);
   const defaultProjectId = projects.find(({ id }) => id === projectId || projects.length === 1)?.id ?? "";
   const { createItem } = usePresets(defaultProjectId);
 
   if (report === undefined && projects.length === 0) {
-    return (
-      <PendingQueryScreen title={t("nailReports.title")} query={projectsQuery}>
-        <EmptyState icon="building" {...t("nailReports.editor.noProject", { returnObjects: true })} />
-      </PendingQueryScreen>
-    );
+    return <NoProjectScreen title={t("nailReports.title")} />;
   }
 
   const defaultValues = report

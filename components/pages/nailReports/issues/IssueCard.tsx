@@ -12,7 +12,7 @@ type IssueCardProps = {
   issue: LocalIssue;
 };
 
-export function IssueCard({ issue: { id, item, location, openedAt, projectName } }: IssueCardProps) {
+export function IssueCard({ issue: { id, item, location, openedAt, projectName, syncState } }: IssueCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortDate } = useDateFormatter();
@@ -34,6 +34,7 @@ export function IssueCard({ issue: { id, item, location, openedAt, projectName }
       description={`${formatItemTitle(item)}\n${item.note || measurement}`}
       projectName={projectName}
       caption={formatShortDate(openedAt)}
+      isPending={syncState === "pending"}
       onPress={() => navigation.navigate("NailIssue", { issueId: id })}
     />
   );
