@@ -2,7 +2,7 @@
 
 import { randomUUID } from "node:crypto";
 
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { addHours, addMinutes } from "date-fns";
 import sharp from "sharp";
 
@@ -17,6 +17,16 @@ import { sendItems } from "./sync";
 async function sendAcceptedItems({ api }: TestUser, ...inputs: SyncItemInput[]): Promise<void> {
   const results = await sendItems(api, ...inputs);
   expect(results.filter(({ syncState }) => syncState !== "synced")).toEqual([]);
+}
+
+/** Answers every later upload from `page` with a rejection of each item. */
+export async function rejectSyncItems(page: Page): Promise<void> {
+  await page.route(`${API_URL}/sync`, (route) => {
+    const items: { id: string }[] = route.request().postDataJSON().items;
+    return route.fulfill({
+      json: { results: items.map(({ id }) => ({ id, syncState: "rejected", code: "access_denied" })) },
+    });
+  });
 }
 
 export function createJpeg(background: string): Promise<Buffer> {
