@@ -27,8 +27,6 @@ function findSmallTargets(page: Page): Promise<string[]> {
   return locateControls(page).evaluateAll(
     (elements: HTMLElement[], minSize) =>
       elements
-        // A switch has the platform's size; SwitchRow extends its target with hitSlop and a pressable label.
-        .filter((element) => element.role !== "switch")
         .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
         .map(
           (element) =>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
 import { fillField, pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
@@ -99,7 +99,7 @@ test("marks a cost code that is no longer offered as hidden", async () => {
   });
   await pressButton(/Framing/);
 
-  await fireEvent(screen.getByRole("switch", { name: "Offer when clocking in" }), "valueChange", false);
+  await userEvent.press(screen.getByRole("switch", { name: "Offer when clocking in" }));
   await pressSheetButton("Save");
 
   expect(await screen.findByText("Hidden")).toBeOnTheScreen();
