@@ -1,8 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import { Portal } from "react-native-paper";
 
+import { SheetHost } from "@/components/common";
 import { useAccountStatus } from "@/components/pages/auth";
 import type { RootStackParamList } from "@/constants/routes";
 
@@ -27,7 +27,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} {...deepLinkProps} documentTitle={{ enabled: false }}>
       {/* Sheets render into this host, so their content can navigate. */}
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {accountStatus === "signedOut" && (
             <>
@@ -59,7 +59,7 @@ export function RootNavigator() {
             </>
           )}
         </Stack.Navigator>
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

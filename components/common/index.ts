@@ -43,6 +43,7 @@ export { OptionSheet } from "./sheets/OptionSheet";
 export { ReasonSheet, reasonTextSchema } from "./sheets/ReasonSheet";
 export { SheetForm } from "./sheets/SheetForm";
 export type { SheetVisibilityProps } from "./sheets/SheetFrame";
+export { SheetHost } from "./sheets/SheetHost";
 export { Skeleton } from "./Skeleton";
 export { Spinner } from "./Spinner";
 export { type ChartBar, StackedBarChart } from "./StackedBarChart";

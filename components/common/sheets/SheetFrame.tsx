@@ -9,6 +9,7 @@ import { theme } from "@/constants/theme";
 
 import { FillColorContext } from "../Card";
 import { useHardwareBack } from "../useHardwareBack";
+import { useSheetRegistration } from "./SheetHost";
 
 export type SheetVisibilityProps = {
   isVisible: boolean;
@@ -30,6 +31,7 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isDismissible, setIsDismissible] = useState(true);
+  const { isCovered } = useSheetRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -42,7 +44,8 @@ export function SheetFrame({ label, snapPoints, onClose, children }: SheetFrameP
     <Portal>
       <KeyboardAvoidingView
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={label}
         onAccessibilityEscape={onClose}
         behavior="padding"
