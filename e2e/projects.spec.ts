@@ -1,4 +1,8 @@
-import { expect, getData, SITE, test } from "./support";
+import { format, parseISO } from "date-fns";
+
+import { addCalendarDays, toCalendarDate } from "@/utils/calendar";
+
+import { COMPANY_TIME_ZONE, expect, getData, SITE, test } from "./support";
 
 test("an admin creates a project at their position with a crew", async ({ company, openApp }) => {
   const worker = await company.createUser();
@@ -49,14 +53,13 @@ test("a PM closes a project", async ({ company, openApp }) => {
 test("an admin adds a no-work date", async ({ company, openApp }) => {
   const { id } = await company.createProject();
   const { page } = await openApp(company.admin, `/projects/${id}`);
+  const tomorrow = addCalendarDays(toCalendarDate(Date.now(), COMPANY_TIME_ZONE), 1);
   await page.getByRole("button", { name: "Add a date" }).click();
-  await page.getByRole("button", { name: "Type in date" }).click();
-  await page.getByRole("dialog").getByRole("textbox").fill("12/25/2099");
-  await page.getByRole("button", { name: "Done" }).click();
+  await page.getByRole("radio", { name: format(parseISO(tomorrow), "PPPP") }).click();
 
   await page.getByRole("button", { name: "Save project" }).click();
 
   await expect(page.getByText("Project saved")).toBeVisible();
   const project = await getData(company.admin.api.GET("/projects/{id}", { params: { path: { id } } }));
-  expect(project.noWorkDates).toEqual(["2099-12-25"]);
+  expect(project.noWorkDates).toEqual([tomorrow]);
 });

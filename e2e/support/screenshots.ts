@@ -45,7 +45,7 @@ interface Fixtures extends ScreenshotOptions {
   /** Opens the web platform as the demo login of `role`: 1440 px wide in English, and 768 px in Spanish. */
   openDemoOffice: (role: Role, path?: string) => Promise<Page>;
   /** Writes screenshots/<project>/<spec file>-<name>.png. The page must also pass the checks in screenAudit.ts. */
-  saveScreenshot: (page: Page, name: string, options?: { isAudited: boolean }) => Promise<void>;
+  saveScreenshot: (page: Page, name: string, options?: { expectsCrash: boolean }) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -108,15 +108,14 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   saveScreenshot: async ({ t }, provideFixture, { file, project }) => {
-    await provideFixture(async (page, name, { isAudited } = { isAudited: true }) => {
+    await provideFixture(async (page, name, { expectsCrash } = { expectsCrash: false }) => {
       const fileName = `${path.basename(file, ".spec.ts")}-${name}.png`;
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
-      expect(await page.getByText(t("common.crash.message")).count(), `${fileName} shows the error boundary`).toBe(0);
-      if (isAudited) {
-        const findViolations = page.url().startsWith(PREVIEW_URL) ? findAppViolations : findOfficeViolations;
-        expect.soft(await findViolations(page), `violations in ${fileName}`).toEqual([]);
-      }
+      const hasCrashed = await page.getByText(t("common.crash.message")).isVisible();
+      expect(hasCrashed, `${fileName} shows the error boundary`).toBe(expectsCrash);
+      const findViolations = page.url().startsWith(PREVIEW_URL) ? findAppViolations : findOfficeViolations;
+      expect.soft(await findViolations(page), `violations in ${fileName}`).toEqual([]);
     });
   },
 });

@@ -49,17 +49,27 @@ test("a multi-select field adds and removes options", async () => {
   expect(await screen.findByRole("button", { name: "Crew: Ben, Cam" })).toBeOnTheScreen();
 });
 
-test.each(["Date: Mar 1, 2026", "Start: 12:30 AM"])("confirming the picker of %s keeps the value", async (name) => {
-  await pressButton(name);
+test("a date field takes the pressed day and closes its picker", async () => {
+  await selectOption("Date: Mar 1, 2026", "Monday, March 9th, 2026");
+
+  expect(await screen.findByRole("button", { name: "Date: Mar 9, 2026" })).toBeCollapsed();
+});
+
+test("confirming a time field's picker keeps the value", async () => {
+  await pressButton("Start: 12:30 AM");
   await pressButton("Done");
 
-  expect(await screen.findByRole("button", { name })).toBeCollapsed();
+  expect(await screen.findByRole("button", { name: "Start: 12:30 AM" })).toBeCollapsed();
 });
 
 test("pressing a switch's label toggles it", async () => {
   await userEvent.press(screen.getByText("Paid"));
 
   expect(screen.getByRole("switch", { name: "Paid" })).toBeChecked();
+});
+
+test("a switch and its label are one control", () => {
+  expect(screen.getByRole("switch")).toContainElement(screen.getByText("Paid"));
 });
 
 test.each(["12:00 PM", "12:15 AM", "4:05 PM"])("a time field that held a morning time accepts %s", async (time) => {

@@ -23,7 +23,7 @@ type TimeSheetProps = {
   onClose: () => void;
 };
 
-/** Open while mounted. The picker of react-native-paper-dates 0.24 is not used, as it swaps a typed 12 AM and 12 PM. */
+/** Open while mounted. */
 export function TimeSheet({ label, value, onSelect, onClose }: TimeSheetProps) {
   const { t } = useTranslation();
   const schema = z.object({
