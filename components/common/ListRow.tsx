@@ -8,8 +8,11 @@ import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** From this text size up, `trailing` moves below the labels to leave them the full width. */
-const STACKED_FONT_SCALE = 1.5;
+/** The width that the labels and `trailing` need side by side, at 100% text size. */
+const MIN_INLINE_WIDTH = 220;
+/** The screen's margins and the card's padding. */
+const INSET_WIDTH = 4 * theme.spacing.lg;
+const LEADING_WIDTH = theme.heights.iconTile + theme.spacing.md;
 
 type ListRowProps = Pick<AccessibilityProps, "role" | "aria-checked" | "aria-label"> & {
   title: string;
@@ -18,7 +21,7 @@ type ListRowProps = Pick<AccessibilityProps, "role" | "aria-checked" | "aria-lab
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Puts `trailing` below the labels at every text size. */
+  /** Whether `trailing` is below the labels. By default it is when the window or the text size leaves too little width. */
   isTrailingStacked?: boolean;
   onPress?: () => void;
   chevron?: "right" | "down" | "none";
@@ -31,13 +34,14 @@ export function ListRow({
   tone,
   leading,
   trailing,
-  isTrailingStacked = false,
+  isTrailingStacked,
   onPress,
   chevron = onPress ? "right" : "none",
   ...accessibilityProps
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
-  const isStacked = isTrailingStacked || (fontScale >= STACKED_FONT_SCALE && accessibilityProps.role === undefined);
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = width - INSET_WIDTH - (icon || leading ? LEADING_WIDTH : 0);
+  const isStacked = isTrailingStacked ?? textWidth < MIN_INLINE_WIDTH * fontScale;
   const hasTrailing = Boolean(trailing);
   const hasSubtitle = Boolean(subtitle);
   const rowStyle = [styles.row, hasSubtitle && styles.twoLineRow];
@@ -79,6 +83,13 @@ const styles = StyleSheet.create({
   },
   twoLineRow: { paddingVertical: theme.spacing.md },
   labels: { flex: 1 },
-  stackedTrailing: { alignItems: "flex-start", gap: 2, marginTop: theme.spacing.xs },
+  stackedTrailing: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: theme.spacing.sm,
+    rowGap: theme.spacing.xs,
+    marginTop: theme.spacing.xs,
+  },
   trailing: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
 });

@@ -51,6 +51,7 @@ export function OptionSheet<Value extends OptionValue>({
         title={label}
         subtitle={description}
         trailing={<SelectionIndicator type={role} isSelected={isSelected} />}
+        isTrailingStacked={false}
         chevron="none"
         onPress={() => {
           if (!isMultiple) {
