@@ -97,7 +97,10 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
                 return True
         if not subscription.includes_change(topic, scope_ids):
             return False
-        await self.send_json({"type": "change", "topic": topic})
+        message: dict[str, object] = {"type": "change", "topic": topic}
+        if topic == Topic.TIME_ENTRIES:
+            message["includesOwnTime"] = subscription.user_id in scope_ids
+        await self.send_json(message)
         return True
 
     async def _refresh_subscription(self) -> None:

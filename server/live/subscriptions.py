@@ -22,6 +22,7 @@ PROJECT_SCOPE_ROLES = {
 
 @dataclass(frozen=True)
 class Subscription:
+    user_id: str
     visible_scope_ids: dict[Topic, set[str]]
     # A change in one of these scopes can alter the user's access.
     access_scope_ids: dict[Topic, set[str]]
@@ -51,4 +52,4 @@ def load_subscription(user: User) -> Subscription:
             return {user_id, *project_ids}
         return {user_id}
 
-    return Subscription({topic: get_visible_scope_ids(topic) for topic in Topic}, access_scope_ids)
+    return Subscription(user_id, {topic: get_visible_scope_ids(topic) for topic in Topic}, access_scope_ids)

@@ -21,7 +21,7 @@ def assert_punches_reach_socket(phone, websocket):
     def upload_and_receive_change():
         phone.upload_items(*phone.build_recent_shift())
         try:
-            return json.loads(websocket.recv(timeout=1)) == {"type": "change", "topic": "timeEntries"}
+            return json.loads(websocket.recv(timeout=1)).get("topic") == "timeEntries"
         except TimeoutError:
             return False
 

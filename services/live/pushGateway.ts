@@ -1,8 +1,15 @@
 import type { Topic } from "@/services/api/baseApi";
 import type { Unsubscribe } from "@/services/device";
 
+interface ChangeMessage {
+  type: "change";
+  topic: Topic;
+  /** Sent with `timeEntries`. It is false when only other people's time changed. */
+  includesOwnTime?: boolean;
+}
+
 /** A message names what to refetch and carries no record. After `subscribed`, anything may have changed. */
-export type PushMessage = { type: "subscribed" } | { type: "change"; topic: Topic };
+export type PushMessage = { type: "subscribed" } | ChangeMessage;
 
 export type PushMessageHandler = (message: PushMessage) => void;
 

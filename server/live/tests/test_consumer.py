@@ -12,7 +12,7 @@ from common.tests.polling import wait_until
 from live.consumers import CloseCode
 from live.dispatcher import ChangeDispatcher
 
-TIME_ENTRIES_CHANGE = {"type": "change", "topic": "timeEntries"}
+TIME_ENTRIES_CHANGE = {"type": "change", "topic": "timeEntries", "includesOwnTime": False}
 
 
 @pytest.fixture
@@ -28,6 +28,14 @@ def test_a_punch_reaches_the_projects_foreman(subscribe_user, foreman, publish_p
     publish_punch()
 
     assert client.receive_message() == TIME_ENTRIES_CHANGE
+
+
+def test_a_punch_reaches_its_worker_as_their_own_time(subscribe_user, worker, publish_punch):
+    client = subscribe_user(worker)
+
+    publish_punch()
+
+    assert client.receive_message() == TIME_ENTRIES_CHANGE | {"includesOwnTime": True}
 
 
 def test_the_handshake_does_not_echo_the_token(subscribe_user, pm):

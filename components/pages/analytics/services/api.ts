@@ -1,4 +1,4 @@
-import { baseApi } from "@/services/api/baseApi";
+import { baseApi, OTHERS_TIME_TAG } from "@/services/api/baseApi";
 import type { ApiRequest } from "@/services/api/client";
 import { definePagedQuery } from "@/services/api/pagination";
 import type { QueryParams, Schemas } from "@/services/api/types";
@@ -28,7 +28,7 @@ const analyticsApi = baseApi.injectEndpoints({
     getLateArrivals: builder.infiniteQuery(
       definePagedQuery<Schemas["LateArrival"], Period>({
         getRequest: createRequestBuilder("analytics/late-arrivals"),
-        providesTags: ["timeEntries"],
+        providesTags: [OTHERS_TIME_TAG],
       }),
     ),
     getBilledTickets: builder.infiniteQuery(

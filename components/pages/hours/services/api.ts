@@ -1,4 +1,4 @@
-import { baseApi } from "@/services/api/baseApi";
+import { baseApi, OTHERS_TIME_TAG } from "@/services/api/baseApi";
 import { fetchAllPages, type Page } from "@/services/api/pagination";
 import type { QueryParams, RequestBody, Schemas, TimeEntry } from "@/services/api/types";
 import type { CalendarDate } from "@/utils/calendar";
@@ -10,12 +10,12 @@ const hoursApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getTimeEntries: builder.query<TimeEntry[], QueryParams<"/time-entries">>({
       queryFn: (params, _api, _options, baseQuery) => fetchAllPages(baseQuery, { url: "/time-entries", params }),
-      providesTags: ["timeEntries"],
+      providesTags: [OTHERS_TIME_TAG],
     }),
     getTimeEntry: builder.query<TimeEntryDetail, string>({
       // The id can come from a deep link.
       query: (entryId) => ({ url: `/time-entries/${encodeURIComponent(entryId)}` }),
-      providesTags: ["timeEntries"],
+      providesTags: [OTHERS_TIME_TAG],
     }),
     getSignedOffAt: builder.query<string | null, { userId: string; weekStart: CalendarDate }>({
       query: (params) => ({ url: "/timesheets", params }),
@@ -28,7 +28,7 @@ const hoursApi = baseApi.injectEndpoints({
     }),
     getCorrectionRequests: builder.query<CorrectionRequest[], QueryParams<"/correction-requests">>({
       queryFn: (params, _api, _options, baseQuery) => fetchAllPages(baseQuery, { url: "/correction-requests", params }),
-      providesTags: ["timeEntries"],
+      providesTags: [OTHERS_TIME_TAG],
     }),
     createCorrectionRequest: builder.mutation<CorrectionRequest, RequestBody<"/correction-requests", "post">>({
       query: (data) => ({ url: "/correction-requests", method: "POST", data }),

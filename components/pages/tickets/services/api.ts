@@ -1,4 +1,4 @@
-import { baseApi } from "@/services/api/baseApi";
+import { baseApi, OTHERS_TIME_TAG } from "@/services/api/baseApi";
 import { definePagedQuery, fetchAllPages } from "@/services/api/pagination";
 import type { QueryParams, RequestBody, Schemas } from "@/services/api/types";
 
@@ -33,7 +33,7 @@ export const ticketsApi = baseApi.injectEndpoints({
     }),
     getClockedTime: builder.query<ClockedTime[], QueryParams<"/tickets/clocked-time">>({
       query: (params) => ({ url: "/tickets/clocked-time", params }),
-      providesTags: ["timeEntries"],
+      providesTags: [OTHERS_TIME_TAG],
     }),
     getPricingPreview: builder.query<TicketPricing, PricingOptions & { id: string }>({
       query: ({ id, ...data }) => ({ url: `/tickets/${id}/pricing-preview`, method: "POST", data }),

@@ -1,5 +1,5 @@
 import type { CorrectionRequest, TimeEntryDetail } from "@/components/pages/hours";
-import { baseApi } from "@/services/api/baseApi";
+import { baseApi, OTHERS_TIME_TAG } from "@/services/api/baseApi";
 import { definePagedQuery, fetchAllPages } from "@/services/api/pagination";
 import type { QueryParams, RequestBody, Schemas, TimeEntry } from "@/services/api/types";
 
@@ -12,14 +12,14 @@ export type TimesheetFilter = QueryParams<"/timesheets">;
 type EntryVersion = Pick<TimeEntry, "id" | "version">;
 
 function defineReviewQuery<Row>(url: string, params: object) {
-  return definePagedQuery<Row>({ getRequest: () => ({ url, params }), providesTags: ["timeEntries"] });
+  return definePagedQuery<Row>({ getRequest: () => ({ url, params }), providesTags: [OTHERS_TIME_TAG] });
 }
 
 const timesheetsApi = baseApi.injectEndpoints({
   endpoints: (builder) => ({
     getReviewCount: builder.query<ReviewCount, void>({
       query: () => ({ url: "/review-count" }),
-      providesTags: ["timeEntries"],
+      providesTags: [OTHERS_TIME_TAG],
     }),
     getFlaggedEntries: builder.infiniteQuery(defineReviewQuery<TimeEntry>("/time-entries", { needsReview: true })),
     getUnresolvedRejections: builder.infiniteQuery(
@@ -43,7 +43,7 @@ const timesheetsApi = baseApi.injectEndpoints({
     getTimesheets: builder.infiniteQuery(
       definePagedQuery<Timesheet, TimesheetFilter>({
         getRequest: (params) => ({ url: "/timesheets", params }),
-        providesTags: ["company", "timeEntries", "users"],
+        providesTags: ["company", OTHERS_TIME_TAG, "users"],
       }),
     ),
     /** A mutation, so that an approval never starts from a cached result. */
