@@ -10,7 +10,7 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.querysets import CompanyQuerySet
-from accounts.roles import CREW_ROLES, Role
+from accounts.roles import CREW_ROLES, ROLE_RANKS, Role
 from common.errors import AccessDeniedError
 from common.models import BaseModel
 
@@ -117,7 +117,7 @@ class User(BaseModel, AbstractBaseUser):
         return f"{self.first_name} {self.last_name}".strip()
 
     def has_role(self, minimum_role: Role) -> bool:
-        return Role.values.index(self.role) >= Role.values.index(minimum_role)
+        return ROLE_RANKS[self.role] >= ROLE_RANKS[minimum_role]
 
     def get_company_id(self) -> UUID:
         if self.company_id is None:

@@ -10,4 +10,5 @@ class Role(models.TextChoices):
     ADMIN = "admin", "Admin"
 
 
+ROLE_RANKS = {role: rank for rank, role in enumerate(Role.values)}
 CREW_ROLES = [Role.WORKER, Role.FOREMAN]

@@ -1,6 +1,7 @@
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 
+import pgbulk
 from django.db import IntegrityError, connection, models, transaction
 from psycopg.errors import UniqueViolation
 
@@ -30,6 +31,14 @@ def save_changes(record: models.Model, changes: Mapping[str, object]) -> None:
     for field_name, value in changes.items():
         setattr(record, field_name, value)
     record.save(update_fields=list(changes))
+
+
+def copy_records(records: Sequence[models.Model]) -> None:
+    """Insert `records` of one model with COPY. For JSON columns, `bulk_create` takes three times the CPU time."""
+    if records:
+        # Callers handle Django's exception classes, and COPY would raise psycopg's.
+        with connection.wrap_database_errors:
+            pgbulk.copy(type(records[0]), records)
 
 
 @contextmanager

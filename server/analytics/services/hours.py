@@ -12,7 +12,7 @@ from accounts.models import User
 from analytics.labor_cost import LaborCostEstimate
 from analytics.periods import ProjectPeriod
 from projects.models import CostCode
-from timekeeping.classification import ClassifiedMinutes, MinuteTotals
+from timekeeping.classification import ClassifiedMinutes, MinuteTotals, sum_minutes
 
 
 class HoursSubset(models.TextChoices):
@@ -52,16 +52,15 @@ def count_premium_minutes(totals: MinuteTotals) -> int:
 
 
 def summarize_hours(period: ProjectPeriod) -> HoursSummary:
-    totals = MinuteTotals()
     weeks = {week_start: _create_week(period, week_start) for week_start in period.list_week_starts()}
     totals_by_cost_code_id: dict[UUID | None, MinuteTotals] = defaultdict(MinuteTotals)
     labor_cost = LaborCostEstimate(period)
 
     for minutes in period.iterate_minutes():
-        totals.add_minutes(minutes)
         weeks[minutes.week_start].add_minutes(minutes)
         totals_by_cost_code_id[minutes.cost_code_id].add_minutes(minutes)
         labor_cost.add_minutes(minutes)
+    totals = sum_minutes(weeks.values())
     return HoursSummary(totals, list(weeks.values()), _list_cost_code_hours(totals_by_cost_code_id), labor_cost)
 
 

@@ -9,6 +9,7 @@ from django.db.models import F
 from accounts.models import User
 from accounts.permissions import require_role
 from accounts.roles import Role
+from common.database import copy_records
 from common.errors import ConflictError, NotFoundError
 from timekeeping.models import TimeEntry, TimeEntryRevision
 from timekeeping.services import entry_writes
@@ -95,5 +96,5 @@ def _save_approvals(actor: User, entries: list[TimeEntry]) -> None:
     TimeEntry.objects.filter(id__in=[entry.id for entry in unapproved_entries]).update(
         status=TimeEntry.Status.APPROVED, version=F("version") + 1
     )
-    TimeEntryRevision.objects.bulk_create(revisions)
+    copy_records(revisions)
     entry_writes.publish_entry_changes(unapproved_entries)

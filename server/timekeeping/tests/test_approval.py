@@ -3,9 +3,11 @@ from uuid import UUID
 import pytest
 from django.utils import timezone
 
+from common.database import save_changes
 from common.tests.helpers import get_error
 from timekeeping.models import TimeEntry
 from timekeeping.services import approval
+from timekeeping.services.entry_writes import create_snapshot
 from timekeeping.tests.factories import TimeEntryFactory
 from timekeeping.tests.helpers import create_entry, parse_local_time
 
@@ -110,6 +112,17 @@ def test_approving_twice_records_one_revision(approve_in_bulk, pm, worker, proje
     approve_in_bulk(entry)
 
     assert [(revision.action, revision.changed_by) for revision in entry.revisions.all()] == [("approved", pm)]
+
+
+def test_an_approvals_revision_stores_both_snapshots_unchanged(approve_in_bulk, worker, project):
+    save_changes(project, {"name": 'Peña\t"North" \\N'})
+    entry = create_entry(worker, project)
+    snapshot = create_snapshot(entry)
+
+    approve_in_bulk(entry)
+
+    revision = entry.revisions.get()
+    assert (revision.before, revision.after) == (snapshot, snapshot | {"status": "approved"})
 
 
 def test_a_single_approval_decides_a_blocking_flag(approve_singly, worker, project):
