@@ -104,6 +104,8 @@ class TimeEntry(BaseModel):
             models.Index(fields=["user", "in_at"]),
             models.Index(name="open_time_entries", fields=["user"], condition=Q(out_at=None)),
             models.Index(name="time_entries_to_review", fields=["company", "in_at"], condition=NEEDS_REVIEW_CONDITION),
+            # Without it, each export scans the whole table for unapproved edits.
+            models.Index(name="edited_time_entries", fields=["id"], condition=Q(status="edited")),
         ]
         constraints = [
             # An open entry's range has no upper bound, so this also forbids a second open entry.
