@@ -65,10 +65,10 @@ class AlertQuerySet(CompanyQuerySet["Alert"]):
         """Load what an alert's text needs, and annotate `is_unread` for `reader`."""
         return self.select_related("user", "project").annotate(is_unread=_get_unread_condition(reader))
 
-    def append_user_id(self, field_name: str, user: User) -> int:
-        """Atomically add `user.id` to the array `field_name` where it is absent; return the updated row count."""
-        appended_ids = models.Func(models.F(field_name), models.Value(user.id), function="array_append")
-        return self.exclude(**{f"{field_name}__contains": [user.id]}).update(**{field_name: appended_ids})
+    def mark_read(self, reader: User) -> int:
+        """Atomically add `reader.id` to `read_by` where it is absent; return the updated row count."""
+        reader_ids = models.Func(models.F("read_by"), models.Value(reader.id), function="array_append")
+        return self.exclude(read_by__contains=[reader.id]).update(read_by=reader_ids)
 
 
 def _get_active_condition() -> models.Q:
@@ -99,7 +99,6 @@ class Alert(BaseModel):
     # Copied from the rule when the alert fires. Empty means every PM and admin.
     recipient_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     read_by = ArrayField(models.UUIDField(), default=list, blank=True)
-    emailed_to = ArrayField(models.UUIDField(), default=list, blank=True)
 
     objects = AlertQuerySet.as_manager()
 
@@ -120,6 +119,8 @@ class DigestState(BaseModel):
     company = models.ForeignKey(Company, on_delete=models.PROTECT, related_name="+")
     recipient = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
     last_sent_at = models.DateTimeField(null=True, blank=True)
+    # The recent alerts that were unread at `last_sent_at`. Each was in that digest or in an earlier one.
+    emailed_alert_ids = ArrayField(models.UUIDField(), default=list, blank=True)
 
     objects = DigestStateQuerySet.as_manager()
 

@@ -1,4 +1,4 @@
-from alerts.models import Alert
+from alerts.models import Alert, DigestState
 from system_tests.assertions import assert_shift_is_stored_once
 
 
@@ -11,7 +11,8 @@ def test_punches_succeed_without_smtp_and_their_alert_is_emailed_once_later(
     celery_worker.run_periodic_tasks()
     celery_worker.run_periodic_tasks()
     assert_shift_is_stored_once(phone.client, items)
-    assert Alert.objects.get().emailed_to == []
+    assert Alert.objects.count() == 1
+    assert not DigestState.objects.exclude(emailed_alert_ids=[]).exists()
 
     inbox = start_smtp_server()
     celery_worker.run_periodic_tasks()

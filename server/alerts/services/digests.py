@@ -1,7 +1,10 @@
 import logging
+from collections.abc import Callable
 from datetime import timedelta
+from functools import lru_cache
 from smtplib import SMTPDataError, SMTPRecipientsRefused
 from urllib.parse import urljoin
+from uuid import UUID
 
 from django.conf import settings
 from django.core.mail import send_mail
@@ -14,6 +17,7 @@ from accounts.models import User
 from alerts.messages import format_alert_message
 from alerts.models import Alert, DigestState
 from alerts.services.rules import get_eligible_recipients
+from common.database import save_changes
 
 logger = logging.getLogger(__name__)
 
@@ -24,16 +28,18 @@ MAX_LISTED_ALERT_COUNT = 50
 
 def send_due_digests() -> None:
     """Email each recipient their new unread alerts. After an SMTP failure the alerts stay due for the next run."""
+    # Most recipients of a company get the same alerts.
+    load_alerts = lru_cache(_load_alerts)
     for recipient in get_eligible_recipients().exclude(email=None).exclude(company=None).select_related("company"):
         try:
-            _send_digest_if_due(recipient)
+            _send_digest_if_due(recipient, load_alerts)
         except (SMTPRecipientsRefused, SMTPDataError):
             # Any other error means that the SMTP server is down, and ends the run.
             logger.exception("The SMTP server refused the digest for user_id=%s", recipient.id)
 
 
 @transaction.atomic
-def _send_digest_if_due(recipient: User) -> None:
+def _send_digest_if_due(recipient: User, load_alerts: Callable[[tuple[UUID, ...]], list[Alert]]) -> None:
     state, _ = DigestState.objects.select_for_update().get_or_create(
         recipient=recipient, defaults={"company": recipient.get_company()}
     )
@@ -41,21 +47,17 @@ def _send_digest_if_due(recipient: User) -> None:
     if state.last_sent_at is not None and now - state.last_sent_at < MIN_DIGEST_INTERVAL:
         return
 
-    alert_ids = list(
-        Alert.objects.filter_unread(recipient)
-        .filter(created_at__gt=now - DELIVERY_RETRY_PERIOD)
-        .exclude(emailed_to__contains=[recipient.id])
-        .values_list("id", flat=True)
-    )
-    if not alert_ids:
-        return
+    unread_alerts = Alert.objects.filter_unread(recipient).filter(created_at__gt=now - DELIVERY_RETRY_PERIOD)
+    unread_ids = list(unread_alerts.order_by("-occurred_at", "id").values_list("id", flat=True))
+    emailed_ids = set(state.emailed_alert_ids)
+    new_ids = tuple(alert_id for alert_id in unread_ids if alert_id not in emailed_ids)
+    if new_ids:
+        _send_digest_email(recipient, load_alerts(new_ids[:MAX_LISTED_ALERT_COUNT]), len(new_ids))
+        save_changes(state, {"last_sent_at": now, "emailed_alert_ids": unread_ids})
 
-    alerts = Alert.objects.filter(id__in=alert_ids)
-    listed_alerts = alerts.select_related("user", "project").order_by("-occurred_at")[:MAX_LISTED_ALERT_COUNT]
-    _send_digest_email(recipient, list(listed_alerts), len(alert_ids))
-    alerts.append_user_id("emailed_to", recipient)
-    state.last_sent_at = now
-    state.save(update_fields=["last_sent_at"])
+
+def _load_alerts(ids: tuple[UUID, ...]) -> list[Alert]:
+    return list(Alert.objects.filter(id__in=ids).select_related("user", "project").order_by("-occurred_at"))
 
 
 def _send_digest_email(recipient: User, listed_alerts: list[Alert], alert_count: int) -> None:

@@ -19,5 +19,5 @@ def mark_all_alerts_read(*, actor: User) -> None:
 
 
 def _mark_read(reader: User, alerts: AlertQuerySet) -> None:
-    if alerts.append_user_id("read_by", reader):
+    if alerts.mark_read(reader):
         publish_change(Topic.ALERTS, company_id=reader.get_company_id())

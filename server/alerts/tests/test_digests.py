@@ -61,6 +61,26 @@ def test_an_alert_is_emailed_once(mailoutbox, time_machine):
     assert len(mailoutbox) == 1
 
 
+def test_each_digest_lists_only_the_alerts_that_no_earlier_one_listed(mailoutbox, time_machine, worker):
+    send_digests()
+
+    for _ in range(2):
+        AlertFactory(user=worker)
+        time_machine.shift(timedelta(minutes=10))
+        send_digests()
+
+    assert [message.subject for message in mailoutbox] == ["1 new Hourbeam alert"] * 3
+
+
+def test_each_recipient_gets_their_own_unread_alerts(mailoutbox, pm, admin, worker):
+    mark_all_alerts_read(actor=pm)
+    AlertFactory(user=worker)
+
+    send_digests()
+
+    assert {message.to[0]: message.body.count("Ana Reyes") for message in mailoutbox} == {pm.email: 1, admin.email: 2}
+
+
 def test_an_alert_that_was_read_is_not_emailed(mailoutbox, pm):
     mark_all_alerts_read(actor=pm)
 
