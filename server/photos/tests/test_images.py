@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 from PIL import ExifTags, Image, ImageCms
 from PIL.Image import Transpose
@@ -21,6 +23,15 @@ def test_an_upright_jpeg_is_not_encoded_again():
     content = create_jpeg(size=(2048, 1536))
 
     assert normalize_image(content) == (content, 2048, 1536)
+
+
+def test_a_converted_image_has_jpeg_quality_80():
+    image = Image.new("RGB", SIZE)
+
+    jpeg = normalize_image(encode_image(image, "PNG"))
+
+    expected_image = Image.open(BytesIO(encode_image(image, quality=80)))
+    assert Image.open(BytesIO(jpeg.content)).quantization == expected_image.quantization
 
 
 def test_a_4032_by_3024_photo_with_orientation_6_becomes_1536_by_2048():
