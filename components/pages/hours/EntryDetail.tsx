@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Notice } from "@/components/common";
-import { PendingQueryScreen, QueryContent, ScreenContainer } from "@/components/layout";
+import { PendingQueryScreen, QueryContent, ScreenContainer, SyncBanner } from "@/components/layout";
 import { isAccessDenied } from "@/services/api/errors";
 import { useCompany, useCurrentUser } from "@/services/session";
 import { toCalendarDate } from "@/utils/calendar";
@@ -57,6 +57,7 @@ export function EntryDetail({ entryId, renderFooter }: EntryDetailProps) {
     <ScreenContainer
       title={t("hours.entryTitle")}
       subtitle={isOwnEntry ? undefined : serverEntry.userName}
+      banner={entry.syncState === "pending" && <SyncBanner />}
       footer={(query.currentData && renderFooter?.(query.currentData)) ?? reportButton}
       onRefresh={serverEntry && query.refetch}
     >

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 
 import type { IconName, Tone } from "@/components/common";
-import type { DateFormatter } from "@/utils/format";
+import { type DateFormatter, formatDuration } from "@/utils/format";
 import type { BreakTimes } from "@/utils/workedTime";
 
 import { isProvisionalEntry, type LocalEntry } from "./localEntries";
@@ -33,6 +33,17 @@ export function getDisplayStatus(entry: LocalEntry): DisplayStatus {
 
 export function getStatusChipProps(status: DisplayStatus): { label: string; tone: Tone } {
   return { label: t(`hours.statuses.${status}`), tone: STATUS_TONES[status] };
+}
+
+/** ["2 h 30 m overtime", "1 h 00 m double time"], without the pay classes that have no minutes. */
+export function listOvertimeLabels({
+  overtimeMinutes,
+  doubleTimeMinutes,
+}: Record<"overtimeMinutes" | "doubleTimeMinutes", number>): string[] {
+  return [
+    overtimeMinutes > 0 && t("hours.overtime", { duration: formatDuration(overtimeMinutes) }),
+    doubleTimeMinutes > 0 && t("hours.doubleTime", { duration: formatDuration(doubleTimeMinutes) }),
+  ].filter((label) => label !== false);
 }
 
 /** "7:00 AM – 3:30 PM", or "7:00 AM – now" while `end` is null. */

@@ -2,7 +2,7 @@ export { ReportProblemForm } from "./corrections/ReportProblemForm";
 export { formatCostCode, useCostCodeLabel, useCostCodeOptions } from "./costCodes";
 export { FLAG_APPEARANCES, FlagList } from "./detail/FlagList";
 export { EntryDetail } from "./EntryDetail";
-export { BREAK_ICONS, formatTimeRange } from "./entryLabels";
+export { BREAK_ICONS, formatTimeRange, listOvertimeLabels } from "./entryLabels";
 export { JobRow } from "./JobRow";
 export { findOpenBreak, isCountedEntry, isProvisionalEntry, type LocalEntry } from "./localEntries";
 export { MyHours } from "./MyHours";

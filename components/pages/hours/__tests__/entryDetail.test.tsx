@@ -35,6 +35,14 @@ function openEntry(fields: Partial<Schemas["TimeEntryDetail"]> = {}) {
   return renderWorkerApp({ url: ENTRY_URL, entries: [{ ...ENTRY, ...fields }] });
 }
 
+async function openQueuedEntry(): Promise<void> {
+  const { network, store } = await renderWorkerApp({ url: "hourbeam://hours" });
+  await act(() => network.setConnected(false));
+  await act(() => enqueueAndWait(store, createShiftInputs(OAK_STREET.id).clockIn));
+  await pressButton(/6:58 AM – now/);
+  await screen.findByRole("heading", { name: "Time entry" });
+}
+
 async function expectClockInEvidence(): Promise<void> {
   expect(await screen.findByText("32.77742, -96.79700")).toBeOnTheScreen();
   expect(screen.getByText("80 m (limit 150 m)")).toBeOnTheScreen();
@@ -48,13 +56,15 @@ test("a deep link opens the entry with its position, distance and face score", a
 });
 
 test("an entry that has not synced shows the position and face score from the queue", async () => {
-  const { network, store } = await renderWorkerApp({ url: "hourbeam://hours" });
-  await act(() => network.setConnected(false));
-  await act(() => enqueueAndWait(store, createShiftInputs(OAK_STREET.id).clockIn));
-
-  await pressButton(/6:58 AM – now/);
+  await openQueuedEntry();
 
   await expectClockInEvidence();
+});
+
+test("an entry that has not synced shows the sync banner", async () => {
+  await openQueuedEntry();
+
+  expect(screen.getByRole("button", { name: "1 item waiting to sync" })).toBeOnTheScreen();
 });
 
 test("a recent entry shows its hours offline even if it was never opened", async () => {

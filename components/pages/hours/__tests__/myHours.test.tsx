@@ -63,6 +63,13 @@ test("a day with two entries shows their total", async () => {
   expect(screen.getByText("9 h 15 m")).toBeOnTheScreen();
 });
 
+test("both days of a night shift explain their totals", async () => {
+  const nightShift = { inAt: createInstant(5, "22:00"), outAt: createInstant(6, "03:00") };
+  await renderWorkerApp({ ...MY_HOURS, entries: [nightShift] });
+
+  expect(screen.getAllByText("A night shift is split at midnight.")).toHaveLength(2);
+});
+
 test("a shift from Sunday into Monday is one row whose minutes are split between the weeks", async () => {
   const breaks = [{ type: "meal" as const, start: createInstant(4, "23:45"), end: createInstant(5, "00:15") }];
   await renderWorkerApp({
@@ -143,7 +150,7 @@ describe("My hours are correct", () => {
     await renderWorkerApp({ ...MY_HOURS, entries: [{ inAt: createInstant(9, "07:00") }] });
 
     expect(screen.getByText("You can confirm this week after you clock out.")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "My hours are correct" })).toBeDisabled();
+    expect(screen.queryByRole("button", { name: "My hours are correct" })).not.toBeOnTheScreen();
   });
 
   test("waits for a pending shift to sync", async () => {

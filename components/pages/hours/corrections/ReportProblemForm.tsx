@@ -28,7 +28,7 @@ export function ReportProblemForm({ entryId, date }: ReportProblemFormProps) {
   const [createCorrectionRequest] = useCreateCorrectionRequestMutation();
 
   const schema = z.object({
-    date: z.string().refine((value) => value <= today, t("hours.report.futureDate")),
+    date: z.string(),
     message: z.string().trim().min(1, t("hours.report.messageRequired")).max(MAX_MESSAGE_LENGTH),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { date: date ?? today, message: "" } });
@@ -46,7 +46,9 @@ export function ReportProblemForm({ entryId, date }: ReportProblemFormProps) {
       }}
     >
       <Text color="textSecondary">{t("hours.report.introduction")}</Text>
-      {entryId === undefined && <DateField control={form.control} name="date" label={t("hours.report.date")} />}
+      {entryId === undefined && (
+        <DateField control={form.control} name="date" label={t("hours.report.date")} maxDate={today} />
+      )}
       <TextField
         control={form.control}
         name="message"

@@ -35,5 +35,11 @@ export function EntrySummary({ entry }: EntrySummaryProps) {
 
 const styles = StyleSheet.create({
   totals: { gap: theme.spacing.xs, paddingVertical: theme.spacing.lg },
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: theme.spacing.xs,
+  },
 });

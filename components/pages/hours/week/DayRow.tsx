@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DetailRow, Divider, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -12,6 +12,9 @@ import { isCountedEntry } from "../localEntries";
 import type { DayGroup } from "./dayGroups";
 import { EntryRow } from "./EntryRow";
 
+/** Fits the widest weekday at 100% text size, so that the tiles of a week are equally wide. */
+const DATE_TILE_WIDTH = 34;
+
 type DayRowProps = {
   day: DayGroup;
   nowMs: number;
@@ -20,13 +23,15 @@ type DayRowProps = {
 export function DayRow({ day: { date, entries, workedMinutes }, nowMs }: DayRowProps) {
   const { t } = useTranslation();
   const { formatDayOfMonth, formatLongDate, formatWeekday } = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
+  const minWidth = Math.max(theme.heights.touchTarget, DATE_TILE_WIDTH * Math.min(fontScale, theme.maxFontScale));
   const entryMinutes = entries.filter(isCountedEntry).map((entry) => calculateWorkedMinutes(entry, nowMs));
   const needsTotal = workedMinutes > 0 && !entryMinutes.includes(workedMinutes);
   const isSplitAtMidnight = sumBy(entryMinutes, (minutes) => minutes) !== workedMinutes;
 
   return (
     <View style={styles.row}>
-      <View accessible role="heading" aria-label={formatLongDate(date)} style={styles.dateTile}>
+      <View accessible role="heading" aria-label={formatLongDate(date)} style={[styles.dateTile, { minWidth }]}>
         <Text variant="caption" color="primary">
           {formatWeekday(date)}
         </Text>
@@ -39,11 +44,11 @@ export function DayRow({ day: { date, entries, workedMinutes }, nowMs }: DayRowP
           <EntryRow key={entry.id} entry={entry} nowMs={nowMs} />
         ))}
         {needsTotal && entries.length > 0 && <Divider />}
-        {needsTotal && (
-          <DetailRow
-            label={t(isSplitAtMidnight ? "hours.splitDayTotal" : "hours.dayTotal")}
-            value={formatDuration(workedMinutes)}
-          />
+        {needsTotal && <DetailRow label={t("hours.dayTotal")} value={formatDuration(workedMinutes)} />}
+        {needsTotal && isSplitAtMidnight && (
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            {t("hours.splitAtMidnight")}
+          </Text>
         )}
       </View>
     </View>
@@ -56,11 +61,11 @@ const styles = StyleSheet.create({
     alignSelf: "flex-start",
     alignItems: "center",
     justifyContent: "center",
-    minWidth: theme.heights.touchTarget,
     marginVertical: theme.spacing.md,
     padding: theme.spacing.xs,
     borderRadius: theme.radii.chip,
     backgroundColor: theme.colors.primaryTint,
   },
   entries: { flex: 1, justifyContent: "center" },
+  note: { marginTop: -theme.spacing.md, paddingBottom: theme.spacing.md },
 });

@@ -37,7 +37,7 @@ export function EntryRow({ entry, nowMs }: EntryRowProps) {
           {status !== "closed" && <StatusChip {...getStatusChipProps(status)} />}
         </>
       }
-      isTrailingStacked={width < STACKED_WINDOW_WIDTH}
+      isTrailingStacked={width < STACKED_WINDOW_WIDTH ? true : undefined}
       chevron="none"
       onPress={() => navigation.navigate("TimeEntry", { entryId: entry.id })}
     />

@@ -25,21 +25,22 @@ export function WeekSignOff({ weekStart, entries, workedMinutes }: WeekSignOffPr
   const [isConfirming, setIsConfirming] = useState(false);
   const blocker = findSignOffBlocker(entries);
 
-  if (signedOffAt && !blocker) {
+  if (blocker) {
+    return (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t(`hours.signOff.${blocker}`)}
+      </Text>
+    );
+  }
+  if (signedOffAt) {
     return <Notice tone="success" message={t("hours.signOff.done", { date: formatShortDate(signedOffAt) })} />;
   }
   return (
     <>
-      {blocker && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t(`hours.signOff.${blocker}`)}
-        </Text>
-      )}
       <Button
         label={t("hours.signOff.button")}
         icon="check"
-        disabled={blocker !== undefined}
-        isLoading={isFetching && !blocker}
+        isLoading={isFetching}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet
