@@ -18,6 +18,8 @@ export function AlertDetails({ alert }: AlertDetailsProps) {
   const { formatDateTime } = useDateFormatter();
   const { title, detail } = describeAlert(alert, t);
   const resolution = describeResolution(alert, t);
+  const { icon, tone } = ALERT_APPEARANCES[alert.type];
+  const { projectName } = alert;
   const occurredAtText = formatDateTime(alert.occurredAt);
   const createdAtText = formatDateTime(alert.createdAt);
 
@@ -25,8 +27,10 @@ export function AlertDetails({ alert }: AlertDetailsProps) {
     <>
       {resolution !== null && <Notice tone="success" title={t("alerts.resolved")} message={resolution} />}
       <ListCard>
-        <ListRow {...ALERT_APPEARANCES[alert.type]} title={title} subtitle={detail} />
-        {alert.projectName !== null && <DetailRow label={t("alerts.project")} value={alert.projectName} />}
+        <ListRow icon={icon} tone={resolution === null ? tone : "neutral"} title={title} subtitle={detail} />
+        {projectName !== null && !detail.includes(projectName) && (
+          <DetailRow label={t("alerts.project")} value={projectName} />
+        )}
         <DetailRow label={t("alerts.details.occurredAt")} value={occurredAtText} />
         {createdAtText !== occurredAtText && <DetailRow label={t("alerts.details.createdAt")} value={createdAtText} />}
       </ListCard>

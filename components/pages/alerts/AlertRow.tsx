@@ -10,8 +10,6 @@ import { ALERT_APPEARANCES } from "./alertTypes";
 import { describeAlert, describeResolution } from "./describeAlert";
 import type { Alert } from "./services/api";
 
-const NO_BREAK_SPACE = "\u00A0";
-
 type AlertRowProps = {
   alert: Alert;
   onPress: () => void;
@@ -27,8 +25,7 @@ export function AlertRow({ alert, onPress }: AlertRowProps) {
   const isSameDay = formatDate(alert.occurredAt) === formatDate(alert.createdAt);
   const timeText = isSameDay ? formatTime(alert.occurredAt) : formatDateTime(alert.occurredAt);
   // A late alert's detail already states the shift's start time.
-  const subtitle =
-    alert.type === "late_clock_in" && isSameDay ? detail : joinLabels(detail, timeText.replaceAll(" ", NO_BREAK_SPACE));
+  const subtitle = alert.type === "late_clock_in" && isSameDay ? detail : joinLabels(timeText, detail);
   const rowProps = { icon, title, subtitle, onPress };
 
   if (resolution !== null) {
@@ -37,7 +34,7 @@ export function AlertRow({ alert, onPress }: AlertRowProps) {
   }
   if (alert.isUnread) {
     const dot = <View role="img" aria-label={t("alerts.unread")} style={styles.unreadDot} />;
-    return <ListRow {...rowProps} tone={tone} trailing={dot} chevron="none" />;
+    return <ListRow {...rowProps} tone={tone} trailing={dot} isTrailingStacked={false} chevron="none" />;
   }
   return <ListRow {...rowProps} tone="neutral" />;
 }

@@ -17,5 +17,12 @@ export function CallWorkerButton({ name, phone }: CallWorkerButtonProps) {
     });
   }
 
-  return <Button icon="phone" label={t("alerts.details.call", { name })} onPress={openDialer} />;
+  return (
+    <Button
+      icon="phone"
+      label={t("alerts.details.call")}
+      accessibilityLabel={t("alerts.details.callLabel", { name })}
+      onPress={openDialer}
+    />
+  );
 }

@@ -92,6 +92,7 @@ export function RuleForm({ rule, recipients }: RuleFormProps) {
             control={control}
             name="type"
             label={t("alerts.editor.type")}
+            hint={t(`alerts.types.${type}.description`)}
             options={ALERT_TYPES.map((value) => ({ value, label: t(`alerts.types.${value}.name`) }))}
           />
         </>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow, StatusChip } from "@/components/common";
 import { GroupedList, QueryContent } from "@/components/layout";
-import { joinLabels } from "@/utils/labels";
 
 import { ALERT_APPEARANCES, ALERT_TYPES, hasThreshold } from "./alertTypes";
 import { type AlertRule, useGetAlertRecipientsQuery, useGetAlertRulesQuery } from "./services/api";
@@ -19,7 +18,7 @@ export function RuleList() {
       ? t(`alerts.types.${type}.trigger`, { count: thresholdMin })
       : t(`alerts.types.${type}.trigger`);
     const names = recipients?.filter(({ id }) => recipientIds.includes(id)).map(({ name }) => name) ?? [];
-    return names.length === 0 ? trigger : joinLabels(trigger, t("alerts.rules.only", { names: names.join(", ") }));
+    return names.length === 0 ? trigger : `${trigger}\n${t("alerts.rules.only", { names: names.join(", ") })}`;
   }
 
   function renderRule(rule: AlertRule) {

@@ -50,17 +50,17 @@ test.each<[Alert["type"], Alert["parameters"], string, string]>([
     "approaching_overtime",
     { workedMinutes: 2285, limitMinutes: 2400 },
     "is near overtime",
-    "38 h 05 m of 40 h · 7:04 AM",
+    "7:04 AM · 38 h 05 m of 40 h",
   ],
   [
     "approaching_overtime",
     { workedMinutes: 2285, limitMinutes: 2250 },
     "is in overtime",
-    "38 h 05 m of 37.5 h · 7:04 AM",
+    "7:04 AM · 38 h 05 m of 37.5 h",
   ],
-  ["outside_fence_attempt", { distanceM: 400 }, "tried to clock in off site", "400 m from Oak Street · 7:04 AM"],
-  ["face_mismatch", {}, "failed the face check", "3 tries at Oak Street · 7:04 AM"],
-  ["missed_clock_out", {}, "did not clock out", "Closed after 14 h · 7:04 AM"],
+  ["outside_fence_attempt", { distanceM: 400 }, "tried to clock in off site", "7:04 AM · 400 m from Oak Street"],
+  ["face_mismatch", {}, "failed the face check", "7:04 AM · 3 tries at Oak Street"],
+  ["missed_clock_out", {}, "did not clock out", "7:04 AM · Closed after 14 h"],
 ])("describes %s with %j", async (type, parameters, expectedTitle, expectedDetail) => {
   await renderFeed({ type, parameters, createdAt: "2026-10-05T12:04:00Z" });
 
