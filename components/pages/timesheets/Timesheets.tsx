@@ -7,10 +7,11 @@ import { QueryContent, ScreenContainer } from "@/components/layout";
 import { useCompany } from "@/services/session";
 import { useDebouncedSearch } from "@/services/useDebouncedSearch";
 import { useToday } from "@/services/useNow";
+import { useProject } from "@/services/useProjects";
 import { getWeekStart } from "@/utils/calendar";
 
 import { ReviewLists } from "./review/ReviewLists";
-import { useGetReviewCountQuery } from "./services/api";
+import { useGetReviewCountQuery, useGetTimesheetsInfiniteQuery } from "./services/api";
 import { ApproveWeekButton } from "./week/ApproveWeekButton";
 import { TimesheetList } from "./week/TimesheetList";
 import { WeekFilters, type WeekSelection } from "./week/WeekFilters";
@@ -26,17 +27,25 @@ export function Timesheets() {
   const [section, setSection] = useState<Section>("review");
   const [selection, setSelection] = useState<WeekSelection>({ weekStart: currentWeekStart, search: "" });
   const filter = { ...selection, search: useDebouncedSearch(selection.search) };
+  const isWeek = section === "week";
+  const project = useProject(selection.projectId);
+  const weekQuery = useGetTimesheetsInfiniteQuery(filter, { skip: !isWeek });
+  const timesheets = weekQuery.currentData?.pages.flatMap(({ results }) => results) ?? [];
+  const mayNeedApproval =
+    weekQuery.hasNextPage || timesheets.some(({ entryCount, approvedEntryCount }) => approvedEntryCount < entryCount);
 
   return (
     <ScreenContainer
       title={t("timesheets.title")}
+      subtitle={isWeek ? project?.name : undefined}
       headerAction={{
         icon: "plus",
         label: t("timesheets.editor.addTitle"),
         onPress: () => navigation.navigate("AddEntry"),
       }}
-      isScrollable={false}
-      footer={section === "week" && <ApproveWeekButton filter={filter} />}
+      isScrollable={!isWeek && !reviewCount}
+      onRefresh={countQuery.refetch}
+      footer={isWeek && mayNeedApproval && <ApproveWeekButton filter={filter} />}
     >
       <SegmentedControl<Section>
         options={[
@@ -56,7 +65,7 @@ export function Timesheets() {
       ) : (
         <>
           <WeekFilters selection={selection} onChange={(changes) => setSelection({ ...selection, ...changes })} />
-          <TimesheetList filter={filter} />
+          <TimesheetList query={weekQuery} />
         </>
       )}
     </ScreenContainer>

@@ -77,6 +77,12 @@ test("Approve week includes the people on later pages", async () => {
   expect(await screen.findByText("Approve 4 entries?")).toBeOnTheScreen();
 });
 
+test("a fully approved week does not offer Approve week", async () => {
+  await openWeek({ approvedEntryCount: 3, flaggedEntryCount: 0, approvableEntryIds: [] });
+
+  expect(screen.queryByRole("button", { name: "Approve week" })).not.toBeOnTheScreen();
+});
+
 test("an entry that the server skips is reported", async () => {
   const { server } = await openWeek();
   server.addRoute(

@@ -1,18 +1,18 @@
+import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
 import { TimesheetRow } from "./TimesheetRow";
-import { type TimesheetFilter, useGetTimesheetsInfiniteQuery } from "../services/api";
+import type { Timesheet } from "../services/api";
 
 type TimesheetListProps = {
-  filter: TimesheetFilter;
+  query: ComponentProps<typeof PaginatedList<Timesheet>>["query"];
 };
 
-export function TimesheetList({ filter }: TimesheetListProps) {
+export function TimesheetList({ query }: TimesheetListProps) {
   const { t } = useTranslation();
-  const query = useGetTimesheetsInfiniteQuery(filter);
 
   return (
     <PaginatedList

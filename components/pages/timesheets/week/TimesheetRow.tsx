@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Avatar, ListRow, StatusChip, Text } from "@/components/common";
+import { listOvertimeLabels } from "@/components/pages/hours";
 import { formatDuration } from "@/utils/format";
 
 import type { Timesheet } from "../services/api";
@@ -24,13 +25,12 @@ type TimesheetRowProps = {
 export function TimesheetRow({ timesheet }: TimesheetRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId, userName, trade, weekStart, workedMinutes, overtimeMinutes, doubleTimeMinutes } = timesheet;
+  const { userId, userName, trade, weekStart, workedMinutes } = timesheet;
   const hasEntries = timesheet.entryCount > 0;
   const [status, number] = getStatus(timesheet);
 
   const details = [
-    overtimeMinutes > 0 && t("hours.overtime", { duration: formatDuration(overtimeMinutes) }),
-    doubleTimeMinutes > 0 && t("hours.doubleTime", { duration: formatDuration(doubleTimeMinutes) }),
+    ...listOvertimeLabels(timesheet),
     timesheet.signedOffAt !== null && t("timesheets.week.signedOff"),
   ].filter(Boolean);
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Card, IconButton, Notice, OptionSheet, SearchInput, toOption } from "@/components/common";
+import { Card, IconButton, OptionSheet, SearchInput, toOption } from "@/components/common";
 import { WeekNavigator } from "@/components/pages/hours";
 import { theme } from "@/constants/theme";
 import { useGetProjectsQuery } from "@/services/api/offlineQueries";
@@ -22,7 +22,6 @@ type WeekFiltersProps = {
 export function WeekFilters({ selection: { weekStart, search, projectId }, onChange }: WeekFiltersProps) {
   const { t } = useTranslation();
   const { data: projects = [] } = useGetProjectsQuery();
-  const project = projects.find(({ id }) => id === projectId);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = () => setIsPickerVisible(true);
 
@@ -39,7 +38,6 @@ export function WeekFilters({ selection: { weekStart, search, projectId }, onCha
           <IconButton icon="filter" color="primary" label={t("common.filterByProject")} onPress={openPicker} />
         )}
       </View>
-      {project && <Notice icon="helmet-safety" actionIcon="chevron-down" message={project.name} onPress={openPicker} />}
       <OptionSheet
         isVisible={isPickerVisible}
         title={t("common.filterByProject")}
