@@ -39,7 +39,7 @@ export function FigureBar({
 }
 
 const styles = StyleSheet.create({
-  figure: { justifyContent: "center", gap: 6, minHeight: theme.heights.touchTarget },
+  figure: { justifyContent: "center", gap: 6, minHeight: theme.heights.touchTarget, paddingVertical: theme.spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
   labels: {
     flex: 1,

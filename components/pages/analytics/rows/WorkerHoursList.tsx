@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar, EmptyState, ListRow, Text } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
+import { listOvertimeLabels } from "@/components/pages/hours";
 import type { Schemas } from "@/services/api/types";
 import { useToday } from "@/services/useNow";
 import { formatDuration } from "@/utils/format";
@@ -19,12 +20,8 @@ export function WorkerHoursList({ title, ...filter }: WorkerHoursListProps) {
   const query = useGetWorkerHoursInfiniteQuery(filter, { refetchOnMountOrArgChange: true });
 
   function renderWorker(worker: Schemas["WorkerHours"]) {
-    const { userId, userName, trade, workedMinutes, overtimeMinutes, doubleTimeMinutes } = worker;
-    const details = [
-      trade,
-      overtimeMinutes > 0 && t("hours.overtime", { duration: formatDuration(overtimeMinutes) }),
-      doubleTimeMinutes > 0 && t("hours.doubleTime", { duration: formatDuration(doubleTimeMinutes) }),
-    ];
+    const { userId, userName, trade, workedMinutes } = worker;
+    const details = [trade, ...listOvertimeLabels(worker)];
     return (
       <ListRow
         leading={<Avatar name={userName} />}
