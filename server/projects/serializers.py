@@ -1,6 +1,5 @@
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -41,7 +40,7 @@ class ProjectSerializer(RoleRestrictedSerializer):
     siteLng = serializers.FloatField(source="site_lng")
     radiusM = serializers.IntegerField(source="radius_m")
     status = serializers.ChoiceField(Project.Status.choices)
-    assignedUserIds = serializers.SerializerMethodField("get_assigned_user_ids")
+    assignedUserIds = serializers.ListField(source="active_user_ids", child=serializers.UUIDField(), read_only=True)
     shiftStart = TimeOfDayField(source="shift_start")
     timeZone = serializers.CharField(source="time_zone")
     workdays = serializers.ListField(child=serializers.IntegerField())
@@ -51,9 +50,6 @@ class ProjectSerializer(RoleRestrictedSerializer):
     laborMarkupPercent = MarkupField(source="labor_markup_percent", allow_null=True)
     materialMarkupPercent = MarkupField(source="material_markup_percent", allow_null=True)
     equipmentMarkupPercent = MarkupField(source="equipment_markup_percent", allow_null=True)
-
-    def get_assigned_user_ids(self, project: Project) -> list[UUID]:
-        return [user.id for user in project.assigned_users.all() if user.deactivated_at is None]
 
 
 class ProjectInputSerializer(serializers.Serializer):

@@ -1,6 +1,8 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins, status, viewsets
@@ -32,33 +34,40 @@ class ProjectViewSet(mixins.ListModelMixin, viewsets.GenericViewSet):
     ordering = ["name", "id"]
 
     def get_queryset(self) -> ProjectQuerySet:
-        projects = Project.objects.filter_by_user_access(get_actor(self.request))
-        return projects.prefetch_related(Prefetch("assigned_users", User.objects.only("id", "deactivated_at")))
+        actor = get_actor(self.request)
+        # With a join instead of this subquery, PostgreSQL scans every user once for each project.
+        deactivated_users = User.objects.filter_by_user_access(actor).exclude(deactivated_at=None)
+        assignments = Project.assigned_users.through.objects.filter(project=OuterRef("id"))
+        active_user_ids = assignments.exclude(user__in=deactivated_users).values("user_id")
+        return Project.objects.filter_by_user_access(actor).annotate(active_user_ids=ArraySubquery(active_user_ids))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        return Response(self.get_serializer(Project.objects.get_for_user(get_actor(request), pk)).data)
+        return Response(self._serialize_project(Project.objects.get_for_user(get_actor(request), pk)))
 
     @extend_schema(request=ProjectInputSerializer)
     def create(self, request: Request) -> Response:
         fields = validate_input(ProjectInputSerializer, request.data)
         project = services.create_project(actor=get_actor(request), **fields)
-        return Response(self.get_serializer(project).data, status=status.HTTP_201_CREATED)
+        return Response(self._serialize_project(project), status=status.HTTP_201_CREATED)
 
     @extend_schema(request=ProjectInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         changes = validate_input(ProjectInputSerializer, request.data, partial=True)
         project = services.update_project(actor=get_actor(request), project_id=pk, **changes)
-        return Response(self.get_serializer(project).data)
+        return Response(self._serialize_project(project))
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="close")
     def close_project(self, request: Request, pk: UUID) -> Response:
-        return Response(self.get_serializer(services.close_project(actor=get_actor(request), project_id=pk)).data)
+        return Response(self._serialize_project(services.close_project(actor=get_actor(request), project_id=pk)))
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="reopen")
     def reopen_project(self, request: Request, pk: UUID) -> Response:
-        return Response(self.get_serializer(services.reopen_project(actor=get_actor(request), project_id=pk)).data)
+        return Response(self._serialize_project(services.reopen_project(actor=get_actor(request), project_id=pk)))
+
+    def _serialize_project(self, project: Project) -> dict[str, Any]:
+        return self.get_serializer(self.get_queryset().get(id=project.id)).data
 
 
 class CostCodeFilterSet(filters.FilterSet):

@@ -128,9 +128,9 @@ def test_closing_twice_keeps_the_first_closing_time(company, pm, create_api_clie
     assert Project.objects.get().closed_at.isoformat() == "2026-10-01T12:00:00+00:00"
 
 
-def test_project_list_makes_three_queries(company, pm, worker, create_api_client, django_assert_num_queries):
+def test_project_list_makes_two_queries(company, pm, worker, create_api_client, django_assert_num_queries):
     ProjectFactory.create_batch(20, company=company, assigned_users=[worker])
     api_client = create_api_client(pm)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         api_client.get("/projects")

@@ -1,8 +1,14 @@
+from datetime import UTC
+from functools import partial
+
 from rest_framework import serializers
 
 from timekeeping.models import BlockedAttempt, HelpRequest
 from timekeeping.serializers.fields import FlagListField
 from timekeeping.services.crew_status import CrewState
+
+# By default DRF looks up the active time zone for each value, which takes a third of a member's serialization.
+create_utc_field = partial(serializers.DateTimeField, default_timezone=UTC)
 
 
 class HelpRequestSerializer(serializers.Serializer):
@@ -21,12 +27,12 @@ class CrewMemberSerializer(serializers.Serializer):
     userId = serializers.UUIDField(source="user.id")
     name = serializers.CharField(source="user.full_name")
     trade = serializers.CharField(source="user.trade")
-    lastSyncAt = serializers.DateTimeField(source="user.last_sync_at", allow_null=True)
+    lastSyncAt = create_utc_field(source="user.last_sync_at", allow_null=True)
     state = serializers.ChoiceField([state.value for state in CrewState])
     entryId = serializers.UUIDField(source="last_entry.id", allow_null=True, help_text="Today's latest entry.")
-    inAt = serializers.DateTimeField(source="first_entry.in_at", allow_null=True, help_text="Today's first clock-in.")
-    lastInAt = serializers.DateTimeField(source="last_entry.in_at", allow_null=True)
-    outAt = serializers.DateTimeField(source="last_entry.out_at", allow_null=True)
+    inAt = create_utc_field(source="first_entry.in_at", allow_null=True, help_text="Today's first clock-in.")
+    lastInAt = create_utc_field(source="last_entry.in_at", allow_null=True)
+    outAt = create_utc_field(source="last_entry.out_at", allow_null=True)
     workedMinutes = serializers.IntegerField(source="worked_minutes")
     lateMinutes = serializers.IntegerField(source="late_minutes")
     flags = FlagListField()

@@ -6,7 +6,7 @@ from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from accounts.models import User
@@ -78,7 +78,7 @@ class CrewStatus:
 
 
 def get_crew_status(*, actor: User, project_id: UUID) -> CrewStatus:
-    """Return today's state of each person on the project, exceptions first, in a constant number of queries."""
+    """Return today's state of each person on the project, exceptions first, in at most seven queries."""
     require_role(actor, Role.FOREMAN)
     project = Project.objects.get_for_user(actor, project_id)
     zone, now = ZoneInfo(project.time_zone), timezone.now()
@@ -90,16 +90,17 @@ def get_crew_status(*, actor: User, project_id: UUID) -> CrewStatus:
     help_requests = group_by_user(
         project.help_requests.filter(first_attempt_at__gte=since).order_by("first_attempt_at")
     )
-    attempts = group_by_user(_filter_unresolved_attempts(project, since, day_end).order_by("attempted_at"))
-    recent_entries = TimeEntry.objects.filter_counted().filter_overlapping(since, day_end)
+    attempts = group_by_user(_list_unresolved_attempts(project, since, day_end))
+    counted_entries = TimeEntry.objects.filter_counted()
 
     # A project's creator is assigned to it, so a PM or admin is listed only after using the clock.
     expected_users = User.objects.filter_crew().filter(assigned_projects=project)
-    project_entries = recent_entries.filter(project=project).filter_overlapping(day_start, day_end)
+    project_entries = counted_entries.filter(project=project).filter_overlapping(day_start, day_end)
     listed_ids = expected_users.values_list("id", flat=True).union(project_entries.values_list("user_id"))
     user_ids = {*listed_ids, *help_requests, *attempts}
 
-    entries = group_by_user(recent_entries.filter(user_id__in=user_ids).order_by("in_at", "out_at"))
+    recent_entries = counted_entries.filter(user_id__in=user_ids).filter_overlapping(since, day_end)
+    entries = group_by_user(recent_entries.order_by("in_at", "out_at"))
     members = [
         _build_member(user, project, day_start, entries[user.id], help_requests[user.id], attempts[user.id])
         for user in User.objects.filter(id__in=user_ids).order_by("first_name", "last_name", "id")
@@ -107,15 +108,19 @@ def get_crew_status(*, actor: User, project_id: UUID) -> CrewStatus:
     return CrewStatus(project=project, date=today, members=sorted(members, key=_get_sort_key))
 
 
-def _filter_unresolved_attempts(project: Project, start: datetime, end: datetime) -> QuerySet[BlockedAttempt]:
+def _list_unresolved_attempts(project: Project, start: datetime, end: datetime) -> list[BlockedAttempt]:
     """Return the attempts after which no punch was made. A foreman can backdate `punched_at`, so it is not used."""
+    attempts = project.blocked_attempts.filter(attempted_at__range=(start, end))
+    # Most days have none, and building the subquery costs several times as much as this query.
+    if not attempts.exists():
+        return []
     later_punches = Punch.objects.filter(
         Q(is_offline=True, device_created_at__gte=OuterRef("attempted_at"))
         | Q(is_offline=False, received_at__gte=OuterRef("attempted_at")),
         entry__user=OuterRef("user"),
         entry__in_at__gt=start - MAX_ENTRY_DURATION,
     )
-    return project.blocked_attempts.filter(~Exists(later_punches), attempted_at__range=(start, end))
+    return list(attempts.filter(~Exists(later_punches)).order_by("attempted_at"))
 
 
 def _build_member(
