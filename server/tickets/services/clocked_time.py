@@ -58,11 +58,15 @@ def list_clocked_time(*, actor: User, project_id: UUID, day: date) -> list[Clock
     return sorted(_sum_clocked_time(project, day), key=lambda clocked_time: clocked_time.user.full_name)
 
 
+def list_ticket_clocked_time(ticket: Ticket) -> list[ClockedTime]:
+    """Return the time of the workers on the labor lines of `ticket`. The caller checks access."""
+    return _sum_clocked_time(ticket.project, ticket.date, Q(user__in=[line.worker_id for line in ticket.labor_lines]))
+
+
 def get_covered_line_ids(ticket: Ticket) -> set[UUID]:
     """Return the labor lines whose worker has verified time for their hours on `ticket` and on earlier tickets."""
     covered_line_ids: set[UUID] = set()
-    worker_condition = Q(user__in=[line.worker_id for line in ticket.labor_lines])
-    for clocked_time in _sum_clocked_time(ticket.project, ticket.date, worker_condition):
+    for clocked_time in list_ticket_clocked_time(ticket):
         lines = [line for line in ticket.labor_lines if line.worker_id == clocked_time.user.id]
         earlier_claims = takewhile(lambda claim: claim.ticket_id != ticket.id, clocked_time.claims)
         available_minutes = clocked_time.verified_minutes - sum(claim.minutes for claim in earlier_claims)
