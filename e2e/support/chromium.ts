@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell is preferred because it renders no browser UI for each context.
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export function findChromium(): string {
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
