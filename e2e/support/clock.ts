@@ -26,6 +26,16 @@ export async function clockOut(page: Page): Promise<void> {
   await expect(page.getByText("Off the clock")).toBeVisible();
 }
 
+/** Triples every 2-second timer until the next launch, because a punch's confirmation can end before its screenshot. */
+export async function extendConfirmations(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (setTimer, _this, [callback, delayMs, ...args]) =>
+        setTimer(callback, delayMs === 2_000 ? 6_000 : delayMs, ...args),
+    });
+  });
+}
+
 /** Returns the entries that `user` can read, oldest first. */
 export async function listEntries(user: TestUser): Promise<TimeEntry[]> {
   return (await getData(user.api.GET("/time-entries"))).results.reverse();

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ListCard, ListRow, Skeleton } from "@/components/common";
 import { ErrorState, ScreenContainer, StaleDataNotice, SyncBanner } from "@/components/layout";
-import { usePreloadFaceModel } from "@/components/pages/face";
+import { useOwnFaceTemplate, usePreloadFaceModel } from "@/components/pages/face";
 import { isCountedEntry, JobRow, useLocalEntries } from "@/components/pages/hours";
+import { theme } from "@/constants/theme";
 import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
@@ -14,15 +16,15 @@ import { useLocationTracker } from "@/services/useLocationTracker";
 import { useToday } from "@/services/useNow";
 
 import { ClockControls } from "./ClockControls";
-import { ClockInHint } from "./ClockInHint";
 import { ClockNotices } from "./ClockNotices";
+import { FaceCheckHint } from "./FaceCheckHint";
 import { NextJobCard } from "./NextJobCard";
 import { PunchDialogs } from "./PunchDialogs";
 import { TodayCard } from "./TodayCard";
 import { useNextJob } from "./useNextJob";
 import { usePunchFlow } from "./usePunchFlow";
 
-/** `children` appear below the day's total. */
+/** `children` appear above the day's total, where a short screen shows them without scrolling. */
 export function Clock({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,6 +41,7 @@ export function Clock({ children }: PropsWithChildren) {
   const tracker = useLocationTracker();
   const { clockInRequest, changeJob } = useNextJob(tracker, lastEntry);
   const flow = usePunchFlow(tracker, `${openEntry ? "during" : "after"}:${lastEntry?.id}`);
+  const isEnrolled = useOwnFaceTemplate().status === "enrolled";
   usePreloadFaceModel();
 
   const projectId = openEntry?.projectId ?? clockInRequest?.project.id;
@@ -71,9 +74,9 @@ export function Clock({ children }: PropsWithChildren) {
       footer={<ClockControls openEntry={openEntry} clockInRequest={clockInRequest} tracker={tracker} flow={flow} />}
       isFooterTransparent
     >
+      {children}
       <ClockNotices lastEntry={lastEntry} firstAttempt={flow.firstAttempt} />
       <TodayCard entries={entries} openEntry={openEntry} lastEntry={lastEntry} nextProject={clockInRequest?.project} />
-      {children}
       {openEntry && (
         <ListCard>
           <JobRow projectName={openEntry.projectName} costCodeId={openEntry.costCodeId} />
@@ -97,8 +100,13 @@ export function Clock({ children }: PropsWithChildren) {
           onRetry={screenProps.onRefresh}
         />
       )}
-      {!openEntry && <ClockInHint isLocating={flow.step.name === "locating"} />}
+      {!openEntry && isEnrolled && <FaceCheckHint style={styles.hint} />}
       <PunchDialogs flow={flow} fallbackLabel={t("face.check.askForeman")} onFallback={flow.askForeman} />
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  // The hint ends the scrolling content and cancels its bottom padding, so that it is next to the clock button.
+  hint: { marginTop: "auto", marginBottom: -theme.spacing.lg, paddingTop: theme.spacing.sm },
+});

@@ -26,6 +26,7 @@ export function ClockButton({ direction, flow: { step, isBusy, resetFlow }, onPr
       <PunchConfirmation
         title={t(`clock.confirmations.${step.item.type}`)}
         savedAt={step.savedAt}
+        isHelpRequest={step.item.type === "help_request"}
         onFinish={resetFlow}
       />
     );
@@ -33,7 +34,7 @@ export function ClockButton({ direction, flow: { step, isBusy, resetFlow }, onPr
   return (
     <Button
       size="large"
-      label={t(`clock.${direction}`)}
+      label={t(step.name === "locating" ? "clock.locating" : `clock.${direction}`)}
       {...APPEARANCES[direction]}
       isLoading={isBusy || isTemplateLoading}
       onPress={onPress}

@@ -20,7 +20,7 @@ export function CostCodeRow({ costCodeId, onChange }: CostCodeRowProps) {
       <ListRow
         icon="tag"
         title={label ?? t("clock.job.noCostCode")}
-        subtitle={t("clock.job.costCode")}
+        subtitle={t(label ? "clock.job.costCode" : "clock.job.chooseCostCode")}
         chevron="down"
         onPress={() => setIsPickerVisible(true)}
       />

@@ -26,10 +26,15 @@ export function NoProjectSheet({ isVisible, onClose }: SheetVisibilityProps) {
       message={t(isAdmin ? "clock.noProject.adminMessage" : "clock.noProject.message")}
       onClose={onClose}
     >
-      <Button label={t("common.retry")} icon="rotate-right" isLoading={isFetching} onPress={refetch} />
-      {isAdmin ? (
-        <Button label={t("clock.noProject.openProjects")} variant="secondary" onPress={() => openScreen("Projects")} />
-      ) : (
+      {isAdmin && <Button label={t("clock.noProject.openProjects")} onPress={() => openScreen("Projects")} />}
+      <Button
+        label={t("common.retry")}
+        icon="rotate-right"
+        variant={isAdmin ? "secondary" : "primary"}
+        isLoading={isFetching}
+        onPress={refetch}
+      />
+      {!isAdmin && (
         <Button label={t("hours.report.title")} variant="secondary" onPress={() => openScreen("ReportProblem")} />
       )}
     </ModalSheet>

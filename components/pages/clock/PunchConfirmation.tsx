@@ -13,15 +13,20 @@ const DISPLAY_DURATION_MS = 2_000;
 type PunchConfirmationProps = {
   title: string;
   savedAt: string;
+  /** A help request changes no hours, so it must not look like a punch. */
+  isHelpRequest?: boolean;
   onFinish: () => void;
 };
 
 /** Briefly replaces the clock button, which also keeps an extra tap from starting the opposite punch. */
-export function PunchConfirmation({ title, savedAt, onFinish }: PunchConfirmationProps) {
+export function PunchConfirmation({ title, savedAt, isHelpRequest = false, onFinish }: PunchConfirmationProps) {
   const { t } = useTranslation();
   const time = useDateFormatter().formatTime(savedAt);
   const isConnected = useAppSelector(selectIsConnected);
   const finishDisplay = useEffectEvent(onFinish);
+  const tone = isHelpRequest ? "warning" : "success";
+  const colorStyle = { borderColor: theme.colors[tone], backgroundColor: theme.colors[`${tone}Tint`] };
+  const savedMessage = t(isConnected ? "clock.savedAt" : "clock.savedOfflineAt", { time });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -30,13 +35,13 @@ export function PunchConfirmation({ title, savedAt, onFinish }: PunchConfirmatio
   }, [title]);
 
   return (
-    <View accessible role="status" style={styles.panel}>
-      <Icon name="circle-check" size={48} color="success" />
+    <View accessible role="status" style={[styles.panel, colorStyle]}>
+      <Icon name={isHelpRequest ? "user-clock" : "circle-check"} size={48} color={tone} />
       <View style={styles.labels}>
-        <Text variant="title" color="success">
+        <Text variant="title" color={tone}>
           {title}
         </Text>
-        <Text>{t(isConnected ? "clock.savedAt" : "clock.savedOfflineAt", { time })}</Text>
+        <Text>{isHelpRequest ? t("clock.help.notPunched") : savedMessage}</Text>
       </View>
     </View>
   );
@@ -52,9 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.sm,
     borderWidth: 2,
-    borderColor: theme.colors.success,
     borderRadius: theme.radii.summaryCard,
-    backgroundColor: theme.colors.successTint,
   },
   labels: { flexShrink: 1 },
 });

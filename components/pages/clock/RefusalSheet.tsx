@@ -36,6 +36,7 @@ export function RefusalSheet({ refusal, fallbackAction, onRetry, onClose }: Refu
 
   return (
     <ModalSheet isVisible illustration={illustration} {...describeRefusal(refusal)} onClose={onClose}>
+      {remedy === "fallback" && <Button {...fallbackAction} />}
       {remedy === "enrollment" ? (
         <Button label={t("clock.setUpFaceCheck")} icon="camera" onPress={openEnrollment} />
       ) : (
@@ -51,7 +52,7 @@ export function RefusalSheet({ refusal, fallbackAction, onRetry, onClose }: Refu
           />
         </ButtonRow>
       )}
-      <Button variant={remedy === "fallback" ? "primary" : "secondary"} {...fallbackAction} />
+      {remedy !== "fallback" && <Button variant="secondary" {...fallbackAction} />}
     </ModalSheet>
   );
 }

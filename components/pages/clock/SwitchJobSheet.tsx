@@ -6,7 +6,7 @@ import type { LocalEntry } from "@/components/pages/hours";
 import type { Project } from "@/services/api/types";
 import type { LocationTracker } from "@/services/locationTracker";
 
-import { ClockInHint } from "./ClockInHint";
+import { FaceCheckHint } from "./FaceCheckHint";
 import { JobFields } from "./JobFields";
 import type { Job } from "./punchRequests";
 
@@ -28,7 +28,7 @@ export function SwitchJobSheet({ openEntry, initialProject, tracker, onConfirm, 
   return (
     <ModalSheet isVisible title={t("clock.switchJob.title")} message={t("clock.switchJob.message")} onClose={onClose}>
       <JobFields job={job} tracker={tracker} onChange={(changes) => setJob({ ...job, ...changes })} />
-      {isNewProject && <ClockInHint isLocating={false} />}
+      {isNewProject && <FaceCheckHint />}
       <Button
         label={t("clock.switchJob.confirm")}
         icon="right-left"

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, filterOptions, SearchInput } from "@/components/common";
+import { type Action, EmptyState, filterOptions, SearchInput } from "@/components/common";
 import { GroupedList } from "@/components/layout";
 
 import type { CrewMember } from "./crewMembers";
@@ -14,6 +14,7 @@ type MemberListProps = {
   getSectionTitle: (member: CrewMember) => string;
   renderMember: (member: CrewMember) => ReactNode;
   header: ReactNode;
+  emptyAction?: Action;
   searchText: string;
   onSearchTextChange: (searchText: string) => void;
   onRefresh: () => unknown;
@@ -23,6 +24,7 @@ export function MemberList({
   members,
   renderMember,
   header,
+  emptyAction,
   searchText,
   onSearchTextChange,
   ...listProps
@@ -35,7 +37,7 @@ export function MemberList({
   const emptyState = hasSearch ? (
     <EmptyState icon="magnifying-glass" title={t("people.empty.noMatchesTitle")} message={t("common.noMatches")} />
   ) : (
-    <EmptyState icon="users" title={t("crew.empty.title")} message={t("crew.empty.message")} />
+    <EmptyState icon="users" title={t("crew.empty.title")} message={t("crew.empty.message")} action={emptyAction} />
   );
 
   return (

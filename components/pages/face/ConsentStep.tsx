@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, ButtonRow, ChipButton, Notice, Text } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
@@ -12,6 +12,9 @@ import { selectIsConnected } from "@/services/sync";
 import { ConsentTerms } from "./ConsentTerms";
 import type { Enrollee } from "./useEnrollment";
 
+/** With less width than this at 100% text size, the language button moves below the introduction. */
+const MIN_INTRO_WIDTH = 200;
+
 type ConsentStepProps = {
   enrollee: Enrollee;
   onAgree: () => void;
@@ -21,6 +24,7 @@ type ConsentStepProps = {
 
 export function ConsentStep({ enrollee, onAgree, onDecline, onLanguageChange }: ConsentStepProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const otherLanguage = useLanguage() === "en" ? "es" : "en";
   const companyName = useCompany().name;
   const isConnected = useAppSelector(selectIsConnected);
@@ -47,7 +51,9 @@ export function ConsentStep({ enrollee, onAgree, onDecline, onLanguageChange }: 
         {t("face.consent.heading")}
       </Text>
       <View style={styles.intro}>
-        <Text color="textSecondary">{t("face.consent.intro", { companyName })}</Text>
+        <Text color="textSecondary" style={{ flexGrow: 1, flexBasis: MIN_INTRO_WIDTH * fontScale }}>
+          {t("face.consent.intro", { companyName })}
+        </Text>
         <ChipButton
           label={LANGUAGE_NAMES[otherLanguage]}
           icon="globe"
@@ -60,5 +66,5 @@ export function ConsentStep({ enrollee, onAgree, onDecline, onLanguageChange }: 
 }
 
 const styles = StyleSheet.create({
-  intro: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: theme.spacing.md },
+  intro: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: theme.spacing.md },
 });

@@ -8,7 +8,9 @@ const WIDTH = 300;
 const HEIGHT = 372;
 const RING_WIDTH = 8;
 const PREVIEW_INSET = 14;
-const MAX_WINDOW_HEIGHT_RATIO = 0.45;
+const MIN_HEIGHT = 240;
+/** The height of the header and the instructions, at 100% text size. */
+const RESERVED_HEIGHT = 400;
 
 /** Returns an ellipse that starts at the top and runs clockwise, `inset` inside the view box. */
 function createEllipsePath(inset: number): string {
@@ -29,7 +31,7 @@ type FaceOvalProps = PropsWithChildren<{
 
 export function FaceOval({ progress, children }: FaceOvalProps) {
   const window = useWindowDimensions();
-  const height = Math.min(HEIGHT, window.height * MAX_WINDOW_HEIGHT_RATIO);
+  const height = Math.min(HEIGHT, Math.max(MIN_HEIGHT, window.height - RESERVED_HEIGHT * window.fontScale));
 
   return (
     <View aria-hidden style={[styles.oval, { width: (height * WIDTH) / HEIGHT }]}>

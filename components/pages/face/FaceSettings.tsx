@@ -40,6 +40,7 @@ export function FaceSettings({ onEnroll }: FaceSettingsProps) {
     <Button
       label={t(isEnrolled ? "face.settings.reenroll" : "face.settings.enroll")}
       icon="camera"
+      variant={isEnrolled ? "secondary" : "primary"}
       onPress={onEnroll}
     />
   );

@@ -137,7 +137,7 @@ describe("the job", () => {
   test("takes the cost code that the worker picked", async () => {
     const app = await renderWorkerApp({ costCodes: [FRAMING] });
     await pressButton(/Oak Street/);
-    await selectOption(/Cost code/, "06-110 Wall framing");
+    await selectOption(/No cost code/, "06-110 Wall framing");
     await pressButton("Done");
 
     await clockIn();

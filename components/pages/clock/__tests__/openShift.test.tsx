@@ -147,7 +147,7 @@ describe("Switch job", () => {
     });
     app.face.setCondition("nobody");
 
-    await switchJob(/Cost code/, /Wall framing/);
+    await switchJob(/No cost code/, /Wall framing/);
 
     await screen.findByText("In since 11:10 AM");
     expect(await listUploadedItems(app)).toMatchObject([{ type: "switch_job", costCodeId: FRAMING.id }]);

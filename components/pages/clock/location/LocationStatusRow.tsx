@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow, Spinner } from "@/components/common";
 import type { Project } from "@/services/api/types";
+import { useDependencies } from "@/services/dependencies";
 import type { LocationTracker } from "@/services/locationTracker";
 import { formatDistance } from "@/utils/format";
 
@@ -17,6 +18,7 @@ type LocationStatusRowProps = {
 /** Shows, before the tap, whether a clock-in at `project` would pass the geofence. */
 export function LocationStatusRow({ tracker, project }: LocationStatusRowProps) {
   const { t } = useTranslation();
+  const { system } = useDependencies();
   const location = useSyncExternalStore(tracker.addListener, tracker.getState);
   const { fix, refusal } = evaluateSiteCheck(location, project);
 
@@ -43,11 +45,12 @@ export function LocationStatusRow({ tracker, project }: LocationStatusRowProps) 
         title={t("clock.location.onSite")}
         subtitle={describeAccuracy(fix)}
         trailing={checkMark}
+        isTrailingStacked={false}
       />
     );
   }
 
-  const { icon } = REFUSAL_TYPES[refusal.reason];
+  const { icon, remedy } = REFUSAL_TYPES[refusal.reason];
   const { title } = describeRefusal(refusal);
   const spinner = <Spinner color="textSecondary" />;
   switch (refusal.reason) {
@@ -59,11 +62,19 @@ export function LocationStatusRow({ tracker, project }: LocationStatusRowProps) 
           title={t("clock.location.searching")}
           subtitle={t("clock.location.searchingHint")}
           trailing={spinner}
+          isTrailingStacked={false}
         />
       );
     case "low_accuracy":
       return (
-        <ListRow icon={icon} tone="warning" title={title} subtitle={describeAccuracy(refusal.fix)} trailing={spinner} />
+        <ListRow
+          icon={icon}
+          tone="warning"
+          title={title}
+          subtitle={describeAccuracy(refusal.fix)}
+          trailing={spinner}
+          isTrailingStacked={false}
+        />
       );
     case "outside_fence": {
       const subtitle = t("clock.location.distance", { distance: formatDistance(refusal.distanceM) });
@@ -76,6 +87,7 @@ export function LocationStatusRow({ tracker, project }: LocationStatusRowProps) 
           tone="danger"
           title={t("clock.location.unavailable")}
           subtitle={t(`clock.location.${refusal.reason}`)}
+          onPress={remedy === "settings" ? system.openSettings : undefined}
         />
       );
   }

@@ -47,6 +47,15 @@ test("a late worker is listed before everyone else", async () => {
   expect(screen.getByRole("heading", { name: "Needs attention" })).toBeOnTheScreen();
 });
 
+test("lateness of an hour or more is shown in hours", async () => {
+  await renderSupervisorApp({
+    url,
+    entries: [{ inAt: createInstant(8, "07:22"), flags: ["late_clock_in"], lateMinutes: 82 }],
+  });
+
+  expect(await screen.findByText("1 h 22 m late")).toBeOnTheScreen();
+});
+
 test("a clock-out outside the geofence is flagged", async () => {
   await renderSupervisorApp({
     url,
@@ -99,6 +108,17 @@ test("the picker switches to another project's crew", async () => {
   await selectOption("Change project", "Mesa Clinic");
 
   expect(await screen.findByText("No crew yet")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Create project", "New project", []],
+  ["Add workers", "Edit project", [createProject()]],
+])("an admin's empty state offers %s", async (actionName, expectedTitle, projects) => {
+  await renderSupervisorApp({ url, role: "admin", prepare: ({ server }) => (server.database.projects = projects) });
+
+  await pressButton(actionName);
+
+  expect(await screen.findByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
 });
 
 test("a failed request offers Retry instead of an empty crew", async () => {

@@ -64,6 +64,7 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
       (first, second) =>
         Number(isPrompted(second)) - Number(isPrompted(first)) || first.name.localeCompare(second.name),
     );
+  const selectedTab = isBreakPunch(punchType) ? "break" : punchType;
   const othersTitle = t(`crew.mode.others.${punchType === "clock_in" ? "clockedIn" : "notClockedIn"}`);
   const locatingUserId = flow.step.name === "locating" ? getCrewWorker(flow.step.request)?.userId : undefined;
 
@@ -104,34 +105,36 @@ export function CrewMode({ projectId, punchType: initialPunchType }: RootStackPa
     >
       <SegmentedControl
         options={TABS.map((value) => ({ value, label: t(`crew.mode.tabs.${value}`) }))}
-        value={isBreakPunch(punchType) ? "break" : punchType}
+        value={selectedTab}
         onChange={(tab) => setPunchType(tab === "break" ? getNextBreakPunchType(workers) : tab)}
       />
-      {isBreakPunch(punchType) && (
-        <BreakOptions
-          punchType={punchType}
-          breakType={breakType}
-          onPunchTypeChange={setPunchType}
-          onBreakTypeChange={setBreakType}
-        />
-      )}
       <QueryContent query={query}>
         {() => (
           <MemberList
-            key={punchType}
+            key={selectedTab}
             members={workers}
             getSectionTitle={(member) => (isPrompted(member) ? t("crew.mode.prompt") : othersTitle)}
             renderMember={(member) => (
               <WorkerRow
                 member={member}
                 punchType={punchType}
+                breakType={breakType}
                 isLocating={member.userId === locatingUserId}
                 onPress={() => (isExpectedPunch(member, punchType) ? startPunch(member) : setUnexpectedWorker(member))}
               />
             )}
             header={
               <>
-                {!isBreakPunch(punchType) && <SyncBanner />}
+                {isBreakPunch(punchType) ? (
+                  <BreakOptions
+                    punchType={punchType}
+                    breakType={breakType}
+                    onPunchTypeChange={setPunchType}
+                    onBreakTypeChange={setBreakType}
+                  />
+                ) : (
+                  <SyncBanner />
+                )}
                 {punchType === "clock_in" && clockInCard}
               </>
             }

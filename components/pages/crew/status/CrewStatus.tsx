@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +7,8 @@ import { PendingQueryScreen } from "@/components/layout";
 import { useAssignedProjects } from "@/components/pages/clock";
 import { useLocalEntries } from "@/components/pages/hours";
 import { useGetProjectsQuery, useGetRecentTimeEntriesQuery } from "@/services/api/offlineQueries";
+import { hasRole } from "@/services/roles";
+import { useCurrentUser } from "@/services/session";
 import { useActiveProjects } from "@/services/useProjects";
 
 import { ProjectCrew } from "./ProjectCrew";
@@ -17,6 +20,8 @@ type CrewStatusProps = {
 
 export function CrewStatus({ projectId }: CrewStatusProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = hasRole(useCurrentUser(), "admin");
   const projectsQuery = useGetProjectsQuery();
   const [firstAssignedProject] = useAssignedProjects();
   const lastEntry = useLocalEntries(useGetRecentTimeEntriesQuery().data).at(-1);
@@ -27,9 +32,19 @@ export function CrewStatus({ projectId }: CrewStatusProps) {
     projects.find(({ id }) => id === (selectedId ?? lastEntry?.projectId)) ?? firstAssignedProject ?? projects[0];
 
   if (project === undefined) {
+    const createAction = {
+      label: t("projects.create"),
+      icon: "plus",
+      onPress: () => navigation.navigate("ProjectEditor"),
+    };
     return (
       <PendingQueryScreen title={t("crew.title")} query={projectsQuery}>
-        <EmptyState icon="helmet-safety" title={t("crew.noProject.title")} message={t("crew.noProject.message")} />
+        <EmptyState
+          icon="helmet-safety"
+          title={t("crew.noProject.title")}
+          message={t(isAdmin ? "crew.noProject.adminMessage" : "crew.noProject.message")}
+          action={isAdmin ? createAction : undefined}
+        />
       </PendingQueryScreen>
     );
   }

@@ -9,7 +9,7 @@ import type { CrewMember } from "../crewMembers";
 import { MemberChips } from "../MemberChips";
 import { describePunches, describeRefusal } from "../memberLabels";
 
-const MIN_ROW_WIDTH = 120;
+const MIN_ROW_WIDTH = 190;
 
 type MemberRowProps = {
   member: CrewMember;
@@ -52,6 +52,12 @@ export function MemberRow({ member, nowMs, onPress, onRecord }: MemberRowProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: theme.spacing.sm },
+  container: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: theme.spacing.sm,
+  },
   row: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { IconButtonProps } from "@/components/common";
 import { QueryContent, ScreenContainer, SyncBanner } from "@/components/layout";
 import type { Project } from "@/services/api/types";
+import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 import { useNow } from "@/services/useNow";
 
@@ -36,6 +37,11 @@ export function ProjectCrew({ project, headerAction }: ProjectCrewProps) {
   const workers = members.filter(({ userId }) => userId !== user.id);
   // The server sends a crew's face templates only to a user who is on the project.
   const canUseCrewMode = workers.length > 0 && project.assignedUserIds.includes(user.id);
+  const addWorkersAction = {
+    label: t("crew.empty.action"),
+    icon: "user-plus",
+    onPress: () => navigation.navigate("ProjectEditor", { projectId }),
+  };
 
   function getMemberProps(member: CrewMember) {
     function openRecordTime() {
@@ -50,7 +56,6 @@ export function ProjectCrew({ project, headerAction }: ProjectCrewProps) {
       title={t("crew.title")}
       subtitle={project.name}
       headerAction={headerAction}
-      banner={<SyncBanner />}
       isScrollable={false}
       footer={canUseCrewMode && <CrewModeButtons projectId={projectId} workers={workers} />}
     >
@@ -62,7 +67,13 @@ export function ProjectCrew({ project, headerAction }: ProjectCrewProps) {
             renderMember={(member) => (
               <MemberRow {...getMemberProps(member)} onPress={() => setSelectedUserId(member.userId)} />
             )}
-            header={<CrewCounts members={members} />}
+            header={
+              <>
+                <SyncBanner />
+                <CrewCounts members={members} />
+              </>
+            }
+            emptyAction={hasRole(user, "admin") ? addWorkersAction : undefined}
             searchText={searchText}
             onSearchTextChange={setSearchText}
             onRefresh={query.refetch}
