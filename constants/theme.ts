@@ -1,6 +1,7 @@
 const colors = {
   primary: "#134686",
   primaryTint: "#EAF5FF",
+  primaryTintBorder: "#C5DCF2",
   /** Secondary text and tracks on a `primary` or dark background. */
   onPrimarySecondary: "#D0DAE7",
   onPrimaryTrack: "#4E74A4",
@@ -61,6 +62,8 @@ export const theme = {
   typography,
   /** iOS offers more than 300%, at which one word would not fit a row. */
   maxFontScale: 2,
+  /** For headers and segments, which stay above the scrolling content and must leave room for it. */
+  maxPinnedFontScale: 1.5,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24, round: 999 },
   heights: { iconTile: 40, touchTarget: 48, field: 56, button: 64, clockButton: 120, map: 240 },

@@ -67,7 +67,9 @@ export function Button({
       style={[styles.button, styles[size], colorStyle, isLoading && styles.loading, style]}
     >
       {isLoading && <Spinner color={content} />}
-      {!isLoading && icon !== undefined && <Icon name={icon} size={iconSize} color={content} />}
+      {!isLoading && icon !== undefined && (
+        <Icon name={icon} size={iconSize} color={content} allowFontScaling={size !== "large"} />
+      )}
       <Text variant={textVariant} color={content} align="center">
         {label}
       </Text>

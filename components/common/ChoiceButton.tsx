@@ -11,13 +11,26 @@ type ChoiceButtonProps = {
   onPress: () => void;
   style: StyleProp<ViewStyle>;
   highlightStyle?: StyleProp<ViewStyle>;
+  maxFontScale?: number;
 };
 
-export function ChoiceButton({ label, isSelected, onPress, style, highlightStyle }: ChoiceButtonProps) {
+export function ChoiceButton({
+  label,
+  isSelected,
+  onPress,
+  style,
+  highlightStyle,
+  maxFontScale = theme.maxFontScale,
+}: ChoiceButtonProps) {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.button, style]}>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />}
-      <Text variant="bodyMedium" color={isSelected ? "surface" : "text"} align="center">
+      <Text
+        variant="bodyMedium"
+        color={isSelected ? "surface" : "text"}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
     </Touchable>

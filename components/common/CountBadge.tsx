@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   badge: {
     minWidth: 18,
     paddingVertical: 1,
-    paddingHorizontal: theme.spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: theme.radii.round,
     backgroundColor: theme.colors.danger,
   },

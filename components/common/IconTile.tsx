@@ -1,7 +1,9 @@
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { theme, type Tone } from "@/constants/theme";
 
+import { FillColorContext } from "./Card";
 import { Icon, type IconName } from "./Icon";
 
 type IconTileProps = {
@@ -10,8 +12,12 @@ type IconTileProps = {
 };
 
 export function IconTile({ icon, tone = "primary" }: IconTileProps) {
+  // A tint would not show on a gray card.
+  const isOnGrayCard = useContext(FillColorContext) === "background";
+  const backgroundColor = isOnGrayCard ? theme.colors.surface : theme.colors[`${tone}Tint`];
+
   return (
-    <View style={[styles.tile, { backgroundColor: theme.colors[`${tone}Tint`] }]}>
+    <View style={[styles.tile, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
     </View>
   );

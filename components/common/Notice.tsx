@@ -35,8 +35,11 @@ export function Notice({
   const role = tone === "danger" && !onPress ? "alert" : undefined;
 
   return (
-    <Card onPress={onPress} style={[styles.notice, { backgroundColor: theme.colors[`${tone}Tint`] }]}>
-      <Icon name={icon} color={tone} />
+    <Card
+      onPress={onPress}
+      style={[styles.notice, { backgroundColor: theme.colors[`${tone}Tint`] }, tone === "primary" && styles.outlined]}
+    >
+      <Icon name={icon} color={tone} allowFontScaling />
       <View accessible role={role} aria-live="polite" style={styles.labels}>
         <Text variant="bodyMedium" color={tone}>
           {title ?? message}
@@ -60,5 +63,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.md,
   },
+  // The primary tint is nearly the color of the screen.
+  outlined: { borderWidth: 1, borderColor: theme.colors.primaryTintBorder },
   labels: { flex: 1 },
 });

@@ -7,6 +7,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
   headline: 1.25,
   title: 1.5,
+  amount: 1.75,
+  heading: 1.8,
   tabLabel: 1.25,
   tabLabelBold: 1.25,
 };

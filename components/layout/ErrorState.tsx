@@ -7,7 +7,7 @@ import { getErrorMessage } from "@/services/i18n";
 
 const CONNECTION_APPEARANCE = { icon: "wifi", tone: "warning", titleKey: "common.noConnection" } as const;
 const FAILURE_APPEARANCE = { icon: "triangle-exclamation", tone: "danger", titleKey: "common.loadFailed" } as const;
-/** In a shorter window, the icon would push Retry beneath a floating button. */
+/** In a shorter window, or with larger text, the icon would push Retry beneath a floating button. */
 const MIN_WINDOW_HEIGHT_FOR_ICON = 780;
 
 type ErrorStateProps = {
@@ -18,12 +18,12 @@ type ErrorStateProps = {
 
 export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { icon, tone, titleKey } = isConnectionError(error) ? CONNECTION_APPEARANCE : FAILURE_APPEARANCE;
 
   return (
     <EmptyState
-      icon={height < MIN_WINDOW_HEIGHT_FOR_ICON ? undefined : icon}
+      icon={height < MIN_WINDOW_HEIGHT_FOR_ICON * fontScale ? undefined : icon}
       tone={tone}
       title={t(titleKey)}
       message={getErrorMessage(error)}

@@ -49,7 +49,7 @@ export function ScreenHeader({
           color={isDark ? "surface" : "text"}
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={theme.maxPinnedFontScale}
         >
           {title}
         </Text>
@@ -59,7 +59,7 @@ export function ScreenHeader({
             color={isDark ? "onPrimarySecondary" : "textSecondary"}
             align="center"
             numberOfLines={3}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={theme.maxPinnedFontScale}
           >
             {subtitle}
           </Text>

@@ -72,7 +72,7 @@ export function FieldFrame({ ref, label, hint, error, inputRef, children }: Fiel
       {children}
       {error !== undefined && (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <Icon name="circle-exclamation" size={14} color="danger" />
+          <Icon name="circle-exclamation" size={14} color="danger" allowFontScaling />
           <Text variant="captionMedium" color="danger">
             {error}
           </Text>
