@@ -8,6 +8,7 @@ import { theme } from "@/constants/theme";
 import { createListCells, type ListCell } from "./listCells";
 import { BottomPaddingContext } from "./ScreenScrollView";
 import { usePullToRefresh } from "./usePullToRefresh";
+import { useScrollDivider } from "./useScrollDivider";
 
 const MAX_EMPTY_STATE_HEIGHT = 480;
 
@@ -39,6 +40,7 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>) {
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  const { dividerStyle, handleScroll } = useScrollDivider();
   const fillStyle = useFillStyle();
   const [listHeight, setListHeight] = useState(Infinity);
   const emptyStateStyle = { minHeight: Math.min(listHeight - paddingBottom, MAX_EMPTY_STATE_HEIGHT) };
@@ -70,7 +72,7 @@ export function GroupedList<Item>({
   }
 
   return (
-    <View style={styles.list} onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
+    <View style={[styles.list, dividerStyle]} onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
       <FlashList
         data={createListCells(items, getKey, getSectionTitle)}
         keyExtractor={(cell) => cell.key}
@@ -84,6 +86,7 @@ export function GroupedList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={handleScroll}
         onEndReached={onEndReached}
       />
     </View>

@@ -5,6 +5,7 @@ import { ScrollToViewContext } from "@/components/common";
 import { theme } from "@/constants/theme";
 
 import { usePullToRefresh } from "./usePullToRefresh";
+import { useScrollDivider } from "./useScrollDivider";
 
 /** The padding that lets scrolling content clear the safe area and a floating button. */
 export const BottomPaddingContext = createContext<number>(theme.spacing.lg);
@@ -18,6 +19,7 @@ export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps)
   const contentRef = useRef<ViewInstance>(null);
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  const { dividerStyle, handleScroll } = useScrollDivider();
 
   function scrollToView(view: ViewInstance) {
     if (contentRef.current) {
@@ -32,6 +34,8 @@ export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps)
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={handleScroll}
+      style={dividerStyle}
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
