@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/components/common";
@@ -35,17 +35,20 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState
-        icon="triangle-exclamation"
-        tone="danger"
-        title={t("common.crash.title")}
-        message={t("common.crash.message")}
-        action={{ label: t("common.retry"), icon: "rotate-right", onPress: onRetry }}
-      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="triangle-exclamation"
+          tone="danger"
+          title={t("common.crash.title")}
+          message={t("common.crash.message")}
+          action={{ label: t("common.retry"), icon: "rotate-right", onPress: onRetry }}
+        />
+      </ScrollView>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: theme.spacing.lg, backgroundColor: theme.colors.background },
+  screen: { flex: 1, backgroundColor: theme.colors.background },
+  content: { flexGrow: 1, padding: theme.spacing.lg },
 });
