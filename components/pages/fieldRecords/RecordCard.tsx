@@ -1,9 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card, StatusChip, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
+
+/** With less width at 100% text size, the caption moves `children` to the next line. */
+const MIN_CAPTION_WIDTH = 100;
 
 type RecordCardProps = PropsWithChildren<{
   title: string;
@@ -33,34 +36,36 @@ export function RecordCard({
   children,
 }: RecordCardProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const captionStyle = { flexGrow: 1, flexBasis: MIN_CAPTION_WIDTH * fontScale };
 
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <Text variant="bodyMedium" style={styles.mainColumn}>
+        <Text variant="bodyMedium" style={styles.title}>
           {title}
         </Text>
         {chip}
       </View>
       {description !== "" && <Text numberOfLines={3}>{description}</Text>}
-      <View style={styles.row}>
-        <View style={styles.mainColumn}>
-          {Boolean(projectName) && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {projectName}
-            </Text>
-          )}
-          <Text variant="caption" color="textSecondary">
+      <View>
+        {Boolean(projectName) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {projectName}
+          </Text>
+        )}
+        <View style={styles.captionRow}>
+          <Text variant="caption" color="textSecondary" style={captionStyle}>
             {caption}
           </Text>
+          {children}
         </View>
-        {children}
       </View>
       {(isUnsaved || isPending || isRejected) && (
         <View style={styles.row}>
           {isRejected && <StatusChip label={t("reports.rejected")} tone="danger" icon="circle-exclamation" />}
           {isUnsaved && <StatusChip label={t("reports.unsaved")} tone="warning" icon="pen" />}
-          {isPending && <StatusChip label={t("sync.statuses.pending")} tone="warning" icon="cloud-arrow-up" />}
+          {isPending && <StatusChip label={t("reports.pending")} tone="warning" icon="cloud-arrow-up" />}
         </View>
       )}
     </Card>
@@ -70,5 +75,6 @@ export function RecordCard({
 const styles = StyleSheet.create({
   card: { gap: theme.spacing.sm },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.sm },
-  mainColumn: { flexGrow: 1, flexBasis: "35%" },
+  title: { flexGrow: 1, flexBasis: "35%" },
+  captionRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: theme.spacing.sm },
 });

@@ -9,7 +9,7 @@ import { useDateFormatter } from "@/services/useDateFormatter";
 import { joinLabels } from "@/utils/labels";
 
 import { ItemRow } from "./ItemRow";
-import { formatItemTitle, formatSpacing } from "./labels";
+import { formatItemTitle, formatSpacing, splitFastener } from "./labels";
 import type { NailItem } from "./services/api";
 
 const SPACING_NAMES = ["specSpacingIn", "observedSpacingIn"] as const;
@@ -24,12 +24,16 @@ export function ItemCard({ item, index, children }: ItemCardProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   const { resolution } = item;
+  const fastener = splitFastener(item.fastener);
 
   return (
     <Card style={styles.card}>
       <View>
         <ItemRow title={formatItemTitle(item, index)} result={item.result} />
-        <Text>{item.fastener}</Text>
+        <View accessible style={styles.fastener}>
+          <Text>{fastener.name}</Text>
+          {fastener.dimensions !== undefined && <Text color="textSecondary">{fastener.dimensions}</Text>}
+        </View>
       </View>
       <View style={styles.spacings}>
         {SPACING_NAMES.map((name) => (
@@ -63,6 +67,7 @@ export function ItemCard({ item, index, children }: ItemCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: theme.spacing.md, paddingTop: theme.spacing.sm },
+  fastener: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.sm },
   spacings: { flexDirection: "row", gap: theme.spacing.sm },
   spacing: { flex: 1 },
   resolution: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.sm },

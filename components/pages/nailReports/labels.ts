@@ -6,6 +6,8 @@ import { joinLabels } from "@/utils/labels";
 import type { NailItem, NailResult } from "./services/api";
 import { formatInches } from "./spacing";
 
+const FASTENER_PATTERN = /^(.+) \((.+)\)$/;
+
 export const RESULT_APPEARANCES: Record<NailResult, Appearance> = {
   pass: { icon: "check", tone: "success" },
   fail: { icon: "xmark", tone: "danger" },
@@ -25,6 +27,12 @@ export function formatItemTitle(
     t(`nailReports.spacingTypes.${spacingType}`).toLowerCase(),
   );
   return index === undefined ? title : `${index + 1}. ${title}`;
+}
+
+/** Separates the parenthesized dimensions from a fastener such as "8d common (2.5 × 0.131 in)". */
+export function splitFastener(fastener: string): { name: string; dimensions?: string } {
+  const [, name = fastener, dimensions] = FASTENER_PATTERN.exec(fastener) ?? [];
+  return { name, dimensions };
 }
 
 export function formatSpacing(inches: number | null): string {

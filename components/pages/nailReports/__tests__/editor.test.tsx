@@ -118,7 +118,7 @@ test("a fastener preset fills the field", async () => {
   await pressButton("New report");
 
   await pressButton("Choose a fastener");
-  await pressRadio("10d box (3 × 0.128 in)");
+  await pressRadio(/10d box/);
 
   expect(screen.getByLabelText("Fastener")).toHaveDisplayValue("10d box (3 × 0.128 in)");
 });

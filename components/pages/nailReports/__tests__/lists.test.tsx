@@ -72,6 +72,15 @@ test("a listed report opens after an offline restart", async () => {
   expect(await screen.findByText("1. Shear wall · edge")).toBeOnTheScreen();
 });
 
+test("a submitted report states its result above its items", async () => {
+  const { server, restartApp } = await renderReportList({ items: [createNailItem({ result: "fail" })] });
+
+  await restartApp(`hourbeam://nail-reports/${server.database.nailReports[0]!.id}`);
+
+  expect(await screen.findByText("Result")).toBeOnTheScreen();
+  expect(screen.getByText("1 to fix")).toBeOnTheScreen();
+});
+
 test("a report submitted offline has no PDF yet", async () => {
   await renderOfflineList();
   await startReport("6");
@@ -122,7 +131,7 @@ describe("resolving an issue", () => {
     await pressButton("Mark resolved");
 
     expect(await screen.findByText("Say how it was fixed.")).toBeOnTheScreen();
-    expect(screen.getByText("Add a photo of the fix.")).toBeOnTheScreen();
+    expect(screen.getByText("It is required to resolve the issue.")).toBeOnTheScreen();
   });
 
   test("removes it from the open list before it syncs", async () => {

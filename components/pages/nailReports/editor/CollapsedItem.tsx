@@ -5,11 +5,9 @@ import { FieldFrame, ListCard } from "@/components/common";
 import { joinLabels } from "@/utils/labels";
 
 import { ItemRow } from "../ItemRow";
-import { formatItemTitle, formatSpacing } from "../labels";
+import { formatItemTitle, formatSpacing, splitFastener } from "../labels";
 import { parseSpacing } from "../spacing";
 import { getItemResult, type ReportValues } from "./reportValues";
-
-const DIMENSIONS_PATTERN = / \(.*\)$/;
 
 type CollapsedItemProps = {
   control: Control<ReportValues>;
@@ -30,7 +28,7 @@ export function CollapsedItem({ control, index, onPress }: CollapsedItemProps) {
       <ListCard>
         <ItemRow
           title={formatItemTitle(item, index)}
-          subtitle={joinLabels(item.fastener.replace(DIMENSIONS_PATTERN, ""), measurement)}
+          subtitle={joinLabels(splitFastener(item.fastener).name, measurement)}
           result={getItemResult(item)}
           onPress={onPress}
         />

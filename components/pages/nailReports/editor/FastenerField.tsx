@@ -3,11 +3,17 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInputInstance, View } from "react-native";
 
-import { FieldFrame, IconButton, OptionSheet, TextBox } from "@/components/common";
+import { FieldFrame, IconButton, type Option, OptionSheet, TextBox } from "@/components/common";
 import { theme } from "@/constants/theme";
 
+import { splitFastener } from "../labels";
 import { MAX_FASTENER_LENGTH } from "../limits";
 import type { ReportValues } from "./reportValues";
+
+function toFastenerOption(fastener: string): Option<string> {
+  const { name, dimensions } = splitFastener(fastener);
+  return { value: fastener, label: name, description: dimensions };
+}
 
 type FastenerFieldProps = {
   control: Control<ReportValues>;
@@ -51,7 +57,7 @@ export function FastenerField({ control, name, presets }: FastenerFieldProps) {
       <OptionSheet
         isVisible={isPickerVisible}
         title={t("nailReports.editor.chooseFastener")}
-        options={presets.map((preset) => ({ value: preset, label: preset }))}
+        options={presets.map(toFastenerOption)}
         selectedValues={[value]}
         onSelect={onChange}
         onClose={() => setIsPickerVisible(false)}

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { type UseFormReturn, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ButtonRow, FieldFrame, FilterChips, Notice, SegmentedControl, TextField } from "@/components/common";
+import { ButtonRow, FieldFrame, Notice, SegmentedControl, TextField } from "@/components/common";
 import { PhotoField } from "@/components/pages/photos";
 
 import { MAX_ITEM_NOTE_LENGTH, MAX_PHOTO_COUNT } from "../limits";
@@ -62,11 +62,13 @@ export function ItemFields({ form: { control, getFieldState, getValues, setValue
   return (
     <>
       <FieldFrame label={t("nailReports.fields.assembly")}>
-        <FilterChips
+        <SegmentedControl
           options={ASSEMBLIES.map((value) => ({ value, label: t(`nailReports.assemblies.${value}`) }))}
           value={item.assembly}
           onChange={(assembly) => changePosition({ ...item, assembly })}
         />
+      </FieldFrame>
+      <FieldFrame label={t("nailReports.fields.spacingType")}>
         <SegmentedControl
           options={SPACING_TYPES.map((value) => ({ value, label: t(`nailReports.spacingTypes.${value}`) }))}
           value={item.spacingType}

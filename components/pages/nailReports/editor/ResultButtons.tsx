@@ -26,7 +26,7 @@ export function ResultButtons({ value, onChange }: ResultButtonsProps) {
         onPress={() => onChange(result)}
         style={[styles.button, isSelected && { backgroundColor: theme.colors[tone], borderColor: theme.colors[tone] }]}
       >
-        <Icon name={icon} color={contentColor} />
+        <Icon name={icon} color={contentColor} allowFontScaling />
         <Text variant="heading" color={contentColor}>
           {t(`nailReports.results.${result}`)}
         </Text>
@@ -35,7 +35,7 @@ export function ResultButtons({ value, onChange }: ResultButtonsProps) {
   }
 
   return (
-    <View role="radiogroup">
+    <View role="radiogroup" aria-label={t("nailReports.fields.result")}>
       <ButtonRow>
         {renderButton("pass")}
         {renderButton("fail")}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
-import { ListCard, ListRow } from "@/components/common";
+import { ListCard, ListRow, Notice } from "@/components/common";
 
 import { ItemCard } from "../ItemCard";
 import { formatReportTitle } from "../labels";
@@ -11,10 +12,12 @@ type IssueSummaryProps = {
 };
 
 export function IssueSummary({ issue: { item, location, reportId, reportNumber } }: IssueSummaryProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <>
+      {item.resolution !== null && <Notice tone="success" message={t("nailReports.issues.resolved")} />}
       <ListCard>
         <ListRow
           icon="location-dot"

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 
 import { type IconName, StatusChip, Text, type Tone } from "@/components/common";
@@ -8,27 +7,13 @@ import { useCurrentUser } from "@/services/session";
 import { useDateFormatter } from "@/services/useDateFormatter";
 import { joinLabels } from "@/utils/labels";
 
-import { listReportIssues, type LocalReport } from "../services/localChanges";
+import { describeOutcome } from "./describeOutcome";
+import type { LocalReport } from "../services/localChanges";
 
 const STATUS_APPEARANCES = {
   draft: { tone: "neutral" },
   submitted: { tone: "primary", icon: "lock" },
 } satisfies Record<string, { tone: Tone; icon?: IconName }>;
-
-function describeOutcome(report: LocalReport, t: TFunction): { text: string; tone: Tone } {
-  if (report.status === "draft") {
-    return { text: t("nailReports.list.itemCount", { count: report.items.length }), tone: "neutral" };
-  }
-  const issues = listReportIssues(report);
-  const openCount = issues.filter(({ item }) => item.resolution === null).length;
-  if (openCount > 0) {
-    return { text: t("nailReports.list.uncorrectedCount", { count: openCount }), tone: "danger" };
-  }
-  if (issues.length > 0) {
-    return { text: t("nailReports.list.correctedCount", { count: issues.length }), tone: "success" };
-  }
-  return { text: t("nailReports.list.passedCount", { count: report.items.length }), tone: "success" };
-}
 
 type ReportCardProps = {
   report: LocalReport;
@@ -43,7 +28,7 @@ export function ReportCard({ report, showsProject }: ReportCardProps) {
   const { id: reportId, number, status, syncState } = report;
   const location = report.location || t("nailReports.noLocation");
   const assemblies = new Set(report.items.map(({ assembly }) => t(`nailReports.assemblies.${assembly}`)));
-  const outcome = describeOutcome(report, t);
+  const outcome = describeOutcome(report);
   const isEditable = report.status === "draft" && report.authorId === user.id;
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card, DetailRow, ListCard, Notice, SectionHeading, Text } from "@/components/common";
 import { useDateFormatter } from "@/services/useDateFormatter";
 
+import { describeOutcome } from "./describeOutcome";
 import type { LocalReport } from "../services/localChanges";
 
 type ReportSummaryProps = {
@@ -40,6 +41,9 @@ export function ReportSummary({ report }: ReportSummaryProps) {
         <DetailRow label={t("nailReports.fields.location")} value={location || t("nailReports.noLocation")} />
         <DetailRow label={t("nailReports.details.author")} value={authorName} />
         <DetailRow label={t("nailReports.details.date")} value={`${formatDate(updatedAt)}, ${formatTime(updatedAt)}`} />
+        {report.status === "submitted" && (
+          <DetailRow label={t("nailReports.fields.result")} value={describeOutcome(report).text} />
+        )}
       </ListCard>
       {notes !== "" && (
         <Card>
