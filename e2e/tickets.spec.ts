@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 
 import { createUniqueEmail, expect, getData, readMail, test as baseTest, type TestUser } from "./support";
+import { createProjectWithShift, getPastDate, sendSignedTicket } from "./support/fieldRecords";
 import { clickButton } from "./support/forms";
 import { drawSignature } from "./support/tickets";
 
@@ -156,6 +157,26 @@ test("approval needs a priced rate class and freezes the grand total", async ({ 
   await expect(page.getByText("Approved by Priya Nair")).toBeVisible();
   expect(await listTickets(company.admin)).toMatchObject([{ pricing: { grandTotalCents: 37930 } }]);
   expect(await listTickets(crew.foreman)).toMatchObject([{ status: "approved", pricing: null }]);
+});
+
+test("approval is disabled until a grand total that failed to load is retried", async ({ company, openApp }) => {
+  const { worker, project } = await createProjectWithShift(company);
+  await getData(company.admin.api.POST("/rate-classes", { body: { name: "Carpenter", hourlyRateCents: 6800 } }));
+  const ticketId = await sendSignedTicket(company.admin, project.id, worker, getPastDate(1));
+  const { page } = await openApp(company.admin, `/tickets/${ticketId}`);
+  const approveButton = page.getByRole("button", { name: "Approve ticket" });
+  await clickButton(page, "Approve");
+  await expect(approveButton).toBeEnabled();
+
+  await page.route("**/pricing-preview", (route) => route.abort());
+  await page.getByRole("textbox", { name: "Labor markup" }).fill("10");
+  await expect(page.getByText("The total did not load")).toBeVisible();
+  await expect(approveButton).toBeDisabled();
+
+  await page.unroute("**/pricing-preview");
+  await clickButton(page, /The total did not load/);
+  await expect(page.getByText("$299.30")).toBeVisible();
+  await expect(approveButton).toBeEnabled();
 });
 
 test("a rejected ticket is copied to a new draft", async ({ company, crew, openApp }) => {

@@ -17,6 +17,7 @@ export function TicketMenu({ actions, ...sheetProps }: TicketMenuProps) {
             key={label}
             {...iconProps}
             title={label}
+            chevron="none"
             onPress={() => {
               sheetProps.onClose();
               onPress();

@@ -22,7 +22,9 @@ export function TotalRow({ label, caption, cents }: TotalRowProps) {
           </Text>
         )}
       </View>
-      <Text variant="headline">{cents === undefined ? "—" : formatMoney(cents)}</Text>
+      <Text variant="headline" color={cents === undefined ? "textSecondary" : "text"}>
+        {cents === undefined ? "—" : formatMoney(cents)}
+      </Text>
     </View>
   );
 }

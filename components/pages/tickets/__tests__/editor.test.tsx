@@ -35,6 +35,12 @@ test("refuses to submit a ticket with no lines", async () => {
   expect(listUploadedItems()).toEqual([]);
 });
 
+test("states that a submitted ticket is waiting for a signature", async () => {
+  await renderTicket("foreman", ({ tickets }) => Object.assign(tickets[0]!, { status: "submitted" }));
+
+  expect(screen.getByText("Submitted, waiting for a signature")).toBeOnTheScreen();
+});
+
 test("fills the unit and cost of a recent material", async () => {
   await renderTicket("foreman");
   await pressButton("Add material");

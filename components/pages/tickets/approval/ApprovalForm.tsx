@@ -5,15 +5,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import {
-  Button,
-  Notice,
-  SectionHeading,
-  SelectField,
-  showToast,
-  TextField,
-  useFormSubmission,
-} from "@/components/common";
+import { Button, Notice, SectionHeading, SelectField, TextField, useFormSubmission } from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
 import { markupSchema } from "@/services/formSchemas";
 import { getErrorMessage } from "@/services/i18n";
@@ -72,10 +64,7 @@ export function ApprovalForm({ ticket, defaultPricing }: ApprovalFormProps) {
     // The server refuses any total other than the last one displayed.
     onSubmit: (values) =>
       approveTicket({ id: ticket.id, ...values, expectedGrandTotalCents: pricing.grandTotalCents }).unwrap(),
-    onSuccess() {
-      showToast(t("tickets.approval.approved"));
-      navigation.goBack();
-    },
+    onSuccess: navigation.goBack,
   });
 
   const rateClassOptions = rateClasses
@@ -84,12 +73,24 @@ export function ApprovalForm({ ticket, defaultPricing }: ApprovalFormProps) {
 
   const footer = (
     <>
-      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-      <TotalRow label={t("tickets.approval.grandTotal")} cents={grandTotalCents} />
+      {preview.isError ? (
+        <Notice
+          tone="warning"
+          title={t("tickets.approval.totalFailed")}
+          message={getErrorMessage(preview.error)}
+          actionIcon="rotate-right"
+          onPress={preview.refetch}
+        />
+      ) : (
+        <>
+          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <TotalRow label={t("tickets.approval.grandTotal")} cents={grandTotalCents} />
+        </>
+      )}
       <Button
         label={t("tickets.approval.confirm")}
         isLoading={isSubmitting}
-        disabled={preview.isFetching || pricing.hasUnpricedLabor}
+        disabled={preview.isFetching || preview.isError || pricing.hasUnpricedLabor}
         onPress={submitForm}
       />
     </>
@@ -102,14 +103,6 @@ export function ApprovalForm({ ticket, defaultPricing }: ApprovalFormProps) {
       background="surface"
       footer={footer}
     >
-      {preview.isError && (
-        <Notice
-          tone="warning"
-          message={getErrorMessage(preview.error)}
-          actionIcon="rotate-right"
-          onPress={preview.refetch}
-        />
-      )}
       {pricing.hasUnpricedLabor && <Notice tone="warning" message={t("errors.unpriced_rate_class")} />}
       {pricing.labor.length > 0 && (
         <SectionHeading

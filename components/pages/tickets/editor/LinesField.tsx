@@ -1,9 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import { Fragment } from "react";
 import { type FieldValues, useController, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { FieldFrame, ListCard, SectionHeading, showToast } from "@/components/common";
+import { theme } from "@/constants/theme";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 
@@ -88,7 +89,7 @@ export function LinesField({ form, draft }: LinesFieldProps) {
   return (
     <FieldFrame ref={ref} error={fieldState.error?.message}>
       {LINE_KINDS.map((kind) => (
-        <Fragment key={kind}>
+        <View key={kind} style={styles.section}>
           <SectionHeading
             title={t(`tickets.lines.${kind}.title`)}
             action={{
@@ -100,7 +101,7 @@ export function LinesField({ form, draft }: LinesFieldProps) {
           />
           <ListCard>{lines.filter((line) => line.kind === kind).map(renderLine)}</ListCard>
           {kind === "labor" && <FillLaborButton draft={draft} onChange={setLines} />}
-        </Fragment>
+        </View>
       ))}
       {sheet?.kind === "labor" && (
         <LaborSheet {...sheetProps} line={editedLine?.kind === "labor" ? editedLine : undefined} />
@@ -114,3 +115,8 @@ export function LinesField({ form, draft }: LinesFieldProps) {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Without the padding, the Add buttons of two empty sections would overlap.
+  section: { gap: theme.spacing.sm, paddingTop: theme.spacing.sm },
+});

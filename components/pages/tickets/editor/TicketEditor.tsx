@@ -71,11 +71,18 @@ export function TicketEditor(props: TicketEditorProps) {
       footer={footer}
     >
       {ticket && !isSubmitting && <SyncNotice ticket={ticket} />}
+      {isSubmitted && !isSubmitting && <Notice icon="signature" message={t("tickets.editor.awaitingSignature")} />}
       {isClosed && <Notice tone="warning" message={t("tickets.editor.closed")} />}
       {draft.base === null && <ProjectField form={form} draft={draft} />}
       {isForeman ? (
         <>
-          <TextField control={form.control} name="description" label={t("tickets.description")} multiline />
+          <TextField
+            control={form.control}
+            name="description"
+            label={t("tickets.description")}
+            placeholder={t("tickets.descriptionPlaceholder")}
+            multiline
+          />
           <DateField control={form.control} name="date" label={t("tickets.date")} maxDate={today} />
         </>
       ) : (

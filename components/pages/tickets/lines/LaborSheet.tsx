@@ -53,13 +53,18 @@ export function LaborSheet({ line, options, onSave, ...sheetProps }: LineEditorP
 
   return (
     <LineSheet {...sheetProps} kind="labor" form={form} onSubmit={(fields) => onSave({ kind: "labor", ...fields })}>
-      <SelectField
-        control={control}
-        name="userId"
-        label={t("worker")}
-        disabled={!isForeman}
-        options={[...workersById].map(([value, worker]) => ({ value, label: worker.name, description: worker.trade }))}
-      />
+      {isForeman && (
+        <SelectField
+          control={control}
+          name="userId"
+          label={t("worker")}
+          options={[...workersById].map(([value, worker]) => ({
+            value,
+            label: worker.name,
+            description: worker.trade,
+          }))}
+        />
+      )}
       <TextField control={control} name="hours" label={t("hours")} suffix="h" inputMode="decimal" />
       <TextField control={control} name="trade" label={t("trade")} />
       {isForeman && rateClasses.length > 1 && (
