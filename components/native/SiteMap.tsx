@@ -1,9 +1,11 @@
 import Constants from "expo-constants";
 import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Circle, type LatLng, Marker, type Region } from "react-native-maps";
 
 import { GeofenceDiagram } from "@/components/common/GeofenceDiagram";
+import { StatusChip } from "@/components/common/StatusChip";
 import { theme } from "@/constants/theme";
 import type { SiteMapProps } from "@/services/location";
 import { offsetCoordinates } from "@/utils/coordinates";
@@ -19,6 +21,7 @@ export function SiteMap(props: SiteMapProps) {
 }
 
 function TiledSiteMap({ pin, radiusM, onPinChange }: SiteMapProps) {
+  const { t } = useTranslation();
   const mapRef = useRef<MapView>(null);
   const isEditable = onPinChange !== undefined;
   const center = pin && { latitude: pin.lat, longitude: pin.lng };
@@ -61,6 +64,11 @@ function TiledSiteMap({ pin, radiusM, onPinChange }: SiteMapProps) {
           </>
         )}
       </MapView>
+      {isEditable && (
+        <View style={styles.hint}>
+          <StatusChip label={t("forms.mapHint")} icon="hand-pointer" tone="primary" />
+        </View>
+      )}
     </View>
   );
 }
@@ -78,4 +86,5 @@ function getGeofenceRegion(pin: Coordinates, radiusM: number): Region {
 
 const styles = StyleSheet.create({
   frame: { height: theme.heights.map, overflow: "hidden", borderRadius: theme.radii.card },
+  hint: { alignItems: "center", padding: theme.spacing.sm, pointerEvents: "none" },
 });

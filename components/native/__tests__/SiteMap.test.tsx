@@ -24,6 +24,14 @@ test("shows a diagram and mounts no map on Android without a Maps key", async ()
   expect(screen.queryByTestId("map")).not.toBeOnTheScreen();
 });
 
+test("an editable map says how to place the pin", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+
+  await render(<SiteMap pin={null} radiusM={150} onPinChange={jest.fn()} />);
+
+  expect(screen.getByText("Tap the map to place the pin")).toBeOnTheScreen();
+});
+
 test("moves the pin to a tapped coordinate on iOS", async () => {
   jest.replaceProperty(Platform, "OS", "ios");
   const onPinChange = jest.fn();
