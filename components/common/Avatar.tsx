@@ -18,12 +18,14 @@ export function Avatar({ name }: AvatarProps) {
   );
 }
 
+/** Skips lowercase particles, such as "de la", when the name has two capitalized words. */
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(([initial]) => initial)
-    .join("")
-    .toUpperCase();
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map(([initial = ""]) => initial);
+  const capitals = initials.filter((initial) => initial !== initial.toLowerCase());
+  return (capitals.length >= 2 ? capitals : initials).slice(0, 2).join("").toUpperCase();
 }
 
 const styles = StyleSheet.create({

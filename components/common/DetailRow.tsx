@@ -13,7 +13,9 @@ export function DetailRow({ label, value }: DetailRowProps) {
   return (
     <View accessible style={styles.row}>
       <Text color="textSecondary">{label}</Text>
-      <Text variant="bodyMedium">{value}</Text>
+      <Text variant="bodyMedium" style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }
@@ -26,4 +28,5 @@ const styles = StyleSheet.create({
     columnGap: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
   },
+  value: { maxWidth: "100%" },
 });
