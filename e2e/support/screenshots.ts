@@ -111,7 +111,9 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture(async (page, name, { expectsCrash } = { expectsCrash: false }) => {
       const fileName = `${path.basename(file, ".spec.ts")}-${name}.png`;
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage: true });
+      // A web dialog's backdrop covers only the viewport.
+      const fullPage = (await page.locator("dialog[open]").count()) === 0;
+      await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", project.name, fileName), fullPage });
       const hasCrashed = await page.getByText(t("common.crash.message")).isVisible();
       expect(hasCrashed, `${fileName} shows the error boundary`).toBe(expectsCrash);
       const findViolations = page.url().startsWith(PREVIEW_URL) ? findAppViolations : findOfficeViolations;
