@@ -43,6 +43,6 @@ test("a manager adds and deletes a project's rule", async ({ company, openOffice
   await expectAccessiblePage(page);
 
   await row.getByRole("button", { name: "Delete" }).click();
-  await page.getByRole("button", { name: "Confirm" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
   await expect(row).toBeHidden();
 });

@@ -11,11 +11,10 @@ import {
   getData,
   readMail,
   test,
-  type TestCompany,
   type TestUser,
 } from "./support";
-import { createAssignedWorker, getLastWeekInstant, getLastWeekShift, getLastWeekStart } from "./support/clock";
-import { exportLastWeek } from "./support/exports";
+import { createAssignedWorker, getLastWeekInstant, getLastWeekStart } from "./support/clock";
+import { createApprovedDay, exportLastWeek } from "./support/exports";
 import { sendItems } from "./support/sync";
 
 /** Uploads the queued punches of a 483-minute day in last week. */
@@ -30,17 +29,6 @@ async function uploadPunches({ api }: TestUser, projectId: string, dayIndex: num
     { ...createPunch("12:30:50"), type: "break_end" },
     { ...createPunch("15:31:05"), type: "clock_out", ...evidence },
   );
-}
-
-async function createApprovedDay(company: TestCompany): Promise<TestUser> {
-  const { worker, project } = await createAssignedWorker(company);
-  const { id } = await company.createEntry({
-    userId: worker.id,
-    projectId: project.id,
-    ...getLastWeekShift(0, "15:30"),
-  });
-  await getData(company.admin.api.POST("/time-entries/approve", { body: { ids: [id] } }));
-  return worker;
 }
 
 async function downloadLines(page: Page): Promise<string[]> {
@@ -66,7 +54,7 @@ test("punches become a downloaded payroll file once they are approved", async ({
   await expect(page.getByRole("row", { name: /Ana Reyes/ })).toContainText(/40\.00\s*0\.25/);
   await expectAccessiblePage(page);
   await page.getByRole("button", { name: "Export payroll" }).click();
-  await page.getByRole("button", { name: "Confirm" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Export payroll" }).click();
 
   const [, ...rows] = await downloadLines(page);
   expect(rows).toEqual([`,Reyes,Ana,${getLastWeekStart()},Hours,40.00,0.25,0.00`]);

@@ -57,7 +57,7 @@ test("a dialog asks before it discards input, and returns the focus", async ({ c
   await expect(page.getByLabel("Reason")).toBeFocused();
 
   await page.keyboard.press("Escape");
-  await page.getByRole("button", { name: "Confirm" }).press("Enter");
+  await page.getByRole("button", { name: "Discard" }).press("Enter");
   await expect(page.getByRole("button", { name: "Add time" })).toBeFocused();
 });
 

@@ -32,3 +32,13 @@ test("the set-up checklist follows a new company's progress", async ({ company, 
 
   await expect(checklist).toContainText("4 of 5");
 });
+
+test("a chart request that failed can be retried", async ({ company, openOffice }) => {
+  const page = await openOffice(company.admin, "/office/review/");
+  await page.route("**/week-chart/", (route) => route.abort(), { times: 1 });
+  await page.goto("/office/");
+
+  await page.getByRole("button", { name: "Try again" }).click();
+
+  await expect(page.getByText("No hours yet")).toBeVisible();
+});

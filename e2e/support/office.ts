@@ -22,10 +22,8 @@ export async function launchOffice(browser: Browser, onError: (message: string) 
 
 /** Completes the sign-in form that `page` shows, in any language. */
 export async function signInToOffice(page: Page, email: string): Promise<void> {
-  await page.locator("[name=email]").fill(email);
-  await page.keyboard.press("Enter");
-  await page.locator("[name=code]").fill(await readSignInCode(email));
-  await page.keyboard.press("Enter");
+  await submitField(page, "email", email);
+  await submitField(page, "code", await readSignInCode(email));
   await page.waitForURL((url) => !url.pathname.includes("/sign-in/"));
 }
 
@@ -70,4 +68,10 @@ export async function openDialog(page: Page, urlPart: string): Promise<void> {
 /** Accepts the open confirmation, in any language. */
 export async function confirmAction(page: Page): Promise<void> {
   await page.locator("#confirmation [value=confirm]").click();
+}
+
+/** Enters `value` in the field `name` of a full-page form, submits the form and waits for the next page. */
+export async function submitField(page: Page, name: string, value: string): Promise<void> {
+  await page.locator(`[name=${name}]`).fill(value);
+  await Promise.all([page.waitForEvent("load"), page.keyboard.press("Enter")]);
 }

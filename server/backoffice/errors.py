@@ -48,7 +48,8 @@ def render_error(request: HttpRequest, error: ServiceError) -> HttpResponse:
 
     icon, title = PAGE_HEADINGS.get(error.status_code, FALLBACK_HEADING)
     context = {"icon": icon, "title": title, "message": message}
-    return render(request, "office/error.html", context, status=error.status_code)
+    template_name = "office/error.html" if request.user.is_authenticated else "office/public_error.html"
+    return render(request, template_name, context, status=error.status_code)
 
 
 @cache

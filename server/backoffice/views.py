@@ -8,6 +8,7 @@ from django.template.loader import render_to_string
 from django.urls import resolve
 from django.utils import translation
 from django.utils.http import url_has_allowed_host_and_scheme
+from django.utils.translation import gettext as _
 from whitenoise.middleware import WhiteNoiseMiddleware
 
 from accounts.authentication import get_actor
@@ -59,7 +60,8 @@ def show_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:
 def show_server_error(request: HttpRequest) -> HttpResponse:
     """Render without the request's user, because the database may be the cause."""
     with translation.override(translation.get_language_from_request(request)):
-        return HttpResponse(render_to_string("office/server_error.html"), status=500)
+        context = {"title": _("That did not work"), "message": _("Hourbeam had a problem. Try again in a minute.")}
+        return HttpResponse(render_to_string("office/public_error.html", context), status=500)
 
 
 def serve_static_file(request: HttpRequest) -> HttpResponseBase:

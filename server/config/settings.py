@@ -189,7 +189,7 @@ TEMPLATES = [
 ]
 FORM_RENDERER = "backoffice.forms.OfficeFormRenderer"
 FORMAT_MODULE_PATH = "backoffice.formats"
-LOCALE_PATHS = sorted(BASE_DIR.glob("backoffice/*/locale"))
+LOCALE_PATHS = sorted(BASE_DIR.glob("backoffice/**/locale"))
 
 STATIC_URL = "/static/"
 STATICFILES_DIRS = sorted(BASE_DIR.glob("backoffice/*/static"))

@@ -4,7 +4,7 @@ ERROR_MESSAGES = {
     "export_not_built": _("This file is not ready yet."),
     "export_not_failed": _("This export is already queued or sent."),
     "no_destination": _("Choose email or a webhook first."),
-    "period_ends_before_start": _("The last day cannot be before the first."),
+    "period_ends_before_start": _("This cannot be before the first day."),
     "period_out_of_range": _("Check the year."),
     "period_too_long": _("Choose a period of a year or less."),
     "webhook_host_unknown": _("We could not find this address. Check its spelling."),

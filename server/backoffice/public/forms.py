@@ -5,4 +5,7 @@ from backoffice.sign_in.forms import EmailCodeForm
 
 
 class DeletionForm(EmailCodeForm):
-    is_confirmed = forms.BooleanField(label=_("I understand that this cannot be undone."))
+    is_confirmed = forms.BooleanField(
+        label=_("I understand that this cannot be undone."),
+        error_messages={"required": _("Check this box to continue.")},
+    )

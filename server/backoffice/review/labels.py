@@ -47,7 +47,7 @@ REJECTION_REASONS = {
     "entry_exists": _("The shift was already recorded."),
     "entry_expired": _("The shift had been open for more than 14 hours."),
     "entry_not_found": _("The clock-in for this shift was not accepted."),
-    "entry_voided": _("The office had canceled the shift."),
+    "entry_voided": _("The office had voided the shift."),
     "face_mismatch": _("The face check did not match."),
     "future_time": _("Its time is in the future."),
     "line_not_signed": _("The customer did not see this line when signing."),

@@ -1,7 +1,9 @@
 from django import forms
+from django.utils import translation
 
 from accounts.tests.factories import UserFactory
 from backoffice.forms import FilterForm, OfficeForm, PeopleField, PersonField
+from backoffice.sign_in.forms import EmailForm
 from backoffice.tests.helpers import get_text
 from common.errors import ConflictError, InvalidFieldError
 
@@ -74,3 +76,8 @@ def test_person_search_is_limited_to_20_options(create_office_client, pm):
 
 def test_person_search_applies_minimum_role(create_office_client, pm, admin, worker):
     assert create_office_client(pm).get("/office/person-options/?minimum_role=pm").context["people"] == [admin, pm]
+
+
+def test_spanish_catalog_overrides_the_form_errors_of_django_and_rest_framework():
+    with translation.override("es"):
+        assert EmailForm({"email": "ana"}).errors == {"email": ["Escribe un correo válido."]}

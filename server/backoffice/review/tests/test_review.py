@@ -129,6 +129,13 @@ def test_person_filter(pm_browser, create_review_records, worker, foreman, url):
     assert [len(pm_browser.get(f"{url}?person={user.id}").context["page"]) for user in (worker, foreman)] == [1, 0]
 
 
+@pytest.mark.parametrize("url", LIST_URLS)
+def test_filter_without_results_does_not_report_an_empty_queue(pm_browser, create_review_records, foreman, url):
+    create_review_records()
+
+    assert "Nothing matches these filters" in get_text(pm_browser.get(f"{url}?person={foreman.id}"))
+
+
 def test_another_company_sees_no_record(create_office_client, other_company_admin, create_review_records):
     create_review_records()
     client = create_office_client(other_company_admin)

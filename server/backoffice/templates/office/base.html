@@ -12,8 +12,9 @@
       data-network-error="{% translate 'Hourbeam could not be reached. Check your connection and try again.' %}"
       data-size-error="{% translate 'This file is too large. Choose a smaller one.' %}"
       data-server-error="{% translate 'Hourbeam had a problem. Try again in a minute.' %}"
+      data-discard-label="{% translate 'Discard' %}"
       data-discard-question="{% translate 'Discard what you entered?' %}">
-  <a class="skip-link button primary" href="#page">{% translate "Skip to content" %}</a>
+  <a class="skip-link button" href="#page">{% translate "Skip to content" %}</a>
   <header class="sidebar">
     <a class="brand" href="{% url 'today:index' %}">{% include "office/parts/logo.html" %}<span>Hourbeam</span></a>
     {% navigation %}

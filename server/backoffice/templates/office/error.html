@@ -1,4 +1,4 @@
-{% extends request.user.is_authenticated|yesno:"office/base.html,office/public.html" %}
+{% extends "office/base.html" %}
 
 {% block title %}{{ title }}{% endblock %}
 

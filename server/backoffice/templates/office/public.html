@@ -7,7 +7,8 @@
     <h1>{{ page_title }}</h1>
     {% block content %}{% endblock %}
   </main>
-  {% url "public:privacy" as privacy_url %}
-  <footer><a href="{{ privacy_url }}">{% translate "Privacy and retention policy" %}</a></footer>
+  {% block footer %}
+    <footer><a href="{% url 'public:privacy' %}?language={{ language }}">{% translate "Privacy and retention policy" %}</a></footer>
+  {% endblock %}
 </body>
 {% endblock %}

@@ -1,7 +1,3 @@
-.alerts-toolbar {
-  justify-content: space-between;
-}
-
 .alert-row {
   position: relative;
 }

@@ -32,7 +32,7 @@
       </ul>
       {% pagination page %}
     {% elif is_filtered %}
-      <div class="card">{% empty_state "filter" _("No alerts match") _("Try another type, project or person.") %}</div>
+      <div class="card">{% empty_state "filter" _("No alerts match") _("Try another type, project or person.") url=request.path action=_("Clear filters") %}</div>
     {% else %}
       <div class="card">{% empty_state "bell" _("No alerts yet") _("Late starts, overtime and clock-in trouble show up here as they happen. Choose who hears about them under Rules.") %}</div>
     {% endif %}

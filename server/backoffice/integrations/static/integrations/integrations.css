@@ -1,7 +1,11 @@
 .integration-cards {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px;
+}
+
+.integration-card {
+  flex: 1 1 320px;
 }
 
 .integration-card .row {

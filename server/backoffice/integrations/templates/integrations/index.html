@@ -1,6 +1,10 @@
 {% extends "office/base.html" %}
 
-{% block head %}<link rel="stylesheet" href="{% static 'integrations/integrations.css' %}">{% endblock %}
+{% block head %}
+  <link rel="stylesheet" href="{% static 'integrations/integrations.css' %}">
+  <script src="{% static 'integrations/copySecret.js' %}" type="module"></script>
+{% endblock %}
+
 {% block title %}{% translate "Integrations" %}{% endblock %}
 {% block subtitle %}{% translate "Approved time and tickets, as files for the systems you already use" %}{% endblock %}
 

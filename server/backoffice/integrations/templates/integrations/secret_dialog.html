@@ -8,6 +8,7 @@
     <p class="notice tone-success" role="alert" tabindex="-1">{% icon "circle-check" %}{% translate "This is the new secret. Copy it to the receiver." %}</p>
   {% endif %}
   <input class="webhook-secret" value="{{ integration.webhook_secret }}" aria-labelledby="dialog-title" readonly>
+  <button id="copy-secret" class="button" type="button" aria-live="polite" value="{{ integration.webhook_secret }}" data-copied-label="{% translate 'Secret copied' %}">{% icon "copy" %}<span>{% translate "Copy secret" %}</span></button>
 {% endblock %}
 
 {% block footer %}

@@ -16,12 +16,13 @@
           </thead>
           <tbody>
             {% for adjustment in page %}
+              {% capture as employee_label %}{% if adjustment.user.employee_number %}{% blocktranslate with number=adjustment.user.employee_number %}Employee {{ number }}{% endblocktranslate %}{% endif %}{% endcapture %}
               <tr>
-                <th scope="row">{% person adjustment.user detail=adjustment.user.employee_number %}</th>
+                <th scope="row">{% person adjustment.user detail=employee_label %}</th>
                 <td>
                   <span class="row-text">
                     {% if adjustment.day %}{{ adjustment.day|weekday_date }} · {{ adjustment.project.name }}
-                    {% else %}{% blocktranslate with day=adjustment.week_start|month_day %}Week of {{ day }}{% endblocktranslate %}{% endif %}
+                    {% else %}<span class="nowrap">{% blocktranslate with day=adjustment.week_start|month_day %}Week of {{ day }}{% endblocktranslate %}</span>{% endif %}
                     <small>{% blocktranslate with day=adjustment.export.created_at|month_day %}From the export of {{ day }}{% endblocktranslate %}</small>
                   </span>
                 </td>

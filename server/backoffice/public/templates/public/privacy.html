@@ -2,6 +2,7 @@
 
 {% block title %}{% translate "Privacy and retention policy" %}{% endblock %}
 {% block card_class %}wide{% endblock %}
+{% block footer %}{% endblock %}
 
 {% block content %}
   {% include "public/language_link.html" %}

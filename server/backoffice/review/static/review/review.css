@@ -1,7 +1,3 @@
-.review-toolbar {
-  justify-content: space-between;
-}
-
 .card.review-card {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
@@ -22,6 +18,7 @@
 }
 
 .review-card h2 {
+  flex: 1 1 220px;
   font-size: 1rem;
 }
 
@@ -39,7 +36,7 @@
   border-radius: var(--radius);
 }
 
-.evidence.table-card {
+.evidence:has(table) {
   padding: 0 8px;
   font-size: 0.875rem;
 }

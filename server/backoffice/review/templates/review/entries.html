@@ -17,7 +17,9 @@
       </div>
       <div class="evidence table-card" tabindex="0" role="group" aria-label="{% translate 'Punches' %}">{% include "timesheets/parts/punches.html" %}</div>
     </article>
-  {% empty %}
-    <div class="card">{% empty_state "circle-check" _("No flagged entries") _("Missed clock-outs, off-site punches and time recorded by a foreman show up here.") %}</div>
   {% endfor %}
+{% endblock %}
+
+{% block empty_state %}
+  {% empty_state "circle-check" _("No flagged entries") _("Missed clock-outs, off-site punches and time recorded by a foreman show up here.") %}
 {% endblock %}

@@ -6,7 +6,7 @@
 {% block actions %}{% include "office/parts/live_status.html" %}{% endblock %}
 
 {% block content %}
-  <div class="cluster review-toolbar">
+  <div class="cluster toolbar">
     <nav id="review-tabs" class="segmented" aria-label="{% translate 'Review' context 'page' %}" data-live="timeEntries">
       {% with current=request.resolver_match.url_name %}
         <a href="{% url 'review:index' %}" {% if current == "index" %}aria-current="true"{% endif %}>{% translate "Flagged entries" %} ({{ counts.flagged_entry_count }})</a>
@@ -17,7 +17,13 @@
     <form class="filters" {% filter_attributes %}>{{ form }}</form>
   </div>
   <div id="results" class="stack" data-live="timeEntries">
-    {% block results %}{% endblock %}
-    {% pagination page %}
+    {% if page %}
+      {% block results %}{% endblock %}
+      {% pagination page %}
+    {% elif form.has_changed %}
+      <div class="card">{% empty_state "filter" _("Nothing matches these filters") url=request.path action=_("Clear filters") %}</div>
+    {% else %}
+      <div class="card">{% block empty_state %}{% endblock %}</div>
+    {% endif %}
   </div>
 {% endblock %}

@@ -5,7 +5,9 @@
 {% block results %}
   {% for row in rows %}
     {% include "review/parts/rejection.html" with item=row.item %}
-  {% empty %}
-    <div class="card">{% empty_state "circle-check" _("No refused records") _("Punches and reports that the server could not accept show up here.") %}</div>
   {% endfor %}
+{% endblock %}
+
+{% block empty_state %}
+  {% empty_state "circle-check" _("No refused records") _("Punches and reports that the server could not accept show up here.") %}
 {% endblock %}

@@ -23,7 +23,9 @@
       </div>
       {% include "review/parts/day_entries.html" with person_id=record.user_id day=record.date %}
     </article>
-  {% empty %}
-    <div class="card">{% empty_state "circle-check" _("No reported problems") _("When a worker taps “Report a problem” in My hours, it shows up here.") %}</div>
   {% endfor %}
+{% endblock %}
+
+{% block empty_state %}
+  {% empty_state "circle-check" _("No reported problems") _("When a worker taps “Report a problem” in My hours, it shows up here.") %}
 {% endblock %}

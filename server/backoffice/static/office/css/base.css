@@ -37,6 +37,7 @@
   --success: #0d8042;
   --success-tint: #e7f7ee;
   --danger: #c50f1f;
+  --danger-dark: #9e0c19;
   --danger-tint: #ffeced;
   --warning: #856404;
   --warning-tint: #fff3cd;

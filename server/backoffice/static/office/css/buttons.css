@@ -1,4 +1,5 @@
 .button {
+  position: relative;
   display: inline-flex;
   align-items: center;
   justify-content: center;
@@ -58,8 +59,34 @@ button:disabled,
 button.htmx-request,
 form.htmx-request .button {
   cursor: default;
-  opacity: 0.5;
   pointer-events: none;
+}
+
+button:disabled,
+button.htmx-request:not(.button) {
+  opacity: 0.5;
+}
+
+/* During a request, a spinner covers the label, so the button keeps its size and accessible name. */
+.button.htmx-request::before,
+form.htmx-request button.button:not([type="button"])::before {
+  position: absolute;
+  inset: 0;
+  border-radius: inherit;
+  background: inherit;
+  content: "";
+}
+
+.button.htmx-request::after,
+form.htmx-request button.button:not([type="button"])::after {
+  position: absolute;
+  width: 18px;
+  height: 18px;
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: 50%;
+  animation: fa-spin 0.8s linear infinite;
+  content: "";
 }
 
 .link-button {

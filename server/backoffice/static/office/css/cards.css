@@ -98,7 +98,13 @@ body:not([data-live-status="disconnected"]) .live-status-disconnected {
   border-radius: var(--radius);
 }
 
+/* The primary tint is close to the page's background color. */
+.notice.tone-primary {
+  box-shadow: inset 0 0 0 1px var(--on-primary-muted);
+}
+
 .notice a:not(.button) {
+  display: inline-block;
   color: inherit;
   text-decoration: underline;
 }

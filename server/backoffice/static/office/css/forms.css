@@ -198,7 +198,7 @@ person-picker {
   cursor: text;
 }
 
-person-picker:has(input:focus) {
+:where(person-picker:has(input:focus)) {
   outline: 2px solid var(--link);
   outline-offset: -1px;
 }
@@ -213,6 +213,19 @@ person-picker input[role="combobox"] {
   outline: none;
 }
 
+person-picker:not([data-multiple]) {
+  flex-wrap: nowrap;
+}
+
+person-picker:not([data-multiple]):has(.picker-token) input[role="combobox"] {
+  flex: 1 0 24px;
+  width: 24px;
+}
+
+person-picker:not([data-multiple]) input[role="combobox"]:not(:placeholder-shown) {
+  min-width: 100px;
+}
+
 person-picker:not([data-multiple]):has(.picker-token) ::placeholder {
   color: transparent;
 }
@@ -221,10 +234,20 @@ person-picker:not([data-multiple]):has(.picker-token) ::placeholder {
   display: contents;
 }
 
+.picker-token {
+  min-width: 0;
+}
+
 .picker-token button {
   display: flex;
   align-items: center;
   gap: 8px;
+  min-width: 0;
+}
+
+.picker-token [data-name] {
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
 .picker-options {

@@ -130,8 +130,18 @@
   gap: 12px 24px;
 }
 
+.page-header:not(:has(.button, .segmented)) {
+  flex-wrap: nowrap;
+}
+
 .page-heading {
-  min-width: 0;
+  flex: 1 1 auto;
+  min-width: min(320px, 100%);
+}
+
+/* A long subtitle wraps, and does not push the actions to their own line. */
+.page-heading > p {
+  contain: inline-size;
 }
 
 .page-actions,
@@ -140,6 +150,11 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 8px 12px;
+}
+
+.cluster.toolbar {
+  justify-content: space-between;
+  gap: 12px;
 }
 
 .breadcrumb a {
@@ -200,9 +215,14 @@
   width: 56px;
 }
 
+/* Safari on iOS zooms in on a focused field whose text is under 16 px. */
+:where(.public) input {
+  font-size: 1rem;
+}
+
 .card.public-card {
   width: min(100%, 440px);
-  padding: 32px;
+  padding: clamp(20px, 6vw, 32px);
   border-radius: var(--radius-large);
 }
 
@@ -246,7 +266,7 @@
   }
 }
 
-.skip-link {
+.button.skip-link {
   position: fixed;
   top: 12px;
   left: 12px;

@@ -68,6 +68,19 @@
   border-top: 1px solid var(--divider);
 }
 
+.dialog-footer .button {
+  white-space: normal;
+}
+
+.dialog-footer .button.danger:last-child {
+  background: var(--danger);
+  color: var(--surface);
+}
+
+.dialog-footer .button.danger:last-child:hover {
+  background: var(--danger-dark);
+}
+
 .confirmation-question {
   padding: 24px;
   font-size: 1.0625rem;
@@ -83,7 +96,7 @@
 }
 
 .toast {
-  max-width: 560px;
+  max-width: 640px;
   padding: 14px 20px;
   border-radius: var(--radius);
   background: var(--text);
@@ -98,12 +111,19 @@
 
 .account-menu {
   inset: auto auto 68px 12px;
-  width: 208px;
+  min-width: 208px;
+  max-width: 300px;
   padding: 6px;
   border: 0;
   border-radius: var(--radius);
   color: var(--text);
   box-shadow: var(--shadow);
+}
+
+.account-menu p {
+  margin-bottom: 6px;
+  padding: 8px 10px 12px;
+  border-bottom: 1px solid var(--divider);
 }
 
 .account-menu button {

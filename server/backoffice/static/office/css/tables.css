@@ -8,6 +8,10 @@
   padding: 0 16px;
 }
 
+.card.rows .empty-state {
+  padding-block: 48px;
+}
+
 .row {
   display: flex;
   align-items: center;
@@ -106,4 +110,14 @@ tfoot :is(th, td) {
   align-items: center;
   justify-content: end;
   gap: 12px;
+}
+
+@media screen and (width < 900px) {
+  table :is(.avatar, .icon-tile) {
+    display: none;
+  }
+
+  table .chips .chip {
+    white-space: normal;
+  }
 }

@@ -1,18 +1,22 @@
 const dialog = document.getElementById("dialog");
 const confirmation = document.getElementById("confirmation");
+const confirmButton = confirmation.querySelector("[value=confirm]");
+const { discardLabel, discardQuestion } = document.body.dataset;
 
 let hasUnsavedInput = false;
 let pendingAction;
 
-function requestConfirmation(question, action) {
+function requestConfirmation({ question, label, isDestructive }, action) {
   document.getElementById("confirmation-question").textContent = question;
+  confirmButton.textContent = label;
+  confirmButton.classList.toggle("danger", isDestructive);
   pendingAction = action;
   confirmation.showModal();
 }
 
 function cancelDialog() {
   if (hasUnsavedInput) {
-    requestConfirmation(document.body.dataset.discardQuestion, () => dialog.close());
+    requestConfirmation({ question: discardQuestion, label: discardLabel, isDestructive: true }, () => dialog.close());
   } else {
     dialog.close();
   }
@@ -21,7 +25,7 @@ function cancelDialog() {
 // The `close` event is asynchronous, so it can arrive after the next question has opened.
 confirmation.addEventListener("submit", ({ submitter }) => {
   confirmation.close();
-  if (submitter.value === "confirm") {
+  if (submitter === confirmButton) {
     pendingAction();
   }
 });
@@ -57,10 +61,14 @@ dialog.addEventListener("keydown", (event) => {
 
 document.addEventListener("office:saved", () => dialog.close());
 
+// The confirm button repeats the name and the tone of the button that triggered the request.
 document.addEventListener("htmx:confirm", (event) => {
-  const { question, issueRequest } = event.detail;
+  const { question, triggeringEvent, issueRequest } = event.detail;
   if (question) {
     event.preventDefault();
-    requestConfirmation(question, () => issueRequest(true));
+    const button = triggeringEvent.submitter ?? event.target;
+    const label = button.ariaLabel ?? button.textContent;
+    const isDestructive = button.matches(".danger, .text-danger");
+    requestConfirmation({ question, label, isDestructive }, () => issueRequest(true));
   }
 });

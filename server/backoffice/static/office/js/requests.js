@@ -1,5 +1,5 @@
 import { fetchCurrentPage, replaceFragment } from "./fragments.js";
-import { showError, showToast } from "./toasts.js";
+import { clearDialogError, showError, showToast } from "./toasts.js";
 
 const STATUS_CONFLICT = 409;
 const STATUS_CONTENT_TOO_LARGE = 413;
@@ -16,6 +16,8 @@ async function refreshPage() {
 document.addEventListener("htmx:configRequest", ({ detail }) => {
   detail.headers["X-CSRFToken"] = csrfToken;
 });
+
+document.addEventListener("htmx:beforeSend", clearDialogError);
 
 document.addEventListener("htmx:sendError", () => showError(networkError));
 

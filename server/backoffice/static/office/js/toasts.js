@@ -16,6 +16,10 @@ export function showToast(message, level = "success") {
   scheduleRemoval(toast);
 }
 
+export function clearDialogError() {
+  document.querySelector(".dialog-error")?.remove();
+}
+
 /** Shows `message` in the open dialog, whose backdrop would cover a toast. */
 export function showError(message) {
   const footer = document.querySelector("#dialog[open] .dialog-footer");
@@ -23,7 +27,7 @@ export function showError(message) {
     showToast(message, "error");
     return;
   }
-  document.querySelector(".dialog-error")?.remove();
+  clearDialogError();
   footer.before(Object.assign(createMessage("dialog-error notice tone-danger", message), { role: "alert" }));
 }
 

@@ -3,6 +3,7 @@
   <span class="account-name"><strong>{{ request.user.full_name }}</strong> <small>{{ request.user.company.name }}</small></span>
 </button>
 <div id="account-menu" class="account-menu" popover>
+  <p class="row-text"><span class="row-title">{{ request.user.full_name }}</span> <small>{{ request.user.company.name }}</small></p>
   {% if request.user.language == "es" %}
     <button type="button" lang="en" hx-post="{% url 'sign_in:language' 'en' %}">{% icon "language" %}English</button>
   {% else %}

@@ -3,7 +3,7 @@
     <p id="confirmation-question" class="confirmation-question"></p>
     <div class="dialog-footer">
       <button class="button" value="">{% translate "Go back" %}</button>
-      <button class="button primary" value="confirm">{% translate "Confirm" %}</button>
+      <button class="button primary" value="confirm"></button>
     </div>
   </form>
 </dialog>

@@ -17,6 +17,7 @@ function updateControls() {
 
   const selectAll = document.getElementById("select-all");
   if (selectAll) {
+    selectAll.disabled = checkboxes.length === 0;
     selectAll.checked = selectedCount > 0 && selectedCount === checkboxes.length;
     selectAll.indeterminate = selectedCount > 0 && !selectAll.checked;
   }

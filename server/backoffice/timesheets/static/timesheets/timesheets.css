@@ -46,6 +46,12 @@
   font-weight: 400;
 }
 
+/* Keeps the digits in line with the rest of the column. */
+.day-hours.chip {
+  margin-right: -6px;
+  padding-inline: 6px;
+}
+
 .day-hours .fa-circle {
   margin-right: 4px;
   color: var(--success);
@@ -76,7 +82,12 @@
   }
 
   :is(.timesheet-grid, .time-card) thead th {
+    vertical-align: bottom;
     white-space: normal;
+  }
+
+  .day-number {
+    display: block;
   }
 }
 
@@ -103,6 +114,14 @@
     gap: 4px;
     padding: 2px 6px;
     font-size: 0.8125rem;
+  }
+
+  /* An icon beside the hours would touch the previous column. */
+  .timesheet-grid .day-hours:has(i) {
+    display: inline-grid;
+    justify-items: center;
+    gap: 2px;
+    padding-top: 4px;
   }
 }
 
@@ -142,8 +161,16 @@
   vertical-align: baseline;
 }
 
+.punch-table thead th {
+  white-space: normal;
+}
+
 .punch-table small {
   display: block;
+}
+
+.table-card:has(> .no-punches) {
+  padding: 12px 16px;
 }
 
 .revision {

@@ -48,7 +48,7 @@
         </span>
       </p>
     {% endif %}
-    {% if form.cleaned_data.project %}
+    {% if form.cleaned_data.project and timesheets %}
       <p class="notice tone-primary">{% icon "circle-info" %}{% translate "These are the people on this project. Their hours and approvals cover every project, because overtime does." %}</p>
     {% endif %}
     {% if page.has_other_pages and status_counts.ready %}

@@ -59,7 +59,7 @@
                       {% if entry.in_at|date:"Y-m-d" != day.date.isoformat %}{{ entry.in_at|weekday_date|capfirst }},{% endif %}
                       {% if entry.voided_at %}<s>{{ entry.in_at|time_range:entry.out_at }}</s>{% else %}{{ entry.in_at|time_range:entry.out_at }}{% endif %}
                     </a>
-                    {% for entry_break in entry.breaks %}<small>{{ entry_break.type|break_label }} {{ entry_break.start|time_range:entry_break.end }}</small>{% endfor %}
+                    {% for entry_break in entry.breaks %}<small>{{ entry_break.type|break_label }} <span class="nowrap">{{ entry_break.start|time_range:entry_break.end }}</span></small>{% endfor %}
                   </span>
                 </td>
                 <td><span class="row-text">{{ entry.project.name }}{% if entry.cost_code %}<small>{{ entry.cost_code.code }} {{ entry.cost_code.name }}</small>{% endif %}</span></td>
@@ -68,7 +68,8 @@
               </tr>
             {% empty %}
               <tr>
-                <th class="muted nowrap" scope="row" colspan="4">{{ day.date|weekday_date|capfirst }}</th>
+                <th class="muted nowrap" scope="row">{{ day.date|weekday_date|capfirst }}</th>
+                <td colspan="3"></td>
                 {% pay_class_cells day is_decimal=True has_double_time=has_double_time %}
               </tr>
             {% endfor %}

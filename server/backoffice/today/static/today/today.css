@@ -35,8 +35,20 @@
   grid-column: 1 / -1;
 }
 
-.chart-card:empty {
+.chart-card:has(.chart-skeleton) {
+  display: grid;
   height: 370px;
+}
+
+.chart-skeleton {
+  border-radius: var(--radius-small);
+  background: var(--background);
+}
+
+/* A response replaces both elements, so they outlast only a request that failed. */
+.chart-card.htmx-request .chart-error,
+.chart-card:not(.htmx-request) .chart-skeleton {
+  display: none;
 }
 
 .setup-checklist {

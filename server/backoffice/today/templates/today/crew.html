@@ -32,7 +32,7 @@
                   {% elif member.state == "other_project" %}{% chip _("On another project") %}
                   {% else %}{% chip _("Not in") %}{% endif %}
                 </td>
-                <td>{% if member.entries %}{{ member.first_entry.in_at|time_range:member.last_entry.out_at }}{% else %}–{% endif %}</td>
+                <td class="nowrap">{% if member.entries %}{{ member.first_entry.in_at|time_range:member.last_entry.out_at }}{% else %}–{% endif %}</td>
                 <td>
                   <div class="chips">
                     {% if member.help_request %}{% chip _("Request for help") "danger" %}{% endif %}

@@ -38,7 +38,14 @@
       {% include "today/parts/attendance.html" %}
       <section>
         <div class="section-header"><h2>{% translate "Hours by week" %}</h2></div>
-        <div class="card chart-card" hx-get="{% url 'today:week_chart' %}" hx-trigger="load, every 10m"></div>
+        <div class="card chart-card" hx-get="{% url 'today:week_chart' %}" hx-trigger="load, every 10m">
+          <div class="chart-skeleton"></div>
+          <div class="empty-state chart-error">
+            {% icon_tile "triangle-exclamation" "danger" %}
+            <p class="empty-state-title">{% translate "The chart did not load" %}</p>
+            <button class="button" hx-get="{% url 'today:week_chart' %}" hx-target=".chart-card" hx-indicator=".chart-card">{% translate "Try again" %}</button>
+          </div>
+        </div>
       </section>
     </div>
   </div>

@@ -25,7 +25,7 @@
               </th>
               <td>
                 <span class="row-text">
-                  {{ export.period_start|month_day }} – {{ export.period_end|full_date }}
+                  <span>{{ export.period_start|month_day }} – <span class="nowrap">{{ export.period_end|full_date }}</span></span>
                   {% if export.held_worker_count %}
                     <small>{% blocktranslate count count=export.held_worker_count %}{{ count }} person held back for a later file{% plural %}{{ count }} people held back for a later file{% endblocktranslate %}</small>
                   {% endif %}

@@ -4,13 +4,19 @@
 {% if failed_count %}
   <p class="notice tone-danger">
     {% icon "circle-exclamation" %}
-    <a href="{% url 'payroll:files' %}">{% blocktranslate count count=failed_count %}{{ count }} earlier export has not reached payroll.{% plural %}{{ count }} earlier exports have not reached payroll.{% endblocktranslate %}</a>
+    <span>
+      {% blocktranslate count count=failed_count %}{{ count }} earlier export has not reached payroll.{% plural %}{{ count }} earlier exports have not reached payroll.{% endblocktranslate %}
+      <a href="{% url 'payroll:files' %}">{% translate "Show files" %}</a>
+    </span>
   </p>
 {% endif %}
 {% if unentered_count %}
   <p class="notice tone-danger">
     {% icon "pen" %}
-    <a href="{% url 'payroll:manual_adjustments' %}">{% blocktranslate count count=unentered_count %}Someone is overpaid until you enter {{ count }} earlier adjustment by hand.{% plural %}People are overpaid until you enter {{ count }} earlier adjustments by hand.{% endblocktranslate %}</a>
+    <span>
+      {% blocktranslate count count=unentered_count %}Someone is overpaid until you enter {{ count }} earlier adjustment by hand.{% plural %}People are overpaid until you enter {{ count }} earlier adjustments by hand.{% endblocktranslate %}
+      <a href="{% url 'payroll:manual_adjustments' %}">{% translate "Show adjustments" %}</a>
+    </span>
   </p>
 {% endif %}
 {% if undecided.rejected_punch_count or undecided.correction_request_count %}

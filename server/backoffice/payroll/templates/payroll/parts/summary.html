@@ -1,9 +1,10 @@
 {% with hours=preview.total_hours %}
   <div class="stat-tiles">
-    {% stat_tile preview.workers|length|floatformat:"g" _("People to pay") %}
+    {% blocktranslate count count=preview.workers|length asvar people_label %}Person to pay{% plural %}People to pay{% endblocktranslate %}
+    {% stat_tile preview.workers|length|floatformat:"g" people_label %}
     {% stat_tile hours.0|floatformat:"2g" _("Regular hours") %}
     {% stat_tile hours.1|floatformat:"2g" _("Overtime hours") %}
-    {% stat_tile hours.2|floatformat:"2g" _("Double time hours") %}
+    {% stat_tile hours.2|floatformat:"2g" _("Double-time hours") %}
   </div>
 {% endwith %}
 

@@ -4,7 +4,7 @@
       <tr>
         <th class="selection screen-only"><input id="select-all" type="checkbox" aria-label="{% translate 'Select everyone on this page' %}"></th>
         <th>{% translate "Person" %}</th>
-        {% for day in timesheets.0.days %}<th class="numeric{% if day.date == today %} today{% endif %}">{{ day.date|date:"D j"|capfirst }}</th>{% endfor %}
+        {% for day in timesheets.0.days %}<th class="numeric{% if day.date == today %} today{% endif %}">{{ day.date|date:"D"|capfirst }} <span class="day-number">{{ day.date.day }}</span></th>{% endfor %}
         <th class="numeric">{% translate "Regular" context "pay class" %}</th>
         <th class="numeric">{% translate "Overtime" context "pay class" %}</th>
         {% if has_double_time %}<th class="numeric">{% translate "Double" context "pay class" %}</th>{% endif %}
@@ -49,7 +49,9 @@
       <tr>
         <td class="screen-only"></td>
         <th scope="row">{% if page.has_other_pages %}{% translate "This page" %}{% else %}{% translate "Total" %}{% endif %}</th>
-        {% for day in day_totals %}<td class="numeric">{% if day.worked_minutes %}{{ day.worked_minutes|hours }}{% else %}–{% endif %}</td>{% endfor %}
+        {% for day in day_totals %}
+          {% if day.worked_minutes %}<td class="numeric">{{ day.worked_minutes|hours }}</td>{% else %}<td class="numeric muted">–</td>{% endif %}
+        {% endfor %}
         {% pay_class_cells totals is_decimal=True has_double_time=has_double_time %}
         <td></td>
         <td class="wide-screen-only"></td>

@@ -1,8 +1,8 @@
 {% extends "office/public.html" %}
 
-{% block title %}{% translate "That did not work" %}{% endblock %}
+{% block title %}{{ title }}{% endblock %}
 
 {% block content %}
-  <p class="muted">{% translate "Hourbeam had a problem. Try again in a minute." %}</p>
+  <p class="muted">{{ message }}</p>
   <a class="button primary large" href="{% url 'today:index' %}">{% translate "Go to Today" %}</a>
 {% endblock %}
