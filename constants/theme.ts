@@ -62,7 +62,7 @@ export const theme = {
   typography,
   /** iOS offers more than 300%, at which one word would not fit a row. */
   maxFontScale: 2,
-  /** For headers and segments, which stay above the scrolling content and must leave room for it. */
+  /** For headers, segments and filter chips, which stay above the scrolling content and must leave room for it. */
   maxPinnedFontScale: 1.5,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24, round: 999 },

@@ -11,17 +11,9 @@ type ChoiceButtonProps = {
   onPress: () => void;
   style: StyleProp<ViewStyle>;
   highlightStyle?: StyleProp<ViewStyle>;
-  maxFontScale?: number;
 };
 
-export function ChoiceButton({
-  label,
-  isSelected,
-  onPress,
-  style,
-  highlightStyle,
-  maxFontScale = theme.maxFontScale,
-}: ChoiceButtonProps) {
+export function ChoiceButton({ label, isSelected, onPress, style, highlightStyle }: ChoiceButtonProps) {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.button, style]}>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />}
@@ -29,7 +21,7 @@ export function ChoiceButton({
         variant="bodyMedium"
         color={isSelected ? "surface" : "text"}
         align="center"
-        maxFontSizeMultiplier={maxFontScale}
+        maxFontSizeMultiplier={theme.maxPinnedFontScale}
       >
         {label}
       </Text>

@@ -19,7 +19,6 @@ export function SegmentedControl<Value extends OptionValue>({ options, value, on
           key={option.value}
           style={[styles.segment, { flexBasis: hasEqualWidths ? 0 : "auto" }]}
           highlightStyle={styles.highlight}
-          maxFontScale={theme.maxPinnedFontScale}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
