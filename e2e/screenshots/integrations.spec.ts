@@ -1,3 +1,5 @@
+import { createExport } from "@/dev/server/exports";
+
 import { API_URL } from "../support";
 import { expect, test } from "../support/screenshots";
 
@@ -14,6 +16,18 @@ test("status list", async ({ openDemoApp, saveScreenshot, t }) => {
   await device.setConnected(false);
   await page.getByRole("button", { name: t("integrations.targets.pm") }).click();
   await saveScreenshot(page, "retry-offline");
+});
+
+test("queued and incomplete exports", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("admin", "/more");
+  const results = [
+    createExport({ target: "accounting", format: "quickbooks_online" }),
+    createExport({ format: "adp", status: "sent", heldWorkerCount: 2, manualAdjustmentCount: 1 }),
+  ];
+  await page.route(`${API_URL}/exports`, (route) => route.fulfill({ json: { results, nextCursor: null } }));
+  await page.getByRole("button", { name: t("integrations.title") }).click();
+  await expect(page.getByText(t("integrations.statuses.queued"))).toBeVisible();
+  await saveScreenshot(page, "list-incomplete");
 });
 
 test("status list without data", async ({ openDemoApp, saveScreenshot, t }) => {
