@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
@@ -8,6 +8,8 @@ import { Notice, type NoticeProps } from "./Notice";
 
 const DURATION_MS = 3000;
 const PRESSABLE_DURATION_MS = 6000;
+/** Clears a screen header with a two-line subtitle, so a toast covers neither that nor the back button. */
+const HEADER_CLEARANCE = 72;
 
 const toastConfig = { notice: renderToast };
 
@@ -22,8 +24,8 @@ export function showNoticeToast(notice: NoticeProps): void {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // The offset clears the screen header, so a toast never covers the back button.
-  return <Toast type="notice" config={toastConfig} topOffset={insets.top + theme.heights.button} />;
+  const headerScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), theme.maxPinnedFontScale);
+  return <Toast type="notice" config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE * headerScale} />;
 }
 
 function renderToast({ isVisible, hide, props: { onPress, ...noticeProps } }: ToastConfigParams<NoticeProps>) {
