@@ -75,7 +75,7 @@ test("crew mode records the meal of a worker with no phone, with no network", as
   await punchWorker(page, "Ana Reyes", "in");
 
   await page.getByRole("radio", { name: "Break", exact: true }).click();
-  await page.getByRole("button", { name: "Ana Reyes Start" }).click();
+  await page.getByRole("button", { name: "Ana Reyes Meal" }).click();
   await page.getByRole("radio", { name: "End break" }).click();
   await page.getByRole("button", { name: "Ana Reyes End" }).click();
   await expect(page.getByText("Ana Reyes is back")).toBeVisible();

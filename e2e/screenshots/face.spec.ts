@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { API_URL } from "../support";
 import { clickButton } from "../support/forms";
 import { test as baseTest, expect } from "../support/screenshots";
 
@@ -13,14 +14,16 @@ const test = baseTest.extend<{ saveWhenVisible: (page: Page, text: string, name:
 });
 
 test("enrollment and settings", async ({ company, language, openApp, saveWhenVisible, t }) => {
-  const worker = await company.createUser();
-  await worker.api.PATCH("/me", { body: { language } });
-  const { page, device } = await openApp(worker, "/face");
+  const worker = await company.createUser({ language });
+  await company.createProject({ assignedUserIds: [worker.id] });
+  const { page, device, launchAt } = await openApp(worker, "/face");
   await saveWhenVisible(page, t("face.settings.notEnrolled"), "settings-not-enrolled");
 
   await device.setFaceCondition("no_head_turn");
   await clickButton(page, t("face.settings.enroll"));
   await saveWhenVisible(page, t("face.consent.heading"), "consent");
+  await page.getByText(t("face.consent.choice.text")).last().scrollIntoViewIfNeeded();
+  await saveWhenVisible(page, t("face.consent.agree"), "consent-end");
   await clickButton(page, t("face.consent.agree"));
   await saveWhenVisible(page, t("face.capture.hints.turn_left"), "selfie");
 
@@ -47,11 +50,31 @@ test("enrollment and settings", async ({ company, language, openApp, saveWhenVis
   await saveWhenVisible(page, t("face.settings.withdrawTitle"), "withdraw");
   await clickButton(page, t("face.settings.withdrawConfirm"));
   await saveWhenVisible(page, t("face.enrollment.resetRequiredTitle"), "settings-withdrawn");
+  await launchAt("/");
+  await clickButton(page, t("clock.clockIn"));
+  await saveWhenVisible(page, t("clock.refusals.reset_required.title"), "punch-after-withdrawal");
+});
+
+test("enrollment on an admin's phone", async ({ openDemoApp, saveWhenVisible, t }) => {
+  const { page, device } = await openDemoApp("admin", "/people");
+  await page.getByRole("searchbox").fill("Eli");
+  await page.getByRole("button", { name: "Eli Brandt" }).click();
+  await page.getByRole("button", { name: t("people.face.enroll") }).click();
+  await saveWhenVisible(page, t("face.consent.heading"), "consent-for-worker");
+  await device.setConnected(false);
+  await saveWhenVisible(page, t("face.consent.offline"), "consent-offline");
+  await device.setConnected(true);
+
+  const { promise: release, resolve: releaseRequest } = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/users/*/face-profile`, (route) => release.then(() => route.continue()));
+  await clickButton(page, t("face.consent.agree"));
+  await saveWhenVisible(page, t("face.enrollment.saving"), "saving");
+  releaseRequest();
+  await saveWhenVisible(page, t("face.enrollment.savedTitle"), "saved-for-worker");
 });
 
 test("face check", async ({ company, language, openApp, saveWhenVisible, t }) => {
-  const worker = await company.createUser({ face: "collins" });
-  await worker.api.PATCH("/me", { body: { language } });
+  const worker = await company.createUser({ face: "collins", language });
   await company.createProject({ assignedUserIds: [worker.id] });
   const { page, device } = await openApp(worker);
 
@@ -87,4 +110,6 @@ test("face check", async ({ company, language, openApp, saveWhenVisible, t }) =>
   await clickButton(page, t("common.retry"));
   await clickButton(page, t("common.retry"));
   await saveWhenVisible(page, t("face.check.blockedMessage", { count: 10, attemptCount: 3 }), "blocked");
+  await clickButton(page, t("common.close"));
+  await saveWhenVisible(page, t("clock.faceBlocked", { count: 10 }), "blocked-notice");
 });

@@ -108,7 +108,9 @@ export function QueueRecordRow({ record, projectName }: QueueRecordRowProps) {
           <Text variant="caption" color="textSecondary">
             {status === "dismissed" ? t("sync.dismissalReason", { reason: dismissalReason }) : t("sync.reviewHint")}
           </Text>
-          {status === "dismissed" && <Button variant="secondary" label={t("sync.remove")} onPress={removeRecord} />}
+          {status === "dismissed" && (
+            <Button variant="secondary" size="compact" label={t("sync.remove")} onPress={removeRecord} />
+          )}
         </View>
       )}
     </>
