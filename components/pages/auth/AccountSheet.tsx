@@ -4,6 +4,8 @@ import { ListCard, ListRow, ModalSheet, type SheetVisibilityProps } from "@/comp
 import { useAppDispatch } from "@/services/redux/hooks";
 import { signOut, useCurrentUser } from "@/services/session";
 
+import { EmailAddress } from "./EmailAddress";
+
 type AccountSheetProps = SheetVisibilityProps & {
   onDeletePress: () => void;
 };
@@ -20,7 +22,8 @@ export function AccountSheet({ isVisible, onClose, onDeletePress }: AccountSheet
   }
 
   return (
-    <ModalSheet isVisible={isVisible} onClose={onClose} title={t("auth.account")} message={email ?? undefined}>
+    <ModalSheet isVisible={isVisible} onClose={onClose} title={t("auth.account")}>
+      {email !== null && <EmailAddress email={email} />}
       <ListCard>
         <ListRow icon="right-from-bracket" title={t("auth.signOut.action")} onPress={() => dispatch(signOut())} />
         <ListRow icon="trash" tone="danger" title={t("more.deleteAccount.title")} onPress={handleDeletePress} />

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInputProps } from "react-native";
+import { StyleSheet, type TextInputProps, View } from "react-native";
 import { z } from "zod";
 
 import { Button, Notice, Text, TextField, useFormSubmission } from "@/components/common";
@@ -12,10 +12,16 @@ import { useLanguage } from "@/services/i18n";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { signIn } from "@/services/session";
 
+import { EmailAddress } from "./EmailAddress";
+
+/** At a larger scale, the input cannot show a whole office code. */
+const MAX_CODE_FONT_SCALE = 1.3;
+
 type CodeFormProps = {
   title: string;
   instructions: string;
   label: string;
+  hint: string;
   /** Matches a complete code without spaces or hyphens. */
   pattern: RegExp;
   patternError: string;
@@ -28,6 +34,7 @@ export function CodeForm({
   title,
   instructions,
   label,
+  hint,
   pattern,
   patternError,
   inputProps,
@@ -58,15 +65,20 @@ export function CodeForm({
       footer={<Button label={t("auth.signIn.submit")} isLoading={isSubmitting} onPress={submitForm} />}
       isFooterTransparent
     >
-      <Text color="textSecondary" align="center" style={styles.instructions}>
-        {instructions}
-      </Text>
+      <View style={styles.instructions}>
+        <Text color="textSecondary" align="center">
+          {instructions}
+        </Text>
+        {email !== undefined && <EmailAddress email={email} />}
+      </View>
       <TextField
         control={form.control}
         name="code"
         label={label}
+        hint={hint}
         autoFocus
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={styles.code}
         onChangeText={submitWhenComplete}
         onSubmitEditing={submitForm}
@@ -83,7 +95,7 @@ function removeSeparators(code: string): string {
 }
 
 const styles = StyleSheet.create({
-  instructions: { padding: theme.spacing.md },
+  instructions: { gap: theme.spacing.xs, paddingVertical: theme.spacing.md },
   code: {
     fontFamily: theme.fonts.medium,
     fontSize: theme.typography.title.fontSize,

@@ -17,8 +17,9 @@ export function EmailCodeForm({ email }: EmailCodeFormProps) {
       // A new code resets the input, its error and the resend delay.
       key={resendCount}
       title={t("auth.emailCode.title")}
-      instructions={t("auth.emailCode.instructions", { email })}
+      instructions={t("auth.emailCode.instructions")}
       label={t("auth.emailCode.label")}
+      hint={t("auth.emailCode.hint")}
       pattern={/^\d{6}$/}
       patternError={t("auth.emailCode.incomplete")}
       inputProps={{ inputMode: "numeric", autoComplete: "one-time-code" }}

@@ -13,7 +13,7 @@ type InviteRequiredProps = {
 
 export function InviteRequired({ headerAction }: InviteRequiredProps) {
   const { t } = useTranslation();
-  const email = useCurrentUser().email ?? "";
+  const { email } = useCurrentUser();
   const { checkForInvite, isChecking } = useInviteCheck();
 
   const footer = (
@@ -24,12 +24,14 @@ export function InviteRequired({ headerAction }: InviteRequiredProps) {
   );
 
   return (
-    <ScreenContainer title={t("common.appName")} headerAction={headerAction} footer={footer} isFooterTransparent>
-      <EmptyState
-        icon="envelope-open-text"
-        title={t("auth.invite.title")}
-        message={t("auth.invite.message", { email })}
-      />
+    <ScreenContainer
+      title={t("common.appName")}
+      subtitle={email ?? undefined}
+      headerAction={headerAction}
+      footer={footer}
+      isFooterTransparent
+    >
+      <EmptyState icon="envelope-open-text" title={t("auth.invite.title")} message={t("auth.invite.message")} />
     </ScreenContainer>
   );
 }

@@ -10,6 +10,7 @@ export function OfficeCodeForm() {
       title={t("auth.officeCode.title")}
       instructions={t("auth.officeCode.instructions")}
       label={t("auth.officeCode.label")}
+      hint={t("auth.officeCode.hint")}
       pattern={/^[a-z\d]{10}$/i}
       patternError={t("auth.officeCode.incomplete")}
       inputProps={{ autoCapitalize: "characters", autoComplete: "off" }}

@@ -76,5 +76,5 @@ export function SignInForm({ notice, onCodeSent, onOfficeCodePress }: SignInForm
 const styles = StyleSheet.create({
   languageSwitch: { alignSelf: "flex-end", marginTop: theme.spacing.xs },
   brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: theme.spacing.xs },
-  fields: { flexGrow: 2, gap: theme.spacing.md },
+  fields: { flexGrow: 2, gap: theme.spacing.md, paddingTop: theme.spacing.xs },
 });
