@@ -34,7 +34,7 @@ export function CategoryField<Values extends FieldValues, Output>({
               onPress={() => onChange(category)}
               style={[styles.choice, isSelected ? styles.selectedChoice : fillStyle]}
             >
-              <Icon name={icon} size={16} color={isSelected ? "surface" : tone} />
+              <Icon allowFontScaling name={icon} size={16} color={isSelected ? "surface" : tone} />
               <Text variant="bodyMedium" color={isSelected ? "surface" : "text"}>
                 {t(`photos.categories.${category}`)}
               </Text>

@@ -76,7 +76,7 @@ export function PhotoGrid({ filter, emptyState, selection }: PhotoGridProps) {
   function renderEmptyState() {
     if (hasFailed) {
       return (
-        <View style={styles.errorState}>
+        <View style={styles.emptyState}>
           <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />
         </View>
       );
@@ -129,7 +129,5 @@ const styles = StyleSheet.create({
   // Cancels the screen margin so that the scroll indicator is at the screen's edge.
   list: { flex: 1, marginHorizontal: -theme.spacing.lg },
   heading: { padding: theme.spacing.xs, paddingBottom: 0 },
-  emptyState: { paddingTop: "10%" },
-  // Keeps Retry above the floating buttons on a small phone.
-  errorState: { marginTop: -theme.spacing.xl, paddingHorizontal: theme.spacing.xs },
+  emptyState: { paddingTop: "10%", paddingHorizontal: theme.spacing.xs },
 });

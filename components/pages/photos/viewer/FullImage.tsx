@@ -3,13 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/common";
 import { theme } from "@/constants/theme";
-import { getErrorMessage } from "@/services/i18n";
+import { isConnectionError } from "@/services/api/errors";
 
 import { JpegImage } from "../images/JpegImage";
 import { getDisplayFile, getOriginalFile, getThumbnailFile } from "../images/photoFiles";
 import { useImageQuery } from "../images/useImageQuery";
 import type { LocalPhoto } from "../localPhotos";
 import { PhotoSpinner } from "../PhotoSpinner";
+import { MissingImage } from "./MissingImage";
 
 type FullImageProps = { photo: LocalPhoto; prefersOriginal: boolean };
 
@@ -23,6 +24,9 @@ export function FullImage({ photo, prefersOriginal }: FullImageProps) {
   const thumbnailQuery = useImageQuery(hasAnnotation && prefersOriginal ? null : getThumbnailFile(photo));
   const label = t(hasAnnotation && !prefersOriginal ? "photos.viewer.annotated" : "photos.viewer.original");
 
+  if (photo.originalUri === null) {
+    return <MissingImage photo={photo} />;
+  }
   return (
     <View style={styles.container}>
       {thumbnailQuery.currentData !== undefined && (
@@ -34,18 +38,8 @@ export function FullImage({ photo, prefersOriginal }: FullImageProps) {
         <Notice
           tone="neutral"
           actionIcon="rotate-right"
-          title={t("photos.viewer.loadFailed")}
-          message={getErrorMessage(error)}
+          message={t(isConnectionError(error) ? "common.noConnection" : "photos.viewer.loadFailed")}
           onPress={refetch}
-        />
-      )}
-      {photo.originalUri === null && (
-        <Notice
-          tone="warning"
-          icon={photo.isDiscarded ? "trash" : "cloud-arrow-up"}
-          message={t(photo.isDiscarded ? "photos.viewer.discarded" : "photos.viewer.notUploaded", {
-            name: photo.userName,
-          })}
         />
       )}
     </View>
@@ -53,5 +47,5 @@ export function FullImage({ photo, prefersOriginal }: FullImageProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, padding: theme.spacing.lg },
+  container: { flex: 1, paddingHorizontal: theme.spacing.lg },
 });

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-import { Button, ButtonRow } from "@/components/common";
+import { Button } from "@/components/common";
+import { theme } from "@/constants/theme";
 import { hasRole } from "@/services/roles";
 import { useCurrentUser } from "@/services/session";
 
@@ -40,17 +42,30 @@ export function PhotoActions({ photo, onShare }: PhotoActionsProps) {
   }
   return (
     <>
-      <ButtonRow>
-        <Button variant="secondary" label={t("common.edit")} onPress={() => setIsEditing(true)} />
+      <View style={styles.row}>
+        <Button
+          variant="secondary"
+          label={t("common.edit")}
+          disabled={photo.isDiscarded}
+          onPress={() => setIsEditing(true)}
+          style={styles.button}
+        />
         <Button
           variant="onDark"
           icon="pen"
           label={t("photos.annotation.title")}
           disabled={!hasImage}
           onPress={() => navigation.navigate("AnnotatePhoto", { photoId: photo.id })}
+          style={styles.button}
         />
-      </ButtonRow>
+      </View>
       {isEditing && <PhotoDetailsSheet photo={photo} onClose={() => setIsEditing(false)} />}
     </>
   );
 }
+
+// ButtonRow would stack these short labels at a large text size, and take the height from the image.
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.md },
+  button: { flexGrow: 1 },
+});

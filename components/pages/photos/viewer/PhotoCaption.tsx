@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -30,7 +30,7 @@ export function PhotoCaption({ photo }: PhotoCaptionProps) {
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <View style={styles.content}>
       <View style={styles.row}>
         <Text variant="bodyBold" color="surface" style={styles.name}>
           {photo.userName}
@@ -40,7 +40,7 @@ export function PhotoCaption({ photo }: PhotoCaptionProps) {
       {photo.note !== "" && <Text color="surface">{photo.note}</Text>}
       <CaptionRow icon="clock" text={photo.isImported ? t("photos.viewer.importedAt", { time }) : time} />
       <CaptionRow icon="location-dot" text={describePosition(photo)} />
-    </ScrollView>
+    </View>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SegmentedControl } from "@/components/common";
 import { ScreenContainer, showErrorToast } from "@/components/layout";
+import { theme } from "@/constants/theme";
 import { isAccessDenied } from "@/services/api/errors";
 import { useAppDispatch } from "@/services/redux/hooks";
 import { useCompany } from "@/services/session";
@@ -59,15 +60,10 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
       }}
       footer={<PhotoActions photo={photo} onShare={sharePhoto} />}
     >
-      <View style={styles.stage}>
-        <PhotoPager
-          photoIds={photoIds}
-          index={index}
-          prefersOriginal={variant === "original"}
-          onIndexChange={setIndex}
-        />
-        {photo.annotatedUri !== null && (
-          <View style={styles.variants}>
+      <PhotoPager photoIds={photoIds} index={index} prefersOriginal={variant === "original"} onIndexChange={setIndex} />
+      <View style={styles.details}>
+        <ScrollView key={photo.id} indicatorStyle="white" contentContainerStyle={styles.detailsContent}>
+          {photo.annotatedUri !== null && (
             <SegmentedControl
               options={(["annotated", "original"] as const).map((value) => ({
                 value,
@@ -76,19 +72,16 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
               value={variant}
               onChange={setVariant}
             />
-          </View>
-        )}
-      </View>
-      <View style={styles.caption}>
-        <PhotoCaption key={photo.id} photo={photo} />
+          )}
+          <PhotoCaption photo={photo} />
+        </ScrollView>
       </View>
     </ScreenContainer>
   );
 }
 
-// Nothing changes the pager's height, so that a swipe does not resize the image.
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
-  variants: { position: "absolute", bottom: 0, width: "85%", alignSelf: "center" },
-  caption: { height: 144 },
+  // The height is independent of the content, so that a swipe does not resize the image.
+  details: { height: "34%" },
+  detailsContent: { gap: theme.spacing.md },
 });
