@@ -19,7 +19,7 @@ test("an admin creates a project at their position with a crew", async ({ compan
 
   await page.getByRole("button", { name: "Save project" }).click();
 
-  await expect(page.getByText("ELM · 2 people · 7:00 AM")).toBeVisible();
+  await expect(page.getByText("ELM · 2 people · Starts 7:00 AM")).toBeVisible();
   const { results } = await getData(worker.api.GET("/projects"));
   expect(results).toMatchObject([{ name: "Elm Clinic", siteLat: 30.2672, siteLng: -97.7431, radiusM: 200 }]);
 });

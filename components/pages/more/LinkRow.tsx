@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import { type IconName, ListRow, showToast } from "@/components/common";
+import { Icon, type IconName, ListRow, showToast } from "@/components/common";
 
 type LinkRowProps = {
   url: string;
@@ -17,5 +17,14 @@ export function LinkRow({ url, ...rowProps }: LinkRowProps) {
     Linking.openURL(url).catch(() => showToast(t("more.openFailed", { url }), "error"));
   }
 
-  return <ListRow role="link" {...rowProps} onPress={openBrowser} />;
+  return (
+    <ListRow
+      role="link"
+      {...rowProps}
+      trailing={<Icon name="arrow-up-right-from-square" size={16} color="link" />}
+      isTrailingStacked={false}
+      chevron="none"
+      onPress={openBrowser}
+    />
+  );
 }

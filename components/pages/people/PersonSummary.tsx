@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar, DetailRow, ListCard, ListRow } from "@/components/common";
 import { useActiveProjects } from "@/services/useProjects";
+import { joinLabels } from "@/utils/labels";
 
 import { LastSyncRow } from "./LastSyncRow";
 import type { User } from "./services/api";
@@ -25,7 +26,7 @@ export function PersonSummary({ user }: PersonSummaryProps) {
       {OPTIONAL_FIELD_NAMES.map((name) =>
         user[name] ? <DetailRow key={name} label={t(`people.fields.${name}`)} value={user[name]} /> : null,
       )}
-      <DetailRow label={t("people.fields.projects")} value={projectNames.join(", ") || t("people.none")} />
+      <DetailRow label={t("people.fields.projects")} value={joinLabels(...projectNames) || t("people.none")} />
       <LastSyncRow lastSyncAt={user.lastSyncAt} />
     </ListCard>
   );

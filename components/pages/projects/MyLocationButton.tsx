@@ -47,7 +47,12 @@ export function MyLocationButton({ onLocate }: MyLocationButtonProps) {
       />
       {failure && <Notice tone="warning" message={t(`projects.locationFailures.${failure}`)} />}
       {failure === "permission" && (
-        <Button variant="link" label={t("common.permission.settings")} onPress={() => system.openSettings()} />
+        <Button
+          variant="link"
+          icon="gear"
+          label={t("common.permission.settings")}
+          onPress={() => system.openSettings()}
+        />
       )}
     </>
   );

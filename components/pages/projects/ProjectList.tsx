@@ -31,7 +31,7 @@ export function ProjectList() {
         subtitle={joinLabels(
           code,
           t("projects.crewCount", { count: assignedUserIds.length }),
-          formatTimeOfDay(shiftStart),
+          t("projects.startsAt", { time: formatTimeOfDay(shiftStart) }),
         )}
         onPress={() => navigation.navigate("ProjectEditor", { projectId: id })}
       />
