@@ -1,7 +1,7 @@
 import { API_URL } from "../support";
 import { expect, test } from "../support/screenshots";
 
-for (const role of ["worker", "admin"] as const) {
+for (const role of ["worker", "foreman", "pm"] as const) {
   test(`menu of the ${role}`, async ({ openDemoApp, saveScreenshot, t }) => {
     const { page } = await openDemoApp(role);
     await page.getByRole("tab", { name: t("more.title") }).click();
@@ -9,10 +9,25 @@ for (const role of ["worker", "admin"] as const) {
   });
 }
 
+test("menu of the admin", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("admin");
+  await page.getByRole("tab", { name: t("more.title") }).click();
+  await saveScreenshot(page, "menu-admin");
+  const signOutRow = page.getByRole("button", { name: t("auth.signOut.action") });
+  await signOutRow.scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "menu-admin-end");
+  await signOutRow.click();
+  await saveScreenshot(page, "sign-out");
+});
+
 test("profile", async ({ openDemoApp, saveScreenshot, t }) => {
-  const { page } = await openDemoApp("worker", "/profile");
+  const { page } = await openDemoApp("worker");
+  await page.getByRole("tab", { name: t("more.title") }).click();
+  await page.getByRole("button", { name: "Ana Reyes" }).click();
   await page.getByLabel(t("more.profile.phone")).fill("303 555 0142");
   await saveScreenshot(page, "profile");
+  await page.getByRole("button", { name: t("more.deleteAccount.title") }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "profile-end");
   await page.getByRole("button", { name: t("more.profile.language") }).click();
   await saveScreenshot(page, "language");
   await page.getByRole("radio", { checked: true }).click();
@@ -22,12 +37,6 @@ test("profile", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("button", { name: t("common.save") }).click();
   await expect(page.getByText(t("more.profile.saved"))).toBeVisible();
   await saveScreenshot(page, "profile-saved");
-});
-
-test("sign out", async ({ openDemoApp, saveScreenshot, t }) => {
-  const { page } = await openDemoApp("worker", "/more");
-  await page.getByRole("button", { name: t("auth.signOut.action") }).click();
-  await saveScreenshot(page, "sign-out");
 });
 
 test("pending items", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -47,6 +56,11 @@ test("delete account", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page } = await openDemoApp("admin", "/delete-account");
   await expect(page.getByText(t("more.deleteAccount.removed"))).toBeVisible();
   await saveScreenshot(page, "delete-account");
+  await page.getByText(t("more.deleteAccount.projectRecordsDetail")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "delete-account-end");
   await page.getByRole("button", { name: t("more.deleteAccount.action") }).click();
   await saveScreenshot(page, "delete-account-confirmation");
+  await page.getByRole("button", { name: t("more.deleteAccount.confirm") }).click();
+  await expect(page.getByText(t("errors.last_admin"))).toBeVisible();
+  await saveScreenshot(page, "delete-account-last-admin");
 });

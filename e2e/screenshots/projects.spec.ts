@@ -1,3 +1,4 @@
+import { clickButton } from "../support/forms";
 import { expect, test } from "../support/screenshots";
 
 test("first project", async ({ company, openApp, saveScreenshot, t }) => {
@@ -12,9 +13,23 @@ test("first project", async ({ company, openApp, saveScreenshot, t }) => {
   await page.getByRole("button", { name: t("projects.save") }).click();
   await saveScreenshot(page, "invalid");
 
-  await page.getByRole("button", { name: t("projects.site.useMyLocation") }).click();
+  await clickButton(page, t("projects.site.useMyLocation"));
   await page.getByLabel(t("projects.site.radius")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "location-denied");
+
+  await device.setLocationPermission("granted");
+  await device.setLocationServiceEnabled(false);
+  await clickButton(page, t("projects.site.useMyLocation"));
+  await page.getByText(t("projects.locationFailures.serviceDisabled")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "location-disabled");
+
+  await device.setLocationServiceEnabled(true);
+  await clickButton(page, t("projects.site.useMyLocation"));
+  await page.getByLabel(t("projects.name")).fill("Mesa Clinic");
+  await page.getByLabel(t("projects.code")).fill("2417");
+  await clickButton(page, t("projects.save"));
+  await expect(page.getByText(t("projects.sections.active"))).toBeVisible();
+  await saveScreenshot(page, "saved");
 });
 
 test("project editor", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -33,16 +48,37 @@ test("project editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByText(t("projects.schedule.noWorkDatesHint")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "schedule");
 
+  await page.getByRole("button", { name: `${t("projects.schedule.workdays")}:` }).click();
+  await saveScreenshot(page, "workdays");
+  await clickButton(page, t("common.done"));
+
+  await page.getByRole("button", { name: t("projects.close.action") }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "billing");
+
   await page.getByRole("button", { name: t("projects.close.action") }).click();
   await saveScreenshot(page, "close");
 
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t("projects.close.action") })
-    .click();
+  await clickButton(page, t("projects.close.action"));
   await page.getByText(t("projects.closedNotice")).scrollIntoViewIfNeeded();
+  await expect(page.getByText(t("projects.close.done"))).toBeHidden();
   await saveScreenshot(page, "closed");
 
-  await page.getByRole("button", { name: t("projects.schedule.addDate") }).click();
-  await saveScreenshot(page, "no-work-date", { isAudited: false });
+  await clickButton(page, t("projects.reopen.action"));
+  await saveScreenshot(page, "reopen");
+  await clickButton(page, t("common.cancel"));
+
+  await clickButton(page, t("common.back"));
+  await page.getByRole("heading", { name: t("projects.sections.closed") }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "list-closed");
+});
+
+test("project manager", async ({ company, language, openApp, saveScreenshot, t }) => {
+  const { page } = await openApp(await company.createUser({ role: "pm", language }), "/projects");
+  await expect(page.getByText(t("projects.empty.askAdmin"))).toBeVisible();
+  await saveScreenshot(page, "empty-pm");
+
+  const project = await company.createProject({ noWorkDates: ["2099-11-26", "2099-12-24", "2099-12-25"] });
+  await page.getByRole("button", { name: project.code }).click();
+  await page.getByText(t("projects.schedule.noWorkDatesHint")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "no-work-dates");
 });
