@@ -71,15 +71,16 @@ def test_an_offline_lunch_and_clock_out_replace_the_auto_close(phone, auto_close
     ]
 
 
-def test_an_offline_break_end_replaces_the_end_that_the_auto_close_gave_it(phone):
+@pytest.mark.parametrize("end", ["12:25", "12:45"])
+def test_an_offline_break_end_replaces_the_end_that_the_auto_close_gave_it(phone, end):
     phone.send_online("clock_in", "07:00")
     phone.send_online("break_start", "12:00")
     assert "open_break" in run_auto_close(phone).flags
 
-    phone.upload_items(phone.build_item("break_end", "12:45"), phone.build_item("clock_out", "15:30"))
+    phone.upload_items(phone.build_item("break_end", end), phone.build_item("clock_out", "15:30"))
 
     entry = phone.get_entry()
-    assert (entry.breaks, entry.flags) == ([build_break("12:00", "12:45")], ["late_sync"])
+    assert (entry.breaks, entry.flags) == ([build_break("12:00", end)], ["late_sync"])
 
 
 def test_a_clock_out_after_the_fourteen_hours_goes_to_review(phone, auto_closed_entry):

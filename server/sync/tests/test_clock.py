@@ -139,6 +139,17 @@ def test_only_the_first_clock_in_of_a_day_can_be_late(phone, worker, project):
     assert phone.get_entry().flags == []
 
 
+def test_a_second_clock_in_keeps_the_late_flag_of_the_first(phone):
+    phone.send_online("clock_in", "07:30")
+    phone.send_online("clock_out", "12:00")
+    first_entry = phone.get_entry()
+
+    phone.send_online("clock_in", "13:00")
+
+    first_entry.refresh_from_db()
+    assert first_entry.flags == ["late_clock_in"]
+
+
 def test_a_shift_is_paid_by_its_truncated_times(phone):
     phone.send_online("clock_in", "06:58:40")
     phone.send_online("break_start", "12:00:10")

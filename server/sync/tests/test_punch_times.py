@@ -52,6 +52,10 @@ def test_a_punch_before_the_last_server_time_plus_uptime_is_flagged(phone):
     ]
 
 
+def test_a_punch_may_be_two_minutes_before_the_last_server_time_plus_uptime(phone):
+    assert upload_offline_clock_in(phone, "07:09", earliestPossibleAt=format_local_time("07:02")).flags == []
+
+
 def test_a_clock_out_before_the_clock_in_closes_the_entry_at_its_start(phone):
     phone.send_online("clock_in", "07:00")
 
@@ -117,6 +121,14 @@ def test_a_clock_out_before_the_end_of_a_break_shortens_the_break(phone_at_lunch
 
     entry = phone_at_lunch.get_entry()
     assert (entry.breaks, entry.flags) == ([build_break("12:00", "12:25")], ["clock_skew"])
+
+
+def test_a_break_that_starts_as_another_ends_is_not_flagged(phone_at_lunch):
+    phone_at_lunch.send_online("break_end", "12:30")
+
+    phone_at_lunch.send_online("break_start", "12:30", breakType="rest")
+
+    assert phone_at_lunch.get_entry().flags == []
 
 
 def test_a_break_cannot_end_twice(phone_at_lunch):

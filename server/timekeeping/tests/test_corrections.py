@@ -54,6 +54,19 @@ def test_an_added_break_is_unpaid_by_default(post_entry):
     assert (response.status_code, response.json()["workedMinutes"]) == (201, 480)
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_minutes"),
+    [
+        pytest.param({"outAt": format_local_time("18:00")}, 660, id="ends now"),
+        pytest.param({"inAt": format_local_time("15:30", SUNDAY)}, 1440, id="lasts 24 hours"),
+        pytest.param({"breaks": [build_break_input("07:00", "07:30")]}, 480, id="starts with a break"),
+        pytest.param({"breaks": [build_break_input("12:00", "12:00")]}, 510, id="has an empty break"),
+    ],
+)
+def test_an_entry_at_a_limit_is_accepted(post_entry, fields, expected_minutes):
+    assert post_entry(**fields).json()["workedMinutes"] == expected_minutes
+
+
 def test_an_added_entry_starts_its_history(post_entry):
     [revision] = post_entry().json()["revisions"]
 
@@ -185,6 +198,12 @@ def test_an_edit_keeps_the_seconds_of_an_unchanged_time(put_entry, worker, proje
     assert response.json()["inAt"] == format_local_time("07:00:40")
 
 
+def test_an_edit_closes_an_open_entry(put_entry, worker, project):
+    response = put_entry(create_entry(worker, project, end=None), outAt=format_local_time("15:00"))
+
+    assert (response.json()["status"], response.json()["workedMinutes"]) == ("edited", 480)
+
+
 def test_an_open_entry_can_be_edited_during_a_break(put_entry, worker, project):
     entry = create_entry(worker, project, end=None, breaks=[build_break("17:50", None)])
 
@@ -203,6 +222,14 @@ def test_correcting_a_late_start_clears_the_late_flag(put_entry, worker, project
     assert put_entry(entry, inAt=format_local_time("07:00")).json()["flags"] == []
 
 
+def test_editing_the_end_of_a_late_entry_keeps_the_late_flag(put_entry, worker, project):
+    entry = create_entry(worker, project, "07:30", flags=["late_clock_in"], late_minutes=30)
+
+    put_entry(entry, outAt=format_local_time("14:00"))
+
+    assert TimeEntry.objects.get().flags == ["late_clock_in"]
+
+
 def test_a_pm_cannot_edit_their_own_entry(put_entry, pm, project):
     assert get_error(put_entry(create_entry(pm, project))) == (403, "own_time")
 
@@ -218,6 +245,11 @@ def test_voiding_an_entry_frees_its_period(void_entry, post_entry, worker, proje
     void_entry(create_entry(worker, project, end=end))
 
     assert post_entry().status_code == 201
+
+
+@pytest.mark.parametrize(("end", "expected_end"), [("15:00", "15:00"), (None, "07:00")])
+def test_a_voided_entry_keeps_its_end_or_closes_at_its_start(void_entry, worker, project, end, expected_end):
+    assert void_entry(create_entry(worker, project, "07:00", end)).json()["outAt"] == format_local_time(expected_end)
 
 
 def test_a_voided_entry_cannot_be_edited(void_entry, put_entry, worker, project):
