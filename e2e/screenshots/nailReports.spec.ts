@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { API_URL } from "../support";
+import { API_URL, getData } from "../support";
+import { rejectSyncItems } from "../support/fieldRecords";
 import { expect, test } from "../support/screenshots";
 
 function clickButton(page: Page, name: string | RegExp) {
@@ -20,6 +21,15 @@ test("report list", async ({ openDemoApp, saveScreenshot, t }) => {
     .scrollIntoViewIfNeeded();
   await saveScreenshot(page, "report-items");
   await clickButton(page, t("common.back"));
+
+  await clickButton(page, /west wall/);
+  await page.getByLabel(t("nailReports.fields.notes")).fill("Sheet S3.1");
+  await saveScreenshot(page, "editor-end");
+  await clickButton(page, t("reports.submit"));
+  await saveScreenshot(page, "editor-submission-passed");
+  await clickButton(page, t("common.discard.cancel"));
+  await clickButton(page, t("common.back"));
+  await saveScreenshot(page, "list-unsaved");
 
   await device.setConnected(false);
   await clickButton(page, t("common.filterByProject"));
@@ -57,6 +67,7 @@ test("draft", async ({ openDemoApp, saveScreenshot, t }) => {
   await device.setConnected(false);
   await page.getByLabel(t("nailReports.fields.observedSpacingIn")).fill("14 1/2");
   await page.getByRole("radio", { name: t("nailReports.results.pass"), exact: true }).click();
+  await page.getByText(t("nailReports.editor.widerThanSpecified")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "editor-warning");
   await page.getByRole("radio", { name: t("nailReports.results.fail") }).click();
   await clickButton(page, t("reports.submit"));
@@ -73,12 +84,7 @@ test("draft", async ({ openDemoApp, saveScreenshot, t }) => {
   await clickButton(page, t("common.back"));
   await saveScreenshot(page, "list-pending");
 
-  await page.route(`${API_URL}/sync`, (route) => {
-    const items: { id: string }[] = route.request().postDataJSON().items;
-    return route.fulfill({
-      json: { results: items.map(({ id }) => ({ id, syncState: "rejected", code: "access_denied" })) },
-    });
-  });
+  await rejectSyncItems(page);
   await device.setConnected(true);
   await expect(page.getByText(t("reports.rejected"), { exact: true })).toBeVisible();
   await saveScreenshot(page, "list-rejected");
@@ -100,8 +106,31 @@ test("new report", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("radio", { name: "Oak Street" }).click();
   await clickButton(page, t("nailReports.editor.addItem"));
   await saveScreenshot(page, "editor-second-item");
+  await page.getByLabel(t("nailReports.fields.location")).fill("Level 3");
+  await clickButton(page, t("reports.submit"));
+  await page.getByLabel(t("nailReports.fields.specSpacingIn")).fill("200");
+  await saveScreenshot(page, "editor-spacing-invalid");
+  await page.getByText(t("nailReports.errors.itemSpacing")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "editor-item-invalid");
+  await clickButton(page, t("nailReports.editor.removal.action"));
+  await saveScreenshot(page, "editor-item-removal");
+  await clickButton(page, t("common.cancel"));
   await clickButton(page, t("nailReports.editor.deletion.action"));
   await saveScreenshot(page, "editor-deletion");
+  await clickButton(page, t("common.delete"));
+  await saveScreenshot(page, "list-deleted");
+});
+
+test("foreman without a project", async ({ company, language, openApp, saveScreenshot, t }) => {
+  const foreman = await company.createUser({ role: "foreman" });
+  await getData(foreman.api.PATCH("/me", { body: { language } }));
+  const { page, launchAt } = await openApp(foreman, "/reports");
+  await clickButton(page, t("nailReports.list.newReport"));
+  await saveScreenshot(page, "editor-no-project");
+
+  await launchAt("/nail-issues");
+  await expect(page.getByText(t("nailReports.issues.emptyTitles.open"))).toBeVisible();
+  await saveScreenshot(page, "issues-empty");
 });
 
 test("issues", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -113,9 +142,19 @@ test("issues", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "issue");
   await clickButton(page, t("nailReports.issues.markResolved"));
   await saveScreenshot(page, "issue-invalid");
-  await clickButton(page, t("common.back"));
+  await page.getByLabel(t("nailReports.issues.note")).fill("Added nails at 6 in");
+  await clickButton(page, t("photos.field.add"));
+  await clickButton(page, t("photos.takePhoto"));
+  await expect(page.getByText(t("nailReports.errors.resolutionPhoto"))).toHaveCount(0);
+  await saveScreenshot(page, "issue-filled");
+  await clickButton(page, t("nailReports.issues.markResolved"));
 
   await page.getByRole("radio", { name: t("nailReports.issues.filters.resolved") }).click();
+  await expect(page.getByText("garage wall")).toBeVisible();
+  await saveScreenshot(page, "issues-resolved");
+  await expect(page.getByText(t("nailReports.issues.resolved"))).toBeHidden();
   await clickButton(page, /garage wall/);
   await saveScreenshot(page, "issue-resolved");
+  await page.getByText("hold-downs").scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "issue-resolved-end");
 });

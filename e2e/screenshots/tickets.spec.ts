@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { API_URL } from "../support";
+import { API_URL, getData } from "../support";
+import { createProjectWithShift, getPastDate, rejectSyncItems, sendSignedTicket } from "../support/fieldRecords";
 import { expect, test } from "../support/screenshots";
 import { drawSignature } from "../support/tickets";
 
@@ -20,9 +21,22 @@ test("editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "editor");
   await page.getByText(t("tickets.signature.notSigned")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "editor-end");
+  await pressButton(page, t("tickets.details.actions"));
+  await saveScreenshot(page, "editor-menu-saved");
+  await pressButton(page, t("tickets.editor.void"));
+  await saveScreenshot(page, "editor-voiding");
+  await pressButton(page, t("common.cancel"));
 
   await pressButton(page, "Ana Reyes");
   await saveScreenshot(page, "editor-labor");
+  await pressButton(page, t("common.cancel"));
+
+  await pressButton(page, t("tickets.lines.labor.add"));
+  await pressButton(page, t("common.add"));
+  await saveScreenshot(page, "editor-labor-invalid");
+  await pressButton(page, t("common.choose"));
+  await saveScreenshot(page, "editor-labor-workers");
+  await page.getByRole("radio", { name: "Ana Reyes" }).click();
   await pressButton(page, t("common.cancel"));
 
   await pressButton(page, t("tickets.lines.material.add"));
@@ -41,11 +55,19 @@ test("editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(page, t("common.done"));
   await pressButton(page, t("tickets.details.actions"));
   await saveScreenshot(page, "editor-menu");
-  await pressButton(page, t("tickets.editor.void"));
-  await saveScreenshot(page, "editor-voiding");
-  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("tickets.editor.discard"));
+  await saveScreenshot(page, "editor-discarding");
+  await pressButton(page, t("common.discard.cancel"));
   await pressButton(page, t("common.back"));
   await saveScreenshot(page, "list-unsaved");
+});
+
+test("new ticket", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("foreman", LIST_PATH);
+  await page.getByRole("radio", { name: t("tickets.statuses.voided") }).click();
+  await expect(page.getByText(t("tickets.list.empty.filtered.title"))).toBeVisible();
+  await saveScreenshot(page, "list-no-matches");
+  await page.getByRole("radio", { name: t("reports.allStatuses") }).click();
 
   await pressButton(page, t("tickets.new"));
   await saveScreenshot(page, "editor-new");
@@ -55,12 +77,17 @@ test("editor", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(page, t("common.choose"));
   await page.getByRole("radio", { name: "Oak Street" }).click();
   await page.getByLabel(t("tickets.description")).fill("Written twice");
+  await pressButton(page, t("photos.field.add"));
+  await pressButton(page, t("photos.takePhoto"));
+  await page.getByText(t("reports.projectFixed")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "editor-project-fixed");
   await pressButton(page, t("reports.saveDraft"));
   await pressButton(page, "Written twice");
   await pressButton(page, t("tickets.details.actions"));
   await pressButton(page, t("tickets.editor.void"));
   await pressButton(page, t("tickets.editor.void"));
   await saveScreenshot(page, "list-voided");
+  await expect(page.getByText(t("tickets.details.voided"))).toBeHidden();
   await pressButton(page, "Written twice");
   await saveScreenshot(page, "details-voided");
 });
@@ -73,8 +100,11 @@ test("offline signature", async ({ openDemoApp, saveScreenshot, t }) => {
 
   await pressButton(page, t("tickets.editor.getSignature"));
   await saveScreenshot(page, "signature-review");
+  await pressButton(page, t("tickets.signature.continue"));
+  await saveScreenshot(page, "signature-no-name");
   await page.getByLabel(t("tickets.signature.name")).fill("Morgan Ellis");
   await pressButton(page, t("tickets.signature.continue"));
+  await saveScreenshot(page, "signature-empty");
   await page.getByTestId("signature-pad").click();
   await pressButton(page, t("tickets.signature.confirm"));
   await saveScreenshot(page, "signature-dot");
@@ -86,6 +116,25 @@ test("offline signature", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "signature-offline");
   await pressButton(page, t("common.back"));
   await saveScreenshot(page, "list-offline");
+  await pressButton(page, "Move two outlets");
+  await pressButton(page, t("tickets.details.actions"));
+  await saveScreenshot(page, "details-menu-offline");
+});
+
+test("queued changes", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, device } = await openDemoApp("foreman", LIST_PATH);
+  await pressButton(page, "Patch slab");
+  await device.setConnected(false);
+  await pressButton(page, t("reports.submit"));
+  await saveScreenshot(page, "list-submitted");
+  await expect(page.getByText(t("tickets.editor.submitted"))).toBeHidden();
+  await pressButton(page, "Patch slab");
+  await saveScreenshot(page, "editor-pending");
+
+  await rejectSyncItems(page);
+  await device.setConnected(true);
+  await expect(page.getByText(t("tickets.sync.rejected"))).toBeVisible();
+  await saveScreenshot(page, "editor-rejected");
 });
 
 test("approval", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -103,6 +152,14 @@ test("approval", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "approval");
   await page.getByText("(10%)").last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, "approval-end");
+  const markupField = page.getByRole("textbox", { name: t("projects.billing.laborMarkupPercent") });
+  await markupField.fill("-5");
+  await pressButton(page, t("tickets.approval.confirm"));
+  await saveScreenshot(page, "approval-invalid");
+  await markupField.fill("15");
+  await pressButton(page, "Ana Reyes");
+  await saveScreenshot(page, "approval-rate-picker");
+  await page.getByRole("radio", { name: /^Carpenter/ }).click();
   await pressButton(page, t("tickets.approval.editRateClasses"));
   await saveScreenshot(page, "approval-rate-classes");
   await pressButton(page, "Apprentice carpenter");
@@ -113,6 +170,46 @@ test("approval", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(page, t("tickets.approval.confirm"));
   await page.getByText(t("tickets.approval.grandTotalScope")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "details-approved");
+  await page.getByText("(10%)").last().scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "details-billing");
+  await pressButton(page, t("tickets.details.actions"));
+  await pressButton(page, t("tickets.email.title"));
+  await saveScreenshot(page, "details-email-rates");
+  await page.getByLabel(t("tickets.email.address")).fill("morgan.ellis@example.com");
+  await pressButton(page, t("tickets.email.send"));
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await saveScreenshot(page, "details-email-sent");
+});
+
+test("approval without rate classes", async ({ company, openApp, saveScreenshot, t }) => {
+  const { worker, project } = await createProjectWithShift(company);
+  const ticketId = await sendSignedTicket(company.admin, project.id, worker, getPastDate(1));
+  const { page, device } = await openApp(company.admin, `/tickets/${ticketId}`);
+  await pressButton(page, t("tickets.approval.open"));
+  await expect(page.getByText(t("errors.unpriced_rate_class"))).toBeVisible();
+  await saveScreenshot(page, "approval-unpriced");
+
+  await pressButton(page, t("tickets.approval.editRateClasses"));
+  await saveScreenshot(page, "approval-rate-classes-empty");
+  await pressButton(page, t("tickets.rateClasses.add"));
+  await saveScreenshot(page, "approval-rate-class-new");
+  await page.getByLabel(t("tickets.lines.hourlyRate")).fill("68.505");
+  await pressButton(page, t("common.save"));
+  await saveScreenshot(page, "approval-rate-class-invalid");
+
+  await getData(company.admin.api.POST("/rate-classes", { body: { name: "Welder", isActive: false } }));
+  await page.getByLabel(t("tickets.rateClasses.name")).fill("Carpenter");
+  await page.getByLabel(t("tickets.lines.hourlyRate")).fill("68");
+  await pressButton(page, t("common.save"));
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await saveScreenshot(page, "approval-rate-classes-hidden");
+
+  await pressButton(page, t("common.back"));
+  await expect(page.getByRole("button", { name: t("tickets.approval.confirm") })).toBeEnabled();
+  await device.setConnected(false);
+  await page.getByRole("textbox", { name: t("projects.billing.laborMarkupPercent") }).fill("12");
+  await expect(page.getByText(t("tickets.approval.totalFailed"))).toBeVisible();
+  await saveScreenshot(page, "approval-offline");
 });
 
 test("rejected ticket", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -124,12 +221,44 @@ test("rejected ticket", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "details-menu");
   await pressButton(page, t("tickets.email.title"));
   await saveScreenshot(page, "details-email");
+  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("tickets.details.copy"));
+  await saveScreenshot(page, "editor-copy");
+});
+
+test("PDF sharing", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("foreman", LIST_PATH);
+  await pressButton(page, "Reframe the opening");
+  const { promise: release, resolve: releaseRequest } = Promise.withResolvers<void>();
+  await page.route(`${API_URL}/tickets/*/pdf`, (route) => release.then(() => route.abort()));
+  await pressButton(page, t("reports.sharePdf"));
+  await saveScreenshot(page, "details-sharing");
+  releaseRequest();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await saveScreenshot(page, "details-sharing-error");
 });
 
 test("worker", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page, launchAt } = await openDemoApp("worker", LIST_PATH);
+  await expect(page.getByText("Patch slab")).toBeVisible();
+  await saveScreenshot(page, "list-worker");
   await pressButton(page, "Patch slab");
   await saveScreenshot(page, "editor-worker");
+  await pressButton(page, t("tickets.lines.labor.add"));
+  await saveScreenshot(page, "editor-worker-labor");
+  await page.getByLabel(t("tickets.lines.hours")).fill("2");
+  await pressButton(page, t("common.add"));
+
+  const { page: foremanPage } = await openDemoApp("foreman", LIST_PATH);
+  await pressButton(foremanPage, "Patch slab");
+  await pressButton(foremanPage, t("reports.submit"));
+  await page.getByText(t("tickets.editor.closed")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "editor-closed");
+  await pressButton(page, t("tickets.details.actions"));
+  await pressButton(page, t("tickets.editor.discard"));
+  await pressButton(page, t("common.discard.confirm"));
+  await expect(page.getByText(t("tickets.list.empty.worker.title"))).toBeVisible();
+  await saveScreenshot(page, "list-worker-empty");
 
   await launchAt("/tickets/00000000-0000-4000-8000-000000000000");
   await expect(page.getByText(t("common.accessDenied.title"))).toBeVisible();
@@ -140,6 +269,9 @@ test("list without data", async ({ company, openApp, saveScreenshot, t }) => {
   const { page } = await openApp(company.admin, LIST_PATH);
   await expect(page.getByText(t("tickets.list.empty.foreman.title"))).toBeVisible();
   await saveScreenshot(page, "list-empty");
+  await pressButton(page, t("tickets.new"));
+  await saveScreenshot(page, "editor-no-project");
+  await pressButton(page, t("common.back"));
 
   const { promise: release, resolve: releaseRequest } = Promise.withResolvers<void>();
   await page.route(`${API_URL}/tickets?*`, (route) => release.then(() => route.abort()));

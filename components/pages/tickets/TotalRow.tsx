@@ -15,7 +15,9 @@ export function TotalRow({ label, caption, cents }: TotalRowProps) {
   return (
     <View accessible aria-live="polite" style={styles.row}>
       <View style={styles.labels}>
-        <Text variant="bodyMedium">{label}</Text>
+        <Text variant="bodyMedium" maxFontSizeMultiplier={theme.maxPinnedFontScale}>
+          {label}
+        </Text>
         {caption !== undefined && (
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.25}>
             {caption}

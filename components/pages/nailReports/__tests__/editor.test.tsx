@@ -64,6 +64,16 @@ test("submitting expands the first invalid item", async () => {
   expect(await screen.findByRole("heading", { name: "Item 1" })).toBeOnTheScreen();
 });
 
+test("a collapsed item with no observed spacing asks to be opened", async () => {
+  await renderReportList();
+  await startReport("8");
+  await pressButton("Add item");
+
+  await pressButton("Submit");
+
+  expect(await screen.findByText("Tap this item and check its spacing.")).toBeOnTheScreen();
+});
+
 test("a submitted report carries parsed spacings and its photo", async () => {
   const app = await renderReportList();
   await startReport("7 1/2");

@@ -19,12 +19,13 @@ export function CollapsedItem({ control, index, onPress }: CollapsedItemProps) {
   const { t } = useTranslation();
   const item = useWatch({ control, name: `items.${index}` });
   const errors = useFormState({ control }).errors.items?.[index];
-  const error = errors?.fastener ?? errors?.specSpacingIn ?? errors?.observedSpacingIn ?? errors?.photoIds;
+  const hasSpacingError = Boolean(errors?.specSpacingIn ?? errors?.observedSpacingIn);
+  const error = hasSpacingError ? t("nailReports.errors.itemSpacing") : (errors?.fastener ?? errors?.photoIds)?.message;
   const spacing = formatSpacing(parseSpacing(item.observedSpacingIn));
   const measurement = spacing ? t("nailReports.editor.spacingApart", { spacing }) : t("nailReports.notMeasured");
 
   return (
-    <FieldFrame error={error?.message}>
+    <FieldFrame error={error}>
       <ListCard>
         <ItemRow
           title={formatItemTitle(item, index)}
