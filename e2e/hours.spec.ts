@@ -55,7 +55,7 @@ test("an edit clears the worker's sign-off and appears in the entry's history", 
   await page.getByRole("button", { name: "Previous week" }).click();
   await page.getByRole("button", { name: "My hours are correct" }).click();
   await page.getByRole("button", { name: "Confirm" }).click();
-  await expect(page.getByText("You confirmed these hours")).toBeVisible();
+  await expect(page.getByText("Hours confirmed")).toBeVisible();
 
   const body = { ...entry, outAt: getLastWeekInstant(0, "16:00"), editReason: "Stayed to unload" };
   await getData(company.admin.api.PUT("/time-entries/{id}", { params: { path: { id: entry.id } }, body }));

@@ -1,3 +1,5 @@
+import { t } from "i18next";
+
 import type { Project, TimeEntry } from "@/services/api/types";
 import type { QueueRecord, SyncItem } from "@/services/sync";
 import { toEpochMs } from "@/utils/calendar";
@@ -30,7 +32,7 @@ function createOpenEntry(
   return {
     id: getOpenedEntryId(item),
     projectId: item.projectId,
-    projectName: projects.find(({ id }) => id === item.projectId)?.name ?? "",
+    projectName: projects.find(({ id }) => id === item.projectId)?.name ?? t("hours.unlistedProject"),
     costCodeId: item.costCodeId ?? null,
     inAt: item.deviceCreatedAt,
     outAt: null,

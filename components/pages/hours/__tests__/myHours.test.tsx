@@ -70,6 +70,15 @@ test("both days of a night shift explain their totals", async () => {
   expect(screen.getAllByText("A night shift is split at midnight.")).toHaveLength(2);
 });
 
+test("a queued shift on a project that left the worker's list says so", async () => {
+  const { network, store } = await renderWorkerApp(MY_HOURS);
+  await act(() => network.setConnected(false));
+
+  await act(() => enqueueAndWait(store, createShiftInputs("unlisted-project").clockIn));
+
+  expect(screen.getByRole("button", { name: /6:58 AM – now.*Project no longer on your list/ })).toBeOnTheScreen();
+});
+
 test("a shift from Sunday into Monday is one row whose minutes are split between the weeks", async () => {
   const breaks = [{ type: "meal" as const, start: createInstant(4, "23:45"), end: createInstant(5, "00:15") }];
   await renderWorkerApp({
@@ -142,7 +151,7 @@ describe("My hours are correct", () => {
     await pressButton("My hours are correct");
     await pressButton("Confirm");
 
-    expect(await screen.findByText("You confirmed these hours on Oct 9")).toBeOnTheScreen();
+    expect(await screen.findByText("Hours confirmed on Oct 9")).toBeOnTheScreen();
     expect(server.database.timesheets).toMatchObject([{ weekStart: "2026-10-05" }]);
   });
 

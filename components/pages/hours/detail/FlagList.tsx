@@ -20,10 +20,12 @@ type FlagListProps = Pick<TimeEntry, "flags">;
 
 export function FlagList({ flags }: FlagListProps) {
   const { t } = useTranslation();
+  const warningFlags = flags.filter((flag) => FLAG_APPEARANCES[flag].tone === "warning");
+  const otherFlags = flags.filter((flag) => !warningFlags.includes(flag));
 
   return (
     <ListCard>
-      {flags.map((flag) => (
+      {[...warningFlags, ...otherFlags].map((flag) => (
         <ListRow
           key={flag}
           {...FLAG_APPEARANCES[flag]}
