@@ -15,6 +15,7 @@ const CHART_HEIGHT = 120;
 /** Fits a date label and a touch target. A chart with more weeks than fit the card scrolls. */
 const MIN_COLUMN_WIDTH = 52;
 const MIN_LARGE_TEXT_COLUMN_WIDTH = 62;
+const MAX_COLUMN_WIDTH = 96;
 
 const PAY_CLASSES = [
   { field: "regularMinutes", color: "primary" },
@@ -76,7 +77,7 @@ export function WeeklyHoursCard({ summary: { totals, weeks }, period }: FigurePr
             style={styles.scrollView}
             contentContainerStyle={styles.scrollContent}
           >
-            <View style={[styles.chart, { width: chartWidth }]}>
+            <View style={[styles.chart, { width: chartWidth, maxWidth: weeks.length * MAX_COLUMN_WIDTH }]}>
               <StackedBarChart bars={bars} height={CHART_HEIGHT} />
             </View>
           </ScrollView>
@@ -101,6 +102,6 @@ const styles = StyleSheet.create({
     marginVertical: -theme.spacing.xs,
   },
   scrollView: { marginHorizontal: -theme.spacing.xs },
-  scrollContent: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: "center" },
   chart: { flexGrow: 1, paddingHorizontal: theme.spacing.xs },
 });
