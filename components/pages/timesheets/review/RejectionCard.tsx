@@ -28,7 +28,7 @@ export function RejectionCard({ item, onDecide }: RejectionCardProps) {
   const evidence = joinLabels(
     item.userId !== workerId && t("timesheets.rejection.sentBy", { name: item.userName }),
     distanceM !== null && t("timesheets.rejection.distance", { distance: formatDistance(distanceM) }),
-    faceScore !== null && `${t("hours.punch.faceScore")} ${formatFaceScore(faceScore)}`,
+    faceScore !== null && `${t("hours.punch.faceScore")}\u00A0${formatFaceScore(faceScore)}`,
   );
 
   return (
