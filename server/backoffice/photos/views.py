@@ -1,16 +1,20 @@
 from uuid import UUID
 
+from django.contrib import messages
 from django.db.models import Q
 from django.http import HttpRequest, HttpResponse, StreamingHttpResponse
-from django.shortcuts import render
+from django.shortcuts import redirect, render
+from django.urls import reverse
 from django.utils.cache import patch_cache_control
 from django.utils.http import content_disposition_header
 
 from accounts.authentication import get_actor
 from backoffice.decorators import office_view
+from backoffice.errors import describe_error
 from backoffice.pagination import get_page
 from backoffice.photos.archive import build_file_stem, list_archive_photos, stream_archive
 from backoffice.photos.forms import PhotoFilterForm
+from common.errors import InvalidInputError
 from photos.models import Photo
 from photos.services.files import Variant
 from photos.views import create_image_response
@@ -52,10 +56,14 @@ def download_image(request: HttpRequest, photo_id: UUID, variant: Variant) -> Ht
 
 
 @office_view
-def download_archive(request: HttpRequest) -> StreamingHttpResponse:
+def download_archive(request: HttpRequest) -> HttpResponse | StreamingHttpResponse:
     actor = get_actor(request)
     company = actor.get_company()
-    photos = list_archive_photos(PhotoFilterForm(request.GET, actor=actor).filter_photos(actor))
+    try:
+        photos = list_archive_photos(PhotoFilterForm(request.GET, actor=actor).filter_photos(actor))
+    except InvalidInputError as error:
+        messages.error(request, describe_error(error.code))
+        return redirect(reverse("photos:index", query=request.GET))
 
     disposition = content_disposition_header(as_attachment=True, filename=f"photos-{company.get_today()}.zip")
     chunks = stream_archive(photos, company.zone_info)

@@ -6,7 +6,6 @@ from django.shortcuts import render
 from django.utils.translation import gettext as _
 
 from accounts.authentication import get_actor
-from accounts.models import User
 from backoffice.decorators import office_view
 from backoffice.pagination import get_page
 from backoffice.responses import complete_action
@@ -40,7 +39,7 @@ def show_ticket(request: HttpRequest, ticket_id: UUID) -> HttpResponse:
     context = {
         "ticket": ticket,
         "priced_ticket": priced_ticket,
-        "labor_rows": _list_labor_rows(actor, ticket, priced_ticket),
+        "labor_rows": _list_labor_rows(ticket, priced_ticket),
         "photos": get_project_photos(project=ticket.project, photo_ids=ticket.photo_ids),
         "sent_emails": ticket.emails.exclude(sent_at=None).order_by("-sent_at"),
     }
@@ -105,8 +104,8 @@ def _get_ticket(request: HttpRequest, ticket_id: UUID) -> Ticket:
     return Ticket.objects.select_details().get_for_user(get_actor(request), ticket_id)
 
 
-def _list_labor_rows(actor: User, ticket: Ticket, priced_ticket: pricing.PricedTicket) -> list[dict[str, Any]]:
-    times = clocked_time.list_clocked_time(actor=actor, project_id=ticket.project_id, day=ticket.date)
+def _list_labor_rows(ticket: Ticket, priced_ticket: pricing.PricedTicket) -> list[dict[str, Any]]:
+    times = clocked_time.list_ticket_clocked_time(ticket)
     times_by_user_id: dict[UUID | None, clocked_time.ClockedTime] = {time.user.id: time for time in times}
     covered_line_ids = clocked_time.get_covered_line_ids(ticket)
     return [

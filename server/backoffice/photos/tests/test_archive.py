@@ -88,8 +88,12 @@ def test_too_many_photos_are_refused(pm_browser, project, monkeypatch):
     monkeypatch.setattr(archive, "MAX_ARCHIVE_PHOTO_COUNT", 1)
     PhotoFactory.create_batch(2, project=project, has_original=True)
 
-    assert "too many photos for one ZIP file" in get_text(pm_browser.get(URL))
+    assert "too many photos for one ZIP file" in get_text(pm_browser.get(URL, follow=True))
 
 
 def test_an_empty_archive_is_refused(pm_browser):
-    assert "There is nothing to download yet." in get_text(pm_browser.get(URL))
+    assert "There is nothing to download yet." in get_text(pm_browser.get(URL, follow=True))
+
+
+def test_a_refusal_returns_to_the_filtered_gallery(pm_browser):
+    assert pm_browser.get(URL, {"category": "safety"}).url == "/office/photos/?category=safety"

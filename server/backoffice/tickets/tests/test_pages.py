@@ -41,6 +41,26 @@ def test_tickets_are_filtered_by_status_and_age(pm_browser, company, project):
     assert "30 days old" in get_text(response)
 
 
+@pytest.mark.parametrize("status", ["draft", "voided"])
+def test_only_a_billable_ticket_shows_its_age(pm_browser, company, project, status):
+    create_ticket(project, status, date=company.get_today() - timedelta(days=3))
+
+    assert ("3 days old" in get_text(pm_browser.get(URL))) == (status == "draft")
+
+
+@pytest.mark.parametrize("status", Ticket.Status.values)
+def test_only_an_unsigned_ticket_asks_for_a_signature(pm_browser, project, status):
+    text = get_text(pm_browser.get(f"{URL}{create_ticket(project, status).id}/"))
+
+    assert ("once the customer has signed" in text) == (status in {"draft", "submitted"})
+
+
+def test_voided_ticket_explains_its_status(pm_browser, project):
+    ticket = create_ticket(project, "voided")
+
+    assert "It will not be signed or billed." in get_text(pm_browser.get(f"{URL}{ticket.id}/"))
+
+
 @pytest.mark.parametrize("status", Ticket.Status.values)
 def test_only_a_signed_ticket_offers_a_decision(pm_browser, project, status):
     response = pm_browser.get(f"{URL}{create_ticket(project, status).id}/")

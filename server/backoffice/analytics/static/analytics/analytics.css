@@ -67,6 +67,8 @@
 }
 
 .week-chart-bar rect {
+  x: max(10%, 50% - 56px);
+  width: min(80%, 112px);
   fill: var(--pay-class-color, var(--divider));
 }
 

@@ -1,7 +1,7 @@
 {% extends "office/base.html" %}
 
 {% block title %}{% include "nail_reports/parts/report_title.html" %}{% endblock %}
-{% block subtitle %}{{ report.project.name }}{% endblock %}
+{% block subtitle %}{{ report.project.name }}{% if report.location %} · {{ report.location }}{% endif %}{% endblock %}
 {% block head %}<link rel="stylesheet" href="{% static 'photos/photos.css' %}">{% endblock %}
 {% block breadcrumb %}<a href="{% url 'nail_reports:index' %}">{% icon "chevron-left" %}{% translate "Nail reports" %}</a>{% endblock %}
 

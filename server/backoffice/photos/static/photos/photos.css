@@ -33,7 +33,7 @@
   display: grid;
   place-items: center;
   aspect-ratio: 4 / 3;
-  background: var(--primary-tint);
+  background: var(--surface-hover);
 }
 
 .photo-frame img {
@@ -78,7 +78,7 @@
 }
 
 .photo-comparison > .details {
-  flex: 1 1 340px;
+  flex: 1 1 360px;
 }
 
 .photo-figure .section-header {
@@ -96,7 +96,14 @@
 }
 
 @media screen {
-  .photo-caption > * {
+  .photo-caption > span {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+  }
+
+  .photo-caption > small {
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;

@@ -14,7 +14,7 @@
 }
 
 .ticket-lines .numeric {
-  width: 96px;
+  width: 108px;
 }
 
 .ticket-totals {

@@ -1,4 +1,4 @@
-<h3 id="cost-codes-heading">{% translate "Hours by cost code" %}</h3>
+<div class="section-header"><h3 id="cost-codes-heading">{% translate "Hours by cost code" %}</h3></div>
 <div class="card table-card" tabindex="0" role="group" aria-labelledby="cost-codes-heading">
   <table>
     <thead>

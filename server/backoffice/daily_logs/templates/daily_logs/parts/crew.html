@@ -1,4 +1,4 @@
-<h3>{% translate "Crew" %}</h3>
+<div class="section-header"><h3>{% translate "Crew" %}</h3></div>
 <div class="card table-card">
   <table>
     <thead>

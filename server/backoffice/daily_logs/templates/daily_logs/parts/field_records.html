@@ -1,13 +1,13 @@
 {% if log.reports %}
-  <h3>{% translate "Nail reports" %}</h3>
+  <div class="section-header"><h3>{% translate "Nail reports" %}</h3></div>
   {% include "nail_reports/parts/report_table.html" with reports=log.reports %}
 {% endif %}
 {% if log.resolved_issues %}
-  <h3>{% translate "Issues resolved" %}</h3>
+  <div class="section-header"><h3>{% translate "Issues resolved" %}</h3></div>
   {% include "nail_reports/parts/issue_list.html" with issues=log.resolved_issues %}
 {% endif %}
 {% if log.tickets %}
-  <h3>{% translate "T&M tickets" %}</h3>
+  <div class="section-header"><h3>{% translate "T&M tickets" %}</h3></div>
   {% include "tickets/parts/ticket_table.html" %}
 {% endif %}
 {% if log.photos %}

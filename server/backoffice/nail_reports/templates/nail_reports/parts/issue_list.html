@@ -5,8 +5,8 @@
       {% icon_tile "hammer" issue.resolved_at|yesno:"success,danger" %}
       <span class="row-text">
         <a href="{% url 'nail_reports:detail' issue.item.report_id %}">{{ issue.item|item_title }} · {{ issue.item.report.location }}</a>
-        <small>{{ issue.project.name }} · {{ issue.opened_at|full_date }} · {% include "nail_reports/parts/measurement.html" with item=issue.item %}</small>
-        {% if issue.item.note %}<small>{{ issue.item.note }}</small>{% endif %}
+        <span>{% include "nail_reports/parts/measurement.html" with item=issue.item %}{% if issue.item.note %} · {{ issue.item.note }}{% endif %}</span>
+        <small>{{ issue.project.name }} · {{ issue.opened_at|full_date }}</small>
         {% if issue.resolved_at %}<small>{{ issue.resolved_by.full_name }}: {{ issue.resolution_note }}</small>{% endif %}
       </span>
       {% if issue.resolved_at %}

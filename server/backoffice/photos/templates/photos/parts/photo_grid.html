@@ -19,7 +19,7 @@
         {% if has_captions %}
           <span class="photo-caption">
             <span>{{ photo.note|default:photo.project.name|truncatechars:120 }}</span>
-            <small>{{ photo.user.full_name }} · {{ photo.project.code }}</small>
+            <small>{{ photo.project.code }} · {{ photo.user.full_name }}</small>
             <small>{{ photo.taken_at|date_time }}</small>
           </span>
         {% endif %}

@@ -8,6 +8,8 @@
       <p class="multiline">{{ ticket.rejection_reason }}</p>
     </div>
   </div>
-{% elif ticket.status == "draft" or ticket.status == "submitted" %}
+{% elif ticket.status == "voided" %}
+  <p class="notice tone-warning">{% icon "ban" %}{% translate "This ticket was voided. It will not be signed or billed." %}</p>
+{% elif not ticket.is_locked %}
   <p class="notice tone-primary">{% icon "circle-info" %}{% translate "You can price and approve this ticket once the customer has signed it in the app." %}</p>
 {% endif %}

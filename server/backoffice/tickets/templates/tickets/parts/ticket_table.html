@@ -21,7 +21,7 @@
           </th>
           <td class="nowrap">
             {{ ticket.date|full_date }}
-            {% if not ticket.decided_at and ticket.date|age_days > 0 %}
+            {% if not ticket.decided_at and ticket.status != "voided" and ticket.date|age_days > 0 %}
               <br><small>{% blocktranslate count count=ticket.date|age_days %}{{ count }} day old{% plural %}{{ count }} days old{% endblocktranslate %}</small>
             {% endif %}
           </td>
