@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createApiClient, createUniqueEmail, expect, expectAccessiblePage, getData, readMail, test } from "./support";
+import { confirmAction } from "./support/office";
 
 async function chooseCsvFile(page: Page, text: string): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");
@@ -49,7 +50,7 @@ test("deactivating a person blocks their phone", async ({ company, openOffice })
   await expectAccessiblePage(page);
 
   await page.getByRole("button", { name: "Deactivate" }).click();
-  await page.getByRole("button", { name: "Confirm" }).click();
+  await confirmAction(page);
 
   await expect(page.getByRole("button", { name: "Reactivate" })).toBeVisible();
   expect((await worker.api.GET("/me")).response.status).toBe(403);

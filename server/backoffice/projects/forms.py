@@ -70,7 +70,9 @@ class CrewForm(OfficeForm):
     title = _("Add to crew")
 
     people = PeopleField(label=_("People"), required=False)
-    source_project = ProjectField(label=_("Or everyone on another project"), empty_label="", required=False)
+    source_project = ProjectField(
+        label=_("Or everyone on another project"), empty_label=_("Choose a project"), required=False
+    )
 
     def clean(self) -> None:
         if not self.errors and not any(self.cleaned_data.values()):

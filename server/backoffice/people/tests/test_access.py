@@ -9,7 +9,8 @@ from accounts.services.sign_in import verify_code
 from accounts.tests.factories import UserFactory
 from backoffice.tests.helpers import get_text
 from faces.models import FaceProfile
-from faces.tests.factories import FaceProfileFactory
+from faces.services import enroll_face, withdraw_face_consent
+from faces.tests.factories import FaceProfileFactory, create_template
 
 URL = "/office/people/"
 CODES_URL = f"{URL}sign-in-codes/"
@@ -78,6 +79,20 @@ def test_action_deletes_the_face_template(admin_browser, worker, action, expecte
 
     assert not FaceProfile.objects.exists()
     assert worker.face_profile_deletions.get().reason == expected_reason
+
+
+def test_withdrawn_consent_is_listed_as_such(admin_browser, worker):
+    enroll_face(
+        actor=worker,
+        user_id=worker.id,
+        template_vector=create_template(),
+        sample_count=3,
+        model_version=1,
+        consent_version=1,
+    )
+    withdraw_face_consent(actor=worker, user_id=worker.id)
+
+    assert "Consent withdrawn" in get_text(admin_browser.get(URL))
 
 
 def test_dismissal_clears_the_duplicate_mark(admin_browser, worker, foreman):

@@ -38,6 +38,12 @@ def test_list_is_filtered_within_the_company(pm_browser, company, query, expecte
     assert [project.name for project in pm_browser.get(URL, query).context["page"]] == expected
 
 
+def test_list_links_to_closed_projects_when_none_is_active(pm_browser, company):
+    ProjectFactory(company=company, closed_at=timezone.now())
+
+    assert 'href="?status=closed"' in pm_browser.get(URL).text
+
+
 def test_empty_list_says_where_to_create_a_project(pm_browser):
     assert "In the Hourbeam app" in get_text(pm_browser.get(URL))
 

@@ -55,7 +55,7 @@
               {% elif rule.effective_from > today %}
                 <div class="cluster">
                   {% chip _("Scheduled") "primary" %}
-                  {% if is_admin %}<button class="link-button" hx-post="{% url 'company_settings:cancel_overtime_rule' rule.id %}" hx-confirm="{% translate 'Remove these scheduled rules?' %}">{% translate "Remove" %}</button>{% endif %}
+                  {% if is_admin %}<button class="link-button text-danger" hx-post="{% url 'company_settings:cancel_overtime_rule' rule.id %}" hx-confirm="{% translate 'Remove these scheduled rules?' %}">{% translate "Remove" %}</button>{% endif %}
                 </div>
               {% else %}{% chip _("Replaced") %}{% endif %}
             </td>

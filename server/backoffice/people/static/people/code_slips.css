@@ -6,6 +6,7 @@
 
 .card.code-slip {
   display: grid;
+  grid-template-rows: 1fr;
   gap: 8px;
   border: 1px dashed var(--input-border);
   break-inside: avoid;

@@ -29,7 +29,6 @@
             <tr>
               <th>{% translate "Person" %}</th>
               <th>{% translate "Role" %}</th>
-              <th>{% translate "Employee number" %}</th>
               <th>{% translate "Projects" %}</th>
               {% if is_admin %}<th>{% translate "Pay rate" %}</th>{% endif %}
               <th>{% translate "Status" %}</th>
@@ -40,8 +39,12 @@
               {% url "people:detail" person.id as person_url %}
               <tr>
                 <th scope="row">{% person person person_url %}</th>
-                <td>{{ person|role_label }}</td>
-                <td>{{ person.employee_number|default:"–" }}</td>
+                <td>
+                  <span class="row-text">
+                    {{ person|role_label }}
+                    {% if person.employee_number %}<small>{% blocktranslate with number=person.employee_number %}No. {{ number }}{% endblocktranslate %}</small>{% endif %}
+                  </span>
+                </td>
                 <td>
                   {% if person.active_projects|length > 1 %}
                     {% blocktranslate with count=person.active_projects|length %}{{ count }} projects{% endblocktranslate %}
@@ -52,7 +55,7 @@
                 {% if is_admin %}<td>{% if hourly_rate_cents %}{{ hourly_rate_cents|money }}{% else %}–{% endif %}</td>{% endif %}
                 <td>
                   {% if person.account_deleted_at %}{% chip _("Account deleted") %}
-                  {% elif person.deactivated_at %}{% chip _("Deactivated") %}
+                  {% elif person.deactivated_at %}{% chip _("Account deactivated") %}
                   {% elif not person.last_login and face_status == "not_enrolled" %}{% chip _("Not signed in yet") "primary" %}
                   {% else %}{% include "people/face_chip.html" %}{% endif %}
                 </td>
@@ -61,7 +64,7 @@
           </tbody>
         </table>
       {% else %}
-        {% empty_state "magnifying-glass" _("Nobody matches") _("Try another name, or change the filters.") %}
+        {% empty_state "magnifying-glass" _("Nobody matches") _("Try another name, or change the filters.") request.path _("Clear filters") %}
       {% endif %}
     </div>
     {% pagination page %}

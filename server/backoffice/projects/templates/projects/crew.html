@@ -9,11 +9,11 @@
         {% for person in page %}
           {% url "people:detail" person.id as person_url %}
           <li class="row">
-            <span class="row-text">{% person person person_url %}</span>
+            <span id="name-{{ person.id }}" class="row-text">{% person person person_url %}</span>
             {% if person.role != "worker" %}{% chip person|role_label %}{% endif %}
-            <button class="icon-button" hx-post="{% url 'projects:remove_crew' project.id person.id %}"
+            <button id="remove-{{ person.id }}" class="link-button" hx-post="{% url 'projects:remove_crew' project.id person.id %}"
                     hx-confirm="{% blocktranslate with name=person.full_name %}Remove {{ name }} from the crew? They can no longer clock in here.{% endblocktranslate %}"
-                    aria-label="{% blocktranslate with name=person.full_name %}Remove {{ name }}{% endblocktranslate %}">{% icon "xmark" %}</button>
+                    aria-labelledby="remove-{{ person.id }} name-{{ person.id }}">{% translate "Remove" %}</button>
           </li>
         {% endfor %}
       </ul>

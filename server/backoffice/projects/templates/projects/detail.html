@@ -2,6 +2,7 @@
 {% load projects %}
 
 {% block title %}{{ project.name }}{% endblock %}
+{% block head %}<link rel="stylesheet" href="{% static 'projects/projects.css' %}">{% endblock %}
 {% block breadcrumb %}<a href="{% url 'projects:index' %}">{% icon "chevron-left" %}{% translate "Projects" %}</a>{% endblock %}
 {% block subtitle %}{{ project.code }}{% if project.customer_name %} · {{ project.customer_name }}{% endif %}{% endblock %}
 
@@ -38,7 +39,7 @@
         {% if upcoming_dates %}{% include "projects/date_chips.html" with dates=upcoming_dates %}{% endif %}
         <p class="muted">{% translate "Add holidays and rain days, so that nobody is marked late." %}</p>
         {% if past_dates %}
-          <details>
+          <details class="past-dates">
             <summary>{% translate "Past dates" %}</summary>
             {% include "projects/date_chips.html" with dates=past_dates %}
           </details>

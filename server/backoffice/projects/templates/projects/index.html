@@ -14,8 +14,7 @@
             <tr>
               <th>{% translate "Project" %}</th>
               <th>{% translate "Customer" %}</th>
-              <th>{% translate "Shift start" %}</th>
-              <th>{% translate "Workdays" %}</th>
+              <th>{% translate "Schedule" %}</th>
               <th class="numeric">{% translate "Radius" %}</th>
               <th class="numeric">{% translate "Crew" %}</th>
             </tr>
@@ -30,16 +29,17 @@
                   </span>
                 </th>
                 <td>{{ project.customer_name|default:"–" }}</td>
-                <td>{{ project.shift_start|clock_time }}</td>
-                <td>{{ project.workdays|workdays|default:"–" }}</td>
+                <td><span class="row-text">{{ project.shift_start|clock_time }}<small>{{ project.workdays|workdays }}</small></span></td>
                 <td class="numeric">{{ project.radius_m|floatformat:"g" }} m</td>
                 <td class="numeric">{{ project.crew_count|floatformat:"g" }}</td>
               </tr>
             {% endfor %}
           </tbody>
         </table>
+      {% elif has_projects and form.has_changed %}
+        {% empty_state "magnifying-glass" _("No projects match") _("Try another name, or change the filters.") request.path _("Clear filters") %}
       {% elif has_projects %}
-        {% empty_state "magnifying-glass" _("No projects match") _("Try another name, or change the filters.") %}
+        {% empty_state "box-archive" _("Every project is closed") url="?status=closed" action=_("Closed projects") %}
       {% else %}
         {% empty_state "helmet-safety" _("No projects yet") _("In the Hourbeam app, an admin opens More, then Projects, and sets the pin on the map. The project then appears here.") %}
       {% endif %}

@@ -21,7 +21,7 @@
           <tbody>
             {% for cost_code in page %}
               <tr>
-                <th scope="row" class="row-title">{{ cost_code.code }}</th>
+                <th scope="row" class="row-title nowrap">{{ cost_code.code }}</th>
                 <td>{{ cost_code.name }}</td>
                 {% include "rates/status_cells.html" with record=cost_code route="rates:edit_cost_code" %}
               </tr>
@@ -29,7 +29,7 @@
           </tbody>
         </table>
       {% elif form.has_changed %}
-        {% empty_state "magnifying-glass" _("No cost codes match") _("Try another code or name.") %}
+        {% empty_state "magnifying-glass" _("No cost codes match") _("Try another code or name.") request.path _("Clear filters") %}
       {% else %}
         {% url "rates:import" as import_url %}
         {% empty_state "tags" _("No cost codes yet") _("They are optional. Add them one at a time, or import the list from your accounting software.") import_url _("Import cost codes") %}

@@ -3,7 +3,7 @@
 {% block headers %}<th>{% translate "Code" %}</th><th>{% translate "Name" %}</th><th>{% translate "Status" %}</th>{% endblock %}
 
 {% block cells %}
-  <th scope="row" class="row-title">{{ row.record.code }}</th>
+  <th scope="row" class="row-title nowrap">{{ row.record.code }}</th>
   <td class="import-value">{% if row.changes.name.before %}<del class="muted">{{ row.changes.name.before }}</del> {% endif %}{{ row.record.name }}</td>
   <td>
     {% if row.action == "update" and row.changes.is_active %}
