@@ -79,8 +79,9 @@ function AppContent() {
 
   return (
     <PaperProvider theme={paperTheme}>
-      <StartupGate>{isReady && <RootNavigator />}</StartupGate>
-      <ToastHost />
+      <ToastHost>
+        <StartupGate>{isReady && <RootNavigator />}</StartupGate>
+      </ToastHost>
     </PaperProvider>
   );
 }

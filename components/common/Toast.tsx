@@ -1,4 +1,5 @@
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
+import { createContext, type PropsWithChildren, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
@@ -8,8 +9,6 @@ import { Notice, type NoticeProps } from "./Notice";
 
 const DURATION_MS = 3000;
 const PRESSABLE_DURATION_MS = 6000;
-/** Clears a screen header with a two-line subtitle, so a toast covers neither that nor the back button. */
-const HEADER_CLEARANCE = 72;
 
 const toastConfig = { notice: renderToast };
 
@@ -22,10 +21,22 @@ export function showNoticeToast(notice: NoticeProps): void {
   AccessibilityInfo.announceForAccessibility(notice.title ?? notice.message);
 }
 
-export function ToastHost() {
+/** Lets the focused screen report its header's height, so a toast covers neither the title nor the back button. */
+export const SetHeaderHeightContext = createContext<((height: number) => void) | null>(null);
+
+export function ToastHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
-  const headerScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), theme.maxPinnedFontScale);
-  return <Toast type="notice" config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE * headerScale} />;
+  const [headerHeight, setHeaderHeight] = useState<number>(theme.heights.button);
+
+  return (
+    <SetHeaderHeightContext value={setHeaderHeight}>
+      {children}
+      {/* The library reads `topOffset` only when a toast appears, which can precede a navigation. */}
+      <View style={[StyleSheet.absoluteFill, styles.overlay, { top: insets.top + headerHeight }]}>
+        <Toast type="notice" config={toastConfig} topOffset={0} />
+      </View>
+    </SetHeaderHeightContext>
+  );
 }
 
 function renderToast({ isVisible, hide, props: { onPress, ...noticeProps } }: ToastConfigParams<NoticeProps>) {
@@ -46,6 +57,7 @@ function renderToast({ isVisible, hide, props: { onPress, ...noticeProps } }: To
 }
 
 const styles = StyleSheet.create({
+  overlay: { pointerEvents: "box-none" },
   toast: {
     alignSelf: "stretch",
     marginHorizontal: theme.spacing.lg,

@@ -50,7 +50,7 @@ export { type ChartBar, StackedBarChart } from "./StackedBarChart";
 export { StatTile } from "./StatTile";
 export { StatusChip } from "./StatusChip";
 export { Text } from "./Text";
-export { showNoticeToast, showToast, ToastHost } from "./Toast";
+export { SetHeaderHeightContext, showNoticeToast, showToast, ToastHost } from "./Toast";
 export { Touchable } from "./Touchable";
 export { useHardwareBack } from "./useHardwareBack";
 export type { Tone } from "@/constants/theme";

@@ -1,8 +1,9 @@
-import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
+import { useContext, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { IconButton, type IconButtonProps, Text } from "@/components/common";
+import { IconButton, type IconButtonProps, SetHeaderHeightContext, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
 
 export type ScreenHeaderProps = {
@@ -28,9 +29,18 @@ export function ScreenHeader({
   const hasPreviousScreen = useNavigationState((state) => state.type === "stack" && state.routes[0]?.key !== route.key);
   const iconColor = isDark ? "surface" : "primary";
   const openPicker = headerAction?.icon === "chevron-down" ? headerAction.onPress : undefined;
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState<number>(theme.heights.button);
+  const setHeaderHeight = useContext(SetHeaderHeightContext);
+
+  useEffect(() => {
+    if (isFocused) {
+      setHeaderHeight?.(height);
+    }
+  }, [isFocused, height, setHeaderHeight]);
 
   return (
-    <View style={styles.header}>
+    <View style={styles.header} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View style={styles.buttonSlot}>
         {(hasPreviousScreen || onBack) && (
           <IconButton
