@@ -44,6 +44,12 @@ test("a person's row shows the total, the overtime and what needs review", async
   ).toBeOnTheScreen();
 });
 
+test("a week with an open entry says that the totals omit it", async () => {
+  await openWeek({ openEntryCount: 1 });
+
+  expect(screen.getByText("An open shift counts after its clock-out.")).toBeOnTheScreen();
+});
+
 test("a person's row opens their entries", async () => {
   await openWeek();
 

@@ -2,7 +2,15 @@ import { type Control, useFieldArray, useFormState, useWatch } from "react-hook-
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ButtonRow, FieldFrame, IconButton, SectionHeading, SegmentedField, ZonedTimeField } from "@/components/common";
+import {
+  ButtonRow,
+  FieldFrame,
+  IconButton,
+  SectionHeading,
+  SegmentedField,
+  Text,
+  ZonedTimeField,
+} from "@/components/common";
 import { theme } from "@/constants/theme";
 import { useCompany } from "@/services/session";
 import { BREAK_TYPES } from "@/utils/workedTime";
@@ -33,6 +41,11 @@ export function BreakFields({ control }: BreakFieldsProps) {
         title={t("hours.fields.breaks")}
         action={{ icon: "plus", label: t("timesheets.editor.addBreak"), onPress: () => append(NEW_BREAK) }}
       />
+      {fields.length === 0 && (
+        <View style={styles.group}>
+          <Text color="textSecondary">{t("timesheets.editor.noBreaks")}</Text>
+        </View>
+      )}
       {fields.map(({ id }, index) => (
         <View key={id} style={styles.group}>
           <View style={styles.header}>

@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/common";
+import { EmptyState, Text } from "@/components/common";
 import { PaginatedList } from "@/components/layout";
 
 import { TimesheetRow } from "./TimesheetRow";
@@ -13,10 +13,20 @@ type TimesheetListProps = {
 
 export function TimesheetList({ query }: TimesheetListProps) {
   const { t } = useTranslation();
+  const hasOpenEntry = query.currentData?.pages.some(({ results }) =>
+    results.some(({ openEntryCount }) => openEntryCount > 0),
+  );
 
   return (
     <PaginatedList
       query={query}
+      header={
+        hasOpenEntry && (
+          <Text variant="caption" color="textSecondary">
+            {t("timesheets.week.openNote")}
+          </Text>
+        )
+      }
       getKey={({ userId }) => userId}
       renderItem={(timesheet) => <TimesheetRow timesheet={timesheet} />}
       emptyState={
