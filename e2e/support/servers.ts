@@ -26,6 +26,8 @@ const SERVER_ENVIRONMENT = {
   EMAIL_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
   MEDIA_ROOT: path.join(RUN_DIRECTORY, "media"),
   PUBLIC_URL: API_URL,
+  // With DEBUG, Django shows a traceback in place of the error page.
+  DEBUG: "false",
   // Every test signs in from one address, and a fast machine exceeds the default number of requests per minute.
   ANONYMOUS_RATE_LIMIT: "10000",
 };
