@@ -3,6 +3,7 @@ import { expect, test } from "../support/screenshots";
 test("demo company", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("admin");
   await expect(page.locator(".week-chart")).toBeVisible();
+  await page.waitForLoadState("networkidle");
   await saveScreenshot(page, "overview");
 
   await page.locator(".attendance-list").getByRole("link", { name: "Oak Street" }).click();

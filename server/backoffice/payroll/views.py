@@ -48,7 +48,8 @@ def export_payroll(request: HttpRequest) -> HttpResponse:
 @admin_view
 def show_files(request: HttpRequest) -> HttpResponse:
     page = get_page(request, _filter_payroll_exports(request).select_history())
-    return _render_section(request, "payroll/files.html", {"page": page})
+    integration = load_integration(get_actor(request).get_company(), Target.PAYROLL)
+    return _render_section(request, "payroll/files.html", {"page": page, "integration": integration})
 
 
 @admin_view

@@ -49,6 +49,13 @@ def test_preview_labels_an_adjustment_with_its_week(admin_office_client, admin, 
     assert "Adjustment, week of Oct 5 -1.50" in get_text(admin_office_client.get("/office/payroll/"))
 
 
+def test_files_page_asks_for_an_import_when_there_is_no_destination(admin_office_client, admin, worker, project):
+    create_shift(worker, project)
+    export_week(admin)
+
+    assert "import it into your payroll system" in get_text(admin_office_client.get("/office/payroll/files/"))
+
+
 def test_unapproved_move_links_to_the_entry(admin_office_client, admin, worker, project):
     entry = create_shift(worker, project)
     export_week(admin)

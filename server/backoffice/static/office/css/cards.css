@@ -117,6 +117,7 @@ body:not([data-live-status="disconnected"]) .live-status-disconnected {
   margin: auto;
   padding: 32px 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .empty-state .icon-tile {

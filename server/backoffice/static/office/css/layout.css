@@ -136,7 +136,7 @@
 
 .page-heading {
   flex: 1 1 auto;
-  min-width: min(320px, 100%);
+  min-width: min(300px, 100%);
 }
 
 /* A long subtitle wraps, and does not push the actions to their own line. */
@@ -271,6 +271,7 @@
   top: 12px;
   left: 12px;
   z-index: 1;
+  min-width: 208px;
 }
 
 .skip-link:not(:focus) {

@@ -121,7 +121,17 @@
     display: inline-grid;
     justify-items: center;
     gap: 2px;
-    padding-top: 4px;
+    margin-right: 0;
+    padding: 4px 3px 2px;
+  }
+
+  .time-card :is(th, td) {
+    padding-inline: 5px;
+  }
+
+  .time-card tbody th {
+    min-width: 56px;
+    white-space: normal;
   }
 }
 

@@ -41,8 +41,8 @@
 }
 
 .chart-skeleton {
-  border-radius: var(--radius-small);
-  background: var(--background);
+  margin-block: 48px 24px;
+  background: linear-gradient(to right, transparent 10%, var(--background) 10% 90%, transparent 90%) 0 0 / 20% 100%;
 }
 
 /* A response replaces both elements, so they outlast only a request that failed. */

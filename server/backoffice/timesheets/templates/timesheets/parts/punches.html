@@ -4,7 +4,7 @@
     <thead>
       <tr>
         <th>{% translate "Punch" %}</th>
-        <th class="numeric">{% translate "Counted" %}</th>
+        <th class="numeric">{% translate "Punch time" %}</th>
         <th class="numeric">{% translate "Phone time" %}</th>
         <th class="numeric">{% translate "Server time" %}</th>
         <th class="numeric">{% translate "From site" %}</th>
