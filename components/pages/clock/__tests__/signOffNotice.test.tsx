@@ -25,7 +25,7 @@ test("Friday's notice leads to the sign-off, which ends it", async () => {
   await pressButton(NOTICE_TITLE);
   await pressButton("My hours are correct");
   await pressButton("Confirm");
-  await screen.findByText(/You confirmed these hours/);
+  await screen.findByText(/Hours confirmed/);
 
   expect(screen.queryByText(NOTICE_TITLE, { includeHiddenElements: true })).toBeNull();
 });
