@@ -7,12 +7,15 @@ import { createFixNearSite, expect, getData, test } from "./support";
 import { clockIn, createAssignedWorker } from "./support/clock";
 import {
   chooseCategory,
+  createQuantizationTable,
   downloadImage,
+  dragThroughPoints,
   getPhotoTiles,
   importFile,
   isRedPixel,
   listPhotos,
   readPixels,
+  readQuantizationTable,
   savePhoto,
   startPhoto,
   toPagePoint,
@@ -86,6 +89,22 @@ test("a 4032 × 3024 library photo with EXIF orientation 6 is stored upright at 
   const original = await downloadImage(worker, (await listPhotos(worker))[0]!.id, "original");
   expect(await sharp(original).metadata()).toMatchObject({ format: "jpeg", width: 1536, height: 2048 });
   expect([await isRedPixel(original, [0.9, 0.25]), await isRedPixel(original, [0.1, 0.75])]).toEqual([true, false]);
+});
+
+test("a camera photo and its annotated copy are stored at JPEG quality 80", async ({ company, openApp }) => {
+  const { worker } = await createAssignedWorker(company);
+  const { page } = await openApp(worker, "/photos");
+  await startPhoto(page);
+  await page.getByRole("button", { name: "Mark up" }).click();
+  await dragThroughPoints(page.getByRole("img", { name: "Drawing area" }), [0.25, 0.25], [0.5, 0.5]);
+
+  await savePhoto(page);
+
+  await expect(getPhotoTiles(page)).toBeVisible();
+  const photoId = (await listPhotos(worker))[0]!.id;
+  const expectedTable = await createQuantizationTable({ quality: 80 });
+  expect(readQuantizationTable(await downloadImage(worker, photoId, "original"))).toEqual(expectedTable);
+  expect(readQuantizationTable(await downloadImage(worker, photoId, "annotated"))).toEqual(expectedTable);
 });
 
 test("a transparent PNG is stored on white", async ({ company, openApp }) => {

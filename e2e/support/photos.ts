@@ -9,6 +9,11 @@ import type { TestUser } from "./company";
 /** Fractions of the width and the height. */
 export type RelativePoint = [x: number, y: number];
 
+const QUANTIZATION_TABLE_MARKER = Buffer.from([0xff, 0xdb]);
+/** The marker, the segment length and the table id. */
+const QUANTIZATION_HEADER_LENGTH = 5;
+const QUANTIZATION_TABLE_LENGTH = 64;
+
 export function getPhotoTiles(page: Page, syncState = "Synced"): Locator {
   return page.getByRole("button", { name: new RegExp(`photo by .*${syncState}$`) });
 }
@@ -89,4 +94,15 @@ export async function readPixels(image: Buffer, [x, y]: RelativePoint, length = 
 export async function isRedPixel(image: Buffer, point: RelativePoint): Promise<boolean> {
   const [red, green, blue] = (await readPixels(image, point))[0]!;
   return red! > 200 && green! < 120 && blue! < 120;
+}
+
+/** A JPEG does not record its quality, only the luminance quantization table that the encoder derives from it. */
+export function readQuantizationTable(jpeg: Buffer): number[] {
+  const offset = jpeg.indexOf(QUANTIZATION_TABLE_MARKER) + QUANTIZATION_HEADER_LENGTH;
+  return [...jpeg.subarray(offset, offset + QUANTIZATION_TABLE_LENGTH)];
+}
+
+export async function createQuantizationTable({ quality }: { quality: number }): Promise<number[]> {
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: "gray" } });
+  return readQuantizationTable(await image.jpeg({ quality }).toBuffer());
 }
