@@ -1,6 +1,4 @@
-import type { Page } from "@playwright/test";
-
-import { createFixNearSite, getData } from "../support";
+import { createFixNearSite } from "../support";
 import { extendConfirmations } from "../support/clock";
 import { expect, test } from "../support/screenshots";
 
@@ -28,9 +26,13 @@ test("crew status and Record time", async ({ openDemoApp, saveScreenshot, t }) =
   await saveScreenshot(page, "record-invalid");
   await page.getByRole("radio", { name: t("hours.fields.clock_in") }).click();
   await saveScreenshot(page, "record-conflict");
+});
 
+test("a help request, recorded offline", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, device, launchAt } = await openDemoApp("foreman");
+  await expect(page.getByRole("button", { name: "Luis Ortega" })).toBeVisible();
   await device.setConnected(false);
-  await launchAt("/crew");
+  await page.getByRole("button", { name: t("crew.title") }).click();
   await page.getByRole("button", { name: t("crew.record.titleFor", { name: "Luis Ortega" }) }).click();
   await saveScreenshot(page, "record");
   await page.getByText(t("crew.record.reviewHint")).scrollIntoViewIfNeeded();

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     columnGap: theme.spacing.sm,
   },
-  row: { flexGrow: 1 },
+  row: { flexGrow: 1, flexShrink: 1 },
 });
