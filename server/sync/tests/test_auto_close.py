@@ -83,6 +83,24 @@ def test_an_offline_break_end_replaces_the_end_that_the_auto_close_gave_it(phone
     assert (entry.breaks, entry.flags) == ([build_break("12:00", end)], ["late_sync"])
 
 
+def test_a_clock_out_at_fourteen_hours_replaces_the_auto_close(phone, auto_closed_entry):
+    phone.upload_items(phone.build_item("clock_out", "21:00"))
+
+    assert phone.get_entry().revisions.filter(action="auto_close_replaced").count() == 1
+
+
+def test_an_ordinary_clock_out_adds_no_revision(phone):
+    phone.upload_items(*phone.build_shift())
+
+    assert not phone.get_entry().revisions.exists()
+
+
+def test_a_crew_clock_out_after_the_auto_close_goes_to_review(foreman_phone, worker, auto_closed_entry):
+    item = foreman_phone.build_item("crew_clock_out", "22:00", userId=worker.id)
+
+    assert list_outcomes(foreman_phone.upload_items(item)) == ["entry_expired"]
+
+
 def test_a_clock_out_after_the_fourteen_hours_goes_to_review(phone, auto_closed_entry):
     assert list_outcomes(phone.upload_items(phone.build_item("clock_out", "21:00:01"))) == ["entry_expired"]
 
@@ -112,3 +130,17 @@ def test_the_next_clock_in_auto_closes_a_forgotten_entry(phone):
     phone.upload_items(phone.build_item("clock_in", "07:00"), phone.build_item("clock_in", "07:00", TUESDAY))
 
     assert [entry.out_at for entry in TimeEntry.objects.order_by("in_at")] == [parse_local_time("21:00"), None]
+
+
+def test_a_clock_in_is_accepted_fourteen_hours_after_a_forgotten_one(phone):
+    phone.send_online("clock_in", "07:00")
+
+    assert phone.send_online("clock_in", "21:00") == "synced"
+
+
+def test_a_night_clock_in_leaves_the_closed_morning_shift_unchanged(phone):
+    phone.upload_items(*phone.build_shift())
+
+    phone.send_online("clock_in", "22:00")
+
+    assert [entry.out_at for entry in TimeEntry.objects.order_by("in_at")] == [parse_local_time("15:30"), None]
