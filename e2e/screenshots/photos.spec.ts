@@ -9,6 +9,8 @@ test("grid and viewer", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page, device } = await openDemoApp("pm", "/photos");
   const pressButton = (name: string) => page.getByRole("button", { name }).click();
   await expect(page.getByRole("button", { name: "Step crack" }).locator("img")).toBeVisible();
+  const tiles = page.getByRole("button", { name: t("photos.syncStates.synced") });
+  await expect(tiles.filter({ hasNot: page.locator("img") })).toHaveCount(0);
   await saveScreenshot(page, "grid");
 
   await pressButton("Step crack");
@@ -69,6 +71,7 @@ test("capture and annotation", async ({ openDemoApp, saveScreenshot, t }) => {
   await expect(canvas).toBeHidden();
   await launchAt("/photos");
   await expect(page.getByText(t("photos.syncStates.pending"), { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Level 2 rails" }).locator("img")).toBeVisible();
   await saveScreenshot(page, "grid-offline");
 
   const refusal = { status: 400, json: { code: "invalid_image", detail: "" } };
@@ -168,7 +171,6 @@ test("a saved photo while the list fails", async ({ openDemoApp, saveScreenshot,
   await page.getByRole("button", { name: t("photos.savePhoto", { count: 1 }) }).click();
   const toast = page.getByText(t("photos.saved", { count: 1 }));
   await expect(toast).toBeVisible();
-  await saveScreenshot(page, "saved");
   await expect(toast).toBeHidden();
   await saveScreenshot(page, "grid-only-local");
 });

@@ -47,7 +47,7 @@ export function PhotoGallery() {
         filter={{ projectId, category: category ?? undefined }}
         emptyState={{
           icon: "camera",
-          title: t("photos.empty.title"),
+          title: t(hasProjects ? "photos.empty.title" : "photos.noMatches"),
           message: t(hasProjects ? "photos.empty.message" : "photos.empty.noProjects"),
         }}
       />

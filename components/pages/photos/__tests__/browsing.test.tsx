@@ -30,6 +30,12 @@ async function editNote(note: string) {
 }
 
 describe("the grid", () => {
+  test("does not tell a user without a project to tap the camera", async () => {
+    await renderPhotos({ prepare: ({ server: { database } }) => database.projects.splice(0) });
+
+    expect(await screen.findByRole("heading", { name: "No photos here yet" })).toBeOnTheScreen();
+  });
+
   test("names the year in the heading of an earlier year", async () => {
     await renderPhotos({ photos: [{ takenAt: "2020-10-08T18:00:00Z" }] });
 

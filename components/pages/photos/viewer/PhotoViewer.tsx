@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SegmentedControl } from "@/components/common";
 import { ScreenContainer, showErrorToast } from "@/components/layout";
@@ -17,6 +17,9 @@ import { PhotoActions } from "./PhotoActions";
 import { PhotoCaption } from "./PhotoCaption";
 import { PhotoPager } from "./PhotoPager";
 
+/** The height is independent of the content, so that a swipe does not resize the image. */
+const DETAILS_HEIGHT_FRACTION = 0.25;
+
 type PhotoViewerProps = {
   photoId: string;
   /** The photos to swipe through, including `photoId`. */
@@ -27,6 +30,7 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { timeZone } = useCompany();
+  const detailsHeight = Math.round(useWindowDimensions().height * DETAILS_HEIGHT_FRACTION);
   const [index, setIndex] = useState(photoIds.indexOf(photoId));
   const [variant, setVariant] = useState<"annotated" | "original">("annotated");
   const query = usePhotoQuery(photoIds[index] ?? photoId, { skipIfListed: true });
@@ -61,7 +65,7 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
       footer={<PhotoActions photo={photo} onShare={sharePhoto} />}
     >
       <PhotoPager photoIds={photoIds} index={index} prefersOriginal={variant === "original"} onIndexChange={setIndex} />
-      <View style={styles.details}>
+      <View style={{ height: detailsHeight }}>
         <ScrollView key={photo.id} indicatorStyle="white" contentContainerStyle={styles.detailsContent}>
           {photo.annotatedUri !== null && (
             <SegmentedControl
@@ -81,7 +85,5 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
 }
 
 const styles = StyleSheet.create({
-  // The height is independent of the content, so that a swipe does not resize the image.
-  details: { height: "34%" },
   detailsContent: { gap: theme.spacing.md },
 });
