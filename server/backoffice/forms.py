@@ -7,6 +7,7 @@ from django.core.exceptions import ValidationError
 from django.db.models import F
 from django.forms.renderers import TemplatesSetting
 from django.utils.text import camel_case_to_spaces
+from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from accounts.models import User
@@ -15,6 +16,15 @@ from backoffice.errors import describe_error
 from common.date_limits import is_supported_date
 from common.errors import InvalidInputError, ServiceError
 from projects.models import Project
+
+# Replaces Django's wording, by validation error code.
+FIELD_ERROR_MESSAGES = {
+    "invalid_choice": _("That option is no longer available. Choose another."),
+    "max_decimal_places": _("Use up to %(max)s decimals."),
+    "max_length": _("Use %(limit_value)s characters or fewer."),
+    "max_value": _("Enter %(limit_value)s or less."),
+    "min_value": _("Enter %(limit_value)s or more."),
+}
 
 
 class OfficeFormRenderer(TemplatesSetting):
@@ -37,6 +47,12 @@ class OfficeForm(forms.Form):
         for field in self.fields.values():
             if isinstance(field, forms.ModelChoiceField) and isinstance(field.queryset, CompanyQuerySet):
                 field.queryset = field.queryset.filter_by_user_access(actor) if actor else field.queryset.none()
+
+    def full_clean(self) -> None:
+        # Not in __init__, because subclasses add fields after it returns.
+        for field in self.fields.values():
+            field.error_messages.update(FIELD_ERROR_MESSAGES)
+        super().full_clean()
 
     def require_valid_data(self) -> dict[str, Any]:
         """Return `cleaned_data`, or raise for a form that has no page to show its errors on."""

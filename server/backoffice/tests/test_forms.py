@@ -1,3 +1,4 @@
+import pytest
 from django import forms
 from django.utils import translation
 
@@ -9,7 +10,8 @@ from common.errors import ConflictError, InvalidFieldError
 
 
 class ExampleForm(OfficeForm):
-    first_name = forms.CharField(required=False)
+    first_name = forms.CharField(required=False, max_length=5)
+    hours = forms.DecimalField(required=False, min_value=1, max_value=24, decimal_places=2)
     person = PersonField(required=False)
     people = PeopleField(required=False)
 
@@ -33,6 +35,19 @@ def test_service_error_is_added_to_its_field():
 
 def test_unknown_error_code_is_never_shown():
     assert capture_error(ConflictError("new_code", "detail")) == {"__all__": ["Something went wrong. Try again."]}
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value", "expected_message"),
+    [
+        ("first_name", "Guadalupe", "Use 5 characters or fewer."),
+        ("hours", "0", "Enter 1 or more."),
+        ("hours", "25", "Enter 24 or less."),
+        ("hours", "7.125", "Use up to 2 decimals."),
+    ],
+)
+def test_error_of_an_exceeded_limit_names_the_limit(field_name, value, expected_message):
+    assert ExampleForm({field_name: value}).errors == {field_name: [expected_message]}
 
 
 def test_invalid_filter_is_ignored():

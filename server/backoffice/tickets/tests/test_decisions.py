@@ -66,7 +66,7 @@ def test_an_invalid_markup_is_reported_beside_its_field(post_pricing, markup_tex
 
 
 def test_another_companys_rate_class_is_refused(post_pricing):
-    assert "Select a valid choice." in get_text(post_pricing(rate_class_id=RateClassFactory().id))
+    assert "That option is no longer available." in get_text(post_pricing(rate_class_id=RateClassFactory().id))
 
 
 def test_a_rejection_shows_its_reason(pm_browser, ticket_url):
