@@ -114,6 +114,6 @@ test("a missing employee number fails ADP on the web and in the app, until it is
   );
   await office.getByRole("button", { name: "Retry" }).click();
 
-  await expect(phone.getByText("Sent")).toBeVisible();
+  await expect(phone.getByText("Ready to download")).toBeVisible();
   expect((await downloadLines(office))[1]).toMatch(/^XYZ,\d{6},000123,8\.00,,,$/);
 });

@@ -4705,6 +4705,9 @@ components:
           - sent
           - failed
           type: string
+        isDownloadOnly:
+          type: boolean
+          description: True if the status is sent but no destination was set.
         error:
           type: string
           nullable: true
@@ -4740,6 +4743,7 @@ components:
       - format
       - heldWorkerCount
       - id
+      - isDownloadOnly
       - manualAdjustmentCount
       - nextRetryAt
       - periodEnd

@@ -11,6 +11,7 @@ export function createExport(overrides: Partial<Schemas["IntegrationExport"]> = 
     periodStart: "2026-10-05",
     periodEnd: "2026-10-11",
     status: "queued",
+    isDownloadOnly: false,
     error: null,
     createdAt: new Date().toISOString(),
     sentAt: null,

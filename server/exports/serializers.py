@@ -15,6 +15,9 @@ class IntegrationExportSerializer(ExportInputSerializer):
     id = serializers.UUIDField()
     format = serializers.ChoiceField(Format.values)
     status = serializers.ChoiceField(Export.Status.values)
+    isDownloadOnly = serializers.BooleanField(
+        source="is_download_only", help_text="True if the status is sent but no destination was set."
+    )
     error = serializers.SerializerMethodField(help_text="Why the export failed, in the user's language.")
     createdAt = serializers.DateTimeField(source="created_at")
     sentAt = serializers.DateTimeField(source="sent_at", allow_null=True)

@@ -14,8 +14,9 @@ const TARGET_ICONS: Record<IntegrationExport["target"], IconName> = {
   pm: "helmet-safety",
 };
 
-const STATUS_TONES: Record<IntegrationExport["status"], Tone> = {
+const STATUS_TONES: Record<IntegrationExport["status"] | "downloadOnly", Tone> = {
   queued: "neutral",
+  downloadOnly: "primary",
   sent: "success",
   failed: "danger",
 };
@@ -29,6 +30,7 @@ export function ExportRow({ record }: ExportRowProps) {
   const { formatDateRange } = useDateFormatter();
   const target = t(`integrations.targets.${record.target}`);
   const period = formatDateRange(record.periodStart, record.periodEnd);
+  const status = record.isDownloadOnly ? "downloadOnly" : record.status;
 
   return (
     <View>
@@ -36,7 +38,7 @@ export function ExportRow({ record }: ExportRowProps) {
         icon={TARGET_ICONS[record.target]}
         title={target}
         subtitle={`${period}\n${t(`integrations.formats.${record.format}`)}`}
-        trailing={<StatusChip tone={STATUS_TONES[record.status]} label={t(`integrations.statuses.${record.status}`)} />}
+        trailing={<StatusChip tone={STATUS_TONES[status]} label={t(`integrations.statuses.${status}`)} />}
       />
       {record.heldWorkerCount > 0 && (
         <Text variant="caption" color="warning" style={styles.note}>

@@ -73,6 +73,8 @@ class Export(BaseModel):
     next_attempt_at = models.DateTimeField(null=True, blank=True, default=timezone.now)
     failure_count = models.PositiveSmallIntegerField(default=0)
     sent_at = models.DateTimeField(null=True, blank=True)
+    # True if the status became sent with no destination set, so the file was not delivered.
+    is_download_only = models.BooleanField(default=False)
 
     built_at = models.DateTimeField(null=True, blank=True)
     file = models.FileField(upload_to=get_storage_path, max_length=200, blank=True)

@@ -18,12 +18,9 @@ from exports.services.integrations import load_integration
 MAX_DELIVERY_BYTES = 15_000_000
 
 
-def deliver_export(export: Export) -> None:
-    """Send the stored file to the current destination, if there is one, or raise `ExportError`."""
+def deliver_export(export: Export, integration: Integration) -> None:
+    """Send the stored file to the email address or webhook of `integration`, or raise `ExportError`."""
     assert export.built_at is not None, "only a built export has a file"
-    integration = load_integration(export.company, export.target)
-    if integration.destination == Destination.NONE:
-        return
     if export.file.size > MAX_DELIVERY_BYTES:
         raise ExportError(ErrorCode.FILE_TOO_LARGE)
 

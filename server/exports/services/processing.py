@@ -11,10 +11,11 @@ from django.utils import timezone
 from common.database import save_changes
 from common.notifications import Topic, publish_change
 from exports.errors import ErrorCode, ExportError
-from exports.models import Export
+from exports.models import Destination, Export
 from exports.models.exports import ExportQuerySet
 from exports.services.building import build_export
 from exports.services.delivery import deliver_export
+from exports.services.integrations import load_integration
 
 logger = logging.getLogger(__name__)
 
@@ -60,7 +61,11 @@ def _run_step(exports: ExportQuerySet, step: Callable[[Export], None]) -> None:
 
 
 def _deliver_and_mark_sent(export: Export) -> None:
-    deliver_export(export)
+    integration = load_integration(export.company, export.target)
+    if integration.destination == Destination.NONE:
+        save_changes(export, {"is_download_only": True})
+    else:
+        deliver_export(export, integration)
     mark_sent(export)
 
 

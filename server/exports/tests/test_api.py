@@ -37,6 +37,12 @@ def test_export_with_no_setup_is_sent_once_it_is_built(admin, create_api_client,
     assert export.items() >= {**body, "format": expected_format, "status": "sent", "error": None}.items()
 
 
+def test_export_with_no_destination_is_download_only(admin, create_api_client):
+    response = create_api_client(admin).get(f"/exports/{export_week(admin).id}")
+
+    assert response.json()["isDownloadOnly"] is True
+
+
 def test_file_is_downloaded_under_its_name(admin, create_api_client):
     export = export_week(admin)
 

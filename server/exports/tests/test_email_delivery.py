@@ -35,6 +35,15 @@ def test_attachment_has_the_stored_bytes(admin, worker, project, start_smtp_serv
     assert attachment.get_content() == export.read_file()
 
 
+def test_emailed_export_is_not_download_only(admin, start_smtp_server):
+    start_smtp_server()
+    select_email(admin)
+
+    export = export_week(admin)
+
+    assert (export.status, export.is_download_only) == ("sent", False)
+
+
 def test_subject_is_one_line_in_the_requesters_language(admin, company, start_smtp_server):
     inbox = start_smtp_server()
     select_email(admin)

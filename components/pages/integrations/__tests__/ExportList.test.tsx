@@ -35,6 +35,12 @@ test.each([
   expect(screen.queryByRole("button", { name: /Retry/ })).not.toBeOnTheScreen();
 });
 
+test("a download-only export is labeled Ready to download", async () => {
+  await renderWithExports("integrations", { status: "sent", isDownloadOnly: true });
+
+  expect(await screen.findByText("Ready to download")).toBeOnTheScreen();
+});
+
 test("Retry queues a failed export", async () => {
   await renderWithExports("integrations", FAILED_EXPORT);
 

@@ -88,6 +88,14 @@ def test_failed_delivery_can_be_resolved(admin_browser, admin, action, expected_
     assert Export.objects.get().status == expected_status
 
 
+def test_download_only_export_keeps_its_label_after_a_destination_is_set(admin_browser, admin):
+    export_week(admin)
+
+    admin_browser.post(EDIT_URL, EMAIL_FIELDS)
+
+    assert "Status Ready to download" in get_text(admin_browser.get("/office/integrations/"))
+
+
 def test_invoice_dialog_totals_the_unbilled_tickets(admin_browser, project):
     create_ticket(project, "approved")
 
