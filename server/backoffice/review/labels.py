@@ -59,7 +59,7 @@ REJECTION_REASONS = {
     "no_open_entry": _("There was no shift to clock out of."),
     "not_assigned": _("The worker was not assigned to this project."),
     "not_enrolled": _("The face check had not been set up."),
-    "not_found": _("Its project, cost code or worker no longer exists."),
+    "not_found": _("Its project, ticket, report or other linked record was removed or not accepted."),
     "outside_fence": _("It was made outside the site."),
     "overlap": _("It overlaps another shift."),
     "own_time": _("A foreman cannot record their own time."),
