@@ -1,9 +1,13 @@
+import re
 from datetime import time
 
 from django.utils.translation import gettext
 
 from alerts.models import Alert, AlertType
 from common.formatting import convert_to_hours, format_duration, format_quantity, format_time_of_day
+
+# Matches "40 h" and "38 h 05 m".
+DURATION_PATTERN = re.compile(r"\d+ h( \d\d m)?\b")
 
 
 def format_alert_message(alert: Alert) -> str:
@@ -29,4 +33,8 @@ def format_alert_message(alert: Alert) -> str:
             template = gettext("%(name)s failed the face check 3 times.")
         case AlertType.MISSED_CLOCK_OUT:
             template = gettext("%(name)s did not clock out at %(project)s. The entry was closed after 14 h.")
-    return template % values
+    return _prevent_duration_wrapping(template % values)
+
+
+def _prevent_duration_wrapping(message: str) -> str:
+    return DURATION_PATTERN.sub(lambda match: match[0].replace(" ", "\N{NO-BREAK SPACE}"), message)

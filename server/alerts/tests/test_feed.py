@@ -26,16 +26,16 @@ def test_the_feed_lists_the_companys_alerts_newest_first(pm_client, worker):
         (
             "approaching_overtime",
             {"worked_minutes": 2285, "limit_minutes": 2400},
-            "is near overtime: 38 h 05 m of 40 h for the week.",
+            "is near overtime: 38\xa0h\xa005\xa0m of 40\xa0h for the week.",
         ),
         (
             "approaching_overtime",
             {"worked_minutes": 2460, "limit_minutes": 2400},
-            "is in overtime: 41 h 00 m of 40 h for the week.",
+            "is in overtime: 41\xa0h\xa000\xa0m of 40\xa0h for the week.",
         ),
         ("outside_fence_attempt", {"distance_m": 400}, "tried to clock in 400 m from Oak Street."),
         ("face_mismatch", {}, "failed the face check 3 times."),
-        ("missed_clock_out", {}, "did not clock out at Oak Street. The entry was closed after 14 h."),
+        ("missed_clock_out", {}, "did not clock out at Oak Street. The entry was closed after 14\xa0h."),
     ],
 )
 def test_each_type_has_a_message(pm_client, worker, alert_type, parameters, expected_message):
