@@ -12,7 +12,6 @@ const UNCOMPILED_PACKAGES = [
   "@reduxjs",
   "immer",
   "react-redux",
-  "color",
 ];
 
 /** Tests of pure logic, which imports no platform code and so runs under one preset. */

@@ -18,12 +18,6 @@ export async function selectOption(pickerName: string | RegExp, optionName: stri
   await pressRadio(optionName);
 }
 
-/** A sheet renders after the screen, where the button that opened it can have the same name. */
-export async function pressSheetButton(name: string): Promise<void> {
-  const buttons = await screen.findAllByRole("button", { name });
-  await userEvent.press(buttons.at(-1)!);
-}
-
 /** Replaces the field's text. */
 export async function fillField(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
@@ -36,5 +30,5 @@ export async function fillTimeField(label: string, time: string): Promise<void> 
   await fillField("Hour", hours);
   await fillField("Minute", minutes);
   await pressRadio(period);
-  await pressSheetButton("Done");
+  await pressButton("Done");
 }

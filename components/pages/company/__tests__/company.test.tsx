@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio } from "@/dev/testing/userActions";
 
 async function openOvertimeEditor() {
   const app = await renderApp({ role: "admin", url: "hourbeam://company/overtime" });
@@ -74,7 +74,7 @@ test("removes a scheduled rule", async () => {
   await pressButton("Save rules");
 
   await pressButton("Remove this change");
-  await pressSheetButton("Remove");
+  await pressButton("Remove");
 
   await waitFor(() => expect(screen.queryByText("Scheduled")).not.toBeOnTheScreen());
 });
@@ -85,7 +85,7 @@ test("adds the first cost code from the empty state", async () => {
   await fillField("Code", "06-100");
   await fillField("Type of work", "Framing");
 
-  await pressSheetButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByRole("button", { name: /Framing/ })).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test("marks a cost code that is no longer offered as hidden", async () => {
   await pressButton(/Framing/);
 
   await userEvent.press(screen.getByRole("switch", { name: "Offer when clocking in" }));
-  await pressSheetButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("Hidden")).toBeOnTheScreen();
 });

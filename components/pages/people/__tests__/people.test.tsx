@@ -4,7 +4,7 @@ import { Share } from "react-native";
 import { createFaceTemplate, createUser } from "@/dev/server/factories";
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
-import { fillField, pressButton, pressSheetButton, selectOption } from "@/dev/testing/userActions";
+import { fillField, pressButton, selectOption } from "@/dev/testing/userActions";
 
 import type { User } from "../services/api";
 
@@ -107,7 +107,7 @@ test.each(["32.50", "32,5", "$32.5"])("reads the pay rate %s as $32.50", async (
   await pressButton(/Pay rate/);
   await fillField("Dollars per hour", text);
 
-  await pressSheetButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("$32.50 per hour")).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ test("resets a face", async () => {
   await openPerson();
 
   await pressButton("Reset face");
-  await pressSheetButton("Reset face");
+  await pressButton("Reset face");
 
   expect(await screen.findByText("No face set up yet")).toBeOnTheScreen();
 });
@@ -146,7 +146,7 @@ test("offers to reactivate a person after a deactivation", async () => {
   await openPerson();
 
   await pressButton("Deactivate");
-  await pressSheetButton("Deactivate");
+  await pressButton("Deactivate");
 
   expect(await screen.findByRole("button", { name: "Reactivate" })).toBeOnTheScreen();
 });
@@ -156,7 +156,7 @@ test("explains why the last admin cannot be deactivated", async () => {
   server.failRequests("post", "/users/{id}/deactivate", new HttpError(409, "last_admin", { role: "last_admin" }));
 
   await pressButton("Deactivate");
-  await pressSheetButton("Deactivate");
+  await pressButton("Deactivate");
 
   expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { CONVERTED_IMAGE } from "@/dev/photos/testPhotoDevices";
 import { DOWNLOADED_IMAGE } from "@/dev/server/photos";
 import { HttpError } from "@/dev/server/route";
 import { listReceivedItems } from "@/dev/testing/syncItems";
-import { fillField, pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressRadio } from "@/dev/testing/userActions";
 import { flushSyncQueue } from "@/services/sync";
 
 import { renderPhotos } from "./renderPhotos";
@@ -119,7 +119,7 @@ describe("the viewer", () => {
     await pressButton("See why it was not sent");
 
     await pressButton("Delete");
-    await pressSheetButton("Delete picture");
+    await pressButton("Delete picture");
 
     await screen.findByText("Everything is synced");
     expect(server.database.photos).toMatchObject([{ isDiscarded: true }]);

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { PICKED_IMAGE } from "@/dev/photos/testPhotoDevices";
 import { listReceivedItems } from "@/dev/testing/syncItems";
-import { pressButton, pressRadio, pressSheetButton } from "@/dev/testing/userActions";
+import { pressButton, pressRadio } from "@/dev/testing/userActions";
 
 import { renderPhotos } from "./renderPhotos";
 
@@ -56,7 +56,7 @@ test("a discarded selection leaves no file", async () => {
   await pressButton("Choose from library");
 
   await pressButton("Discard photos");
-  await pressSheetButton("Discard photos");
+  await pressButton("Discard photos");
 
   await screen.findByText("No photos yet – tap camera");
   expect(documentFiles.files.size).toBe(0);

@@ -4,7 +4,7 @@ import { createProject } from "@/dev/server/factories";
 import { HttpError } from "@/dev/server/route";
 import { renderApp } from "@/dev/testing/renderApp";
 import { createFixNearSite } from "@/dev/testing/testPhone";
-import { fillField, pressButton, pressCheckbox, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton, pressCheckbox } from "@/dev/testing/userActions";
 import type { Project, Role } from "@/services/api/types";
 
 function openProjects(projects: Project[], role: Role = "admin") {
@@ -105,7 +105,7 @@ test("sends only the changed fields of an edit", async () => {
 
   await pressButton(/Who can clock in here/);
   await pressCheckbox(/Ana Reyes/);
-  await pressSheetButton("Done");
+  await pressButton("Done");
   await pressButton("Save project");
 
   const request = server.requests.find(({ method }) => method === "patch");
@@ -131,7 +131,7 @@ test.each([
   await pressButton(/Oak Street/);
 
   await pressButton(label);
-  await pressSheetButton(label);
+  await pressButton(label);
 
   expect(await screen.findByRole("button", { name: expectedLabel })).toBeOnTheScreen();
 });

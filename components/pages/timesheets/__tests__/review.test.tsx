@@ -4,7 +4,7 @@ import { HttpError } from "@/dev/server/route";
 import { renderSupervisorApp } from "@/dev/testing/renderSupervisorApp";
 import { createInstant } from "@/dev/testing/systemTime";
 import { getUserByRole } from "@/dev/testing/testPhone";
-import { fillField, pressButton, pressSheetButton } from "@/dev/testing/userActions";
+import { fillField, pressButton } from "@/dev/testing/userActions";
 
 import type { RejectedItem } from "../services/api";
 
@@ -115,7 +115,7 @@ test.each([
   await pressButton(label);
   await fillField("Reason", "Asked the foreman");
 
-  await pressSheetButton(label);
+  await pressButton(label);
 
   await screen.findByText("Nothing to review");
   expect(item).toMatchObject({ resolution, resolutionReason: "Asked the foreman" });
@@ -127,7 +127,7 @@ test("an Accept that would overlap shows the error and keeps the reason", async 
   await pressButton("Accept");
   await fillField("Reason", "Asked the foreman");
 
-  await pressSheetButton("Accept");
+  await pressButton("Accept");
 
   expect(await screen.findByText("This overlaps other hours of this person.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Asked the foreman");
@@ -144,7 +144,7 @@ test("a request about missing time opens Add time for that worker and day", asyn
   await renderRequest();
   await screen.findByText("Tuesday is missing");
 
-  await pressSheetButton("Add time");
+  await pressButton("Add time");
 
   expect(await screen.findByRole("button", { name: "Person: Ana Reyes" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Day: Oct 6, 2026" })).toBeOnTheScreen();
