@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { getData } from "../support/api";
 import { expect, test } from "../support/screenshots";
 
 const PEOPLE_PATH = "/office/people/import/";
@@ -37,6 +38,14 @@ test("people file", async ({ openDemoOffice, saveScreenshot }) => {
   await saveScreenshot(page, "people-file-error");
 });
 
+test("former employee", async ({ company, openOffice, saveScreenshot }) => {
+  const { id } = await company.createUser({ employeeNumber: "0906" });
+  await getData(company.admin.api.POST("/users/{id}/deactivate", { params: { path: { id } } }));
+  const page = await openOffice(company.admin, PEOPLE_PATH);
+  await previewCsvFile(page, ["First name,Last name,Employee number", "Ana,Reyes,0906", "Luz,Peña de la Fuente,0907"]);
+  await saveScreenshot(page, "people-skipped");
+});
+
 test("cost code file", async ({ openDemoOffice, saveScreenshot }) => {
   const lines = [COST_CODE_HEADER, "03-300,Concrete,Yes", "06-100,Rough framing,Yes", "09-900,Painting,No"];
   const page = await openDemoOffice("pm", COST_CODE_PATH);
@@ -55,6 +64,14 @@ test("cost code file", async ({ openDemoOffice, saveScreenshot }) => {
   await page.goto(COST_CODE_PATH);
   await previewCsvFile(page, lines);
   await saveScreenshot(page, "cost-codes-unchanged");
+});
+
+test("truncated preview", async ({ openDemoOffice, saveScreenshot }) => {
+  const rows = Array.from({ length: 250 }, (_, index) => `20-${index + 100},Unit ${index + 1} framing,Yes`);
+  const page = await openDemoOffice("pm", COST_CODE_PATH);
+  await previewCsvFile(page, [COST_CODE_HEADER, ...rows]);
+  await expect(page.locator("#import-result tbody tr")).toHaveCount(200);
+  await saveScreenshot(page, "cost-codes-truncated");
 });
 
 test("upload in progress", async ({ openDemoOffice, saveScreenshot }) => {

@@ -80,6 +80,12 @@ test("new company", async ({ company, openOffice, saveScreenshot }) => {
   await followLink(page, "#results a");
   await saveScreenshot(page, "person-new");
 
+  await openDialog(page, "/pay-rate/");
+  await page.locator("[name=hourly_rate_cents]").fill("0");
+  await submitInvalidDialog(page);
+  await saveScreenshot(page, "person-first-pay-rate-invalid");
+  await page.reload();
+
   await openDialog(page, "/projects/");
   await saveScreenshot(page, "person-projects-empty");
 

@@ -1,4 +1,5 @@
 import { getData } from "../support/api";
+import { executeSql } from "../support/database";
 import { getPastDate } from "../support/fieldRecords";
 import { confirmAction, openDialog, submitDialog, submitInvalidDialog } from "../support/office";
 import { followLink } from "../support/officeNavigation";
@@ -32,6 +33,23 @@ test("site, schedule, billing and crew", async ({ openDemoOffice, saveScreenshot
 
   await page.locator("#results button").first().click();
   await saveScreenshot(page, "crew-remove-confirmation");
+});
+
+test("large crew", async ({ openDemoOffice, saveScreenshot }) => {
+  executeSql(`INSERT INTO projects_project_assigned_users (project_id, user_id)
+    SELECT projects_project.id, accounts_user.id FROM projects_project JOIN accounts_user USING (company_id)
+    ON CONFLICT DO NOTHING`);
+  const page = await openDemoOffice("pm", PATH);
+  await followLink(page, "#results a");
+  await saveScreenshot(page, "crew-large");
+
+  await page.locator("[name=search]").fill("Reyes");
+  await expect(page.locator("#results .row")).toHaveCount(1);
+  await saveScreenshot(page, "crew-search");
+
+  await page.locator("[name=search]").fill("Zoe");
+  await expect(page.locator("#results .empty-state")).toBeVisible();
+  await saveScreenshot(page, "crew-no-match");
 });
 
 test("no-work dates", async ({ openDemoOffice, saveScreenshot }) => {
