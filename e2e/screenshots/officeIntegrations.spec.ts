@@ -1,5 +1,8 @@
+import { getData } from "../support";
+import { getLastWeekStart } from "../support/clock";
 import { executeSql } from "../support/database";
-import { confirmAction, openDialog, submitInvalidDialog } from "../support/office";
+import { createProjectWithShift, getPastDate, sendSignedTicket } from "../support/fieldRecords";
+import { confirmAction, openDialog, submitDialog, submitInvalidDialog } from "../support/office";
 import { expect, test } from "../support/screenshots";
 
 const PATH = "/office/integrations/";
@@ -31,6 +34,24 @@ test("exports", async ({ openDemoOffice, saveScreenshot }) => {
   await page.locator("[name=period_end]").fill("2020-01-01");
   await submitInvalidDialog(page);
   await saveScreenshot(page, "period-invalid");
+});
+
+test("older unbilled ticket and project without a customer", async ({ company, openOffice, saveScreenshot }) => {
+  const { project, worker } = await createProjectWithShift(company);
+  await getData(company.admin.api.POST("/rate-classes", { body: { name: "Carpenter", hourlyRateCents: 6800 } }));
+  const page = await openOffice(company.admin, PATH);
+  for (const date of [getPastDate(30), getLastWeekStart()]) {
+    const ticketId = await sendSignedTicket(company.admin, project.id, worker, date);
+    await page.goto(`/office/tickets/${ticketId}/`);
+    await openDialog(page, "/approve/");
+    await submitDialog(page);
+    await expect(page.locator(".toast")).toBeVisible();
+  }
+
+  await page.goto(PATH);
+  await openDialog(page, "/accounting/export/");
+  await expect(page.locator("#dialog .tone-warning")).toHaveCount(2);
+  await saveScreenshot(page, "invoices-warnings");
 });
 
 test("settings", async ({ openDemoOffice, saveScreenshot }) => {

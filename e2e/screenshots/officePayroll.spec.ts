@@ -45,6 +45,13 @@ test("export", async ({ openDemoOffice, saveScreenshot }) => {
   await saveScreenshot(page, "period-invalid");
 });
 
+test("second Gusto file for a period", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("admin", PATH);
+  await showPeriod(page, -1);
+  await expect(page.locator(".notice.tone-primary")).toContainText("Gusto");
+  await saveScreenshot(page, "gusto-overlap");
+});
+
 test("manual adjustments", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("admin", `${PATH}adjustments/`);
   await saveScreenshot(page, "adjustments");

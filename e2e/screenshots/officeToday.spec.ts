@@ -24,6 +24,14 @@ test("week chart", async ({ openDemoOffice, saveScreenshot }) => {
   await saveScreenshot(page, "chart-loading");
 });
 
+test("duplicate face", async ({ company, openOffice, saveScreenshot }) => {
+  await company.createUser({ face: "collins" });
+  const colleague = await company.createUser({ firstName: "Luz", lastName: "Peña de la Fuente", face: "collins" });
+  const page = await openOffice(company.admin);
+  await expect(page.getByText(colleague.name).first()).toBeVisible();
+  await saveScreenshot(page, "duplicate-face");
+});
+
 test("new company", async ({ company, openOffice, saveScreenshot }) => {
   const page = await openOffice(company.admin);
   await expect(page.locator(".htmx-request")).toHaveCount(0);
