@@ -57,7 +57,7 @@ test("a worker with no email signs in with the code that the admin creates", asy
   const body = { firstName: "Luis", lastName: "Ortega", role: "worker" } as const;
   const worker = await getData(company.admin.api.POST("/users", { body }));
   const { page: adminPage } = await openApp(company.admin, `/people/${worker.id}`);
-  await adminPage.getByRole("button", { name: "Get a sign-in code" }).click();
+  await adminPage.getByRole("button", { name: "Get an office code" }).click();
   await adminPage.getByRole("button", { name: "Create code" }).click();
   const code = await adminPage.getByText(/^\w{5}-\w{5}$/).innerText();
 

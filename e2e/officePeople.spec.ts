@@ -68,7 +68,7 @@ test("a file is corrected and imported, and a printed code signs its person in",
   await page.getByRole("button", { name: "Import 1 row" }).press("Enter");
   await expect(page.getByText("People added: 1. Updated: 0.")).toBeVisible();
 
-  await page.getByRole("link", { name: "Sign-in codes" }).click();
+  await page.getByRole("link", { name: "Office codes" }).click();
   await page.getByRole("button", { name: "Create codes" }).click();
   const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
   await expectAccessiblePage(page);

@@ -60,7 +60,7 @@ test("project manager", async ({ openDemoOffice, saveScreenshot }) => {
   await saveScreenshot(page, "person-pm");
 });
 
-test("sign-in codes", async ({ openDemoOffice, saveScreenshot }) => {
+test("office codes", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("admin", `${PATH}sign-in-codes/`);
   await saveScreenshot(page, "code-form");
 

@@ -72,10 +72,10 @@ test("person", async ({ openDemoApp, saveScreenshot, t }) => {
   await pressButton(t("common.cancel"));
 
   await pressButton(t("people.code.action"));
-  await saveScreenshot(page, "sign-in-code-confirmation");
+  await saveScreenshot(page, "office-code-confirmation");
   await pressButton(t("people.code.create"));
   await expect(page.getByText(t("people.code.share"))).toBeVisible();
-  await saveScreenshot(page, "sign-in-code");
+  await saveScreenshot(page, "office-code");
   await pressButton(t("common.done"));
 
   await pressButton(t("people.actions.revokeAccess.label"));

@@ -21,7 +21,7 @@ test("none of several projects is preselected", async () => {
   expect(await screen.findByRole("button", { name: "Projects: Choose" })).toBeOnTheScreen();
 });
 
-test("adding a person with no email prompts for a sign-in code", async () => {
+test("adding a person with no email prompts for an office code", async () => {
   await openInvitation();
   await fillField("First name", "Luis");
   await fillField("Last name", "Ortega");

@@ -57,7 +57,7 @@ test("offers Retry when the list does not load", async () => {
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
 
-test("adds a person without an email and offers a sign-in code", async () => {
+test("adds a person without an email and offers an office code", async () => {
   const { server } = await openPeople();
   await pressButton("Invite person");
   await fillField("First name", "Luis");
@@ -65,7 +65,7 @@ test("adds a person without an email and offers a sign-in code", async () => {
 
   await pressButton("Add person");
 
-  expect(await screen.findByRole("button", { name: "Get a sign-in code" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Get an office code" })).toBeOnTheScreen();
   expect(server.database.users.at(-1)).toMatchObject({ name: "Luis Ortega", email: null, role: "worker" });
 });
 
@@ -89,10 +89,10 @@ test("shows a changed role after saving", async () => {
   expect(await screen.findByText("Foreman · Framer")).toBeOnTheScreen();
 });
 
-test("shares a sign-in code in the person's language", async () => {
+test("shares an office code in the person's language", async () => {
   const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction", activityType: undefined });
   await openPerson({ language: "es" });
-  await pressButton("Get a sign-in code");
+  await pressButton("Get an office code");
   await pressButton("Create code");
 
   await pressButton("Share code");

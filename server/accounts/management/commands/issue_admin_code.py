@@ -8,7 +8,7 @@ from accounts.services.sign_in import issue_office_code, normalize_email
 
 
 class Command(BaseCommand):
-    help = "Print a single-use sign-in code for an admin who cannot receive email."
+    help = "Print a single-use office code for an admin who cannot receive email."
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("admin", help="The admin's email address or user id")
