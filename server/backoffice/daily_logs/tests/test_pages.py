@@ -54,6 +54,10 @@ def test_a_day_without_records_says_so(pm_browser, project):
     assert "Nothing was recorded on this day" in get_text(pm_browser.get(URL))
 
 
+def test_next_day_is_disabled_today(pm_browser, project):
+    assert "disabled>Next day" in pm_browser.get(URL).text
+
+
 def test_omitted_photos_are_counted(pm_browser, project, monkeypatch):
     monkeypatch.setattr(daily_logs, "MAX_PHOTO_COUNT", 2)
     PhotoFactory.create_batch(3, project=project)

@@ -24,7 +24,8 @@
         <h2>{{ project.name }} · {{ day|date:"l"|capfirst }}, {{ day|full_date }}</h2>
         <div class="cluster">
           <a class="button small" rel="prev" href="{% querystring date=previous_day.isoformat page=None print=None %}">{% icon "chevron-left" %}{% translate "Previous day" %}</a>
-          {% if next_day %}<a class="button small" rel="next" href="{% querystring date=next_day.isoformat page=None print=None %}">{% translate "Next day" %}{% icon "chevron-right" %}</a>{% endif %}
+          {% if next_day %}<a class="button small" rel="next" href="{% querystring date=next_day.isoformat page=None print=None %}">{% translate "Next day" %}{% icon "chevron-right" %}</a>
+          {% else %}<button class="button small" disabled>{% translate "Next day" %}{% icon "chevron-right" %}</button>{% endif %}
         </div>
       </div>
       {% if log.is_empty %}

@@ -6,8 +6,10 @@
 {% block breadcrumb %}<a href="{% url 'photos:index' %}{% querystring %}">{% icon "chevron-left" %}{% translate "Photos" %}</a>{% endblock %}
 
 {% block actions %}
-  {% if newer_photo %}<a class="button" rel="prev" href="{% url 'photos:detail' newer_photo.id %}{% querystring %}">{% icon "chevron-left" %}{% translate "Newer photo" %}</a>{% endif %}
-  {% if older_photo %}<a class="button" rel="next" href="{% url 'photos:detail' older_photo.id %}{% querystring %}">{% translate "Older photo" %}{% icon "chevron-right" %}</a>{% endif %}
+  {% if newer_photo %}<a class="button" rel="prev" href="{% url 'photos:detail' newer_photo.id %}{% querystring %}">{% icon "chevron-left" %}{% translate "Newer photo" %}</a>
+  {% else %}<button class="button" disabled>{% icon "chevron-left" %}{% translate "Newer photo" %}</button>{% endif %}
+  {% if older_photo %}<a class="button" rel="next" href="{% url 'photos:detail' older_photo.id %}{% querystring %}">{% translate "Older photo" %}{% icon "chevron-right" %}</a>
+  {% else %}<button class="button" disabled>{% translate "Older photo" %}{% icon "chevron-right" %}</button>{% endif %}
 {% endblock %}
 
 {% block content %}
