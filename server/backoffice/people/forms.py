@@ -26,7 +26,7 @@ class PersonForm(OfficeForm):
     last_name = forms.CharField(label=FIELD_LABELS["last_name"], max_length=60)
     email = forms.EmailField(
         label=_("Email (optional)"),
-        help_text=_("A new address gets an invitation. Without one, print a sign-in code."),
+        help_text=_("A new address gets an invitation. Without one, print an office code."),
         max_length=254,
         required=False,
     )
@@ -68,7 +68,7 @@ class PayRateForm(OfficeForm):
 
 
 class PayRateChangeForm(PayRateForm):
-    effective_from = CalendarDateField(label=_("Starts on"), help_text=_("Earlier weeks keep their rate."))
+    effective_from = CalendarDateField(label=_("Starts on"), help_text=_("Earlier days keep their rate."))
 
 
 class OfficeCodesForm(OfficeForm):

@@ -1,4 +1,5 @@
 import pytest
+from django.urls import reverse
 from django.utils import timezone
 
 from accounts.tests.factories import PayRateFactory, UserFactory
@@ -66,6 +67,10 @@ def test_pm_sees_neither_pay_nor_duplicate_faces(create_office_client, pm, worke
     assert "Ana Reyes" in text
     assert "31.25" not in text
     assert "Duplicate face" not in text
+
+
+def test_person_page_links_to_the_time_card(pm_browser, worker):
+    assert reverse("timesheets:time_card", args=[worker.id]) in pm_browser.get(f"{URL}{worker.id}/").text
 
 
 def test_list_query_count_is_constant(admin_browser, company, project, worker):

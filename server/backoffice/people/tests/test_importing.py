@@ -1,7 +1,9 @@
 import io
 
 import openpyxl
+from django.utils import timezone
 
+from accounts.tests.factories import UserFactory
 from backoffice.tests.helpers import get_text
 from onboarding.imports.tests.files import create_csv_file, create_xlsx_file
 
@@ -19,6 +21,12 @@ def test_preview_shows_each_change_and_saves_nothing(admin_browser, company, wor
     assert "Ana Reyes Role Worker Foreman" in text
     assert "1 person becomes a project manager or admin" in text
     assert company.users.count() == 2
+
+
+def test_preview_says_how_to_restore_a_skipped_person(admin_browser, company):
+    UserFactory(company=company, first_name="Luz", last_name="Peña", deactivated_at=timezone.now())
+
+    assert "reactivate them in People" in get_text(upload_rows(admin_browser, "Luz,Peña"))
 
 
 def test_preview_escapes_the_text_of_the_file(admin_browser):

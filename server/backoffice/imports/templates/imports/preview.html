@@ -24,6 +24,7 @@
   <p class="notice tone-warning">{% icon "circle-info" %}{% blocktranslate with headers=plan.ignored_headers|join:", " %}These columns are not imported: {{ headers }}{% endblocktranslate %}</p>
 {% endif %}
 {% block notices %}{% endblock %}
+{% include "imports/truncation_note.html" %}
 <div class="card table-card">
   <table>
     <thead>
@@ -45,4 +46,3 @@
     </tbody>
   </table>
 </div>
-{% include "imports/truncation_note.html" %}

@@ -2,6 +2,7 @@
   {% icon "circle-exclamation" %}
   {% blocktranslate count count=invalid_row_count %}Nothing was imported. Fix {{ count }} row, then choose the file again.{% plural %}Nothing was imported. Fix {{ count }} rows, then choose the file again.{% endblocktranslate %}
 </p>
+{% include "imports/truncation_note.html" %}
 <div class="card table-card">
   <table>
     <thead>
@@ -19,4 +20,3 @@
     </tbody>
   </table>
 </div>
-{% include "imports/truncation_note.html" %}

@@ -1,6 +1,6 @@
 {% extends "office/base.html" %}
 
-{% block title %}{% translate "Sign-in codes" %}{% endblock %}
+{% block title %}{% translate "Office codes" %}{% endblock %}
 {% block breadcrumb %}{% include "people/breadcrumb.html" %}{% endblock %}
 {% block subtitle %}{% translate "Print a slip for each person. They need no email to use it." %}{% endblock %}
 

@@ -10,7 +10,7 @@
     {% if not person.deactivated_at %}
       <form method="post" action="{% url 'people:office_code' person.id %}">
         {% csrf_token %}
-        <button class="button">{% icon "print" %}{% translate "Get a sign-in code" %}</button>
+        <button class="button">{% icon "print" %}{% translate "Get an office code" %}</button>
       </form>
     {% endif %}
     {% url "people:edit" person.id as edit_url %}
@@ -27,7 +27,10 @@
   <div class="columns">
     <div class="stack">
       <section>
-        <div class="section-header"><h2>{% translate "Details" %}</h2></div>
+        <div class="section-header">
+          <h2>{% translate "Details" %}</h2>
+          <a class="link-button" href="{% time_card_url person.id today %}">{% translate "Time card" %}</a>
+        </div>
         <dl class="card details">
           <dt>{% translate "Employee number" %}</dt><dd>{{ person.employee_number|default:"–" }}</dd>
           <dt>{% translate "Email" %}</dt><dd>{{ person.email|default:"–" }}</dd>

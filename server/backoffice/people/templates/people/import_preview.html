@@ -14,6 +14,9 @@
   {% if office_role_count %}
     <p class="notice tone-warning">{% icon "user-shield" %}{% blocktranslate count count=office_role_count %}{{ count }} person becomes a project manager or admin, and can then use this site.{% plural %}{{ count }} people become project managers or admins, and can then use this site.{% endblocktranslate %}</p>
   {% endif %}
+  {% if plan.counts_by_action.skip %}
+    <p class="notice tone-warning">{% icon "user-slash" %}{% translate "People who are deactivated here, or inactive in the file, are skipped. To bring someone back, reactivate them in People." %}</p>
+  {% endif %}
 {% endblock %}
 
 {% block headers %}<th>{% translate "Person" %}</th><th>{% translate "Details" %}</th>{% endblock %}

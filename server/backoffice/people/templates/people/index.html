@@ -6,7 +6,7 @@
 
 {% block actions %}
   {% if is_admin %}
-    <a class="button" href="{% url 'people:office_codes' %}">{% icon "print" %}{% translate "Sign-in codes" %}</a>
+    <a class="button" href="{% url 'people:office_codes' %}">{% icon "print" %}{% translate "Office codes" %}</a>
     <a class="button" href="{% url 'people:import' %}">{% icon "file-import" %}{% translate "Import" %}</a>
     {% url "people:invite" as invite_url %}
     <button class="button primary" {% dialog_attributes invite_url %}>{% icon "plus" %}{% translate "Invite person" %}</button>

@@ -18,7 +18,7 @@
         {% endfor %}
       </ul>
     {% elif crew_count %}
-      <div class="card">{% empty_state "magnifying-glass" _("Nobody matches") %}</div>
+      <div class="card">{% empty_state "magnifying-glass" _("Nobody matches") _("Try another name, or add the person to the crew.") %}</div>
     {% else %}
       <div class="card">{% empty_state "users" _("No crew yet") _("Only people on the crew can clock in here.") %}</div>
     {% endif %}
