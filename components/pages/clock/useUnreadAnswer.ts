@@ -1,4 +1,4 @@
-import { type CorrectionRequest, useGetCorrectionRequestsQuery } from "@/components/pages/hours";
+import { type CorrectionRequest, useGetOwnCorrectionRequestsQuery } from "@/components/pages/hours";
 import { useDependencies } from "@/services/dependencies";
 import { useCompany, useCurrentUser } from "@/services/session";
 import { useUserRecord } from "@/services/storage/userRecords";
@@ -18,7 +18,7 @@ export function useUnreadAnswer(): UnreadAnswer {
   const { crashReporter } = useDependencies();
   const { timeZone } = useCompany();
   const minDate = addCalendarDays(useToday(), -MAX_ANSWER_AGE_DAYS);
-  const { data: requests = [] } = useGetCorrectionRequestsQuery({ userId: useCurrentUser().id });
+  const { data: requests = [] } = useGetOwnCorrectionRequestsQuery({ userId: useCurrentUser().id });
   const [readIds = [], saveReadIds] = useUserRecord<string[]>("readCorrectionRequestIds.v1");
 
   const request = requests.find(

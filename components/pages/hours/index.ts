@@ -10,7 +10,7 @@ export type { PunchItem } from "./queuedPunches";
 export {
   type CorrectionRequest,
   type TimeEntryDetail,
-  useGetCorrectionRequestsQuery,
+  useGetOwnCorrectionRequestsQuery,
   useGetSignedOffAtQuery,
   useGetTimeEntriesQuery,
   useGetTimeEntryQuery,

@@ -30,6 +30,11 @@ const hoursApi = baseApi.injectEndpoints({
       queryFn: (params, _api, _options, baseQuery) => fetchAllPages(baseQuery, { url: "/correction-requests", params }),
       providesTags: [OTHERS_TIME_TAG],
     }),
+    /** The Clock tab is always mounted, so its query must not be refetched for each colleague's punch. */
+    getOwnCorrectionRequests: builder.query<CorrectionRequest[], { userId: string }>({
+      queryFn: (params, _api, _options, baseQuery) => fetchAllPages(baseQuery, { url: "/correction-requests", params }),
+      providesTags: ["timeEntries"],
+    }),
     createCorrectionRequest: builder.mutation<CorrectionRequest, RequestBody<"/correction-requests", "post">>({
       query: (data) => ({ url: "/correction-requests", method: "POST", data }),
       invalidatesTags: ["timeEntries"],
@@ -40,6 +45,7 @@ const hoursApi = baseApi.injectEndpoints({
 export const {
   useCreateCorrectionRequestMutation,
   useGetCorrectionRequestsQuery,
+  useGetOwnCorrectionRequestsQuery,
   useGetSignedOffAtQuery,
   useGetTimeEntriesQuery,
   useGetTimeEntryQuery,
