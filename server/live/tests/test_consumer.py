@@ -38,6 +38,17 @@ def test_a_punch_reaches_its_worker_as_their_own_time(subscribe_user, worker, pu
     assert client.receive_message() == TIME_ENTRIES_CHANGE | {"includesOwnTime": True}
 
 
+def test_own_time_is_reported_when_coalesced_with_a_colleagues_punches(subscribe_user, foreman, publish_punch):
+    client = subscribe_user(foreman)
+    publish_punch()
+    client.receive_message()
+
+    publish_change(Topic.TIME_ENTRIES, company_id=foreman.company_id, user_id=foreman.id)
+    publish_punch()
+
+    assert client.receive_message() == TIME_ENTRIES_CHANGE | {"includesOwnTime": True}
+
+
 def test_the_handshake_does_not_echo_the_token(subscribe_user, pm):
     assert subscribe_user(pm).connection.subprotocol == "hourbeam"
 

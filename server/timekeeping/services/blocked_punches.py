@@ -77,7 +77,8 @@ def expire_help_requests() -> None:
         for request in requests
         if _has_unpaid_time(request, entries[request.user_id])
     )
-    publish_to_scopes(Topic.TIME_ENTRIES, {request.company_id for request in correction_requests})
+    scope_ids = {scope_id for request in correction_requests for scope_id in (request.company_id, request.user_id)}
+    publish_to_scopes(Topic.TIME_ENTRIES, scope_ids)
 
 
 def _has_unpaid_time(request: HelpRequest, entries: list[TimeEntry]) -> bool:

@@ -1,5 +1,8 @@
+from unittest.mock import patch
+
 import pytest
 
+from common.notifications import Topic
 from timekeeping.models import CorrectionRequest
 from timekeeping.services.blocked_punches import request_help
 from timekeeping.tasks import expire_help_requests
@@ -32,6 +35,13 @@ def test_an_unanswered_help_request_goes_to_review_once(run_expiry):
     assert run_expiry("21:30") == [
         "I could not clock in at Oak Street Apartments (6:57 AM). I asked my foreman, but that time was not recorded."
     ]
+
+
+def test_the_correction_request_is_published_to_its_worker(run_expiry, worker):
+    with patch("timekeeping.services.blocked_punches.publish_to_scopes") as publish_to_scopes:
+        run_expiry("20:57")
+
+    publish_to_scopes.assert_called_once_with(Topic.TIME_ENTRIES, {worker.company_id, worker.id})
 
 
 def test_the_correction_request_is_in_the_language_of_the_worker(run_expiry, worker):
