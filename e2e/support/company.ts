@@ -7,6 +7,8 @@ import { type ApiClient, createApiClient, getData, requestToken } from "./api";
 import { SITE } from "./site";
 
 export const COMPANY_TIME_ZONE = "America/Denver";
+/** Causes neither a late alert nor a `late_clock_in` flag, at whatever time a test runs. */
+const DEFAULT_SCHEDULE = { workdays: [], shiftStart: "23:59" };
 
 export interface TestUser {
   id: string;
@@ -75,10 +77,10 @@ export class TestCompany {
     );
   }
 
-  /** Defaults to Oak Street at SITE with a 150 m radius and no workdays, so nobody is late whenever a test runs. */
+  /** Defaults to Oak Street at SITE with a 150 m radius. */
   createProject(fields: Partial<RequestBody<"/projects", "post">> = {}): Promise<Project> {
     const code = randomUUID().slice(0, 6).toUpperCase();
-    const body = { name: "Oak Street", code, siteLat: SITE.lat, siteLng: SITE.lng, workdays: [], ...fields };
+    const body = { name: "Oak Street", code, siteLat: SITE.lat, siteLng: SITE.lng, ...DEFAULT_SCHEDULE, ...fields };
     return getData(this.admin.api.POST("/projects", { body }));
   }
 
