@@ -139,7 +139,11 @@ test("the first load", async ({ company, language, openApp, saveScreenshot, t })
 
 test("the end of a week", async ({ company, language, openApp, saveScreenshot, t }) => {
   const worker = await company.createUser({ face: "collins", language });
-  const project = await company.createProject({ assignedUserIds: [worker.id], workdays: [1, 2, 3, 4, 5] });
+  const project = await company.createProject({
+    assignedUserIds: [worker.id],
+    workdays: [1, 2, 3, 4, 5],
+    shiftStart: "07:00",
+  });
   const createShift = (dayIndex: number) =>
     company.createEntry({ userId: worker.id, projectId: project.id, ...getLastWeekShift(dayIndex, "16:00") });
   const entries = await Promise.all([0, 1, 2, 3, 4].map(createShift));
