@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { API_URL, getData } from "../support";
-import { rejectSyncItems } from "../support/fieldRecords";
+import { rejectSyncItems, sendFailedReport } from "../support/fieldRecords";
 import { expect, test } from "../support/screenshots";
 
 function clickButton(page: Page, name: string | RegExp) {
@@ -54,6 +54,14 @@ test("report list without data", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.route(listUrl, (route) => route.fulfill({ json: { results: [], nextCursor: null } }));
   await clickButton(page, t("common.retry"));
   await saveScreenshot(page, "list-empty");
+});
+
+test("more than one page of open issues", async ({ company, openApp, saveScreenshot, t }) => {
+  const project = await company.createProject();
+  await sendFailedReport(company.admin, project.id, 51);
+  const { page } = await openApp(company.admin, "/reports");
+  await expect(page.getByText(t("nailReports.issues.moreThanCount", { count: 50 }))).toBeVisible();
+  await saveScreenshot(page, "list-many-issues");
 });
 
 test("draft", async ({ openDemoApp, saveScreenshot, t }) => {

@@ -1,7 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import { API_URL, getData } from "../support";
-import { createProjectWithShift, getPastDate, rejectSyncItems, sendSignedTicket } from "../support/fieldRecords";
+import {
+  createProjectWithShift,
+  getPastDate,
+  rejectSyncItems,
+  sendDraftTicket,
+  sendSignedTicket,
+} from "../support/fieldRecords";
 import { expect, test } from "../support/screenshots";
 import { drawSignature } from "../support/tickets";
 
@@ -90,6 +96,15 @@ test("new ticket", async ({ openDemoApp, saveScreenshot, t }) => {
   await expect(page.getByText(t("tickets.details.voided"))).toBeHidden();
   await pressButton(page, "Written twice");
   await saveScreenshot(page, "details-voided");
+});
+
+test("line limit", async ({ company, openApp, saveScreenshot, t }) => {
+  const project = await company.createProject();
+  const ticketId = await sendDraftTicket(company.admin, project.id, 200);
+  const { page } = await openApp(company.admin, `/tickets/${ticketId}`);
+  await pressButton(page, t("tickets.lines.labor.add"));
+  await expect(page.getByText(t("tickets.validation.tooManyLines", { maxCount: 200 }))).toBeVisible();
+  await saveScreenshot(page, "editor-line-limit");
 });
 
 test("offline signature", async ({ openDemoApp, saveScreenshot, t }) => {

@@ -14,6 +14,8 @@ import { COMPANY_TIME_ZONE, type TestCompany, type TestUser } from "./company";
 import { API_URL } from "./environment";
 import { sendItems } from "./sync";
 
+const MATERIAL_LINE = { kind: "material", item: "Concrete mix", qty: 3, unit: "bags", unitCostCents: 1250 } as const;
+
 async function sendAcceptedItems({ api }: TestUser, ...inputs: SyncItemInput[]): Promise<void> {
   const results = await sendItems(api, ...inputs);
   expect(results.filter(({ syncState }) => syncState !== "synced")).toEqual([]);
@@ -71,17 +73,30 @@ export async function sendAnnotatedPhoto(
   return photoId;
 }
 
-export async function sendFailedReport(user: TestUser, projectId: string): Promise<void> {
+export async function sendFailedReport(user: TestUser, projectId: string, itemCount = 1): Promise<void> {
   const photoIds = [await sendAnnotatedPhoto(user, projectId, "issue", "Wide spacing")];
   const measurement = { assembly: "shear_wall", spacingType: "edge", specSpacingIn: 4, observedSpacingIn: 6 } as const;
+  const item = { ...measurement, fastener: "10d common", result: "fail" as const, note: "", photoIds };
   await sendAcceptedItems(user, {
     type: "nail_report_submit",
     reportId: randomUUID(),
     projectId,
     location: "Level 2, grid C4",
     notes: "",
-    items: [{ id: randomUUID(), ...measurement, fastener: "10d common", result: "fail", note: "", photoIds }],
+    items: Array.from({ length: itemCount }, () => ({ ...item, id: randomUUID() })),
   });
+}
+
+/** The ticket has `lineCount` identical material lines. */
+export async function sendDraftTicket(user: TestUser, projectId: string, lineCount: number): Promise<string> {
+  const ticketId = randomUUID();
+  const lines = Array.from({ length: lineCount }, () => ({ ...MATERIAL_LINE, id: randomUUID() }));
+  await sendAcceptedItems(
+    user,
+    { type: "ticket_create", ticketId, projectId, date: getPastDate(1) },
+    ...lines.map((line) => ({ type: "ticket_line_save" as const, ticketId, line })),
+  );
+  return ticketId;
 }
 
 /** The ticket has 3.5 carpenter hours by `worker` and $37.50 of materials. */
@@ -93,7 +108,6 @@ export async function sendSignedTicket(
 ): Promise<string> {
   const ticketId = randomUUID();
   const labor = { userId: worker.id, name: worker.name, trade: "Carpenter", rateClass: "Carpenter", hours: 3.5 };
-  const material = { item: "Concrete mix", qty: 3, unit: "bags", unitCostCents: 1250 };
   await sendAcceptedItems(
     user,
     { type: "ticket_create", ticketId, projectId, date },
@@ -112,7 +126,7 @@ export async function sendSignedTicket(
         description: "Patch slab at stair 2",
         lines: [
           { id: randomUUID(), kind: "labor", ...labor },
-          { id: randomUUID(), kind: "material", ...material },
+          { id: randomUUID(), ...MATERIAL_LINE },
         ],
         photoIds: [],
         totalCents: 3750,
