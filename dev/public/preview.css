@@ -10,6 +10,11 @@
   }
 }
 
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 body.framed {
   display: flex;
   align-items: safe center;
