@@ -20,6 +20,16 @@ test("menu of the admin", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "sign-out");
 });
 
+test("sign-out without an email", async ({ company, language, openApp, saveScreenshot, t }) => {
+  const worker = await company.createUser({ language });
+  await company.admin.api.PATCH("/users/{id}", { params: { path: { id: worker.id } }, body: { email: null } });
+  const { page } = await openApp(worker);
+  await page.getByRole("tab", { name: t("more.title") }).click();
+  await page.getByRole("button", { name: t("auth.signOut.action") }).click();
+  await expect(page.getByText(t("auth.signOut.needsOfficeCode"))).toBeVisible();
+  await saveScreenshot(page, "sign-out-no-email");
+});
+
 test("profile", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page } = await openDemoApp("worker");
   await page.getByRole("tab", { name: t("more.title") }).click();

@@ -19,6 +19,9 @@ test("grid and viewer", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("radio", { name: t("photos.viewer.original") }).click();
   await expect(page.getByRole("img", { name: t("photos.viewer.original") })).toBeVisible();
   await saveScreenshot(page, "viewer-original");
+  await page.getByRole("img", { name: t("photos.viewer.original") }).dblclick();
+  await expect(page.getByRole("button", { name: t("photos.viewer.next") })).toBeHidden();
+  await saveScreenshot(page, "viewer-zoomed");
   await pressButton(t("common.edit"));
   await saveScreenshot(page, "viewer-edit");
   await pressButton(t("common.cancel"));
@@ -173,6 +176,18 @@ test("a saved photo while the list fails", async ({ openDemoApp, saveScreenshot,
   await expect(toast).toBeVisible();
   await expect(toast).toBeHidden();
   await saveScreenshot(page, "grid-only-local");
+});
+
+test("upload progress", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("worker", "/photos");
+  await page.getByRole("button", { name: t("photos.takePhoto") }).click();
+  await page.getByLabel(t("photos.fields.category")).getByRole("radio").first().click();
+  const cdpSession = await page.context().newCDPSession(page);
+  const conditions = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 4000 };
+  await cdpSession.send("Network.emulateNetworkConditions", conditions);
+  await page.getByRole("button", { name: t("photos.savePhoto", { count: 1 }) }).click();
+  await expect(page.getByText(/^\d\d%$/)).toBeVisible();
+  await saveScreenshot(page, "grid-uploading");
 });
 
 test("form field", async ({ openDemoApp, saveScreenshot, t }) => {

@@ -1,3 +1,4 @@
+import { createFixNearSite } from "../support";
 import { clickButton } from "../support/forms";
 import { expect, test } from "../support/screenshots";
 
@@ -23,7 +24,13 @@ test("first project", async ({ company, openApp, saveScreenshot, t }) => {
   await page.getByText(t("projects.locationFailures.serviceDisabled")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "location-disabled");
 
+  await device.setFix(null);
   await device.setLocationServiceEnabled(true);
+  await clickButton(page, t("projects.site.useMyLocation"));
+  await page.getByText(t("projects.locationFailures.noFix")).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "location-no-fix");
+
+  await device.setFix(createFixNearSite({ distanceM: 0 }));
   await clickButton(page, t("projects.site.useMyLocation"));
   await page.getByLabel(t("projects.name")).fill("Mesa Clinic");
   await page.getByLabel(t("projects.code")).fill("2417");
