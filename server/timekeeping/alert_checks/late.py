@@ -5,7 +5,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import Case, Exists, OuterRef, Q, Subquery, When
 
 from accounts.models import Company
 from accounts.roles import CREW_ROLES
@@ -66,10 +66,12 @@ def _iterate_deadlines(project: Project, threshold_min: int, start: datetime, en
 
 def _build_alerts(day: date, deadlines: dict[Project, Deadline]) -> list[Alert]:
     """Return one alert per late worker, for the earliest of that worker's `deadlines`."""
-    user_ids_by_project_id = _find_late_user_ids(day, deadlines)
+    assignments = _find_late_assignments(day, deadlines)
     alerts_by_user_id: dict[UUID, Alert] = {}
-    for project, deadline in sorted(deadlines.items(), key=lambda item: (item[1].late_at, item[0].name)):
-        for user_id in user_ids_by_project_id[project.id] - alerts_by_user_id.keys():
+    # The sort is stable, so equal deadlines keep the order of `assignments`.
+    for user_id, project in sorted(assignments, key=lambda assignment: deadlines[assignment[1]].late_at):
+        if user_id not in alerts_by_user_id:
+            deadline = deadlines[project]
             alerts_by_user_id[user_id] = Alert(
                 user_id=user_id,
                 project=project,
@@ -81,8 +83,8 @@ def _build_alerts(day: date, deadlines: dict[Project, Deadline]) -> list[Alert]:
     return list(alerts_by_user_id.values())
 
 
-def _find_late_user_ids(day: date, deadlines: dict[Project, Deadline]) -> dict[UUID, set[UUID]]:
-    """Map each project's id to its late workers who have no alert for `day`, in one query."""
+def _find_late_assignments(day: date, deadlines: dict[Project, Deadline]) -> list[tuple[UUID, Project]]:
+    """Return (user_id, project) for the late workers with no alert for `day`, each one's latest project first."""
     is_late = Q()
     for deadline in set(deadlines.values()):
         projects = [project for project in deadlines if deadlines[project] == deadline]
@@ -95,10 +97,11 @@ def _find_late_user_ids(day: date, deadlines: dict[Project, Deadline]) -> dict[U
     assignments = Project.assigned_users.through.objects.filter(
         is_late, ~Exists(existing_alert), user__deactivated_at=None, user__role__in=CREW_ROLES
     )
-    user_ids_by_project_id = defaultdict(set)
-    for project_id, user_id in assignments.values_list("project_id", "user_id"):
-        user_ids_by_project_id[project_id].add(user_id)
-    return user_ids_by_project_id
+    latest_entries = TimeEntry.objects.filter_counted().filter(user=OuterRef("user")).order_by("-in_at")
+    is_latest_project = Q(project_id=Subquery(latest_entries.values("project_id")[:1]))
+    assignments = assignments.order_by(Case(When(is_latest_project, then=0), default=1), "project__name")
+    projects_by_id = {project.id: project for project in deadlines}
+    return [(user_id, projects_by_id[project_id]) for user_id, project_id in assignments.values_list("user", "project")]
 
 
 def _build_on_time_condition(

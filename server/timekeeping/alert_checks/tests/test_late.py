@@ -60,6 +60,25 @@ def test_a_worker_on_several_projects_gets_one_alert_a_day(company, worker, run_
     assert [alert.deduplication_key for alert in list_alerts(LATE)] == ["2026-10-05", "2026-10-06"]
 
 
+def test_equal_deadlines_name_the_project_of_the_latest_entry(company, worker, create_entry, run_checks, list_alerts):
+    latest_project = ProjectFactory(company=company, name="Zuni Street", assigned_users=[worker])
+    create_entry("10-01 07:00", "10-01 15:00")
+    create_entry("10-02 07:00", "10-02 15:00", project=latest_project)
+
+    run_checks("10-05 07:10")
+
+    assert [alert.project for alert in list_alerts(LATE)] == [latest_project]
+
+
+def test_different_deadlines_name_the_project_that_starts_first(company, worker, create_entry, run_checks, list_alerts):
+    earliest_project = ProjectFactory(company=company, assigned_users=[worker], shift_start=time(6, 30))
+    create_entry("10-02 07:00", "10-02 15:00")
+
+    run_checks("10-05 07:10")
+
+    assert [alert.project for alert in list_alerts(LATE)] == [earliest_project]
+
+
 def test_a_worker_clocked_in_on_another_project_is_not_late(company, create_entry, run_checks, list_alerts):
     create_entry("10-05 06:50", project=ProjectFactory(company=company))
 
