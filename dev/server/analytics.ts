@@ -4,6 +4,13 @@ export function createMinuteTotals(regularMinutes: number, overtimeMinutes = 0):
   return { regularMinutes, overtimeMinutes, doubleTimeMinutes: 0, workedMinutes: regularMinutes + overtimeMinutes };
 }
 
+export function createCostCodeHours(rowCount: number): Schemas["CostCodeHours"][] {
+  return Array.from({ length: rowCount }, (_, index) => ({
+    costCode: { id: `code-${index}`, code: `06-${101 + index}`, name: `Level ${index + 1} framing`, isActive: true },
+    ...createMinuteTotals(300),
+  }));
+}
+
 /** Defaults to a project with no records. */
 export function createProjectSummary(overrides: Partial<Schemas["ProjectSummary"]> = {}): Schemas["ProjectSummary"] {
   return {

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import { createMinuteTotals, createProjectSummary } from "@/dev/server/analytics";
+import { createCostCodeHours, createMinuteTotals, createProjectSummary } from "@/dev/server/analytics";
 
 import { expect, test } from "../support/screenshots";
 
@@ -78,6 +78,15 @@ test("without a labor cost", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("button", { name: t("analytics.title") }).click();
   await page.getByText(t("analytics.cost.unratedMessage")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "cost-withheld");
+});
+
+test("many cost codes", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/more");
+  const summary = createProjectSummary({ totals: createMinuteTotals(2400), costCodes: createCostCodeHours(8) });
+  await page.route(SUMMARY_URL_PATTERN, (route) => route.fulfill({ json: summary }));
+  await page.getByRole("button", { name: t("analytics.title") }).click();
+  await page.getByRole("button", { name: t("analytics.costCodes.showAll") }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "cost-codes-collapsed");
 });
 
 test("without a project", async ({ company, openApp, saveScreenshot, t }) => {

@@ -1,6 +1,6 @@
 import { createExport } from "@/dev/server/exports";
 
-import { API_URL } from "../support";
+import { API_URL, getData } from "../support";
 import { expect, test } from "../support/screenshots";
 
 test("status list", async ({ openDemoApp, saveScreenshot, t }) => {
@@ -28,6 +28,21 @@ test("queued and incomplete exports", async ({ openDemoApp, saveScreenshot, t })
   await page.getByRole("button", { name: t("integrations.title") }).click();
   await expect(page.getByText(t("integrations.statuses.queued"))).toBeVisible();
   await saveScreenshot(page, "list-incomplete");
+});
+
+test("a download-only export and a scheduled retry", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page, api } = await openDemoApp("admin", "/more");
+  const failedExports = await getData(api.GET("/exports", { params: { query: { status: "failed" } } }));
+  const results = [
+    createExport({ status: "sent", isDownloadOnly: true }),
+    createExport({ ...failedExports.results[0], nextRetryAt: new Date().toISOString() }),
+  ];
+  await page.route(`${API_URL}/exports`, (route) => route.fulfill({ json: { results, nextCursor: null } }));
+  await page.getByRole("button", { name: t("integrations.title") }).click();
+  await expect(page.getByText(t("integrations.statuses.downloadOnly"))).toBeVisible();
+  await saveScreenshot(page, "list-download-only");
+  await page.getByText(t("integrations.nextRetry", { time: "" })).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, "list-next-retry");
 });
 
 test("status list without data", async ({ openDemoApp, saveScreenshot, t }) => {

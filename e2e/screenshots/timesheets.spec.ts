@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { API_URL, getData } from "../support";
 import { createAssignedWorker, getLastWeekShift, getLastWeekStart } from "../support/clock";
 import { clickButton, fillTimeField } from "../support/forms";
@@ -95,7 +97,19 @@ test("people by week", async ({ openDemoApp, saveScreenshot, t }) => {
   await saveScreenshot(page, "editor-open");
 });
 
-test("week filters", async ({ openDemoApp, saveScreenshot, t }) => {
+test("a partial approval", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/timesheets");
+  const json = { approvedIds: [randomUUID(), randomUUID()], skipped: [] };
+  await page.route(`${API_URL}/time-entries/approve`, (route) => route.fulfill({ json }));
+  await page.getByRole("radio", { name: t("timesheets.week.title") }).click();
+  await clickButton(page, t("hours.previousWeek"));
+  await clickButton(page, t("timesheets.approval.weekAction"));
+  await clickButton(page, t("timesheets.approval.action"));
+  await expect(page.getByRole("alert")).toBeInViewport();
+  await saveScreenshot(page, "week-approval-partial");
+});
+
+test("the project filter", async ({ openDemoApp, saveScreenshot, t }) => {
   const { page } = await openDemoApp("pm", "/timesheets");
   await page.getByRole("radio", { name: t("timesheets.week.title") }).click();
   await clickButton(page, t("common.filterByProject"));
@@ -104,10 +118,13 @@ test("week filters", async ({ openDemoApp, saveScreenshot, t }) => {
   await expect(page.getByText("Ana Reyes")).toBeVisible();
   await saveScreenshot(page, "week-filtered");
   await clickButton(page, t("timesheets.approval.weekAction"));
-  await expect(page.getByText(t("timesheets.approval.otherProjects"))).toBeVisible();
+  await expect(page.getByText(t("timesheets.approval.skippedOpen"))).toBeVisible();
   await saveScreenshot(page, "week-approval-skipped");
-  await clickButton(page, t("common.cancel"));
+});
 
+test("the name search", async ({ openDemoApp, saveScreenshot, t }) => {
+  const { page } = await openDemoApp("pm", "/timesheets");
+  await page.getByRole("radio", { name: t("timesheets.week.title") }).click();
   await page.getByLabel(t("common.search"), { exact: true }).fill("Zoe");
   await expect(page.getByText(t("timesheets.week.noMatches"))).toBeVisible();
   await saveScreenshot(page, "week-no-matches");
