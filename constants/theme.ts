@@ -64,6 +64,8 @@ export const theme = {
   maxFontScale: 2,
   /** For headers, segments and filter chips, which stay above the scrolling content and must leave room for it. */
   maxPinnedFontScale: 1.5,
+  /** An email address has no spaces to wrap at. */
+  maxEmailFontScale: 1.5,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radii: { chip: 8, card: 12, summaryCard: 16, sheet: 24, round: 999 },
   heights: { iconTile: 40, touchTarget: 48, field: 56, button: 64, clockButton: 120, map: 240 },

@@ -7,13 +7,18 @@ import { Text } from "./Text";
 type DetailRowProps = {
   label: string;
   value: string;
+  isEmail?: boolean;
 };
 
-export function DetailRow({ label, value }: DetailRowProps) {
+export function DetailRow({ label, value, isEmail = false }: DetailRowProps) {
   return (
     <View accessible style={styles.row}>
       <Text color="textSecondary">{label}</Text>
-      <Text variant="bodyMedium" style={styles.value}>
+      <Text
+        variant="bodyMedium"
+        maxFontSizeMultiplier={isEmail ? theme.maxEmailFontScale : theme.maxFontScale}
+        style={styles.value}
+      >
         {value}
       </Text>
     </View>

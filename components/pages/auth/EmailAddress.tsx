@@ -1,11 +1,11 @@
 import { Text } from "@/components/common";
+import { theme } from "@/constants/theme";
 
 type EmailAddressProps = { email: string };
 
-/** An address has no spaces to wrap at, so it scales less than the text around it. */
 export function EmailAddress({ email }: EmailAddressProps) {
   return (
-    <Text variant="bodyBold" align="center" maxFontSizeMultiplier={1.5}>
+    <Text variant="bodyBold" align="center" maxFontSizeMultiplier={theme.maxEmailFontScale}>
       {email}
     </Text>
   );

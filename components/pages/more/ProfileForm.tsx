@@ -58,7 +58,7 @@ export function ProfileForm({ onSaved, onDeleteAccountPress }: ProfileFormProps)
       />
       <SectionHeading title={t("more.profile.setByOffice")} />
       <ListCard>
-        {email !== null && <DetailRow label={t("more.profile.email")} value={email} />}
+        {email !== null && <DetailRow label={t("more.profile.email")} value={email} isEmail />}
         <DetailRow label={t("more.profile.role")} value={t(`common.roles.${role}`)} />
         {trade !== "" && <DetailRow label={t("more.profile.trade")} value={trade} />}
         {employeeNumber !== "" && <DetailRow label={t("more.profile.employeeNumber")} value={employeeNumber} />}

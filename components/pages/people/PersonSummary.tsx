@@ -24,7 +24,9 @@ export function PersonSummary({ user }: PersonSummaryProps) {
     <ListCard>
       <ListRow leading={<Avatar name={displayName} />} title={displayName} subtitle={describeJob(user)} />
       {OPTIONAL_FIELD_NAMES.map((name) =>
-        user[name] ? <DetailRow key={name} label={t(`people.fields.${name}`)} value={user[name]} /> : null,
+        user[name] ? (
+          <DetailRow key={name} label={t(`people.fields.${name}`)} value={user[name]} isEmail={name === "email"} />
+        ) : null,
       )}
       <DetailRow label={t("people.fields.projects")} value={joinLabels(...projectNames) || t("people.none")} />
       <LastSyncRow lastSyncAt={user.lastSyncAt} />
