@@ -184,6 +184,7 @@ test("approval", async ({ openDemoApp, saveScreenshot, t }) => {
 
   await pressButton(page, t("tickets.approval.confirm"));
   await page.getByText(t("tickets.approval.grandTotalScope")).scrollIntoViewIfNeeded();
+  await expect(page.getByText(t("tickets.approval.approved"))).toBeHidden();
   await saveScreenshot(page, "details-approved");
   await page.getByText("(10%)").last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, "details-billing");

@@ -5,7 +5,15 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Button, Notice, SectionHeading, SelectField, TextField, useFormSubmission } from "@/components/common";
+import {
+  Button,
+  Notice,
+  SectionHeading,
+  SelectField,
+  showToast,
+  TextField,
+  useFormSubmission,
+} from "@/components/common";
 import { ScreenContainer } from "@/components/layout";
 import { markupSchema } from "@/services/formSchemas";
 import { getErrorMessage } from "@/services/i18n";
@@ -64,7 +72,11 @@ export function ApprovalForm({ ticket, defaultPricing }: ApprovalFormProps) {
     // The server refuses any total other than the last one displayed.
     onSubmit: (values) =>
       approveTicket({ id: ticket.id, ...values, expectedGrandTotalCents: pricing.grandTotalCents }).unwrap(),
-    onSuccess: navigation.goBack,
+    onSuccess() {
+      // The ticket's screen shows the previous status until its refetch completes.
+      showToast(t("tickets.approval.approved"));
+      navigation.goBack();
+    },
   });
 
   const rateClassOptions = rateClasses
