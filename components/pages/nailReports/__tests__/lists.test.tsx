@@ -131,7 +131,7 @@ describe("resolving an issue", () => {
     await pressButton("Mark resolved");
 
     expect(await screen.findByText("Say how it was fixed.")).toBeOnTheScreen();
-    expect(screen.getByText("It is required to resolve the issue.")).toBeOnTheScreen();
+    expect(screen.getByText("A resolved issue needs a photo.")).toBeOnTheScreen();
   });
 
   test("removes it from the open list before it syncs", async () => {
