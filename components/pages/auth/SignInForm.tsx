@@ -9,6 +9,8 @@ import { Button, EmailField, Logo, Notice, Text, useFormSubmission } from "@/com
 import { ScreenContainer } from "@/components/layout";
 import { theme } from "@/constants/theme";
 import { useLanguage } from "@/services/i18n";
+import { useAppSelector } from "@/services/redux/hooks";
+import { selectSignInNotice } from "@/services/session";
 
 import { LanguageSwitch } from "./LanguageSwitch";
 import { useSendEmailCodeMutation } from "./services/api";
@@ -24,6 +26,7 @@ type SignInFormProps = {
 export function SignInForm({ notice, onCodeSent, onOfficeCodePress }: SignInFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const hasNotice = useAppSelector(selectSignInNotice) !== null;
   const [sendEmailCode] = useSendEmailCodeMutation();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: "" } });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmission({
@@ -49,13 +52,15 @@ export function SignInForm({ notice, onCodeSent, onOfficeCodePress }: SignInForm
         <LanguageSwitch onSwitch={() => form.clearErrors()} />
       </View>
       <View style={styles.brand}>
-        <Logo size={96} />
+        <Logo size={hasNotice ? 56 : 96} />
         <Text role="heading" variant="headline" color="primary">
           {t("common.appName")}
         </Text>
-        <Text color="textSecondary" align="center">
-          {t("auth.signIn.tagline")}
-        </Text>
+        {!hasNotice && (
+          <Text color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
+            {t("auth.signIn.tagline")}
+          </Text>
+        )}
       </View>
       <View style={styles.fields}>
         {notice}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, type IconName, Text } from "@/components/common";
 import { theme } from "@/constants/theme";
@@ -16,6 +16,7 @@ type PhotoCaptionProps = { photo: LocalPhoto };
 
 export function PhotoCaption({ photo }: PhotoCaptionProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { formatDate, formatTime } = useDateFormatter();
   const project = useProject(photo.projectId);
   const time = `${formatDate(photo.takenAt)}, ${formatTime(photo.takenAt)}`;
@@ -31,8 +32,8 @@ export function PhotoCaption({ photo }: PhotoCaptionProps) {
 
   return (
     <View style={styles.content}>
-      <View style={styles.row}>
-        <Text variant="bodyBold" color="surface" style={styles.name}>
+      <View style={[styles.row, styles.heading, fontScale > 1 && styles.wrapping]}>
+        <Text variant="bodyBold" color="surface">
           {photo.userName}
         </Text>
         <PhotoStatusChip photo={photo} />
@@ -62,6 +63,7 @@ function CaptionRow({ icon, text }: CaptionRowProps) {
 const styles = StyleSheet.create({
   content: { gap: theme.spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
-  name: { flex: 1 },
+  heading: { justifyContent: "space-between" },
+  wrapping: { flexWrap: "wrap" },
   icon: { width: theme.spacing.lg, alignItems: "center" },
 });

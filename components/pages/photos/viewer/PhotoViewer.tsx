@@ -66,7 +66,12 @@ export function PhotoViewer({ photoId, photoIds = [photoId] }: PhotoViewerProps)
     >
       <PhotoPager photoIds={photoIds} index={index} prefersOriginal={variant === "original"} onIndexChange={setIndex} />
       <View style={{ height: detailsHeight }}>
-        <ScrollView key={photo.id} indicatorStyle="white" contentContainerStyle={styles.detailsContent}>
+        <ScrollView
+          key={photo.id}
+          indicatorStyle="white"
+          persistentScrollbar
+          contentContainerStyle={styles.detailsContent}
+        >
           {photo.annotatedUri !== null && (
             <SegmentedControl
               options={(["annotated", "original"] as const).map((value) => ({
