@@ -44,4 +44,6 @@ module.exports = {
   projects: [createProject("ios"), createProject("android", PURE_LOGIC_PATTERNS)],
   // With a cold cache, the first test of a file also waits for Babel to transform React Native's lazy imports.
   testTimeout: 120_000,
+  // A worker's heap exceeds 1 GB, and Node needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
 };
