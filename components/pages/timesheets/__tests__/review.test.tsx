@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { HttpError } from "@/dev/server/route";
 import { renderSupervisorApp } from "@/dev/testing/renderSupervisorApp";
@@ -144,7 +144,8 @@ test("a request about missing time opens Add time for that worker and day", asyn
   await renderRequest();
   await screen.findByText("Tuesday is missing");
 
-  await pressButton("Add time");
+  // The first button of this name is in the header.
+  await userEvent.press(screen.getAllByRole("button", { name: "Add time" })[1]!);
 
   expect(await screen.findByRole("button", { name: "Person: Ana Reyes" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Day: Oct 6, 2026" })).toBeOnTheScreen();
