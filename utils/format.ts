@@ -37,8 +37,8 @@ export function formatDecimalHours(minutes: number, fractionDigits = 2): string 
 export function formatDistance(distanceM: number): string {
   const roundedM = Math.round(distanceM);
   return roundedM < METERS_PER_KILOMETER
-    ? `${roundedM} m`
-    : `${kilometerFormat.format(roundedM / METERS_PER_KILOMETER)} km`;
+    ? `${roundedM}\u00a0m`
+    : `${kilometerFormat.format(roundedM / METERS_PER_KILOMETER)}\u00a0km`;
 }
 
 /** "32.77742, -96.79700", which is precise to about one meter. */

@@ -24,9 +24,9 @@ test("formats 483 minutes as 8.05 decimal hours", () => {
 });
 
 test.each([
-  [400.3, "400 m"],
-  [999.6, "1 km"],
-  [12_340, "12.3 km"],
+  [400.3, "400\u00a0m"],
+  [999.6, "1\u00a0km"],
+  [12_340, "12.3\u00a0km"],
 ])("formats %d meters as %s", (distanceM, expected) => {
   expect(formatDistance(distanceM)).toBe(expected);
 });
