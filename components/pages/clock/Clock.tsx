@@ -44,6 +44,7 @@ export function Clock({ children }: PropsWithChildren) {
   const isEnrolled = useOwnFaceTemplate().status === "enrolled";
   usePreloadFaceModel();
 
+  const isFaceCheckNext = isEnrolled && !openEntry && Boolean(clockInRequest) && flow.step.name !== "confirmed";
   const projectId = openEntry?.projectId ?? clockInRequest?.project.id;
   const crewAction = {
     icon: "users",
@@ -100,7 +101,7 @@ export function Clock({ children }: PropsWithChildren) {
           onRetry={screenProps.onRefresh}
         />
       )}
-      {!openEntry && isEnrolled && <FaceCheckHint style={styles.hint} />}
+      {isFaceCheckNext && <FaceCheckHint style={styles.hint} />}
       <PunchDialogs flow={flow} fallbackLabel={t("face.check.askForeman")} onFallback={flow.askForeman} />
     </ScreenContainer>
   );

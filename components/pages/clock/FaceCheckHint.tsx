@@ -13,7 +13,7 @@ export function FaceCheckHint({ style }: FaceCheckHintProps) {
 
   return (
     <View style={[styles.row, style]}>
-      <Icon name="lock" size={14} color="textSecondary" />
+      <Icon name="lock" size={14} color="textSecondary" allowFontScaling />
       <Text variant="caption" color="textSecondary">
         {t("clock.faceCheckHint")}
       </Text>

@@ -49,6 +49,18 @@ test("a clock-in is confirmed on screen and by haptics before CLOCK OUT is offer
   expect(await screen.findByText("CLOCK OUT")).toBeOnTheScreen();
 });
 
+test("an enrolled worker is told that a face check follows", async () => {
+  await renderWorkerApp();
+
+  expect(await screen.findByText(/A quick face check follows/)).toBeOnTheScreen();
+});
+
+test("a worker with no project is not told that a face check follows", async () => {
+  await renderWorkerApp({ projects: [] });
+
+  expect(screen.queryByText(/A quick face check follows/)).not.toBeOnTheScreen();
+});
+
 test("a double tap saves one clock-in", async () => {
   const app = await renderWorkerApp();
   const button = screen.getByRole("button", { name: "CLOCK IN" });
