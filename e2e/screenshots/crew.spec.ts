@@ -5,7 +5,7 @@ import { expect, test } from "../support/screenshots";
 const LARGE_CREW_FIRST_NAMES = "Ana Ben Cruz Dee Eva Flor Gus Hugo Ivy Juan Kim Leo Mia".split(" ");
 
 test("crew status and Record time", async ({ openDemoApp, saveScreenshot, t }) => {
-  const { page, device, launchAt } = await openDemoApp("foreman", "/crew");
+  const { page, launchAt } = await openDemoApp("foreman", "/crew");
   await expect(page.getByText(t("crew.sections.attention"))).toBeVisible();
   await saveScreenshot(page, "status");
 
@@ -65,7 +65,7 @@ test("crew mode", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByRole("button", { name: "Luis Ortega" }).click();
   await saveScreenshot(page, "mode-locating");
   await device.setFix(createFixNearSite({ distanceM: 400 }));
-  await expect(page.getByRole("dialog")).toBeVisible();
+  await expect(page.getByRole("button", { name: t("crew.record.title") })).toBeInViewport({ ratio: 1 });
   await saveScreenshot(page, "mode-off-site");
   await device.setFix(createFixNearSite({ distanceM: 80 }));
   await page.getByRole("button", { name: t("common.retry") }).click();

@@ -53,7 +53,7 @@ function findSplitWords(page: Page): Promise<string[]> {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
-        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
+        if (new Set(Array.from(range.getClientRects(), ({ top }) => top)).size > 1) {
           violations.push(`word split across lines: ${word}`);
         }
       }
