@@ -6,8 +6,8 @@ from django.utils.translation import gettext
 from alerts.models import Alert, AlertType
 from common.formatting import convert_to_hours, format_duration, format_quantity, format_time_of_day
 
-# Matches "40 h" and "38 h 05 m".
-DURATION_PATTERN = re.compile(r"\d+ h( \d\d m)?\b")
+# Matches "38 h 05 m", "40 h" and "7:00 AM".
+TIME_VALUE_PATTERN = re.compile(r"[\d:]+ (h \d\d m|h|AM|PM)\b")
 
 
 def format_alert_message(alert: Alert) -> str:
@@ -33,8 +33,8 @@ def format_alert_message(alert: Alert) -> str:
             template = gettext("%(name)s failed the face check 3 times.")
         case AlertType.MISSED_CLOCK_OUT:
             template = gettext("%(name)s did not clock out at %(project)s. The entry was closed after 14 h.")
-    return _prevent_duration_wrapping(template % values)
+    return _prevent_time_value_wrapping(template % values)
 
 
-def _prevent_duration_wrapping(message: str) -> str:
-    return DURATION_PATTERN.sub(lambda match: match[0].replace(" ", "\N{NO-BREAK SPACE}"), message)
+def _prevent_time_value_wrapping(message: str) -> str:
+    return TIME_VALUE_PATTERN.sub(lambda match: match[0].replace(" ", "\N{NO-BREAK SPACE}"), message)

@@ -22,7 +22,7 @@ def test_the_feed_lists_the_companys_alerts_newest_first(pm_client, worker):
 @pytest.mark.parametrize(
     ("alert_type", "parameters", "expected_message"),
     [
-        ("late_clock_in", {"shift_start": "07:00"}, "did not clock in on time at Oak Street (shift start 7:00 AM)."),
+        ("late_clock_in", {"shift_start": "07:00"}, "did not clock in on time at Oak Street (shift start 7:00\xa0AM)."),
         (
             "approaching_overtime",
             {"worked_minutes": 2285, "limit_minutes": 2400},
