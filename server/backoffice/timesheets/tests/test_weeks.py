@@ -127,7 +127,7 @@ def test_time_card_shows_shifts_in_the_company_time_zone(pm_browser, worker, pro
 
     text = get_text(pm_browser.get(f"{URL}people/{worker.id}/")).replace("\N{EN DASH}", "-")
 
-    assert "Mon, Oct 5 7:00 AM - 3:30 PM Meal (unpaid) 12:00 PM - 12:30 PM" in text
+    assert "Mon Oct 5 7:00 AM - 3:30 PM Meal (unpaid) 12:00 PM - 12:30 PM" in text
     assert "Week total 8.00 - 8.00" in text
 
 

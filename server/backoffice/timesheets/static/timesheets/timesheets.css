@@ -46,6 +46,11 @@
   font-weight: 400;
 }
 
+/* Hides the dash of an empty total, which would read as the minus sign of the next total. */
+.timesheet-grid tfoot .muted {
+  font-size: 0;
+}
+
 /* Keeps the digits in line with the rest of the column. */
 .day-hours.chip {
   margin-right: -6px;
@@ -129,9 +134,8 @@
     padding-inline: 5px;
   }
 
-  .time-card tbody th {
-    min-width: 56px;
-    white-space: normal;
+  .time-card .month-day {
+    display: block;
   }
 }
 

@@ -52,7 +52,7 @@
           <tbody>
             {% for entry in entries %}
               <tr>
-                {% if forloop.first %}<th class="row-title nowrap" scope="rowgroup" rowspan="{{ entries|length }}">{{ day.date|weekday_date|capfirst }}</th>{% endif %}
+                {% if forloop.first %}<th class="row-title nowrap" scope="rowgroup" rowspan="{{ entries|length }}">{{ day.date|date:"D"|capfirst }} <span class="month-day">{{ day.date|month_day }}</span></th>{% endif %}
                 <td>
                   <span class="row-text">
                     <a href="{% url 'timesheets:entry' entry.id %}">
@@ -68,7 +68,7 @@
               </tr>
             {% empty %}
               <tr>
-                <th class="muted nowrap" scope="row">{{ day.date|weekday_date|capfirst }}</th>
+                <th class="muted nowrap" scope="row">{{ day.date|date:"D"|capfirst }} <span class="month-day">{{ day.date|month_day }}</span></th>
                 <td colspan="3"></td>
                 {% pay_class_cells day is_decimal=True has_double_time=has_double_time %}
               </tr>
