@@ -20,10 +20,6 @@ test("exports", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("pm", PATH);
   await saveScreenshot(page, "pm");
 
-  await page.locator("[hx-post$='/confirm/']").click();
-  await saveScreenshot(page, "mark-sent-confirmation");
-  await page.keyboard.press("Escape");
-
   await openDialog(page, "/accounting/export/");
   await saveScreenshot(page, "invoices");
   await page.keyboard.press("Escape");
@@ -34,6 +30,16 @@ test("exports", async ({ openDemoOffice, saveScreenshot }) => {
   await page.locator("[name=period_end]").fill("2020-01-01");
   await submitInvalidDialog(page);
   await saveScreenshot(page, "period-invalid");
+});
+
+test("manual delivery", async ({ openDemoOffice, saveScreenshot }) => {
+  const page = await openDemoOffice("pm", PATH);
+  await page.locator("[hx-post$='/confirm/']").click();
+  await saveScreenshot(page, "mark-sent-confirmation");
+
+  await confirmAction(page);
+  await expect(page.locator(".toast")).toBeVisible();
+  await saveScreenshot(page, "marked-sent");
 });
 
 test("older unbilled ticket and project without a customer", async ({ company, openOffice, saveScreenshot }) => {
