@@ -117,6 +117,7 @@ test("new report", async ({ openDemoApp, saveScreenshot, t }) => {
   await page.getByLabel(t("nailReports.fields.location")).fill("Level 3");
   await clickButton(page, t("reports.submit"));
   await page.getByLabel(t("nailReports.fields.specSpacingIn")).fill("200");
+  await page.getByText(t("nailReports.errors.spacingFormat")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "editor-spacing-invalid");
   await page.getByText(t("nailReports.errors.itemSpacing")).scrollIntoViewIfNeeded();
   await saveScreenshot(page, "editor-item-invalid");
