@@ -35,10 +35,11 @@ test.each([
   expect(screen.queryByRole("button", { name: /Retry/ })).not.toBeOnTheScreen();
 });
 
-test("a download-only export is labeled Ready to download", async () => {
+test("a download-only export says where to download it", async () => {
   await renderWithExports("integrations", { status: "sent", isDownloadOnly: true });
 
   expect(await screen.findByText("Ready to download")).toBeOnTheScreen();
+  expect(screen.getByText("Download files from Hourbeam on the web.")).toBeOnTheScreen();
 });
 
 test("Retry queues a failed export", async () => {
