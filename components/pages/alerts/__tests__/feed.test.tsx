@@ -139,6 +139,16 @@ test("the worker can be called from the details", async () => {
   expect(Linking.openURL).toHaveBeenCalledWith("tel:3035550107");
 });
 
+test("a device that cannot make calls shows the worker's number", async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("No handler for the tel: scheme"));
+  await renderFeed({ userPhone: "(303) 555-0107" });
+  await openAlert();
+
+  await pressButton("Call Dana Whitt");
+
+  expect(await screen.findByText("This device cannot make calls. The number is (303) 555-0107.")).toBeOnTheScreen();
+});
+
 test("marking all as read clears the dots and the badge", async () => {
   await renderFeed({}, {});
   expect(await screen.findAllByLabelText("Unread")).toHaveLength(2);

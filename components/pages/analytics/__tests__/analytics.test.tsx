@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createMinuteTotals, createProjectSummary } from "@/dev/server/analytics";
+import { createCostCodeHours, createMinuteTotals, createProjectSummary } from "@/dev/server/analytics";
 import { createProject } from "@/dev/server/factories";
 import type { MemoryServer } from "@/dev/server/memoryServer";
 import { createPage, defineRoute } from "@/dev/server/route";
@@ -67,6 +67,16 @@ test("shows every figure", async () => {
   for (const text of ["1,514", "$57,680.00", "$9,412.00", "184", "3", "0.7%", "75%", "06-100 Wall framing"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("Show all cost codes reveals the rows after the sixth", async () => {
+  await renderAnalytics({ ...SUMMARY, costCodes: createCostCodeHours(7) });
+  await screen.findByText(/Level 6 framing/);
+  expect(screen.queryByText(/Level 7 framing/)).not.toBeOnTheScreen();
+
+  await pressButton("Show all cost codes");
+
+  expect(screen.getByText(/Level 7 framing/)).toBeOnTheScreen();
 });
 
 test("a foreman is denied", async () => {
