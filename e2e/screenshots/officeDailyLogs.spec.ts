@@ -1,12 +1,15 @@
 import { createProjectWithShift, getPastDate, sendFailedReport, sendSignedTicket } from "../support/fieldRecords";
 import { filterByProject, followLink } from "../support/officeNavigation";
-import { test } from "../support/screenshots";
+import { expect, test } from "../support/screenshots";
 
 const PATH = "/office/daily-logs/";
 
 test("crew", async ({ openDemoOffice, saveScreenshot }) => {
   const page = await openDemoOffice("pm", PATH);
   await filterByProject(page, "Oak Street");
+  for (const image of await page.locator(".photo-tile img").all()) {
+    await expect(image).toHaveJSProperty("complete", true);
+  }
   await saveScreenshot(page, "today");
 
   await followLink(page, "[rel=prev]");
