@@ -121,6 +121,7 @@ test("applying a rejected clock-in restores its whole shift", async ({ company, 
   await page.getByLabel("Reason").fill("Parked at the far gate");
   await page.getByRole("dialog").getByRole("button", { name: "Accept", exact: true }).click();
 
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByRole("radio", { name: "Not accepted" })).toBeHidden();
   expect(await getEntry()).toMatchObject({ workedMinutes: 510 });
 });
